@@ -1,0 +1,47 @@
+import { Tabs } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Glyph } from '@/components/ui/glyph'
+import { FONTS } from '@/constants/theme'
+import { usePalette } from '@/hooks/use-palette'
+
+const TABS = [{ route: 'index', name: 'library', glyph: 'bookshelf' }] as const
+
+const TabsLayout = (): ReactElement => {
+  const { t } = useTranslation()
+  const palette = usePalette()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: { fontFamily: FONTS.strong, fontSize: 13 },
+        tabBarStyle: {
+          height: 58 + bottom,
+          backgroundColor: palette.ground,
+          borderColor: palette.line,
+        },
+      }}>
+      {TABS.map(({ route, name, glyph }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarIcon: ({ focused }) => (
+              <Glyph name={glyph} tone={focused ? 'accent' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}
+
+export default TabsLayout

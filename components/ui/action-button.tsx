@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, Pressable, type PressableProps } from 'react-native'
+import { tv } from 'tailwind-variants'
+
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { usePalette } from '@/hooks/use-palette'
+
+const TONES = {
+  primary: 'inverse',
+  secondary: 'accent',
+  plain: 'accent',
+  danger: 'danger',
+} as const
+
+const button = tv({
+  base: 'min-h-11 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-60',
+  variants: {
+    kind: {
+      primary: 'bg-accent',
+      secondary: 'bg-tint',
+      plain: 'px-3',
+      danger: 'px-3',
+    },
+    disabled: { true: 'opacity-40' },
+  },
+})
+
+interface ActionButtonProps extends Omit<PressableProps, 'children'> {
+  label: string
+  kind?: keyof typeof TONES
+  glyph?: GlyphName
+  busy?: boolean
+  disabled?: boolean
+}
+
+export const ActionButton = ({
+  label,
+  kind = 'primary',
+  glyph,
+  busy,
+  disabled,
+  className,
+  ...props
+}: ActionButtonProps): ReactElement => {
+  const tone = TONES[kind]
+  const palette = usePalette()
+  return (
+    <Pressable
+      role='button'
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      className={button({ kind, disabled, className })}
+      {...props}>
+      {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+      {glyph && !busy && <Glyph name={glyph} size={20} tone={tone} />}
+      <Label kind='strong' tone={tone} className='shrink text-center'>
+        {label}
+      </Label>
+    </Pressable>
+  )
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import { Pressable, type PressableProps } from 'react-native'
+import { tv } from 'tailwind-variants'
+
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+
+const button = tv({
+  base: 'size-11 items-center justify-center rounded-full active:opacity-50',
+  variants: {
+    selected: { true: 'bg-tint' },
+    filled: { true: 'bg-accent' },
+    disabled: { true: 'opacity-30' },
+  },
+})
+
+interface GlyphButtonProps extends Omit<PressableProps, 'children'> {
+  glyph: GlyphName
+  label: string
+  /** Makes it a toggle, and gives its state. */
+  selected?: boolean
+  /** For a screen's main action. */
+  filled?: boolean
+  disabled?: boolean
+}
+
+export const GlyphButton = ({
+  glyph,
+  label,
+  selected,
+  filled,
+  disabled,
+  className,
+  ...props
+}: GlyphButtonProps): ReactElement => (
+  <Pressable
+    role='button'
+    aria-label={label}
+    // Browsers read the first of these and phones the second.
+    aria-pressed={selected}
+    accessibilityState={{ selected }}
+    disabled={disabled}
+    className={button({ selected, filled, disabled, className })}
+    {...props}>
+    <Glyph
+      name={glyph}
+      tone={filled ? 'inverse' : selected ? 'accent' : 'muted'}
+    />
+  </Pressable>
+)

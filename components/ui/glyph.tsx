@@ -1,0 +1,27 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import type { ReactElement } from 'react'
+
+import type { ColorName } from '@/constants/theme'
+import { usePalette } from '@/hooks/use-palette'
+
+export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap
+
+interface GlyphProps {
+  name: GlyphName
+  size?: number
+  tone?: ColorName
+}
+
+/** A decorative icon. The control around it carries the accessible name. */
+export const Glyph = ({
+  name,
+  size = 22,
+  tone = 'muted',
+}: GlyphProps): ReactElement => (
+  <MaterialCommunityIcons
+    aria-hidden
+    name={name}
+    size={size}
+    color={usePalette()[tone]}
+  />
+)

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+
+interface ScreenFrameProps {
+  title: string
+  /** Given on a pushed screen. A tab has none, and its tab bar clears the home bar. */
+  onBack?: () => void
+  actions?: ReactNode
+  children: ReactNode
+}
+
+export const ScreenFrame = ({
+  title,
+  onBack,
+  actions,
+  children,
+}: ScreenFrameProps): ReactElement => {
+  const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      className='flex-1 bg-ground'
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: onBack ? insets.bottom : 0,
+      }}>
+      <View className='min-h-16 flex-row items-center gap-1 px-4'>
+        {onBack && (
+          <GlyphButton
+            glyph='arrow-left'
+            label={t('common.back')}
+            className='-ml-3'
+            onPress={onBack}
+          />
+        )}
+        <Label
+          kind={onBack ? 'heading' : 'title'}
+          role='heading'
+          numberOfLines={1}
+          className='flex-1'>
+          {title}
+        </Label>
+        {actions}
+      </View>
+      {children}
+    </View>
+  )
+}

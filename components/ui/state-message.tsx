@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, View } from 'react-native'
+
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { usePalette } from '@/hooks/use-palette'
+
+interface StateMessageProps {
+  glyph: GlyphName
+  title: string
+  hint?: string
+  /** The buttons for what to do next. */
+  children?: ReactNode
+}
+
+/** Fills the place of content that is empty or could not be had. */
+export const StateMessage = ({
+  glyph,
+  title,
+  hint,
+  children,
+}: StateMessageProps): ReactElement => (
+  <View className='grow items-center justify-center gap-2 p-6'>
+    <View className='mb-2 size-16 items-center justify-center rounded-full bg-sunken'>
+      <Glyph name={glyph} size={32} />
+    </View>
+    <Label kind='heading' role='heading' className='text-center'>
+      {title}
+    </Label>
+    {hint !== undefined && (
+      <Label tone='muted' className='max-w-sm text-center'>
+        {hint}
+      </Label>
+    )}
+    <View className='mt-3 flex-row flex-wrap justify-center gap-3'>
+      {children}
+    </View>
+  </View>
+)
+
+export const Waiting = (): ReactElement => {
+  const { t } = useTranslation()
+  return (
+    <View className='grow items-center justify-center p-6'>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={usePalette().accent}
+      />
+    </View>
+  )
+}

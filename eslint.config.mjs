@@ -1,0 +1,78 @@
+import { defineConfig, globalIgnores } from 'eslint/config'
+import expo from 'eslint-config-expo/flat.js'
+import prettier from 'eslint-plugin-prettier/recommended'
+import importSort from 'eslint-plugin-simple-import-sort'
+
+// A folder may import from its own row and the rows below it.
+const LAYERS = [
+  ['app'],
+  ['components', 'hooks'],
+  ['controllers', 'services', 'i18n', 'modules'],
+  ['utils', 'constants', '@types'],
+]
+const TOOLING = ['__tests__', 'e2e', 'bench', 'scripts']
+
+const filesIn = (folders) => folders.map((name) => `${name}/**/*.{ts,tsx}`)
+
+const layerRules = LAYERS.map((folders, depth) => ({
+  files: filesIn(folders),
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^@/(${[...LAYERS.slice(0, depth).flat(), ...TOOLING].join('|')})(/|$)`,
+            message: 'Calls go one way: see the layer map in ARCHITECTURE.md.',
+          },
+          { regex: '^\\.\\./', message: 'Import through "@/".' },
+        ],
+      },
+    ],
+  },
+}))
+
+export default defineConfig([
+  globalIgnores([
+    'dist',
+    '.expo',
+    '.cache',
+    'ios',
+    'android',
+    'test-results',
+    '*-env.d.ts',
+  ]),
+  expo,
+  prettier,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      'max-lines': ['error', { max: 260, skipBlankLines: true }],
+      // These parse every imported package to repeat what tsc checks.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: filesIn([...LAYERS.flat(), 'scripts']),
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { fixStyle: 'inline-type-imports' },
+      ],
+    },
+  },
+  layerRules,
+  {
+    files: ['*.config.ts', ...filesIn(['__tests__'])],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+])

@@ -1,0 +1,4 @@
+onlyBuiltDependencies:
+  - '@shopify/react-native-skia'
+  - better-sqlite3
+  - esbuild
