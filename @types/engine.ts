@@ -1,0 +1,94 @@
+import type { StoredPath } from '@/@types/files'
+import type { Outcome } from '@/@types/outcome'
+import type {
+  ByteSource,
+  DrawRequest,
+  EngineAssets,
+  FileProblem,
+  PageAddress,
+  PageMeasure,
+} from '@/@types/pdfium'
+
+/** A JPEG file's bytes, in base64. */
+export type Jpeg = string
+
+/**
+ * What a worker does with an open document. A new call is a line here and a
+ * handler in `engine-calls.service.ts`. All but `bitmap`, which only the
+ * browser asks for, take and return plain JSON.
+ */
+export interface EngineCalls {
+  /** The page count, and the measures of those pages of the range that exist. */
+  measure: (range: { first: number; count: number }) => {
+    pageCount: number
+    measures: PageMeasure[]
+  }
+  /** The whole page in about this many pixels. Null for a bad page. */
+  thumbnail: (request: PageAddress & { pixelCount: number }) => Jpeg | null
+  picture: (request: DrawRequest) => Jpeg | null
+  bitmap: (request: DrawRequest) => ImageBitmap | null
+}
+
+export type CallName = keyof EngineCalls
+export type CallInput<Name extends CallName> = Parameters<EngineCalls[Name]>[0]
+export type CallOutput<Name extends CallName> = ReturnType<EngineCalls[Name]>
+
+export type SourceProblem = FileProblem | 'fileMissing'
+
+/**
+ * Every call names its file, and a worker opens it when it has to. So a new
+ * worker takes over from a dead one with nothing to restore.
+ */
+export type EngineRequest =
+  | {
+      kind: 'call'
+      source: string
+      password?: string
+      name: CallName
+      input: CallInput<CallName>
+    }
+  | { kind: 'close'; source: string }
+
+/** A worker has one request at a time, and ends it with `done` or `failed`. */
+export type EngineReply =
+  | { kind: 'ready' }
+  | { kind: 'progress' }
+  | { kind: 'done'; outcome: Outcome<unknown, SourceProblem> }
+  /** The worker is of no more use. A host reports a death in the same way. */
+  | { kind: 'failed'; reason: string }
+
+export interface EngineWorker {
+  /** Never called before the worker's `ready`. */
+  post: (request: EngineRequest) => void
+  /** Ends the worker, even in the middle of a call. */
+  kill: () => void
+}
+
+/** Where workers run: in a hidden WebView on a phone, beside the page in a browser. */
+export interface EngineHost {
+  /** How many workers may run at once. */
+  workerLimit: number
+  startWorker: (onReply: (reply: EngineReply) => void) => EngineWorker
+  /** Lets workers read a file, and returns what `openSource` will be given. */
+  share: (path: StoredPath) => string
+  unshare: (path: StoredPath) => void
+  /**
+   * Tells whether workers can run: at once, and after each change. On `false`
+   * they are all killed, and their calls wait for new ones after `true`.
+   */
+  watch: (listener: (isUp: boolean) => void) => void
+}
+
+/** What a worker's entry file gives to `serveEngine`. */
+export interface WorkerSetup {
+  port: {
+    onmessage: ((event: MessageEvent<EngineRequest>) => unknown) | null
+    postMessage: (
+      reply: EngineReply,
+      options?: StructuredSerializeOptions,
+    ) => void
+  }
+  assets: Promise<EngineAssets>
+  /** Null where there is no such file. A throw counts as an engine failure. */
+  openSource: (source: string) => Promise<ByteSource | null>
+}
