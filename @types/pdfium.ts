@@ -30,17 +30,30 @@ export interface Pixels extends Size {
   data: Uint8ClampedArray<ArrayBuffer>
 }
 
+export type DrawOutcome = Outcome<Pixels, 'badPage'>
+
+/** A draw in steps. Other calls, and other drawings, may come between them. */
+export interface Drawing {
+  /** Works for about this long. Null means that there is more to do. */
+  advance: (sliceMs: number) => DrawOutcome | null
+  /** Gives up an unfinished drawing. Closing its document does so too. */
+  cancel: () => void
+}
+
 export type FileProblem = 'needsPassword' | 'damaged'
 
 /** A refusal blames the file. A throw means that the engine or a read failed. */
 export interface PdfDocument {
   pageCount: number
   measure: (first: number, count: number) => PageMeasure[]
-  draw: (request: DrawRequest) => Outcome<Pixels, 'badPage'>
+  draw: (request: DrawRequest) => DrawOutcome
+  startDrawing: (request: DrawRequest) => Drawing
+  /** Closes the source too. */
   close: () => void
 }
 
 export interface PdfEngine {
+  /** Takes the source over, and closes it if the file does not open. */
   open: (
     source: ByteSource,
     password?: string,
