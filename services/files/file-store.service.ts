@@ -1,0 +1,66 @@
+import { Directory, type File, FileMode } from 'expo-file-system'
+
+import type {
+  FileStore,
+  FileWriter,
+  StoredEntry,
+  StoredPath,
+} from '@/@types/files'
+import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
+import { childPath, writeWhole } from '@/utils/stored-file.helpers'
+
+const openWriter = async (path: StoredPath): Promise<FileWriter> => {
+  const file = phoneFile(path)
+  file.create({ intermediates: true, overwrite: true })
+  const handle = file.open(FileMode.WriteOnly)
+  let isOpen = true
+  const close = async (): Promise<void> => {
+    if (!isOpen) return
+    isOpen = false
+    handle.close()
+  }
+  return {
+    write: async (chunk) => handle.writeBytes(chunk),
+    close,
+    discard: () => close().finally(() => remove(path)),
+  }
+}
+
+/** A write that was cut off can leave an empty file, which counts as none. */
+const writtenFile = (path: StoredPath): File | null => {
+  const file = phoneFile(path)
+  return file.exists && file.size > 0 ? file : null
+}
+
+const filesBelow = (path: StoredPath): StoredEntry[] => {
+  const folder = phoneFolder(path)
+  if (!folder.exists) return []
+  return folder.list().flatMap((entry) =>
+    entry instanceof Directory
+      ? filesBelow(childPath(path, entry.name))
+      : {
+          path: childPath(path, entry.name),
+          sizeBytes: entry.size,
+          modifiedAt: entry.lastModified ?? 0,
+        },
+  )
+}
+
+const remove = async (path: StoredPath): Promise<void> => {
+  const folder = phoneFolder(path)
+  if (folder.exists) return folder.delete()
+  const file = phoneFile(path)
+  if (file.exists) file.delete()
+}
+
+export const fileStore: FileStore = {
+  openWriter,
+  writeAll: async (path, bytes) => writeWhole(await openWriter(path), bytes),
+  readAll: async (path) => writtenFile(path)?.bytes() ?? null,
+  addressOf: async (path) => {
+    const file = writtenFile(path)
+    return file && { uri: file.uri, release: () => undefined }
+  },
+  list: async (folder) => filesBelow(folder),
+  remove,
+}

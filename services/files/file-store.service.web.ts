@@ -1,0 +1,106 @@
+/// <reference lib="dom.asynciterable" />
+import type {
+  FileStore,
+  FileWriter,
+  StoredEntry,
+  StoredPath,
+} from '@/@types/files'
+import { childPath, writeWhole } from '@/utils/stored-file.helpers'
+
+const namesIn = (path: StoredPath): string[] => path.split('/').filter(Boolean)
+
+const nullIfMissing = (error: unknown): null => {
+  if (error instanceof DOMException && error.name === 'NotFoundError')
+    return null
+  throw error
+}
+
+const folderAt = async (
+  names: string[],
+  create = false,
+): Promise<FileSystemDirectoryHandle> => {
+  let folder = await navigator.storage.getDirectory()
+  for (const name of names)
+    folder = await folder.getDirectoryHandle(name, { create })
+  return folder
+}
+
+const locate = async (
+  path: StoredPath,
+  create = false,
+): Promise<{ parent: FileSystemDirectoryHandle; name: string }> => {
+  const names = namesIn(path)
+  return {
+    parent: await folderAt(names.slice(0, -1), create),
+    name: names[names.length - 1],
+  }
+}
+
+const remove = async (path: StoredPath): Promise<void> => {
+  await locate(path)
+    .then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
+    .catch(nullIfMissing)
+}
+
+const openWriter = async (path: StoredPath): Promise<FileWriter> => {
+  const { parent, name } = await locate(path, true)
+  const handle = await parent.getFileHandle(name, { create: true })
+  const stream = await handle.createWritable()
+  return {
+    write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
+    close: () => stream.close(),
+    discard: () => stream.abort().finally(() => remove(path)),
+  }
+}
+
+/** A file is empty until its writer closes, and counts as none meanwhile. */
+const writtenFile = async (path: StoredPath): Promise<File | null> => {
+  const file = await locate(path)
+    .then(({ parent, name }) => parent.getFileHandle(name))
+    .then((handle) => handle.getFile())
+    .catch(nullIfMissing)
+  return file?.size ? file : null
+}
+
+const describeFile = async (
+  path: StoredPath,
+  handle: FileSystemFileHandle,
+): Promise<StoredEntry[]> => {
+  const file = await handle.getFile().catch(nullIfMissing)
+  return file
+    ? [{ path, sizeBytes: file.size, modifiedAt: file.lastModified }]
+    : []
+}
+
+const list = async (path: StoredPath): Promise<StoredEntry[]> => {
+  const folder = await folderAt(namesIn(path)).catch(nullIfMissing)
+  if (!folder) return []
+  const found: Promise<StoredEntry[]>[] = []
+  for await (const entry of folder.values()) {
+    const child = childPath(path, entry.name)
+    found.push(
+      entry instanceof FileSystemFileHandle
+        ? describeFile(child, entry)
+        : list(child),
+    )
+  }
+  return (await Promise.all(found)).flat()
+}
+
+export const fileStore: FileStore = {
+  openWriter,
+  writeAll: async (path, bytes) => writeWhole(await openWriter(path), bytes),
+  readAll: async (path) => {
+    const file = await writtenFile(path)
+    const bytes = await file?.arrayBuffer().catch(nullIfMissing)
+    return bytes ? new Uint8Array(bytes) : null
+  },
+  addressOf: async (path) => {
+    const file = await writtenFile(path)
+    if (!file) return null
+    const uri = URL.createObjectURL(file)
+    return { uri, release: () => URL.revokeObjectURL(uri) }
+  },
+  list,
+  remove,
+}
