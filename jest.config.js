@@ -1,5 +1,8 @@
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/__tests__/stand-ins/style-sheet.ts',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
 }
 
@@ -9,9 +12,12 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.native.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/stand-ins/register.ts'],
 })
 
 module.exports = {
+  // A first render compiles much of React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
   projects: [
     {
       ...shared,

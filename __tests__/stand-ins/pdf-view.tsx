@@ -1,0 +1,77 @@
+// Stands in for react-native-pdf's native view; the library's JavaScript runs
+// as it is. It records what each of the native view's faults would cost.
+import { useEffect, useState } from 'react'
+import { View } from 'react-native'
+
+const isSentToNative = ([name, value]) =>
+  name !== 'source' && name !== 'ref' && typeof value !== 'function'
+
+export const pdfViews = {
+  /** The views on screen now, in the order of mounting. */
+  mounted: [],
+  /** The page of every view ever mounted, from 1. */
+  mounts: [],
+  /** A change of any native prop opens the file again. */
+  reopens: 0,
+  /** Views removed while their file was still opening. */
+  cutShort: 0,
+  most: 0,
+  /** Pages, from 1, that report an error. */
+  badPages: new Set(),
+  reset() {
+    Object.assign(this, { mounts: [], reopens: 0, cutShort: 0 })
+    this.most = this.mounted.length
+    this.badPages.clear()
+  },
+  pages() {
+    return this.mounted.map((view) => view.props.page).sort((a, b) => a - b)
+  },
+}
+
+export const OPENING_MS = 30
+
+const openView = () => {
+  let timer
+  let sent
+  const view = {
+    props: null,
+    opening: false,
+    update(props) {
+      view.props = props
+      const next = JSON.stringify(Object.entries(props).filter(isSentToNative))
+      if (next === sent) return
+      if (sent) pdfViews.reopens += 1
+      sent = next
+      view.opening = true
+      clearTimeout(timer)
+      // The count reads 1 in `singlePage`, and no event follows the drawing.
+      timer = setTimeout(() => {
+        view.opening = false
+        const message = pdfViews.badPages.has(props.page)
+          ? 'error|Load pdf failed.'
+          : 'loadComplete|1|0|0|[]'
+        view.props.onChange({ nativeEvent: { message } })
+      }, OPENING_MS)
+    },
+    mount() {
+      pdfViews.mounted.push(view)
+      pdfViews.mounts.push(view.props.page)
+      pdfViews.most = Math.max(pdfViews.most, pdfViews.mounted.length)
+      return () => {
+        clearTimeout(timer)
+        if (view.opening) pdfViews.cutShort += 1
+        pdfViews.mounted.splice(pdfViews.mounted.indexOf(view), 1)
+      }
+    },
+  }
+  return view
+}
+
+const NativePdfView = (props) => {
+  const [view] = useState(openView)
+  useEffect(() => view.update(props))
+  useEffect(() => view.mount(), [view])
+  return <View testID={`pdf-view-${props.page}`} style={props.style} />
+}
+
+export default NativePdfView

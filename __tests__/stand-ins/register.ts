@@ -1,0 +1,21 @@
+// Every native module that the iOS and Android projects replace.
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+)
+// MMKV keeps its values in memory under Jest, but still imports Nitro.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: { CacheDir: '/cache' }, unlink: async () => {} },
+}))
+jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () =>
+  require('./pdf-view'),
+)
+
+require('react-native-reanimated').setUpTests()
+require('@/i18n')
