@@ -1,4 +1,5 @@
 import type { StoredPath } from '@/@types/files'
+import type { Size } from '@/@types/geometry'
 import type { Outcome } from '@/@types/outcome'
 import type {
   ByteSource,
@@ -18,13 +19,16 @@ export type Jpeg = string
  * browser asks for, take and return plain JSON.
  */
 export interface EngineCalls {
+  pageCount: (nothing: null) => number
   /** The page count, and the measures of those pages of the range that exist. */
   measure: (range: { first: number; count: number }) => {
     pageCount: number
     measures: PageMeasure[]
   }
   /** The whole page in about this many pixels. Null for a bad page. */
-  thumbnail: (request: PageAddress & { pixelCount: number }) => Jpeg | null
+  thumbnail: (
+    request: PageAddress & { pixelCount: number; size?: Size },
+  ) => Jpeg | null
   picture: (request: DrawRequest) => Jpeg | null
   bitmap: (request: DrawRequest) => ImageBitmap | null
 }
@@ -53,7 +57,11 @@ export type EngineRequest =
 export type EngineReply =
   | { kind: 'ready' }
   | { kind: 'progress' }
-  | { kind: 'done'; outcome: Outcome<unknown, SourceProblem> }
+  | {
+      kind: 'done'
+      outcome: Outcome<unknown, SourceProblem>
+      openSources: string[]
+    }
   /** The worker is of no more use. A host reports a death in the same way. */
   | { kind: 'failed'; reason: string }
 
@@ -91,4 +99,27 @@ export interface WorkerSetup {
   assets: Promise<EngineAssets>
   /** Null where there is no such file. A throw counts as an engine failure. */
   openSource: (source: string) => Promise<ByteSource | null>
+}
+
+export interface EngineFile {
+  path: StoredPath
+  password?: string
+}
+
+/** Asked whenever a worker is free: a value of `PRIORITY`, or null to drop the work. */
+export type Urgency = () => number | null
+
+export type CallProblem = SourceProblem | 'engineFailed' | 'dropped'
+
+export interface Engine {
+  call: <Name extends CallName>(
+    file: EngineFile,
+    name: Name,
+    input: CallInput<Name>,
+    urgency: Urgency,
+  ) => Promise<Outcome<CallOutput<Name>, CallProblem>>
+  /** Drops a file's calls, and resolves once no worker holds it. */
+  close: (path: StoredPath) => Promise<void>
+  /** Starts the workers ahead of the first call. */
+  warmUp: () => void
 }

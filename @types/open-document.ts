@@ -25,6 +25,13 @@ export interface OpenDocument extends PageColumn {
  */
 export interface PageSurfaceProps extends PageView {
   document: OpenDocument
-  /** Tells whether the whole page is now painted, at any resolution. */
-  onPainted: (painted: boolean) => void
+  /** Tells the `zoom` for which the whole page is now painted, or null for none. */
+  onPainted: (zoom: number | null) => void
+}
+
+/** What a platform's surface can do. A patch covers what is beyond its limits. */
+export interface SurfaceTraits {
+  maxWidth: number
+  maxPixels: number
+  isDrawnByEngine: boolean
 }

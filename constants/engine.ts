@@ -1,0 +1,16 @@
+/** The order in which waiting work gets a worker, lowest first. */
+export const PRIORITY = {
+  opening: 0,
+  visiblePreview: 1,
+  visiblePage: 2,
+  neighbourPreview: 3,
+  neighbourPage: 4,
+  thumbnail: 5,
+  background: 6,
+} as const
+
+/** A call that has run this long may no longer keep others waiting. */
+export const SLOW_AFTER_MS = 700
+
+/** A worker that is silent for this long is replaced. */
+export const STUCK_AFTER_MS = 30_000

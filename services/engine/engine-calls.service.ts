@@ -1,0 +1,67 @@
+import { fromByteArray } from 'base64-js'
+
+import type { CallInput, CallName, CallOutput, Jpeg } from '@/@types/engine'
+import type { DrawRequest, PdfDocument } from '@/@types/pdfium'
+import { pixelsAt, scaleForPixelCount } from '@/utils/page-pixels.helpers'
+
+const THUMBNAIL_QUALITY = 0.72
+const PICTURE_QUALITY = 0.92
+
+type CallHandlers = {
+  [Name in CallName]: (
+    document: PdfDocument,
+    input: CallInput<Name>,
+  ) => CallOutput<Name> | Promise<CallOutput<Name>>
+}
+
+const drawImage = (
+  document: PdfDocument,
+  request: DrawRequest,
+): ImageData | null => {
+  const drawn = document.draw(request)
+  if (!drawn.ok) return null
+  return new ImageData(drawn.value.data, drawn.value.width, drawn.value.height)
+}
+
+const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> => {
+  const canvas = new OffscreenCanvas(image.width, image.height)
+  // The hint keeps the pixels off the GPU, which would only hand them back.
+  canvas
+    .getContext('2d', { willReadFrequently: true })
+    ?.putImageData(image, 0, 0)
+  const file = await canvas.convertToBlob({ type: 'image/jpeg', quality })
+  return fromByteArray(new Uint8Array(await file.arrayBuffer()))
+}
+
+const HANDLERS: CallHandlers = {
+  pageCount: (document) => document.pageCount,
+  measure: (document, { first, count }) => {
+    const { pageCount } = document
+    const existing = Math.min(count, pageCount - first)
+    return {
+      pageCount,
+      measures: existing > 0 ? document.measure(first, existing) : [],
+    }
+  },
+  thumbnail: (document, { pixelCount, size, ...address }) => {
+    const points = size ?? document.measure(address.page, 1)[0]
+    const pixels = pixelsAt(points, scaleForPixelCount(points, pixelCount))
+    const image = drawImage(document, { ...address, pixels })
+    return image && toJpeg(image, THUMBNAIL_QUALITY)
+  },
+  picture: (document, request) => {
+    const image = drawImage(document, request)
+    return image && toJpeg(image, PICTURE_QUALITY)
+  },
+  bitmap: (document, request) => {
+    const image = drawImage(document, request)
+    return image && createImageBitmap(image)
+  },
+}
+
+/** Runs in a worker. */
+export const answerCall = async <Name extends CallName>(
+  document: PdfDocument,
+  name: Name,
+  input: CallInput<Name>,
+): Promise<CallOutput<Name>> => HANDLERS[name](document, input)

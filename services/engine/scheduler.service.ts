@@ -1,0 +1,192 @@
+import { LRUCache } from 'lru-cache'
+
+import type {
+  CallOutput,
+  CallProblem,
+  Engine,
+  EngineHost,
+} from '@/@types/engine'
+import type { StoredPath } from '@/@types/files'
+import type { Outcome } from '@/@types/outcome'
+import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
+import {
+  startSlot,
+  type WorkerSlot,
+} from '@/services/engine/worker-slot.service'
+import { refuse } from '@/utils/outcome.helpers'
+
+/**
+ * Opening is a task of its own, so the job that asked for it stays free for
+ * any worker that has the file sooner.
+ */
+type Task =
+  | { kind: 'open' | 'call'; source: string; job: Job }
+  | { kind: 'close'; source: string; job?: undefined }
+
+type Slot = WorkerSlot<Task>
+
+interface SharedFile {
+  source: string
+  /** The one worker that walks this file's page tree, which is costly. */
+  measurer?: Slot
+  awaitingClose: (() => void)[]
+}
+
+const OPEN_CALL = { name: 'pageCount', input: null } as const
+
+const runningJob = ({ task }: Slot): Job | undefined =>
+  task?.kind === 'call' ? task.job : undefined
+
+const subjectOf = ({ file, name, input }: Job): string =>
+  `${file.path}#${input && 'page' in input ? input.page : name}`
+
+/** Keeps no backlog: whenever a worker is free, it asks every call how urgent it is now. */
+export const createScheduler = (host: EngineHost): Engine => {
+  const queue = createJobQueue()
+  const files = new Map<StoredPath, SharedFile>()
+  const slowSubjects = new LRUCache<string, true>({ max: 64 })
+  let slots: Slot[] = []
+  let isUp = false
+  let isPlanned = false
+
+  const retire = (slot: Slot): void => {
+    slot.kill()
+    slots = slots.filter((other) => other !== slot)
+  }
+
+  const grow = (count: number): void => {
+    while (isUp && slots.length < Math.min(count, host.workerLimit)) {
+      slots.push(
+        startSlot<Task>(host, {
+          onChange: planSoon,
+          onDone: ({ kind, job }, outcome) => {
+            if (job && (kind === 'call' || !outcome.ok))
+              queue.finish(job, outcome)
+          },
+          onLost: (slot) => {
+            retire(slot)
+            if (slot.task?.job) queue.charge(slot.task.job)
+            if (!slot.isReady && !slots.some(({ isReady }) => isReady))
+              queue.all().forEach(queue.charge)
+          },
+        }),
+      )
+    }
+  }
+
+  const share = (path: StoredPath): SharedFile => {
+    const file = files.get(path) ?? {
+      source: host.share(path),
+      awaitingClose: [],
+    }
+    files.set(path, file)
+    return file
+  }
+
+  const releaseFiles = (): void => {
+    for (const [path, { source, awaitingClose }] of files) {
+      const holders = slots.filter(
+        ({ openSources, task }) =>
+          openSources.includes(source) || task?.source === source,
+      )
+      if (holders.length === 0) {
+        files.delete(path)
+        host.unshare(path)
+        awaitingClose.forEach((resolve) => resolve())
+      } else if (awaitingClose.length > 0) {
+        const close = { kind: 'close', source } as const
+        for (const slot of holders) if (!slot.task) slot.run(close, close)
+      }
+    }
+  }
+
+  const isSlow = (job: Job | undefined): boolean =>
+    job !== undefined && slowSubjects.has(subjectOf(job))
+
+  /** PDFium cannot be interrupted, so a slow call ends with its worker. */
+  const evictSlowCalls = (waiting: Job[]): void => {
+    for (const slot of slots) {
+      const job = runningJob(slot)
+      if (!job || !slot.isSlow) continue
+      slowSubjects.set(subjectOf(job), true)
+      if (job.urgency() === null || !queue.all().includes(job)) retire(slot)
+    }
+    const blocked = slots.filter((slot) => slot.isSlow)
+    const isStarving =
+      blocked.length >= Math.max(2, host.workerLimit) &&
+      waiting.some((job) => !isSlow(job))
+    const victim = blocked.findLast(runningJob)
+    if (isStarving && victim) retire(victim)
+  }
+
+  /** Starts a job, or a step towards it. False where it lacks only a worker. */
+  const advance = (job: Job, unclaimedOpenings: Set<Slot>): boolean => {
+    const file = share(job.file.path)
+    const { source, measurer } = file
+    const slowCount = slots.map(runningJob).filter(isSlow).length
+    if (file.awaitingClose.length > 0) return true
+    if (isSlow(job) && slowCount >= Math.max(1, host.workerLimit - 1))
+      return true
+
+    const isTied =
+      job.name === 'measure' &&
+      slots.some((slot) => slot === measurer && !slot.isSlow)
+    const free = slots.filter(
+      (slot) => slot.isReady && !slot.task && (!isTied || slot === measurer),
+    )
+    const head = { kind: 'call', source, password: job.file.password } as const
+    const holder = free.find(({ openSources }) => openSources.includes(source))
+    if (holder) {
+      if (job.name === 'measure') file.measurer = holder
+      const { name, input } = job
+      holder.run({ kind: 'call', source, job }, { ...head, name, input })
+      return true
+    }
+    for (const slot of unclaimedOpenings)
+      if (slot.task?.source === source) return unclaimedOpenings.delete(slot)
+    free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
+    return free.length > 0 || isTied
+  }
+
+  const plan = (): void => {
+    isPlanned = false
+    evictSlowCalls(queue.waiting(slots.map(runningJob)))
+    releaseFiles()
+    const waiting = queue.waiting(slots.map(runningJob))
+    if (!isUp) return
+    const openings = new Set(slots.filter(({ task }) => task?.kind === 'open'))
+    const unserved = waiting.filter((job) => !advance(job, openings))
+    grow(slots.filter(({ isReady }) => isReady).length + unserved.length)
+  }
+
+  /** Waits for the caller's other calls, so that they are ranked together. */
+  const planSoon = (): void => {
+    if (!isPlanned) queueMicrotask(plan)
+    isPlanned = true
+  }
+
+  host.watch((canRun) => {
+    isUp = canRun
+    if (!isUp) slots.forEach(retire)
+    planSoon()
+  })
+
+  return {
+    warmUp: () => grow(host.workerLimit),
+    call: (file, name, input, urgency) => {
+      planSoon()
+      return queue.add({ file, name, input, urgency }) as Promise<
+        Outcome<CallOutput<typeof name>, CallProblem>
+      >
+    },
+    close: (path) =>
+      new Promise((resolve) => {
+        for (const job of queue.all())
+          if (job.file.path === path) queue.finish(job, refuse('dropped'))
+        const file = files.get(path)
+        if (file) file.awaitingClose.push(resolve)
+        else resolve()
+        planSoon()
+      }),
+  }
+}

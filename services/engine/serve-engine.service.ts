@@ -1,0 +1,83 @@
+import { LRUCache } from 'lru-cache'
+
+import type { EngineRequest, SourceProblem, WorkerSetup } from '@/@types/engine'
+import type { Outcome } from '@/@types/outcome'
+import type { ByteSource, PdfDocument } from '@/@types/pdfium'
+import { answerCall } from '@/services/engine/engine-calls.service'
+import { startPdfium } from '@/services/pdfium/pdfium.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+
+export const OPEN_DOCUMENT_LIMIT = 3
+const PROGRESS_EVERY_MS = 200
+
+interface Opened {
+  document: PdfDocument
+  password?: string
+}
+
+/** The body of an engine worker, on a phone and in the browser alike. */
+export const serveEngine = ({
+  port,
+  assets,
+  openSource,
+}: WorkerSetup): void => {
+  const engine = assets.then(startPdfium)
+  const opened = new LRUCache<string, Opened>({
+    max: OPEN_DOCUMENT_LIMIT,
+    dispose: ({ document }) => document.close(),
+  })
+  let reportedAt = 0
+
+  const fail = (error: unknown): void =>
+    port.postMessage({ kind: 'failed', reason: String(error) })
+
+  /** Reads show that a long call, such as repairing a huge file, is not stuck. */
+  const reporting = (bytes: ByteSource): ByteSource => ({
+    size: bytes.size,
+    close: () => bytes.close(),
+    read: (offset, into) => {
+      bytes.read(offset, into)
+      if (Date.now() - reportedAt < PROGRESS_EVERY_MS) return
+      reportedAt = Date.now()
+      port.postMessage({ kind: 'progress' })
+    },
+  })
+
+  const open = async (
+    source: string,
+    password?: string,
+  ): Promise<Outcome<PdfDocument, SourceProblem>> => {
+    const known = opened.get(source)
+    if (known && known.password === password) return succeed(known.document)
+    const bytes = await openSource(source)
+    if (!bytes) return refuse('fileMissing')
+    const outcome = (await engine).open(reporting(bytes), password)
+    if (outcome.ok) opened.set(source, { document: outcome.value, password })
+    return outcome
+  }
+
+  const answer = async (
+    request: EngineRequest,
+  ): Promise<Outcome<unknown, SourceProblem>> => {
+    if (request.kind === 'close') return succeed(opened.delete(request.source))
+    const document = await open(request.source, request.password)
+    if (!document.ok) return document
+    return succeed(
+      await answerCall(document.value, request.name, request.input),
+    )
+  }
+
+  port.onmessage = async ({ data: request }) => {
+    reportedAt = Date.now()
+    try {
+      const outcome = await answer(request)
+      const value = outcome.ok ? outcome.value : null
+      const transfer = value instanceof ImageBitmap ? [value] : []
+      const openSources = [...opened.keys()]
+      port.postMessage({ kind: 'done', outcome, openSources }, { transfer })
+    } catch (error) {
+      fail(error)
+    }
+  }
+  engine.then(() => port.postMessage({ kind: 'ready' }), fail)
+}
