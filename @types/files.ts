@@ -24,17 +24,41 @@ export interface PictureAddress {
   release: () => void
 }
 
-/** The phone's file system and the browser's. Writing makes missing folders. */
+/**
+ * The phone's file system and the browser's. Writing makes missing folders, and
+ * reading takes an empty file for a missing one.
+ */
 export interface FileStore {
   openWriter: (path: StoredPath) => Promise<FileWriter>
   /** For small files only. */
   writeAll: (path: StoredPath, bytes: Uint8Array) => Promise<void>
   /** For small files only. Null where there is no such file. */
   readAll: (path: StoredPath) => Promise<Uint8Array | null>
+  /** Up to `length` bytes from the start. None where there is no such file. */
+  readStart: (path: StoredPath, length: number) => Promise<Uint8Array>
   /** Null where there is no such file. */
   addressOf: (path: StoredPath) => Promise<PictureAddress | null>
   /** Every file at any depth below a folder. */
   list: (folder: StoredPath) => Promise<StoredEntry[]>
   /** Removes a file, or a folder with its contents. A missing one is fine. */
   remove: (path: StoredPath) => Promise<void>
+  /** Whether a write failed for lack of room. Ask before removing what it left. */
+  ranOutOfRoom: (error: unknown) => boolean
+  /** Asks the system never to evict the user's files. */
+  askToKeep: () => void
 }
+
+export interface Transfer {
+  signal: AbortSignal
+  /** Receives the number of bytes written so far. */
+  onProgress: (bytes: number) => void
+}
+
+/**
+ * Puts a file's bytes at a fresh path and returns their number. It throws on a
+ * failure, may stop early on a cancel, and leaves the clearing up to its caller.
+ */
+export type FileSource = (
+  path: StoredPath,
+  transfer: Transfer,
+) => Promise<number>

@@ -4,15 +4,18 @@ import 'react-native-gesture-handler/jestSetup'
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 )
+jest.mock('expo-crypto', () => require('node:crypto'))
 // MMKV keeps its values in memory under Jest, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 )
-jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { CacheDir: '/cache' }, unlink: async () => {} },
-}))
+jest.mock('react-native-blob-util', () => require('./blob-util'))
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
+  require('./expo-file-system'),
+)
+afterAll(require('./expo-file-system').removeDisk)
 jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () =>
   require('./pdf-view'),
 )

@@ -1,4 +1,4 @@
-import { Directory, type File, FileMode } from 'expo-file-system'
+import { Directory, type File, FileMode, Paths } from 'expo-file-system'
 
 import type {
   FileStore,
@@ -8,6 +8,8 @@ import type {
 } from '@/@types/files'
 import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
 import { childPath, writeWhole } from '@/utils/stored-file.helpers'
+
+const NEARLY_FULL_BYTES = 64 * 2 ** 20
 
 const openWriter = async (path: StoredPath): Promise<FileWriter> => {
   const file = phoneFile(path)
@@ -57,10 +59,24 @@ export const fileStore: FileStore = {
   openWriter,
   writeAll: async (path, bytes) => writeWhole(await openWriter(path), bytes),
   readAll: async (path) => writtenFile(path)?.bytes() ?? null,
+  readStart: async (path, length) => {
+    const handle = writtenFile(path)?.open(FileMode.ReadOnly)
+    try {
+      return handle?.readBytes(length) ?? new Uint8Array()
+    } finally {
+      handle?.close()
+    }
+  },
   addressOf: async (path) => {
     const file = writtenFile(path)
     return file && { uri: file.uri, release: () => undefined }
   },
   list: async (folder) => filesBelow(folder),
   remove,
+  // Android names the cause. iOS gives only a sentence in the user's language.
+  ranOutOfRoom: (error) =>
+    /ENOSPC|No space left/.test(String(error)) ||
+    Paths.availableDiskSpace < NEARLY_FULL_BYTES,
+  // A phone never evicts an app's documents.
+  askToKeep: () => undefined,
 }

@@ -5,36 +5,14 @@ import type {
   StoredEntry,
   StoredPath,
 } from '@/@types/files'
+import {
+  createFile,
+  folderAt,
+  locate,
+  namesIn,
+  nullIfMissing,
+} from '@/services/files/opfs.service'
 import { childPath, writeWhole } from '@/utils/stored-file.helpers'
-
-const namesIn = (path: StoredPath): string[] => path.split('/').filter(Boolean)
-
-const nullIfMissing = (error: unknown): null => {
-  if (error instanceof DOMException && error.name === 'NotFoundError')
-    return null
-  throw error
-}
-
-const folderAt = async (
-  names: string[],
-  create = false,
-): Promise<FileSystemDirectoryHandle> => {
-  let folder = await navigator.storage.getDirectory()
-  for (const name of names)
-    folder = await folder.getDirectoryHandle(name, { create })
-  return folder
-}
-
-const locate = async (
-  path: StoredPath,
-  create = false,
-): Promise<{ parent: FileSystemDirectoryHandle; name: string }> => {
-  const names = namesIn(path)
-  return {
-    parent: await folderAt(names.slice(0, -1), create),
-    name: names[names.length - 1],
-  }
-}
 
 const remove = async (path: StoredPath): Promise<void> => {
   await locate(path)
@@ -43,9 +21,7 @@ const remove = async (path: StoredPath): Promise<void> => {
 }
 
 const openWriter = async (path: StoredPath): Promise<FileWriter> => {
-  const { parent, name } = await locate(path, true)
-  const handle = await parent.getFileHandle(name, { create: true })
-  const stream = await handle.createWritable()
+  const stream = await (await createFile(path)).createWritable()
   return {
     write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
     close: () => stream.close(),
@@ -95,6 +71,10 @@ export const fileStore: FileStore = {
     const bytes = await file?.arrayBuffer().catch(nullIfMissing)
     return bytes ? new Uint8Array(bytes) : null
   },
+  readStart: async (path, length) => {
+    const file = (await writtenFile(path)) ?? new Blob()
+    return new Uint8Array(await file.slice(0, length).arrayBuffer())
+  },
   addressOf: async (path) => {
     const file = await writtenFile(path)
     if (!file) return null
@@ -103,4 +83,7 @@ export const fileStore: FileStore = {
   },
   list,
   remove,
+  ranOutOfRoom: (error) =>
+    error instanceof DOMException && error.name === 'QuotaExceededError',
+  askToKeep: () => void navigator.storage.persist(),
 }
