@@ -1,0 +1,7 @@
+export * from './app'
+export * from './devtools'
+export * from './fixtures'
+export * from './pen'
+export * from './reader'
+export * from './touch'
+export { expect } from '@playwright/test'
