@@ -13,6 +13,26 @@ export interface PageMeasure extends Size {
   objectNumber: number
 }
 
+/** What a page's dictionary says about its place in PDF user space. */
+export interface PageFrame {
+  /** The CropBox within the MediaBox, with y upwards. */
+  box: { left: number; bottom: number; right: number; top: number }
+  /** Clockwise, from 0 to 3. */
+  quarterTurns: number
+  /** Points for each unit of user space. */
+  userUnit: number
+}
+
+/** As in PDF: x becomes ax + cy + e, and y becomes bx + dy + f. */
+export type Matrix = [
+  a: number,
+  b: number,
+  c: number,
+  d: number,
+  e: number,
+  f: number,
+]
+
 export interface PageAddress {
   page: number
   objectNumber?: number
@@ -40,12 +60,18 @@ export interface Drawing {
   cancel: () => void
 }
 
-export type FileProblem = 'needsPassword' | 'damaged'
+export type FileProblem = 'needsPassword' | 'damaged' | 'tooLarge'
 
-/** A refusal blames the file. A throw means that the engine or a read failed. */
+/**
+ * A refusal blames the file. A throw means that the engine or a read failed,
+ * and that engine then throws on everything but `close` and `cancel`.
+ */
 export interface PdfDocument {
   pageCount: number
+  /** Stops at the last page. A bad page measures as US Letter. */
   measure: (first: number, count: number) => PageMeasure[]
+  /** From the page's user space, where its text and links lie, to page points. */
+  transformOf: (address: PageAddress) => Outcome<Matrix, 'badPage'>
   draw: (request: DrawRequest) => DrawOutcome
   startDrawing: (request: DrawRequest) => Drawing
   /** Closes the source too. */
@@ -58,11 +84,19 @@ export interface PdfEngine {
     source: ByteSource,
     password?: string,
   ) => Outcome<PdfDocument, FileProblem>
+  /**
+   * One short step of practice for an idle engine, which makes the first real
+   * page faster. Returns whether steps remain.
+   */
+  warmUp: () => boolean
   heapBytes: () => number
 }
+
+export type FallbackFont =
+  'DroidSansFallback.ttf' | 'LiberationSans-Regular.ttf'
 
 export interface EngineAssets {
   wasm: WebAssembly.Module
   /** Reads a file of `assets/fonts/` when a document first needs it. */
-  readFont: (name: string) => Uint8Array
+  readFont: (name: FallbackFont) => Uint8Array
 }

@@ -30,3 +30,17 @@ export const allocateStruct = (runtime: Runtime, fields: number[]): Pointer => {
   runtime.pdfium.HEAPU32.set(fields, pointer / 4)
   return pointer
 }
+
+/** The floats that a function writes through a pointer, or null if it fails. */
+export const readFloats = (
+  runtime: Runtime,
+  count: number,
+  write: (into: Pointer) => boolean,
+): number[] | null => {
+  const into = allocate(runtime, count * 4)
+  const floats = write(into)
+    ? Array.from(runtime.pdfium.HEAPF32.subarray(into / 4, into / 4 + count))
+    : null
+  release(runtime, into)
+  return floats
+}

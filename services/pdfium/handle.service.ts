@@ -1,0 +1,116 @@
+import type { Outcome } from '@/@types/outcome'
+import type { ByteSource, FileProblem, PageAddress } from '@/@types/pdfium'
+import {
+  type SlottedFile,
+  withoutSlots,
+  withSlots,
+} from '@/services/pdfium/page-slots.service'
+import type { RawObjects } from '@/services/pdfium/raw-objects.service'
+import {
+  allocateStruct,
+  type Pointer,
+  release,
+  type Runtime,
+} from '@/services/pdfium/runtime.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+
+/** One opening of a file in PDFium. */
+export interface Handle {
+  document: Pointer
+  /** The form environment. 0 where the document has no form. */
+  form: Pointer
+  pageCount: number
+  /** The index by which PDFium's functions know a page. */
+  indexOf: (page: number) => number
+  /** 0 for a bad page. */
+  loadPage: (address: PageAddress) => Pointer
+  bytesRead: () => number
+  close: () => void
+}
+
+export type OpenedHandle = Outcome<Handle, FileProblem>
+
+const PASSWORD_ERROR = 4
+
+const load = (
+  runtime: Runtime,
+  file: SlottedFile,
+  password: string,
+): OpenedHandle => {
+  const { pdfium } = runtime
+  let bytesRead = 0
+  const readBlock = pdfium.addFunction(
+    (_: Pointer, offset: number, into: Pointer, length: number) => {
+      // An offset past 2 GiB arrives as a negative number.
+      file.read(offset >>> 0, pdfium.HEAPU8.subarray(into, into + length))
+      bytesRead += length
+      return 1
+    },
+    'iiiii',
+  )
+  const access = allocateStruct(runtime, [file.size, readBlock, 0])
+  const releaseAccess = (): void => {
+    release(runtime, access)
+    pdfium.removeFunction(readBlock)
+  }
+
+  const document = runtime.FPDF_LoadCustomDocument(access, password)
+  if (!document) {
+    const locked = runtime.FPDF_GetLastError() === PASSWORD_ERROR
+    releaseAccess()
+    return refuse(locked ? 'needsPassword' : 'damaged')
+  }
+  const formInfo =
+    runtime.FPDF_GetFormType(document) && runtime.PDFiumExt_OpenFormFillInfo()
+  const form =
+    formInfo && runtime.PDFiumExt_InitFormFillEnvironment(document, formInfo)
+  const pageCount = runtime.FPDF_GetPageCount(document) - file.slotCount
+  const indexOf = (page: number): number => page + file.slotCount
+  const loadObject = (objectNumber: number): Pointer =>
+    file.offer(objectNumber, () =>
+      runtime.EPDFDoc_LoadPageByObjectNumber(document, objectNumber),
+    )
+
+  return succeed({
+    document,
+    form,
+    pageCount,
+    indexOf,
+    loadPage: ({ page, objectNumber }) => {
+      if (!(page >= 0 && page < pageCount)) return 0
+      return (
+        (objectNumber && loadObject(objectNumber)) ||
+        runtime.FPDF_LoadPage(document, indexOf(page))
+      )
+    },
+    bytesRead: () => bytesRead,
+    close: () => {
+      if (form) runtime.PDFiumExt_ExitFormFillEnvironment(form)
+      if (formInfo) runtime.PDFiumExt_CloseFormFillInfo(formInfo)
+      runtime.FPDF_CloseDocument(document)
+      releaseAccess()
+    },
+  })
+}
+
+/** Opens with page slots where PDFium takes them as written, or else plainly. */
+export const openHandle = (
+  runtime: Runtime,
+  source: ByteSource,
+  objects: RawObjects | null,
+  password: string,
+): OpenedHandle => {
+  const slotted = objects && withSlots(source, objects)
+  const opened = slotted && load(runtime, slotted, password)
+  if (opened?.ok) {
+    const { document, pageCount, close } = opened.value
+    // A tree whose root is mislabelled counts as one page under a new root.
+    if (
+      pageCount > 1 &&
+      runtime.FPDF_DocumentHasValidCrossReferenceTable(document)
+    )
+      return opened
+    close()
+  }
+  return load(runtime, withoutSlots(source), password)
+}
