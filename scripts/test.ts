@@ -1,0 +1,36 @@
+import { runProgram } from './run-program'
+import { installSystemPackages } from './system-packages'
+
+// Hermes ships no compiler for Linux on Arm.
+const BYTECODE =
+  process.platform === 'linux' && process.arch !== 'x64' ? ' --no-bytecode' : ''
+
+const CHECKS: Record<string, string[]> = {
+  lint: ['eslint . --max-warnings 0'],
+  // `customize` writes the typed routes without starting Metro.
+  types: ['expo customize tsconfig.json', 'tsc --noEmit'],
+  jest: ['jest'],
+  browser: ['tsx scripts/build-web.ts', 'playwright test'],
+  phones: [
+    `expo export -p ios -p android --output-dir .cache/phones${BYTECODE}`,
+  ],
+}
+
+const passes = (check: string): boolean =>
+  CHECKS[check].every((command) => {
+    console.log(`\n[${check}] ${command}`)
+    const [program, ...args] = command.split(' ')
+    return runProgram(program, ...args)
+  })
+
+const asked = process.argv.slice(2)
+const known = Object.keys(CHECKS)
+if (!asked.every((check) => known.includes(check))) {
+  console.error(`The checks are: ${known.join(', ')}`)
+  process.exit(2)
+}
+
+installSystemPackages()
+const failed = (asked.length ? asked : known).filter((check) => !passes(check))
+console.log(failed.length ? `\nFailed: ${failed.join(', ')}` : '\nAll passed')
+process.exit(failed.length ? 1 : 0)
