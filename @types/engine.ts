@@ -20,11 +20,7 @@ export type Jpeg = string
  */
 export interface EngineCalls {
   pageCount: (nothing: null) => number
-  /** The page count, and the measures of those pages of the range that exist. */
-  measure: (range: { first: number; count: number }) => {
-    pageCount: number
-    measures: PageMeasure[]
-  }
+  measure: (range: { first: number; count: number }) => PageMeasure[]
   /** The whole page in about this many pixels. Null for a bad page. */
   thumbnail: (
     request: PageAddress & { pixelCount: number; size?: Size },

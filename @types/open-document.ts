@@ -1,5 +1,8 @@
+import type { CallProblem, EngineFile, Jpeg, Urgency } from '@/@types/engine'
+import type { Rect, Size } from '@/@types/geometry'
 import type { DocumentRecord } from '@/@types/library'
-import type { FileProblem } from '@/@types/pdfium'
+import type { Outcome } from '@/@types/outcome'
+import type { FileProblem, PageMeasure } from '@/@types/pdfium'
 import type { PageColumn, PageView } from '@/@types/viewport'
 
 export type OpenProblem = FileProblem | 'fileMissing' | 'engineFailed'
@@ -10,10 +13,24 @@ export interface OpenOptions {
   page: number
 }
 
+export type PageProblem = CallProblem | 'badPage'
+
+/** What it takes to ask the engine about a page. */
+export interface PageFinder {
+  file: EngineFile
+  /** A page's exact size and its object number: known, stored or measured now. */
+  locate: (
+    page: number,
+    urgency: Urgency,
+  ) => Promise<Outcome<PageMeasure, CallProblem>>
+}
+
 /** One holder's use of a document. Holders of the same file share its state. */
-export interface OpenDocument extends PageColumn {
+export interface OpenDocument extends PageColumn, PageFinder {
   record: DocumentRecord
   password?: string
+  /** Says where the reader is. Measuring spreads from there, and a reopen starts there. */
+  attend: (page: number) => void
   /** Starts on the pages that a view of this height would show, ahead of a jump. */
   prepare: (page: number, zoom: number, viewHeight: number) => void
   release: () => void
@@ -34,4 +51,26 @@ export interface SurfaceTraits {
   maxWidth: number
   maxPixels: number
   isDrawnByEngine: boolean
+}
+
+/** A part of a page, in the pixels that the whole page has at `scale`. */
+export interface Tile {
+  page: number
+  /** Device pixels for each page point. */
+  scale: number
+  pixels: Size
+  clip: Rect
+}
+
+/** A bitmap in the browser, a JPEG on a phone. */
+export type TileImage = ImageBitmap | Jpeg
+
+export interface DrawnTile extends Tile {
+  key: string
+  image: TileImage
+}
+
+export interface TileViewProps {
+  tile: DrawnTile
+  onShown: (key: string) => void
 }

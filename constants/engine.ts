@@ -14,3 +14,6 @@ export const SLOW_AFTER_MS = 700
 
 /** A worker that is silent for this long is replaced. */
 export const STUCK_AFTER_MS = 30_000
+
+/** A page on screen asks again after an engine failure, waiting twice as long each time. */
+export const RETRY_AFTER_MS = 1000

@@ -35,16 +35,10 @@ const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> => {
 
 const HANDLERS: CallHandlers = {
   pageCount: (document) => document.pageCount,
-  measure: (document, { first, count }) => {
-    const { pageCount } = document
-    const existing = Math.min(count, pageCount - first)
-    return {
-      pageCount,
-      measures: existing > 0 ? document.measure(first, existing) : [],
-    }
-  },
+  measure: (document, { first, count }) => document.measure(first, count),
   thumbnail: (document, { pixelCount, size, ...address }) => {
-    const points = size ?? document.measure(address.page, 1)[0]
+    const points = size ?? document.measure(address.page, 1).at(0)
+    if (!points) return null
     const pixels = pixelsAt(points, scaleForPixelCount(points, pixelCount))
     const image = drawImage(document, { ...address, pixels })
     return image && toJpeg(image, THUMBNAIL_QUALITY)

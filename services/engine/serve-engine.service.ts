@@ -7,8 +7,9 @@ import { answerCall } from '@/services/engine/engine-calls.service'
 import { startPdfium } from '@/services/pdfium/pdfium.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
-export const OPEN_DOCUMENT_LIMIT = 3
+const OPEN_DOCUMENT_LIMIT = 3
 const PROGRESS_EVERY_MS = 200
+const PRACTICE_AFTER_MS = 20
 
 interface Opened {
   document: PdfDocument
@@ -27,6 +28,7 @@ export const serveEngine = ({
     dispose: ({ document }) => document.close(),
   })
   let reportedAt = 0
+  let hasWorked = false
 
   const fail = (error: unknown): void =>
     port.postMessage({ kind: 'failed', reason: String(error) })
@@ -67,7 +69,14 @@ export const serveEngine = ({
     )
   }
 
+  /** Practice fills the time until the first request, which ends it. */
+  const practise = async (): Promise<void> => {
+    if (!hasWorked && (await engine).warmUp())
+      setTimeout(() => practise().catch(fail))
+  }
+
   port.onmessage = async ({ data: request }) => {
+    hasWorked = true
     reportedAt = Date.now()
     try {
       const outcome = await answer(request)
@@ -79,5 +88,8 @@ export const serveEngine = ({
       fail(error)
     }
   }
-  engine.then(() => port.postMessage({ kind: 'ready' }), fail)
+  engine.then(() => {
+    port.postMessage({ kind: 'ready' })
+    setTimeout(() => practise().catch(fail), PRACTICE_AFTER_MS)
+  }, fail)
 }

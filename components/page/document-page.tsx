@@ -1,0 +1,75 @@
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react'
+import { PixelRatio, StyleSheet, View } from 'react-native'
+
+import type { OpenDocument } from '@/@types/open-document'
+import type { PageView } from '@/@types/viewport'
+import { PageNote } from '@/components/page/page-note'
+import { PagePatch } from '@/components/page/page-patch'
+import { PageSurface } from '@/components/page/page-surface'
+import { ThumbnailImage } from '@/components/page/thumbnail-image'
+import { PRIORITY } from '@/constants/engine'
+import { useThumbnail } from '@/hooks/use-thumbnail'
+import { needsPatch } from '@/utils/tiles.helpers'
+
+type DocumentPageProps = PropsWithChildren<
+  PageView & { document: OpenDocument }
+>
+
+const styles = StyleSheet.create({
+  paper: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: 'white',
+  },
+})
+
+/** One page, from the paper up: preview, sharp surface, patch, then the children. Key it by page. */
+export const DocumentPage = ({
+  children,
+  ...view
+}: DocumentPageProps): ReactElement => {
+  const { document, page, size, zoom, visible } = view
+  const [hasPreview, setHasPreview] = useState(false)
+  const [surfaceZoom, setSurfaceZoom] = useState<number | null>(null)
+  const [patchZoom, setPatchZoom] = useState<number | null>(null)
+  const { uri, problem } = useThumbnail({
+    ...document.file,
+    page,
+    priority: visible ? PRIORITY.visiblePreview : PRIORITY.neighbourPreview,
+  })
+  useEffect(() => {
+    if (visible) document.attend(page)
+  }, [document, page, visible])
+
+  const isDrawable = problem === undefined || problem === 'engineFailed'
+  const isPatched = needsPatch(size, zoom * PixelRatio.get())
+  const isBlank = !hasPreview && surfaceZoom === null
+  const isSharp = (isPatched ? patchZoom : surfaceZoom) === zoom
+  const state = isSharp ? 'sharp' : isBlank ? 'empty' : 'preview'
+
+  return (
+    <View testID={`page-${page + 1}`} dataSet={{ state }} style={styles.paper}>
+      {(isBlank || !isDrawable) && (
+        <PageNote page={page} zoom={zoom} problem={problem} />
+      )}
+      {uri && (
+        <ThumbnailImage
+          uri={uri}
+          contentFit='fill'
+          onLoad={() => setHasPreview(true)}
+        />
+      )}
+      {isDrawable && <PageSurface {...view} onPainted={setSurfaceZoom} />}
+      {isDrawable && isPatched && (
+        <PagePatch {...view} onPainted={setPatchZoom} />
+      )}
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,34 @@
+import { type ReactElement, useMemo } from 'react'
+import { PixelRatio } from 'react-native'
+
+import type { PageSurfaceProps } from '@/@types/open-document'
+import { TileLayer } from '@/components/page/tile-layer'
+import { PRIORITY } from '@/constants/engine'
+import { patchTiles } from '@/utils/tiles.helpers'
+
+/** Sharp pixels for just the part on screen, where the whole page is too large to draw. */
+export const PagePatch = ({
+  document,
+  page,
+  size,
+  zoom,
+  hurried,
+  area,
+  onPainted,
+}: PageSurfaceProps): ReactElement => {
+  const scale = zoom * PixelRatio.get()
+  const tiles = useMemo(
+    () => (area ? patchTiles(page, size, scale, area) : []),
+    [page, size, scale, area],
+  )
+  return (
+    <TileLayer
+      finder={document}
+      tiles={tiles}
+      priority={hurried ? null : PRIORITY.visiblePage}
+      area={area}
+      zoom={zoom}
+      onPainted={onPainted}
+    />
+  )
+}

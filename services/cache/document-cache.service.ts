@@ -1,0 +1,115 @@
+import { LRUCache } from 'lru-cache'
+
+import type { PictureAddress, StoredPath } from '@/@types/files'
+import { fileStore } from '@/services/files/file-store.service'
+import { recordTable } from '@/services/storage/key-value.service'
+
+const ROOT = 'cache/documents'
+const SHELF_LIMIT = 3000
+const BYTE_LIMIT = 192 * 2 ** 20
+
+/**
+ * Something made from one version of a file. Entries of one shelf share a
+ * folder and are evicted together, so a shelf should stay below a few megabytes.
+ */
+export interface CacheEntry {
+  file: StoredPath
+  shelf: string
+  name: string
+}
+
+export interface DocumentCache {
+  /** Answers without touching the disk. The system may still have removed the entry. */
+  has: (entry: CacheEntry) => boolean
+  read: (entry: CacheEntry) => Promise<Uint8Array | null>
+  addressOf: (entry: CacheEntry) => Promise<PictureAddress | null>
+  /** Never fails: what does not fit on the disk is made again when needed. */
+  write: (entry: CacheEntry, bytes: Uint8Array) => Promise<void>
+  drop: (file: StoredPath) => Promise<void>
+  clear: () => Promise<void>
+  sizeBytes: () => number
+}
+
+interface Shelf {
+  writtenAt: number
+  bytesByName: Record<string, number>
+}
+
+const folderOf = (file: StoredPath): string => file.replace(/^library\//, '')
+const idOf = ({ file, shelf }: CacheEntry): string =>
+  `${folderOf(file)}/${shelf}`
+const pathOf = (entry: CacheEntry): StoredPath =>
+  `${ROOT}/${idOf(entry)}/${entry.name}`
+
+/** A ledger in MMKV counts the files, since listing thousands would stall a scroll. */
+export const createDocumentCache = (byteLimit: number): DocumentCache => {
+  const ledger = recordTable<Shelf>('cache')
+  let loaded: LRUCache<string, Shelf> | undefined
+  let lastChange = Promise.resolve()
+
+  /** In order, so that no write outlives the removal that follows it. */
+  const change = (step: () => Promise<void>): Promise<void> =>
+    (lastChange = lastChange.then(step).catch(() => {}))
+
+  const shelves = (): LRUCache<string, Shelf> => {
+    if (loaded) return loaded
+    loaded = new LRUCache<string, Shelf>({
+      max: SHELF_LIMIT,
+      maxSize: byteLimit,
+      sizeCalculation: ({ bytesByName }) =>
+        Object.values(bytesByName).reduce((sum, bytes) => sum + bytes) || 1,
+      dispose: (_shelf, id, reason) => {
+        if (reason === 'set') return
+        ledger.remove(id)
+        void change(() => fileStore.remove(`${ROOT}/${id}`))
+      },
+    })
+    const stored = Object.entries(ledger.all())
+    stored.sort(([, a], [, b]) => a.writtenAt - b.writtenAt)
+    for (const [id, shelf] of stored) loaded.set(id, shelf)
+    return loaded
+  }
+
+  const has = (entry: CacheEntry): boolean =>
+    ledger.get(idOf(entry))?.bytesByName[entry.name] !== undefined
+
+  const removeFolder = (prefix: string): Promise<void> =>
+    change(() => {
+      for (const id of [...shelves().keys()])
+        if (id.startsWith(prefix)) shelves().delete(id)
+      return fileStore.remove(`${ROOT}/${prefix}`)
+    })
+
+  const store = async (entry: CacheEntry, bytes: Uint8Array): Promise<void> => {
+    // The file comes first, so the ledger never lists one that a crash cut short.
+    await fileStore.writeAll(pathOf(entry), bytes)
+    const id = idOf(entry)
+    const shelf = {
+      writtenAt: Date.now(),
+      bytesByName: {
+        ...shelves().get(id)?.bytesByName,
+        [entry.name]: bytes.length,
+      },
+    }
+    ledger.put(id, shelf)
+    shelves().set(id, shelf)
+  }
+
+  return {
+    has,
+    read: async (entry) =>
+      has(entry) ? fileStore.readAll(pathOf(entry)).catch(() => null) : null,
+    addressOf: async (entry) =>
+      has(entry) ? fileStore.addressOf(pathOf(entry)).catch(() => null) : null,
+    write: (entry, bytes) =>
+      change(() =>
+        store(entry, bytes).catch(() => fileStore.remove(pathOf(entry))),
+      ),
+    drop: (file) => removeFolder(`${folderOf(file)}/`),
+    clear: () => removeFolder(''),
+    sizeBytes: () => shelves().calculatedSize,
+  }
+}
+
+/** Page sizes, thumbnails and whatever else can be made again from a file. */
+export const documentCache = createDocumentCache(BYTE_LIMIT)

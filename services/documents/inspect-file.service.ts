@@ -1,0 +1,41 @@
+import type { StoredPath } from '@/@types/files'
+import type { Outcome } from '@/@types/outcome'
+import { PRIORITY } from '@/constants/engine'
+import { documentCache } from '@/services/cache/document-cache.service'
+import { forgetLastPlace } from '@/services/cache/last-place.service'
+import { findSurvey } from '@/services/documents/open-files.service'
+import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
+import { engine } from '@/services/engine/engine.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+
+export interface FileFacts {
+  pageCount: number | null
+  isProtected: boolean
+}
+
+export const inspectFile = async (
+  path: StoredPath,
+): Promise<Outcome<FileFacts, 'damaged' | 'tooLarge' | 'engineFailed'>> => {
+  const counted = await engine.call(
+    { path },
+    'pageCount',
+    null,
+    () => PRIORITY.opening,
+  )
+  if (counted.ok)
+    return succeed({ pageCount: counted.value, isProtected: false })
+  if (counted.problem === 'needsPassword')
+    return succeed({ pageCount: null, isProtected: true })
+  if (counted.problem === 'damaged' || counted.problem === 'tooLarge')
+    return refuse(counted.problem)
+  return refuse('engineFailed')
+}
+
+/** Closes a file in the engine, so that it can be deleted, and drops all that was made from it. */
+export const forgetFile = async (path: StoredPath): Promise<void> => {
+  findSurvey(path)?.stop()
+  await engine.close(path)
+  forgetRecentThumbnails(path)
+  forgetLastPlace(path)
+  await documentCache.drop(path)
+}

@@ -1,0 +1,36 @@
+import type { CallProblem, Urgency } from '@/@types/engine'
+import type { DocumentRecord } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
+import {
+  amendDocument,
+  findDocument,
+} from '@/controllers/stores/documents.store'
+import { engine } from '@/services/engine/engine.service'
+
+const noteOnRecord = (
+  { id, fileUri }: DocumentRecord,
+  outcome: Outcome<number, CallProblem>,
+): void => {
+  const stored = findDocument(id)
+  if (stored?.fileUri !== fileUri) return
+  if (outcome.ok && stored.pageCount !== outcome.value)
+    amendDocument(id, { pageCount: outcome.value })
+  if (!outcome.ok && outcome.problem === 'needsPassword' && !stored.isProtected)
+    amendDocument(id, { isProtected: true })
+}
+
+/** Has the engine open a document, which also tries the password. */
+export const countPages = async (
+  record: DocumentRecord,
+  password: string | undefined,
+  urgency: Urgency,
+): Promise<Outcome<number, CallProblem>> => {
+  const file = { path: record.fileUri, password }
+  const outcome = await engine.call(file, 'pageCount', null, urgency)
+  try {
+    noteOnRecord(record, outcome)
+  } catch {
+    // A full store must not keep a document from opening.
+  }
+  return outcome
+}

@@ -1,0 +1,171 @@
+import type { CallProblem, EngineFile, Urgency } from '@/@types/engine'
+import type { PageFinder } from '@/@types/open-document'
+import type { Outcome } from '@/@types/outcome'
+import type { PageColumn } from '@/@types/viewport'
+import { PRIORITY } from '@/constants/engine'
+import {
+  type CacheEntry,
+  documentCache,
+} from '@/services/cache/document-cache.service'
+import {
+  findLastPlace,
+  noteLastPlace,
+} from '@/services/cache/last-place.service'
+import { engine } from '@/services/engine/engine.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import {
+  BLOCK_PAGES,
+  createPageTable,
+  flattenMeasures,
+  runAround,
+} from '@/utils/page-table.helpers'
+import { createSharedWork } from '@/utils/shared-work.helpers'
+
+const URGENT_BATCH = 8
+const BACKGROUND_BATCH = 128
+const NOTED_EACH_SIDE = 12
+const SETTLE_MS = 300
+
+/** Learns the size of every page of one open file, and keeps it for the next time. */
+export interface PageSurvey extends PageColumn, PageFinder {
+  isMeasured: (page: number) => boolean
+  attend: (page: number) => void
+  /** Stops measuring, and stores what has been learned. */
+  stop: () => void
+}
+
+export const startSurvey = (
+  file: EngineFile,
+  pageCount: number,
+): PageSurvey => {
+  const isCached = file.password === undefined
+  const table = createPageTable()
+  const listeners = new Set<() => void>()
+  const restoredBlocks = new Map<number, Promise<void>>()
+  const unsavedBlocks = new Set<number>()
+  const joinBatch = createSharedWork<Outcome<unknown, CallProblem>>()
+  let focus: number | undefined
+  let settleTimer: ReturnType<typeof setTimeout> | undefined
+  let isSweeping = false
+  let isStopped = false
+
+  const learn = (first: number, values: ArrayLike<number>): void => {
+    if (table.put(first, values)) listeners.forEach((listener) => listener())
+  }
+
+  const entryOf = (first: number): CacheEntry => ({
+    file: file.path,
+    shelf: 'sizes',
+    name: String(first),
+  })
+
+  const restoreBlock = (page: number): Promise<void> => {
+    const { first } = runAround(page, BLOCK_PAGES, pageCount)
+    const restored =
+      restoredBlocks.get(first) ??
+      documentCache.read(entryOf(first)).then((bytes) => {
+        if (bytes && bytes.length % Float64Array.BYTES_PER_ELEMENT === 0)
+          learn(first, new Float64Array(new Uint8Array(bytes).buffer))
+      })
+    restoredBlocks.set(first, restored)
+    return restored
+  }
+
+  const saveBlock = (first: number): void => {
+    const { count } = runAround(first, BLOCK_PAGES, pageCount)
+    const bytes = new Uint8Array(table.slice(first, count).buffer)
+    unsavedBlocks.delete(first)
+    void documentCache.write(entryOf(first), bytes)
+  }
+
+  const measureAround = async (
+    page: number,
+    length: number,
+    urgency: Urgency,
+  ): Promise<Outcome<unknown, CallProblem>> => {
+    const batch = runAround(page, length, pageCount)
+    await restoreBlock(page)
+    if (table.isMeasured(batch.first, batch.count)) return succeed(null)
+    const measured = await engine.call(file, 'measure', batch, urgency)
+    if (!measured.ok) return measured
+    learn(batch.first, flattenMeasures(measured.value))
+    if (isCached && !isStopped) {
+      const block = runAround(page, BLOCK_PAGES, pageCount)
+      unsavedBlocks.add(block.first)
+      if (table.isMeasured(block.first, block.count)) saveBlock(block.first)
+    }
+    return measured
+  }
+
+  const sweep = async (): Promise<void> => {
+    const starts = Array.from(
+      { length: Math.ceil(pageCount / BACKGROUND_BATCH) },
+      (_, index) => index * BACKGROUND_BATCH,
+    )
+    let sortedFor: number | undefined
+    isSweeping = true
+    while (isSweeping && !isStopped && starts.length > 0) {
+      if (sortedFor !== focus) {
+        const centre = (focus ?? 0) - BACKGROUND_BATCH / 2
+        starts.sort((a, b) => Math.abs(b - centre) - Math.abs(a - centre))
+        sortedFor = focus
+      }
+      const outcome = await measureAround(
+        starts.pop() ?? 0,
+        BACKGROUND_BATCH,
+        () => (isStopped ? null : PRIORITY.background),
+      )
+      // After a failure, the reader's next move starts the sweep again.
+      isSweeping = outcome.ok
+    }
+  }
+
+  const notePlace = (): void => {
+    if (!isCached || focus === undefined) return
+    const first = Math.max(0, focus - NOTED_EACH_SIDE)
+    const values = table.slice(first, 2 * NOTED_EACH_SIDE + 1)
+    noteLastPlace(file.path, first, [...values])
+  }
+
+  const lastPlace = findLastPlace(file.path)
+  if (lastPlace) table.put(lastPlace.first, lastPlace.values)
+
+  return {
+    file,
+    pageCount,
+    sizeOf: table.sizeOf,
+    isMeasured: (page) => table.isMeasured(page, 1),
+    onSizesChanged: (listener) => {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+    locate: async (page, urgency) => {
+      if (!table.isMeasured(page, 1)) {
+        const outcome = await joinBatch(
+          Math.floor(page / URGENT_BATCH),
+          urgency,
+          (joint) => measureAround(page, URGENT_BATCH, joint),
+        )
+        if (!outcome.ok) return outcome
+      }
+      const measure = table.measureOf(page)
+      return measure ? succeed(measure) : refuse('damaged')
+    },
+    attend: (page) => {
+      if (isStopped) return
+      focus = page
+      settleTimer ??= setTimeout(() => {
+        settleTimer = undefined
+        notePlace()
+        if (!isSweeping) void sweep()
+      }, SETTLE_MS)
+    },
+    stop: () => {
+      if (isStopped) return
+      isStopped = true
+      clearTimeout(settleTimer)
+      notePlace()
+      unsavedBlocks.forEach(saveBlock)
+    },
+  }
+}

@@ -1,0 +1,80 @@
+import { toByteArray } from 'base64-js'
+import { LRUCache } from 'lru-cache'
+
+import type { EngineFile, Jpeg, Urgency } from '@/@types/engine'
+import type { PictureAddress, StoredPath } from '@/@types/files'
+import type { PageProblem } from '@/@types/open-document'
+import type { Outcome } from '@/@types/outcome'
+import {
+  type CacheEntry,
+  documentCache,
+} from '@/services/cache/document-cache.service'
+import { findSurvey } from '@/services/documents/open-files.service'
+import { engine } from '@/services/engine/engine.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import { jpegUri } from '@/utils/page-pixels.helpers'
+import { createSharedWork } from '@/utils/shared-work.helpers'
+
+/** A Letter page comes out 360 pixels wide. */
+const PIXEL_COUNT = 168_000
+const PAGES_ON_A_SHELF = 64
+
+const recent = new LRUCache<string, Jpeg>({ max: 48 })
+const joinDrawing = createSharedWork<Outcome<Jpeg, PageProblem>>()
+
+const keyOf = (path: StoredPath, page: number): string => `${path}#${page}`
+
+const entryOf = (path: StoredPath, page: number): CacheEntry => ({
+  file: path,
+  shelf: `thumbnails-${Math.floor(page / PAGES_ON_A_SHELF)}`,
+  name: `${page}.jpg`,
+})
+
+const inMemory = (jpeg: Jpeg): PictureAddress => ({
+  uri: jpegUri(jpeg),
+  release: () => {},
+})
+
+const draw = async (
+  file: EngineFile,
+  page: number,
+  urgency: Urgency,
+): Promise<Outcome<Jpeg, PageProblem>> => {
+  const located = await findSurvey(file.path)?.locate(page, urgency)
+  if (located?.ok === false) return located
+  const size = located?.value
+  const drawn = await engine.call(
+    file,
+    'thumbnail',
+    { page, objectNumber: size?.objectNumber, size, pixelCount: PIXEL_COUNT },
+    urgency,
+  )
+  if (!drawn.ok) return drawn
+  if (drawn.value === null) return refuse('badPage')
+  recent.set(keyOf(file.path, page), drawn.value)
+  if (file.password === undefined)
+    void documentCache.write(entryOf(file.path, page), toByteArray(drawn.value))
+  return succeed(drawn.value)
+}
+
+/** From memory, from the disk or else from the engine. A protected file's stay in memory. */
+export const findThumbnail = async (
+  file: EngineFile,
+  page: number,
+  urgency: Urgency,
+): Promise<Outcome<PictureAddress, PageProblem>> => {
+  const key = keyOf(file.path, page)
+  const remembered = recent.get(key)
+  if (remembered) return succeed(inMemory(remembered))
+  const stored = await documentCache.addressOf(entryOf(file.path, page))
+  if (stored) return succeed(stored)
+  const drawn = await joinDrawing(key, urgency, (joint) =>
+    draw(file, page, joint),
+  )
+  return drawn.ok ? succeed(inMemory(drawn.value)) : drawn
+}
+
+export const forgetRecentThumbnails = (path: StoredPath): void => {
+  for (const key of [...recent.keys()])
+    if (key.startsWith(`${path}#`)) recent.delete(key)
+}

@@ -1,0 +1,3 @@
+import type { EngineHost } from '@/@types/engine'
+
+export const engineHost: EngineHost

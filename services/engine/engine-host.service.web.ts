@@ -1,0 +1,21 @@
+import type { EngineHost, EngineReply } from '@/@types/engine'
+
+export const engineHost: EngineHost = {
+  // Two at least, so that a slow page starves nothing.
+  workerLimit: navigator.hardwareConcurrency >= 4 ? 3 : 2,
+  startWorker: (onReply) => {
+    const worker = new Worker(
+      new URL('./browser-engine.worker', window.location.href),
+    )
+    worker.onmessage = ({ data }: MessageEvent<EngineReply>) => onReply(data)
+    worker.onerror = ({ message }) =>
+      onReply({ kind: 'failed', reason: message })
+    return {
+      post: (request) => worker.postMessage(request),
+      kill: () => worker.terminate(),
+    }
+  },
+  share: (path) => path,
+  unshare: () => {},
+  watch: (listener) => listener(true),
+}
