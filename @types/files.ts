@@ -14,8 +14,8 @@ export interface StoredEntry {
 export interface FileWriter {
   write: (chunk: Uint8Array) => Promise<void>
   close: () => Promise<void>
-  /** Stops and removes what was written. */
-  discard: () => Promise<void>
+  /** Lets go of the file after a failure, so that it can be removed. */
+  abandon: () => Promise<void>
 }
 
 /** An address that expo-image can show until `release` is called. */

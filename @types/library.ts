@@ -1,4 +1,6 @@
-import type { StoredPath } from '@/@types/files'
+import type { DocumentPickerAsset } from 'expo-document-picker'
+
+import type { FileSource, StoredPath } from '@/@types/files'
 
 export type DocumentSource = 'import' | 'link' | 'wifi' | 'webdav' | 'scan'
 
@@ -20,4 +22,41 @@ export interface DocumentRecord {
   originalDocId: string | null
   createdAt: number
   modifiedAt: number
+}
+
+/** The part of a record that changes with its file. */
+export type DocumentFile = Pick<
+  DocumentRecord,
+  'fileUri' | 'sizeBytes' | 'pageCount' | 'isProtected'
+>
+
+export type DocumentDetails = Pick<DocumentRecord, 'title' | 'source'> &
+  Partial<Pick<DocumentRecord, 'folderId' | 'remoteItemId' | 'originalDocId'>>
+
+export type ArrivalProblem =
+  'cancelled' | 'notPdf' | 'damaged' | 'tooLarge' | 'diskFull' | 'copyFailed'
+
+/** A file on its way into the Library, or one that did not get there. */
+export interface Arrival {
+  name: string
+  /** Null where the source does not say. */
+  totalBytes: number | null
+  /** Null while it waits for its turn. */
+  receivedBytes: number | null
+  problem: Exclude<ArrivalProblem, 'cancelled'> | null
+  /** Cancels it if it is still under way, and takes it off the list. */
+  dismiss: () => void
+}
+
+/** How each platform gets at the files that the system's picker returns. */
+export interface PickedFiles {
+  sourceOf: (asset: DocumentPickerAsset) => FileSource
+  /** Frees what the picker made. It never touches the original. */
+  release: (asset: DocumentPickerAsset) => void
+}
+
+/** A launch is one run of the app. Each browser tab is a launch of its own. */
+export interface Launches {
+  current: () => Promise<string>
+  running: () => Promise<string[]>
 }

@@ -1,18 +1,21 @@
-import type { FileWriter, StoredPath } from '@/@types/files'
+import type { FileStore, StoredPath } from '@/@types/files'
 
 export const childPath = (folder: StoredPath, name: string): StoredPath =>
   folder.endsWith('/') ? `${folder}${name}` : `${folder}/${name}`
 
 /** Leaves either the whole file or none. */
 export const writeWhole = async (
-  writer: FileWriter,
+  store: FileStore,
+  path: StoredPath,
   bytes: Uint8Array,
 ): Promise<void> => {
+  const writer = await store.openWriter(path)
   try {
     await writer.write(bytes)
     await writer.close()
   } catch (error) {
-    await writer.discard()
+    await writer.abandon()
+    await store.remove(path)
     throw error
   }
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand'
 
+import type { StoredPath } from '@/@types/files'
 import type { DocumentRecord } from '@/@types/library'
 import { recordTable } from '@/services/storage/key-value.service'
 
@@ -31,3 +32,7 @@ export const amendDocument = (
   const record = findDocument(id)
   if (record) saveDocument({ ...record, ...change })
 }
+
+/** Reads the stored index, which another browser tab may have added to. */
+export const isFileRecorded = (path: StoredPath): boolean =>
+  Object.values(table.all()).some(({ fileUri }) => fileUri === path)

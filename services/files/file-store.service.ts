@@ -24,7 +24,7 @@ const openWriter = async (path: StoredPath): Promise<FileWriter> => {
   return {
     write: async (chunk) => handle.writeBytes(chunk),
     close,
-    discard: () => close().finally(() => remove(path)),
+    abandon: close,
   }
 }
 
@@ -57,7 +57,7 @@ const remove = async (path: StoredPath): Promise<void> => {
 
 export const fileStore: FileStore = {
   openWriter,
-  writeAll: async (path, bytes) => writeWhole(await openWriter(path), bytes),
+  writeAll: (path, bytes) => writeWhole(fileStore, path, bytes),
   readAll: async (path) => writtenFile(path)?.bytes() ?? null,
   readStart: async (path, length) => {
     const handle = writtenFile(path)?.open(FileMode.ReadOnly)

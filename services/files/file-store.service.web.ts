@@ -25,7 +25,7 @@ const openWriter = async (path: StoredPath): Promise<FileWriter> => {
   return {
     write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
     close: () => stream.close(),
-    discard: () => stream.abort().finally(() => remove(path)),
+    abandon: () => stream.abort(),
   }
 }
 
@@ -65,7 +65,7 @@ const list = async (path: StoredPath): Promise<StoredEntry[]> => {
 
 export const fileStore: FileStore = {
   openWriter,
-  writeAll: async (path, bytes) => writeWhole(await openWriter(path), bytes),
+  writeAll: (path, bytes) => writeWhole(fileStore, path, bytes),
   readAll: async (path) => {
     const file = await writtenFile(path)
     const bytes = await file?.arrayBuffer().catch(nullIfMissing)

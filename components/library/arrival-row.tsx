@@ -1,0 +1,109 @@
+import { memo, type ReactElement, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+
+import type { Arrival } from '@/@types/library'
+import { Glyph } from '@/components/ui/glyph'
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import { useArrivalsStore } from '@/controllers/stores/arrivals.store'
+
+const WORDING = {
+  notPdf: 'cannotOpen',
+  damaged: 'cannotOpen',
+  tooLarge: 'tooLarge',
+  diskFull: 'diskFull',
+  copyFailed: 'copyFailed',
+} as const
+
+interface ProblemProps {
+  name: string
+  problem: keyof typeof WORDING
+}
+
+const Problem = ({ name, problem }: ProblemProps): ReactElement => {
+  const { t } = useTranslation()
+  const message = t(`library.arrival.${WORDING[problem]}`)
+  // The role speaks for itself only in a browser.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${message}: ${name}`),
+    [message, name],
+  )
+  return (
+    <View role='alert' className='flex-1'>
+      <Label kind='strong' tone='danger'>
+        {message}
+      </Label>
+      <Label kind='control' numberOfLines={2}>
+        {name}
+      </Label>
+      <Label kind='caption' tone='muted'>
+        {t(`library.arrival.${WORDING[problem]}Hint`)}
+      </Label>
+    </View>
+  )
+}
+
+const Progress = ({
+  name,
+  receivedBytes,
+  totalBytes,
+}: Arrival): ReactElement => {
+  const { t } = useTranslation()
+  const share = totalBytes ? Math.min(1, (receivedBytes ?? 0) / totalBytes) : 0
+  const status = (): string => {
+    if (receivedBytes === null) return t('library.arrival.waiting')
+    if (!totalBytes) return t('library.arrival.copying')
+    if (share === 1) return t('library.arrival.checking')
+    return t('library.arrival.share', { share })
+  }
+  return (
+    <View
+      accessible
+      role='progressbar'
+      aria-label={name}
+      aria-valuetext={status()}
+      className='flex-1 gap-1.5'>
+      <View className='flex-row gap-3'>
+        <Label kind='control' numberOfLines={1} className='flex-1'>
+          {name}
+        </Label>
+        <Label kind='caption' tone='muted'>
+          {status()}
+        </Label>
+      </View>
+      <View className='h-1 overflow-hidden rounded-full bg-line'>
+        <View className='h-1 bg-accent' style={{ width: `${share * 100}%` }} />
+      </View>
+    </View>
+  )
+}
+
+const Row = ({ id }: { id: string }): ReactElement | null => {
+  const { t } = useTranslation()
+  const arrival = useArrivalsStore(({ arrivals }) => arrivals[id])
+  if (!arrival) return null
+  const { name, problem, dismiss } = arrival
+  return (
+    <View
+      testID='library-arrival'
+      className='flex-row items-center gap-3 py-2 pl-4 pr-2'>
+      <Glyph
+        name={problem ? 'alert-circle-outline' : 'file-document-outline'}
+        tone={problem ? 'danger' : 'muted'}
+      />
+      {problem ? (
+        <Problem name={name} problem={problem} />
+      ) : (
+        <Progress {...arrival} />
+      )}
+      <GlyphButton
+        glyph='close'
+        label={t(`library.arrival.${problem ? 'dismiss' : 'cancel'}`, { name })}
+        onPress={dismiss}
+      />
+    </View>
+  )
+}
+
+export const ArrivalRow = memo(Row)

@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto'
+
+import type { FileSource, StoredPath, Transfer } from '@/@types/files'
+import type { ArrivalProblem, DocumentFile } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
+import { fileStore } from '@/services/files/file-store.service'
+import {
+  discardLooseFile,
+  markLoose,
+} from '@/services/library/loose-files.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import { hasPdfHeader, PDF_HEADER_SPAN } from '@/utils/pdf-file.helpers'
+
+type Received = Outcome<DocumentFile, Exclude<ArrivalProblem, 'damaged'>>
+
+/** A source for bytes that arrive as a stream. It holds one chunk at a time. */
+export const chunkSource =
+  (chunks: AsyncIterable<Uint8Array>): FileSource =>
+  async (path, { signal, onProgress }) => {
+    const writer = await fileStore.openWriter(path)
+    let written = 0
+    try {
+      for await (const chunk of chunks) {
+        if (signal.aborted) break
+        await writer.write(chunk)
+        written += chunk.length
+        onProgress(written)
+      }
+      await writer.close()
+      return written
+    } catch (error) {
+      await writer.abandon()
+      throw error
+    }
+  }
+
+const fill = async (
+  fileUri: StoredPath,
+  source: FileSource,
+  transfer: Transfer,
+): Promise<Received> => {
+  try {
+    await markLoose(fileUri)
+    transfer.onProgress(0)
+    const sizeBytes = await source(fileUri, transfer)
+    if (transfer.signal.aborted) return refuse('cancelled')
+    transfer.onProgress(sizeBytes)
+    return hasPdfHeader(await fileStore.readStart(fileUri, PDF_HEADER_SPAN))
+      ? succeed({ fileUri, sizeBytes, pageCount: null, isProtected: false })
+      : refuse('notPdf')
+  } catch (error) {
+    if (transfer.signal.aborted) return refuse('cancelled')
+    return refuse(fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed')
+  }
+}
+
+/**
+ * Brings a PDF to a fresh path, without the engine. A refusal leaves nothing
+ * behind. A received file is loose until it is recorded.
+ */
+export const receiveFile = async (
+  source: FileSource,
+  transfer: Transfer,
+): Promise<Received> => {
+  if (transfer.signal.aborted) return refuse('cancelled')
+  const path: StoredPath = `library/${randomUUID()}.pdf`
+  const received = await fill(path, source, transfer)
+  if (!received.ok) await discardLooseFile(path)
+  return received
+}

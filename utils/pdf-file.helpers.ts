@@ -1,0 +1,19 @@
+const PDF_MARK = '%PDF'
+
+/** PDFium accepts up to 1,024 bytes of anything before the mark. */
+export const PDF_HEADER_SPAN = 1024 + PDF_MARK.length
+
+export const hasPdfHeader = (start: Uint8Array): boolean =>
+  String.fromCharCode(...start.subarray(0, PDF_HEADER_SPAN)).includes(PDF_MARK)
+
+/**
+ * The name on one line and without `.pdf`, unless nothing else is there. Accents
+ * are composed as a keyboard types them, where Apple's file systems split them.
+ */
+export const titleFromFileName = (fileName: string): string => {
+  const name = fileName
+    .normalize('NFC')
+    .replace(/[\u0000-\u001f\u007f]+/g, ' ')
+    .trim()
+  return name.replace(/\.pdf$/i, '').trim() || name
+}
