@@ -1,4 +1,4 @@
-import type { Rect, Size } from '@/@types/geometry'
+import type { Point, Rect, Size } from '@/@types/geometry'
 
 /** A place in a document. It holds no screen pixels, so any pane can show it. */
 export interface Position {
@@ -38,4 +38,35 @@ export interface PageView {
    * neighbour. It is renewed before the view can leave it, unless hurried.
    */
   area: Rect | null
+}
+
+/**
+ * The pages near the reader, laid out. Offsets count from the strip's own first
+ * page, so they stay small and exact however long the document is.
+ */
+export interface Strip {
+  first: number
+  /** Each page's top in points, and one more entry for the page after them. */
+  tops: number[]
+  widths: number[]
+}
+
+/** All that places pages on the screen, as one value that changes at once. */
+export interface Scene {
+  position: Position
+  strip: Strip
+  view: Size
+}
+
+/** A point in a page's own points. It may lie outside the page. */
+export interface PagePoint extends Point {
+  page: number
+}
+
+/** The way the pages are going: 1 onwards, -1 back, 0 at rest. */
+export type Heading = -1 | 0 | 1
+
+export interface Pace {
+  heading: Heading
+  hurried: boolean
 }

@@ -1,0 +1,16 @@
+/** Points between two pages. */
+export const PAGE_GAP = 10
+
+/** Pixels of desk at each side of a fitted page. */
+export const FIT_MARGIN = 6
+
+/** Pixels that the last page can rise above the view's end, to clear the slider. */
+export const END_CLEARANCE = 150
+
+export const MAX_ZOOM = 8
+
+/** Pages mounted beyond the visible ones. */
+export const NEIGHBOURS = 2
+
+/** Pages laid out on each side of the reader. No more than these are ever visible. */
+export const STRIP_REACH = 64

@@ -1,0 +1,158 @@
+import {
+  type ComposedGesture,
+  Gesture,
+  type TouchData,
+} from 'react-native-gesture-handler'
+import { makeMutable } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+
+import type { Point } from '@/@types/geometry'
+import type { Position } from '@/@types/viewport'
+import { fling, moveBy, moveTo, type Rig } from '@/controllers/viewport/motion'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { allowedZoom, zoomed } from '@/utils/scene-moves.helpers'
+
+const SLOP = 8
+/** Two fingers that spread by less than this share only scroll. */
+const PINCH_SLACK = 0.05
+/** A drag that starts this much steeper than wide keeps to the vertical. */
+const UPRIGHT_SLOPE = 2.5
+/** Milliseconds after its last move in which a lifted finger still flings. */
+const FLING_WITHIN = 100
+const DOUBLE_TAP_TIME = 400
+const DOUBLE_TAP_REACH = 40
+
+interface Grip {
+  middle: Point
+  spread: number
+}
+
+interface Touching {
+  /** The most fingers that were down at once. */
+  fingers: number
+  start: Point
+  /** The touch stopped a fling, so it is no tap. */
+  caught: boolean
+  upright: boolean
+  movedAt: number
+  pinch: (Grip & { position: Position; jump: number }) | null
+}
+
+const UNTOUCHED: Touching = {
+  fingers: 0,
+  start: { x: 0, y: 0 },
+  caught: false,
+  upright: true,
+  movedAt: 0,
+  pinch: null,
+}
+
+const gripOf = ([one, other]: TouchData[]): Grip => {
+  'worklet'
+  return {
+    middle: { x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 },
+    spread: Math.max(Math.hypot(one.x - other.x, one.y - other.y), 1),
+  }
+}
+
+/** Counts taps itself, so that a single one never waits for a second. */
+const tapHandler = (
+  control: ViewportControl,
+): ((point: Point, time: number) => void) => {
+  let last = { x: 0, y: 0, time: 0 }
+  return (point, time) => {
+    const isSecond =
+      time - last.time < DOUBLE_TAP_TIME &&
+      Math.hypot(point.x - last.x, point.y - last.y) < DOUBLE_TAP_REACH
+    last = { ...point, time: isSecond ? 0 : time }
+    if (isSecond) control.toggleZoom(point)
+  }
+}
+
+/**
+ * Drag, fling, pinch and tap, on the UI thread. The pinch reads the drag's own
+ * touches, so that one calculation holds the page under both fingers.
+ */
+export const viewportGesture = (control: ViewportControl): ComposedGesture => {
+  const { rig } = control
+  const onTap = tapHandler(control)
+  const touching = makeMutable(UNTOUCHED)
+  const note = (change: Partial<Touching>): void => {
+    'worklet'
+    touching.set({ ...touching.get(), ...change })
+  }
+
+  const pinchTo = (grip: Grip): void => {
+    'worklet'
+    const { pinch } = touching.get()
+    const scene = rig.scene.get()
+    if (pinch?.jump !== scene.jump) {
+      note({ pinch: { ...grip, position: scene.position, jump: scene.jump } })
+      rig.pinching.set(true)
+      return
+    }
+    const from = { ...scene, position: pinch.position }
+    const ratio = grip.spread / pinch.spread
+    const zoom = allowedZoom(from, pinch.position.zoom * ratio)
+    const scale =
+      Math.abs(ratio - 1) < PINCH_SLACK
+        ? pinch.position
+        : { zoom, fitWidth: null }
+    moveTo(rig, zoomed(from, scale, pinch.middle, grip.middle).position)
+  }
+
+  const endPinch = (): void => {
+    'worklet'
+    note({ pinch: null })
+    rig.pinching.set(false)
+  }
+
+  const drag = Gesture.Pan()
+    .withTestId('viewport-drag')
+    .minDistance(SLOP)
+    .averageTouches(true)
+    .onTouchesDown(({ numberOfTouches, changedTouches, allTouches }) => {
+      if (numberOfTouches === changedTouches.length) {
+        const { x, y } = changedTouches[0]
+        const caught = rig.animation.get() !== 0
+        touching.set({ ...UNTOUCHED, start: { x, y }, caught })
+        rig.animation.set(0)
+      }
+      note({ fingers: Math.max(touching.get().fingers, numberOfTouches) })
+      endPinch()
+      if (allTouches.length === 2) pinchTo(gripOf(allTouches))
+    })
+    .onTouchesMove(({ allTouches }) => {
+      if (allTouches.length === 2 && touching.get().fingers === 2) {
+        pinchTo(gripOf(allTouches))
+      }
+    })
+    .onTouchesUp(endPinch)
+    .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
+      const { fingers, start, upright: was } = touching.get()
+      if (numberOfPointers > 1 || fingers > 2) return
+      const upright =
+        was && Math.abs(y - start.y) > UPRIGHT_SLOPE * Math.abs(x - start.x)
+      note({ upright, movedAt: Date.now() })
+      moveBy(rig, { x: upright ? 0 : -changeX, y: -changeY })
+    })
+    .onEnd(({ velocityX, velocityY }, lifted) => {
+      const { fingers, upright, movedAt } = touching.get()
+      if (!lifted || fingers > 1 || Date.now() - movedAt > FLING_WITHIN) return
+      fling(rig, { x: upright ? 0 : -velocityX / 1000, y: -velocityY / 1000 })
+    })
+    .onFinalize(endPinch)
+
+  const tap = Gesture.Tap()
+    .withTestId('viewport-tap')
+    .maxDistance(SLOP)
+    .maxDuration(350)
+    .onEnd(({ x, y }, tapped) => {
+      const { fingers, caught } = touching.get()
+      if (tapped && fingers <= 1 && !caught) {
+        scheduleOnRN(onTap, { x, y }, Date.now())
+      }
+    })
+
+  return Gesture.Simultaneous(drag, tap)
+}

@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand'
+import { shallow } from 'zustand/shallow'
+
+import type { Pace, PageColumn, PageView, Scene } from '@/@types/viewport'
+import {
+  areaInView,
+  currentPage,
+  visibleRange,
+  windowRange,
+} from '@/utils/page-window.helpers'
+
+/** What React shows of one viewport. */
+export interface Sight {
+  pages: PageView[]
+  currentPage: number
+  /** The zoom at which the view last settled. */
+  zoom: number
+}
+
+export const AT_REST: Pace = { heading: 0, hurried: false }
+
+/** Keeps the old object where nothing in it changed, so that React skips it. */
+const kept = <Value>(old: Value | undefined, fresh: Value): Value =>
+  old !== undefined && shallow(old, fresh) ? old : fresh
+
+export const sightOf = (
+  column: PageColumn,
+  scene: Scene,
+  { heading, hurried }: Pace,
+  before?: Sight,
+): Sight => {
+  const zoom = hurried && before ? before.zoom : scene.position.zoom
+  const seen = visibleRange(scene)
+  const { first, last } = windowRange(seen, heading, column.pageCount)
+
+  const viewOf = (page: number): PageView => {
+    const old = before?.pages.find((each) => each.page === page)
+    const size = kept(old?.size, column.sizeOf(page))
+    const visible = page >= seen.first && page <= seen.last
+    const wanted = visible
+      ? (areaInView(scene, page) ?? { x: 0, y: 0, ...size })
+      : null
+    const area =
+      visible && hurried && old?.area ? old.area : kept(old?.area, wanted)
+    return kept(old, { page, size, zoom, visible, hurried, area })
+  }
+
+  const pages = Array.from({ length: last - first + 1 }, (_, index) =>
+    viewOf(first + index),
+  )
+  return {
+    pages: kept(before?.pages, pages),
+    currentPage: currentPage(scene),
+    zoom,
+  }
+}
+
+export const createSightStore = (
+  column: PageColumn,
+  scene: Scene,
+): StoreApi<Sight> => createStore(() => sightOf(column, scene, AT_REST))

@@ -1,0 +1,189 @@
+import { makeMutable } from 'react-native-reanimated'
+import { scheduleOnUI } from 'react-native-worklets'
+import type { StoreApi } from 'zustand'
+import { shallow } from 'zustand/shallow'
+
+import type { Point, Size } from '@/@types/geometry'
+import type { PageColumn, Position, Scene } from '@/@types/viewport'
+import {
+  glideToZoom,
+  type LiveScene,
+  type Rig,
+} from '@/controllers/viewport/motion'
+import {
+  AT_REST,
+  createSightStore,
+  type Sight,
+  sightOf,
+} from '@/controllers/viewport/sight.store'
+import { stripAround } from '@/utils/page-strip.helpers'
+import { currentPage } from '@/utils/page-window.helpers'
+import { pointUnder } from '@/utils/scene.helpers'
+import {
+  allowedZoom,
+  fittedZoom,
+  relaid,
+  sceneAt,
+  scrolled,
+  topOfPage,
+  zoomed,
+} from '@/utils/scene-moves.helpers'
+
+/** Pages that the reader may stray from the strip's middle before it follows. */
+const STRIP_DRIFT = 12
+const DOUBLE_TAP_FACTOR = 2
+
+export interface ViewportSetup {
+  column: PageColumn
+  start: Position
+  /** A guess, so that the first render has pages. `resize` corrects it. */
+  view: Size
+  /** Hears of every jump and stop, and twice a second in motion. */
+  onPosition: (position: Position) => void
+}
+
+/** React's side of one viewport. Gestures move it through `rig`. */
+export interface ViewportControl {
+  column: PageColumn
+  rig: Rig
+  sight: StoreApi<Sight>
+  scene: () => Scene
+  goTo: (position: Position) => void
+  goToPage: (page: number) => void
+  /** Passes over a page in a slider drag, which `goToPage` ends. */
+  skim: (page: number) => void
+  scrollBy: (by: Point) => void
+  /** Sets a zoom, or fits the current page, and stays on that page. */
+  zoomTo: (zoom: number | 'fit') => void
+  /** Fits the page under a point or, if it is fitted, zooms in on that point. */
+  toggleZoom: (focus: Point) => void
+  resize: (view: Size) => void
+  /** Follows the column's sizes. Returns the way to stop. */
+  connect: () => () => void
+}
+
+export const createViewportControl = ({
+  column,
+  start,
+  view,
+  onPosition,
+}: ViewportSetup): ViewportControl => {
+  // On a phone the UI thread's scene and this copy are each briefly behind.
+  let known: LiveScene = { ...sceneAt(column, start, view), jump: 0 }
+  let pace = AT_REST
+  let stripMiddle = known.position.page
+  // The last jump's target until the reader moves, free of this view's limits.
+  let target: Position | null = start
+  let connected = true
+  const sight = createSightStore(column, known)
+  const live = makeMutable(known)
+
+  const publish = (): void => {
+    sight.setState(sightOf(column, known, pace, sight.getState()))
+    onPosition(known.position)
+  }
+
+  const scene = (): LiveScene => {
+    const now = live.get()
+    return now.jump === known.jump ? now : known
+  }
+
+  const layOutAgain = (): boolean => {
+    stripMiddle = known.position.page
+    const strip = stripAround(column, stripMiddle)
+    const { first, tops, widths } = known.strip
+    const same =
+      first === strip.first &&
+      shallow(tops, strip.tops) &&
+      shallow(widths, strip.widths)
+    if (same) return false
+    known = { ...known, ...relaid(known, strip) }
+    live.modify((value) => {
+      'worklet'
+      return { ...value, ...relaid(value, strip) }
+    })
+    return true
+  }
+
+  const rig: Rig = {
+    scene: live,
+    animation: makeMutable(0),
+    pinching: makeMutable(false),
+    watching: makeMutable(false),
+    report: (position, reportedPace, jump) => {
+      if (!connected || jump !== known.jump) return
+      if (target && shallow(position, known.position)) return
+      target = null
+      known = { ...known, position }
+      pace = reportedPace
+      if (Math.abs(position.page - stripMiddle) > STRIP_DRIFT) layOutAgain()
+      publish()
+    },
+  }
+
+  const show = (position: Position, hurried: boolean, size: Size): void => {
+    target = position
+    known = { ...sceneAt(column, position, size), jump: known.jump + 1 }
+    stripMiddle = known.position.page
+    pace = { heading: 0, hurried }
+    rig.animation.set(0)
+    live.set(known)
+    publish()
+  }
+  const goTo = (position: Position): void => show(position, false, known.view)
+
+  const fitting = (page: number): Pick<Position, 'zoom' | 'fitWidth'> => {
+    const fitWidth = column.sizeOf(page).width
+    return { zoom: fittedZoom(known.view, fitWidth), fitWidth }
+  }
+
+  return {
+    column,
+    rig,
+    sight,
+    scene,
+    goTo,
+    goToPage: (page) => goTo(topOfPage(scene().position, page)),
+    skim: (page) => show(topOfPage(known.position, page), true, known.view),
+    scrollBy: (by) => goTo(scrolled(scene(), by).position),
+    zoomTo: (zoom) => {
+      const now = scene()
+      const page = currentPage(now)
+      const scale =
+        zoom === 'fit'
+          ? fitting(page)
+          : { zoom: allowedZoom(now, zoom), fitWidth: null }
+      const focus = { x: now.view.width / 2, y: 0 }
+      const after = zoomed(now, scale, focus, focus)
+      const strayed = currentPage(after) !== page
+      goTo(strayed ? topOfPage(after.position, page) : after.position)
+    },
+    toggleZoom: (focus) => {
+      const now = scene()
+      const fit = fitting(pointUnder(now, focus).page)
+      const zoom = allowedZoom(now, fit.zoom * DOUBLE_TAP_FACTOR)
+      const isFitted = Math.abs(now.position.zoom / fit.zoom - 1) < 0.05
+      const scale = isFitted ? { zoom, fitWidth: null } : fit
+      scheduleOnUI(glideToZoom, rig, scale, focus)
+    },
+    resize: (size) => {
+      // A screen that is covered measures nothing in the browser.
+      if (size.width * size.height === 0 || shallow(size, known.view)) return
+      show(target ?? scene().position, false, size)
+    },
+    connect: () => {
+      connected = true
+      const stop = column.onSizesChanged(() => {
+        if (layOutAgain()) publish()
+      })
+      if (layOutAgain()) publish()
+      return () => {
+        stop()
+        onPosition(scene().position)
+        rig.animation.set(0)
+        rig.pinching.set(false)
+        connected = false
+      }
+    },
+  }
+}

@@ -1,0 +1,85 @@
+import type { Rect } from '@/@types/geometry'
+import type { Heading, Scene } from '@/@types/viewport'
+import { NEIGHBOURS, PAGE_GAP } from '@/constants/viewport'
+import { clamp } from '@/utils/number.helpers'
+import { lastIn, pageAt, sizeIn } from '@/utils/page-strip.helpers'
+import { pageBox, viewTop } from '@/utils/scene.helpers'
+
+/** A large page's area grows in cells of this many pixels, a margin ahead. */
+const AREA_CELL = 256
+const AREA_MARGIN = 64
+
+export interface PageRange {
+  first: number
+  last: number
+}
+
+export const visibleRange = (scene: Scene): PageRange => {
+  'worklet'
+  const top = viewTop(scene)
+  const bottom = top + scene.view.height / scene.position.zoom
+  const first = pageAt(scene.strip, top + PAGE_GAP)
+  return { first, last: Math.max(first, pageAt(scene.strip, bottom)) }
+}
+
+/** The top page while half of it, or half a view of it, shows; then the next. */
+export const currentPage = ({ strip, position, view }: Scene): number => {
+  'worklet'
+  const { height } = sizeIn(strip, position.page)
+  const enough = Math.min(height, view.height / position.zoom) / 2
+  return height - position.offsetY >= enough
+    ? position.page
+    : Math.min(position.page + 1, lastIn(strip))
+}
+
+/** The visible pages and two more: one each side at rest, both ahead in motion. */
+export const windowRange = (
+  visible: PageRange,
+  heading: Heading,
+  pageCount: number,
+): PageRange => {
+  const span = visible.last - visible.first + NEIGHBOURS
+  const wanted = visible.first - (NEIGHBOURS * (1 - heading)) / 2
+  const first = clamp(wanted, 0, Math.max(0, pageCount - 1 - span))
+  return { first, last: Math.min(first + span, pageCount - 1) }
+}
+
+/**
+ * The part of a visible page that should be sharp, or null for all of it.
+ * A page up to about its size when fitted to the view's longer side is taken
+ * whole, so that ordinary scrolling never changes what a page is asked for.
+ */
+export const areaInView = (scene: Scene, page: number): Rect | null => {
+  'worklet'
+  const { view, strip, position } = scene
+  const box = pageBox(scene, page) as Rect
+  const side = Math.max(view.width, view.height)
+  if (box.width * box.height <= 1.5 * side * side) return null
+
+  const size = sizeIn(strip, page)
+  const cell = AREA_CELL / position.zoom
+  const from = (corner: number, limit: number): number =>
+    clamp(Math.floor((-corner - AREA_MARGIN) / AREA_CELL) * cell, 0, limit)
+  const to = (reach: number, limit: number): number =>
+    clamp(Math.ceil((reach + AREA_MARGIN) / AREA_CELL) * cell, 0, limit)
+  const x = from(box.x, size.width)
+  const y = from(box.y, size.height)
+  return {
+    x,
+    y,
+    width: to(view.width - box.x, size.width) - x,
+    height: to(view.height - box.y, size.height) - y,
+  }
+}
+
+/** Equal for two scenes that need the same from React. */
+export const sightKey = (scene: Scene, withAreas: boolean): string => {
+  'worklet'
+  const { first, last } = visibleRange(scene)
+  let key = `${first} ${last} ${currentPage(scene)}`
+  for (let page = first; withAreas && page <= last; page++) {
+    const area = areaInView(scene, page)
+    if (area) key += ` ${area.x} ${area.y} ${area.width} ${area.height}`
+  }
+  return key
+}
