@@ -50,21 +50,11 @@ export interface Pixels extends Size {
   data: Uint8ClampedArray<ArrayBuffer>
 }
 
-export type DrawOutcome = Outcome<Pixels, 'badPage'>
-
-/** A draw in steps. Other calls, and other drawings, may come between them. */
-export interface Drawing {
-  /** Works for about this long. Null means that there is more to do. */
-  advance: (sliceMs: number) => DrawOutcome | null
-  /** Gives up an unfinished drawing. Closing its document does so too. */
-  cancel: () => void
-}
-
 export type FileProblem = 'needsPassword' | 'damaged' | 'tooLarge'
 
 /**
  * A refusal blames the file. A throw means that the engine or a read failed,
- * and that engine then throws on everything but `close` and `cancel`.
+ * and that engine then throws on everything but `close`.
  */
 export interface PdfDocument {
   pageCount: number
@@ -72,8 +62,7 @@ export interface PdfDocument {
   measure: (first: number, count: number) => PageMeasure[]
   /** From the page's user space, where its text and links lie, to page points. */
   transformOf: (address: PageAddress) => Outcome<Matrix, 'badPage'>
-  draw: (request: DrawRequest) => DrawOutcome
-  startDrawing: (request: DrawRequest) => Drawing
+  draw: (request: DrawRequest) => Outcome<Pixels, 'badPage'>
   /** Closes the source too. */
   close: () => void
 }

@@ -12,8 +12,10 @@ export interface CacheShape {
 const SHAPE: CacheShape = { blockBytes: 8192, blocksKept: 512, longestRun: 64 }
 /** A read this many blocks long is a picture or a font, which PDFium keeps. */
 const UNCACHED_BLOCKS = 8
-/** A miss this close after the last fetch counts as reading onwards. */
+/** A miss this close after a recent fetch counts as reading onwards. */
 const NEAR_BLOCKS = 4
+/** Pages, tree nodes and the cross-reference are each read onwards, by turns. */
+const TRAILS_KEPT = 16
 
 /**
  * PDFium asks for 512 bytes at a time, and on a phone each read of the source is
@@ -26,14 +28,16 @@ export const cacheBlocks = (
 ): ByteSource => {
   const blocks = new LRUCache<number, Uint8Array>({ max: blocksKept })
   const fetched = new Uint8Array(Math.min(longestRun * blockBytes, source.size))
-  let run = 1
-  let runEnd = -Infinity
+  /** The lengths of recent fetches, by the block at which they ended. */
+  const trails = new LRUCache<number, number>({ max: TRAILS_KEPT })
 
   const fetchFrom = (first: number, needed: number): Uint8Array => {
-    const onwards = first >= runEnd && first <= runEnd + NEAR_BLOCKS
-    run = Math.min(Math.max(onwards ? run * 2 : 1, needed), longestRun)
-    runEnd = first + 1
+    const behind =
+      trails.find((_, end) => first >= end && first <= end + NEAR_BLOCKS) ?? 0
+    const run = Math.min(Math.max(behind * 2, needed), longestRun)
+    let runEnd = first + 1
     while (runEnd < first + run && !blocks.has(runEnd)) runEnd++
+    trails.set(runEnd, run)
     const start = first * blockBytes
     const bytes = fetched.subarray(
       0,

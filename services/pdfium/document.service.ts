@@ -1,9 +1,6 @@
 import type { Outcome } from '@/@types/outcome'
 import type {
   ByteSource,
-  Drawing,
-  DrawOutcome,
-  DrawRequest,
   FileProblem,
   PageAddress,
   PdfDocument,
@@ -14,12 +11,12 @@ import type { Fuse } from '@/services/pdfium/fuse.service'
 import { openHandle } from '@/services/pdfium/handle.service'
 import { createPageGeometry } from '@/services/pdfium/page-geometry.service'
 import {
-  type BorrowedPage,
   createPagePool,
+  type LoadedPage,
 } from '@/services/pdfium/page-pool.service'
 import { openRawObjects } from '@/services/pdfium/raw-objects.service'
 import type { Runtime } from '@/services/pdfium/runtime.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { succeed } from '@/utils/outcome.helpers'
 
 /** What the documents of one engine share. */
 export interface EngineParts {
@@ -46,7 +43,6 @@ export const openDocument = (
     return again.value
   })
   const objectNumbers = new Uint32Array(pageCount)
-  const unfinished = new Set<Drawing>()
   let closed = false
 
   const whileOpen = <Result>(work: () => Result): Result => {
@@ -54,33 +50,16 @@ export const openDocument = (
     return fuse.run(work)
   }
 
-  const borrow = ({ page, objectNumber }: PageAddress): BorrowedPage | null =>
-    pool.borrow({ page, objectNumber: objectNumbers[page] || objectNumber })
-
-  const startDrawing = (request: DrawRequest): Drawing => {
-    let painting: Drawing | null = null
-    const step: Drawing['advance'] = (sliceMs) => {
-      if (!painting) {
-        const page = borrow(request)
-        if (!page) return refuse('badPage')
-        painting = paint(page, request)
-      }
-      return painting.advance(sliceMs)
-    }
-    const drawing: Drawing = {
-      advance: (sliceMs) => {
-        if (!unfinished.has(drawing)) throw new Error('The drawing has ended')
-        const outcome = whileOpen(() => step(sliceMs))
-        if (outcome) unfinished.delete(drawing)
-        return outcome
-      },
-      cancel: () => {
-        if (unfinished.delete(drawing)) fuse.tidy(() => painting?.cancel())
-      },
-    }
-    unfinished.add(drawing)
-    return drawing
-  }
+  const withPage = <Value>(
+    { page, objectNumber }: PageAddress,
+    work: (loaded: LoadedPage) => Value,
+  ): Outcome<Value, 'badPage'> =>
+    whileOpen(() =>
+      pool.withPage(
+        { page, objectNumber: objectNumbers[page] || objectNumber },
+        work,
+      ),
+    )
 
   return succeed({
     pageCount,
@@ -96,25 +75,12 @@ export const openDocument = (
         ),
       ),
     transformOf: (address) =>
-      whileOpen(() => {
-        const page = borrow(address)
-        if (!page) return refuse('badPage')
-        const transform = geometry.transformOf(page, address.page)
-        page.giveBack()
-        return succeed(transform)
-      }),
-    startDrawing,
-    draw: (request) => {
-      const drawing = startDrawing(request)
-      let outcome: DrawOutcome | null = null
-      while (!outcome) outcome = drawing.advance(Infinity)
-      return outcome
-    },
+      withPage(address, (loaded) => geometry.transformOf(loaded, address.page)),
+    draw: (request) => withPage(request, (loaded) => paint(loaded, request)),
     close: () => {
       if (closed) return
       closed = true
       try {
-        unfinished.forEach((drawing) => drawing.cancel())
         fuse.tidy(pool.close)
       } finally {
         file.close()

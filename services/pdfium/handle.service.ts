@@ -24,13 +24,15 @@ export interface Handle {
   indexOf: (page: number) => number
   /** 0 for a bad page. */
   loadPage: (address: PageAddress) => Pointer
-  bytesRead: () => number
+  /** The size of the streams that PDFium has read, all of which it keeps. */
+  streamBytes: () => number
   close: () => void
 }
 
 export type OpenedHandle = Outcome<Handle, FileProblem>
 
 const PASSWORD_ERROR = 4
+const PARSER_READ_BYTES = 512
 
 const load = (
   runtime: Runtime,
@@ -38,12 +40,12 @@ const load = (
   password: string,
 ): OpenedHandle => {
   const { pdfium } = runtime
-  let bytesRead = 0
+  let streamBytes = 0
   const readBlock = pdfium.addFunction(
     (_: Pointer, offset: number, into: Pointer, length: number) => {
       // An offset past 2 GiB arrives as a negative number.
       file.read(offset >>> 0, pdfium.HEAPU8.subarray(into, into + length))
-      bytesRead += length
+      if (length > PARSER_READ_BYTES) streamBytes += length
       return 1
     },
     'iiiii',
@@ -83,7 +85,7 @@ const load = (
         runtime.FPDF_LoadPage(document, indexOf(page))
       )
     },
-    bytesRead: () => bytesRead,
+    streamBytes: () => streamBytes,
     close: () => {
       if (form) runtime.PDFiumExt_ExitFormFillEnvironment(form)
       if (formInfo) runtime.PDFiumExt_CloseFormFillInfo(formInfo)

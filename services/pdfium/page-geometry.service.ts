@@ -1,6 +1,6 @@
 import type { Matrix, PageMeasure } from '@/@types/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
-import type { BorrowedPage } from '@/services/pdfium/page-pool.service'
+import type { LoadedPage } from '@/services/pdfium/page-pool.service'
 import type { RawObjects } from '@/services/pdfium/raw-objects.service'
 import { readFloats, type Runtime } from '@/services/pdfium/runtime.service'
 import { createUserUnitReader } from '@/services/pdfium/user-unit.service'
@@ -9,7 +9,7 @@ import { pageTransform } from '@/utils/page-transform.helpers'
 export interface PageGeometry {
   /** Reads the page's dictionary only, never its contents. */
   measure: (handle: Handle, page: number) => PageMeasure
-  transformOf: (loaded: BorrowedPage, page: number) => Matrix
+  transformOf: (loaded: LoadedPage, page: number) => Matrix
 }
 
 const BAD_PAGE: PageMeasure = { width: 612, height: 792, objectNumber: 0 }

@@ -1,96 +1,83 @@
 import { LRUCache } from 'lru-cache'
 
+import type { Outcome } from '@/@types/outcome'
 import type { PageAddress } from '@/@types/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import { SLOT_COUNT } from '@/services/pdfium/page-slots.service'
 import type { Pointer, Runtime } from '@/services/pdfium/runtime.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
 
-/** A parsed page for one user at a time, since it holds one drawing's state. */
-export interface BorrowedPage {
+export interface LoadedPage {
   pointer: Pointer
   handle: Handle
-  giveBack: () => void
 }
 
 export interface PagePool {
-  /** Good until the next `borrow`. */
+  /** Good until the next `withPage`. */
   handle: () => Handle
-  /** Null for a bad page. */
-  borrow: (address: PageAddress) => BorrowedPage | null
+  withPage: <Value>(
+    address: PageAddress,
+    work: (loaded: LoadedPage) => Value,
+  ) => Outcome<Value, 'badPage'>
   close: () => void
 }
 
-interface Opening {
-  handle: Handle
-  idle: LRUCache<number, Pointer>
-  borrowed: number
-  /** An estimate of the bytes that PDFium holds for pages drawn so far. */
-  held: number
-  retired: boolean
-}
-
 const PAGES_KEPT = 4
-const HELD_LIMIT = 32 * 2 ** 20
+const HELD_LIMIT = 24 * 2 ** 20
 /** Stands for glyphs and parsed objects, and renews the slots before they run out. */
 const HELD_PER_USE = HELD_LIMIT / SLOT_COUNT
 
 /**
  * Keeps the last few pages parsed, so that a preview and the sharp picture share
  * the work. PDFium frees no stream until its document closes, so the pool also
- * moves to a fresh opening of the file now and then.
+ * opens the file afresh now and then.
  */
 export const createPagePool = (
   runtime: Runtime,
   first: Handle,
   reopen: () => Handle,
 ): PagePool => {
-  const begin = (handle: Handle): Opening => ({
-    handle,
-    idle: new LRUCache<number, Pointer>({
-      max: PAGES_KEPT,
-      dispose: (pointer, _, reason) => {
-        if (reason !== 'delete') runtime.FPDF_ClosePage(pointer)
-      },
-    }),
-    borrowed: 0,
-    held: 0,
-    retired: false,
+  let handle = first
+  /** An estimate of the bytes that PDFium holds for the pages used so far. */
+  let held = 0
+  const pages = new LRUCache<number, Pointer>({
+    max: PAGES_KEPT,
+    dispose: (pointer) => {
+      if (handle.form) runtime.FORM_OnBeforeClosePage(pointer, handle.form)
+      runtime.FPDF_ClosePage(pointer)
+    },
   })
-  const retire = (opening: Opening): void => {
-    opening.retired = true
-    while (opening.idle.size > 0) opening.idle.pop()
-    if (opening.borrowed === 0) opening.handle.close()
+
+  const close = (): void => {
+    pages.clear()
+    handle.close()
   }
-  let current = begin(first)
+
+  const load = (address: PageAddress): Pointer => {
+    const pointer = handle.loadPage(address)
+    if (!pointer) return 0
+    if (handle.form) runtime.FORM_OnAfterLoadPage(pointer, handle.form)
+    pages.set(address.page, pointer)
+    return pointer
+  }
 
   return {
-    handle: () => current.handle,
-    borrow: (address) => {
-      if (current.held >= HELD_LIMIT) {
-        retire(current)
-        current = begin(reopen())
+    handle: () => handle,
+    withPage: (address, work) => {
+      // One page can pass the limit alone, and must not be parsed for each tile.
+      if (held >= HELD_LIMIT && !pages.has(address.page)) {
+        close()
+        handle = reopen()
+        held = 0
       }
-      const opening = current
-      const { handle, idle } = opening
-      const readBefore = handle.bytesRead()
-      const kept = idle.get(address.page)
-      if (kept) idle.delete(address.page)
-      // Making room first lets the new page's pictures reuse the memory.
-      else if (idle.size === PAGES_KEPT) idle.pop()
-      const pointer = kept ?? handle.loadPage(address)
-      if (!pointer) return null
-      opening.borrowed++
-      return {
-        pointer,
-        handle,
-        giveBack: () => {
-          opening.borrowed--
-          opening.held += HELD_PER_USE + handle.bytesRead() - readBefore
-          idle.set(address.page, pointer)
-          if (opening.retired) retire(opening)
-        },
-      }
+      const readBefore = handle.streamBytes()
+      const pointer = pages.get(address.page) ?? load(address)
+      const outcome = pointer
+        ? succeed(work({ pointer, handle }))
+        : refuse('badPage')
+      held += HELD_PER_USE + handle.streamBytes() - readBefore
+      return outcome
     },
-    close: () => retire(current),
+    close,
   }
 }

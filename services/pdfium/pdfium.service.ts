@@ -12,13 +12,18 @@ export const LARGEST_FILE_BYTES = 4_000_000_000
 /** PDF uses no more of a password, and a far longer one overflows PDFium's stack. */
 const LONGEST_PASSWORD = 127
 
-export const startPdfium = async (assets: EngineAssets): Promise<PdfEngine> => {
+/** `onProgress` is called often during a draw, to tell a slow page from a hang. */
+export const startPdfium = async (
+  assets: EngineAssets,
+  onProgress?: () => void,
+): Promise<PdfEngine> => {
   const runtime = await startRuntime(assets.wasm)
   runtime.PDFiumExt_Init()
   const fuse = createFuse()
   const paint = createPainter(
     runtime,
     installFallbackFonts(runtime, assets.readFont),
+    onProgress,
   )
 
   const open: PdfEngine['open'] = (source, password = '') => {
