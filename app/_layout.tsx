@@ -5,6 +5,8 @@ import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { AppShell } from '@/components/app-shell'
+import { EngineHost } from '@/components/engine-host'
+import { ResumeReading } from '@/components/resume-reading'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen'
 
@@ -19,6 +21,8 @@ const RootLayout = (): ReactElement => (
         options={{ gestureEnabled: false, animation: 'none' }}
       />
     </Stack>
+    <EngineHost />
+    <ResumeReading />
   </AppShell>
 )
 

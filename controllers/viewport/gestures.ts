@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
 import type { Position } from '@/@types/viewport'
-import { fling, moveBy, moveTo, type Rig } from '@/controllers/viewport/motion'
+import { fling, moveBy, moveTo } from '@/controllers/viewport/motion'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { allowedZoom, zoomed } from '@/utils/scene-moves.helpers'
 

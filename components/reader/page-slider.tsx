@@ -1,0 +1,102 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type ViewStyle } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { useStore } from 'zustand'
+
+import { Label } from '@/components/ui/label'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { THUMB_SIZE, useLinger, useSliderDrag } from '@/hooks/use-slider-drag'
+import { currentPage } from '@/utils/page-window.helpers'
+
+const THUMB: ViewStyle = {
+  position: 'absolute',
+  left: 0,
+  width: THUMB_SIZE,
+  height: THUMB_SIZE,
+}
+
+const STEPS: Record<string, number> = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowLeft: -1,
+}
+
+export interface PageSliderProps {
+  control: ViewportControl
+  renderThumbnail: (page: number) => ReactNode
+  /** The drag has paused on a page, so it may well end there. */
+  onLinger?: (page: number) => void
+}
+
+export const PageSlider = ({
+  control,
+  renderThumbnail,
+  onLinger,
+}: PageSliderProps): ReactElement => {
+  const { t } = useTranslation()
+  const [trackWidth, setTrackWidth] = useState(0)
+  const page = useStore(control.sight, (sight) => sight.currentPage)
+  const { gesture, dragging, held } = useSliderDrag(control, trackWidth)
+  useLinger(dragging ? page : null, onLinger)
+
+  const { pageCount } = control.column
+  const { scene } = control.rig
+  const thumbPlace = useAnimatedStyle(() => {
+    const at = held.get() ?? currentPage(scene.get())
+    const share = at / Math.max(pageCount - 1, 1)
+    return { transform: [{ translateX: Math.round(share * trackWidth) }] }
+  })
+
+  const place = t('reader.pageOf', { page: page + 1, total: pageCount })
+  const step = (name: string): void => {
+    if (STEPS[name]) control.goToPage(page + STEPS[name])
+  }
+  const browserKeys = { onKeyDown: ({ key }: KeyboardEvent) => step(key) }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          testID='page-slider'
+          accessibilityRole='adjustable'
+          aria-label={t('reader.slider')}
+          aria-valuemin={1}
+          aria-valuemax={pageCount}
+          aria-valuenow={page + 1}
+          aria-valuetext={place}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={(event) => step(event.nativeEvent.actionName)}
+          tabIndex={0}
+          {...browserKeys}
+          className='h-11 flex-1 justify-center'
+          onLayout={(event) =>
+            setTrackWidth(event.nativeEvent.layout.width - THUMB_SIZE)
+          }>
+          <View className='mx-2.5 h-1 rounded-full bg-outline opacity-40' />
+          <Animated.View style={[THUMB, thumbPlace]}>
+            <View className='flex-1 rounded-full border-2 border-raised bg-accent' />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {dragging && (
+        <View className='pointer-events-none absolute inset-x-0 bottom-14 items-center'>
+          <View
+            testID='slider-bubble'
+            className='items-center gap-1 rounded-2xl border border-line bg-raised p-3 shadow-float'>
+            <View className='h-40 w-32'>{renderThumbnail(page)}</View>
+            <Label kind='strong'>{place}</Label>
+            {pageCount > trackWidth / 4 && (
+              <Label kind='caption' tone='muted'>
+                {t('reader.finerHint')}
+              </Label>
+            )}
+          </View>
+        </View>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,34 @@
+import { usePathname, useRouter } from 'expo-router'
+import { useEffect, useRef } from 'react'
+import { Platform } from 'react-native'
+
+import { setResume, useReaderStore } from '@/controllers/stores/reader.store'
+
+/**
+ * Milliseconds that a resumed document must last before it is resumed again.
+ * A file that crashes a phone's renderer would otherwise crash every start.
+ */
+const PROBATION = Platform.OS === 'web' ? 0 : 3000
+
+/** Returns to the reader at start, if that is where the app was left. */
+export const ResumeReading = (): null => {
+  const router = useRouter()
+  const path = usePathname()
+  const stage = useRef<'starting' | 'resuming' | 'running'>('starting')
+
+  useEffect(() => {
+    const { resume } = useReaderStore.getState()
+    if (stage.current === 'starting' && resume && path === '/') {
+      stage.current = 'resuming'
+      setResume(false)
+      router.navigate('/reader')
+      return
+    }
+    const delay = stage.current === 'resuming' ? PROBATION : 0
+    stage.current = 'running'
+    const timer = setTimeout(() => setResume(path === '/reader'), delay)
+    return () => clearTimeout(timer)
+  }, [path, router])
+
+  return null
+}
