@@ -12,12 +12,17 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.native.test.{ts,tsx}'],
+  transform: {
+    '/assets/(engine|fonts)/|\\.wasm$':
+      '<rootDir>/__tests__/stand-ins/asset-transform.js',
+  },
   setupFilesAfterEnv: ['<rootDir>/__tests__/stand-ins/register.ts'],
 })
 
 module.exports = {
   // A first render compiles much of React Native, which is slow on a cold cache.
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/scripts/bundle-engine.js',
   projects: [
     {
       ...shared,

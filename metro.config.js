@@ -1,8 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
+const bundleEngine = require('./scripts/bundle-engine')
+
+// Every command that bundles the app loads this file first.
+bundleEngine()
+
 const config = getDefaultConfig(__dirname)
-config.resolver.assetExts.push('wasm')
+config.resolver.assetExts.push('wasm', 'script')
 
 module.exports = withNativeWind(config, {
   input: './global.css',

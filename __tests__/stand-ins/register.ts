@@ -19,6 +19,16 @@ afterAll(require('./expo-file-system').removeDisk)
 jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () =>
   require('./pdf-view'),
 )
+jest.mock('react-native-webview', () => require('./web-view'))
+// Both systems hand back a file's address as it is.
+jest.mock('../../node_modules/expo-asset/build/ExpoAsset', () => ({
+  downloadAsync: async (uri) => uri,
+}))
+require('react-native').NativeModules.TcpSockets =
+  require('./tcp-socket').TcpSockets
+afterEach(() =>
+  expect(require('./tcp-socket').tcp.crashes.splice(0)).toEqual([]),
+)
 
 require('react-native-reanimated').setUpTests()
 require('@/i18n')

@@ -1,0 +1,47 @@
+import type { Buffer } from 'buffer'
+
+/** What react-native-tcp-socket and Node's `net` have in common. */
+export interface NetSocket {
+  on(event: 'data', listener: (chunk: Buffer | string) => void): unknown
+  on(event: 'end' | 'close' | 'error' | 'timeout', run: () => void): unknown
+  write(text: string, as: 'base64', done: (error?: unknown) => void): unknown
+  setTimeout(milliseconds: number): unknown
+  pause(): unknown
+  resume(): unknown
+  destroy(): unknown
+}
+
+/** Gives the next piece of a stream, or null at its end. */
+export type ReadChunk = () => Promise<Uint8Array | null>
+
+export interface HttpRequest {
+  method: string
+  /** The path and query as they were sent, not decoded. */
+  target: string
+  /** By name in lower case. */
+  headers: Map<string, string>
+  bodyLength: number
+  /** The sender waits while this is not called. Rejects if the body is cut short. */
+  readBody: ReadChunk
+}
+
+export interface StreamedBody {
+  length: number
+  read: ReadChunk
+}
+
+export interface HttpResponse {
+  status: number
+  headers?: Record<string, string>
+  body?: string | StreamedBody
+}
+
+export type HttpHandler = (
+  request: HttpRequest,
+) => HttpResponse | Promise<HttpResponse>
+
+export interface HttpServer {
+  port: number
+  /** Stops listening and drops every connection. */
+  stop: () => void
+}

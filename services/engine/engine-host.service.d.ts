@@ -1,3 +1,0 @@
-import type { EngineHost } from '@/@types/engine'
-
-export const engineHost: EngineHost

@@ -1,0 +1,39 @@
+import type { EngineHost } from '@/@types/engine'
+import {
+  type EnginePage,
+  openEnginePage,
+} from '@/services/engine/phone/engine-page.service'
+import {
+  shareDocument,
+  unshareDocument,
+} from '@/services/engine/phone/shared-documents.service'
+
+const watchers = new Set<(isUp: boolean) => void>()
+let isUp = false
+let page: EnginePage | undefined
+
+/**
+ * iOS takes a suspended app's sockets, and both systems end a hidden WebView
+ * first when memory is short. So each stay in the foreground has its own.
+ */
+export const setEngineAwake = (awake: boolean): void => {
+  if (awake === isUp) return
+  isUp = awake
+  watchers.forEach((watcher) => watcher(awake))
+  if (!awake) page?.close('the app left the foreground')
+}
+
+export const engineHost: EngineHost = {
+  // Two, so that a slow page starves nothing.
+  workerLimit: 2,
+  startWorker: (onReply) => {
+    if (!page || page.isClosed()) page = openEnginePage()
+    return page.startWorker(onReply)
+  },
+  share: shareDocument,
+  unshare: unshareDocument,
+  watch: (watcher) => {
+    watchers.add(watcher)
+    watcher(isUp)
+  },
+}

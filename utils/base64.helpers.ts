@@ -1,0 +1,15 @@
+/** A multiple of three, so that the pieces join without padding. */
+const PIECE = 6144
+
+/**
+ * Bytes cross to a phone's socket as base64. Hermes interprets JavaScript, so
+ * the work for each byte is left to its built-in functions.
+ */
+export const toBase64 = (bytes: Uint8Array): string => {
+  const pieces: string[] = []
+  for (let start = 0; start < bytes.length; start += PIECE) {
+    const codes = bytes.subarray(start, start + PIECE)
+    pieces.push(btoa(Reflect.apply(String.fromCharCode, null, codes)))
+  }
+  return pieces.join('')
+}
