@@ -12,8 +12,12 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.native.test.{ts,tsx}'],
+  moduleNameMapper: {
+    'pdfium\\.wasm$': '<rootDir>/__tests__/stand-ins/wasm-asset.js',
+    ...shared.moduleNameMapper,
+  },
   transform: {
-    '/assets/(engine|fonts)/|\\.wasm$':
+    '/assets/(engine|fonts)/':
       '<rootDir>/__tests__/stand-ins/asset-transform.js',
   },
   setupFilesAfterEnv: ['<rootDir>/__tests__/stand-ins/register.ts'],
