@@ -1,4 +1,5 @@
 import type { EngineAssets, PdfEngine } from '@/@types/pdfium'
+import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { openDocument } from '@/services/pdfium/document.service'
 import { createPainter } from '@/services/pdfium/drawing.service'
 import { installFallbackFonts } from '@/services/pdfium/fonts.service'
@@ -7,8 +8,6 @@ import { startRuntime } from '@/services/pdfium/runtime.service'
 import { createWarmUp } from '@/services/pdfium/warm-up.service'
 import { refuse } from '@/utils/outcome.helpers'
 
-/** PDFium's file offsets are 32 bits wide in WebAssembly. */
-export const LARGEST_FILE_BYTES = 4_000_000_000
 /** PDF uses no more of a password, and a far longer one overflows PDFium's stack. */
 const LONGEST_PASSWORD = 127
 
