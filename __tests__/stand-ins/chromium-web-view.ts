@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
 import { LAUNCH_OPTIONS } from '@/e2e/support/browser'
@@ -9,7 +8,7 @@ import { webViews } from './web-view'
 const openPage = (browser, uri, props) => {
   let isClosed = false
   const fire = (name, nativeEvent = {}) => {
-    if (!isClosed) act(() => props()[name]({ nativeEvent }))
+    if (!isClosed) props()[name]({ nativeEvent })
   }
   const opening = browser.newPage().then(async (page) => {
     page.on('crash', () =>
@@ -54,6 +53,8 @@ const openPage = (browser, uri, props) => {
 export const runWebViewsInChromium = () => {
   let browser
   beforeAll(async () => {
+    // The page's events come in their own time, outside any `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false
     const { chromium } = requireInNode('@playwright/test')
     browser = await chromium.launch(LAUNCH_OPTIONS)
     webViews.open = (uri, props) => openPage(browser, uri, props)

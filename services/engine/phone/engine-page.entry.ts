@@ -10,9 +10,16 @@ const workers = new Map<number, Worker>()
 const report = (message: PageReport): void =>
   ReactNativeWebView.postMessage(JSON.stringify(message))
 
+const reportBroken = (error: unknown): void =>
+  report({ kind: 'broken', reason: String(error) })
+
 const startWorker = (id: number, wasm: WebAssembly.Module): void => {
-  const relay = (reply: EngineReply): void =>
-    report({ kind: 'reply', worker: id, reply })
+  const relay = (reply: EngineReply): void => {
+    const send = (): void => report({ kind: 'reply', worker: id, reply })
+    if (reply.kind !== 'failed') return send()
+    // If the server is what failed, another worker would fare no better.
+    fetch(location.href, { method: 'HEAD' }).then(send, reportBroken)
+  }
   const worker = new Worker('worker.js')
   worker.onmessage = ({ data }: MessageEvent<EngineReply>) => relay(data)
   worker.onerror = ({ message }) =>
@@ -30,15 +37,12 @@ const obey = (order: PageOrder, wasm: WebAssembly.Module): void => {
 }
 
 // Compiled once for all workers, as its megabytes pass through the app's thread.
-WebAssembly.compileStreaming(fetch('pdfium.wasm')).then(
-  (wasm) => {
-    // Android sends to the document and iOS to the window. Capturing hears both.
-    window.addEventListener(
-      'message',
-      ({ data }: MessageEvent<string>) => obey(JSON.parse(data), wasm),
-      { capture: true },
-    )
-    report({ kind: 'loaded' })
-  },
-  (error: unknown) => report({ kind: 'broken', reason: String(error) }),
-)
+WebAssembly.compileStreaming(fetch('pdfium.wasm')).then((wasm) => {
+  // Android sends to the document and iOS to the window. Capturing hears both.
+  window.addEventListener(
+    'message',
+    ({ data }: MessageEvent<string>) => obey(JSON.parse(data), wasm),
+    { capture: true },
+  )
+  report({ kind: 'loaded' })
+}, reportBroken)

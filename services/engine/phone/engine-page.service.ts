@@ -73,8 +73,7 @@ export const openEnginePage = (): EnginePage => {
   const kill = (worker: number): void => {
     listeners.delete(worker)
     order({ kind: 'kill', worker })
-    // The server or the page can die without a word. A worker that never
-    // started is the only sign, so the next one gets new ones.
+    // A worker that never started is the only sign of a page that hangs.
     if (starting.delete(worker) && listeners.size === 0)
       close('no worker started')
   }
