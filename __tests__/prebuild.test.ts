@@ -1,0 +1,111 @@
+import { execFileSync } from 'node:child_process'
+import fs from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join, resolve } from 'node:path'
+
+import { dependencies } from '@/package.json'
+
+const copy = fs.mkdtempSync(join(tmpdir(), 'prebuild-'))
+const read = (path) => fs.readFileSync(join(copy, path), 'utf8')
+let manifest
+let plist
+
+beforeAll(() => {
+  for (const name of ['app.json', 'package.json'])
+    fs.copyFileSync(name, join(copy, name))
+  for (const name of ['assets', 'i18n', 'node_modules'])
+    fs.symlinkSync(resolve(name), join(copy, name))
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],
+    {
+      cwd: copy,
+      stdio: 'pipe',
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
+  )
+  manifest = read('android/app/src/main/AndroidManifest.xml')
+  plist = read('ios/PdfReaderNotebook/Info.plist').replace(/>\s+</g, '><')
+}, 240_000)
+
+afterAll(() => fs.rmSync(copy, { recursive: true }))
+
+const permissionsIn = (xml) =>
+  [...xml.matchAll(/<uses-permission [^>]*?permission\.(\w+)"[^>]*>/g)].map(
+    ([tag, name]) => ({ name, isRemoved: tag.includes('node="remove"') }),
+  )
+
+const plistValue = (key) =>
+  new RegExp(`<key>${key}</key>(<(\\w+)>.*?</\\2>|<\\w+/>)`).exec(plist)?.[1]
+
+describe('Android', () => {
+  test("keeps only these permissions, its libraries' own included", () => {
+    const asked = Object.keys(dependencies)
+      .map(
+        (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+      )
+      .filter(fs.existsSync)
+      .map(read)
+      .concat(manifest)
+      .flatMap(permissionsIn)
+    const kept = new Set(asked.map(({ name }) => name))
+    for (const { name, isRemoved } of permissionsIn(manifest))
+      if (isRemoved) kept.delete(name)
+    expect([...kept].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'CHANGE_NETWORK_STATE',
+      'INTERNET',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ])
+  })
+
+  test('allows plain HTTP in a release, and sends nothing to a cloud backup', () => {
+    expect(manifest).toContain('android:usesCleartextTraffic="true"')
+    expect(manifest).toContain('android:allowBackup="false"')
+  })
+
+  test('turns with the device without restarting', () => {
+    expect(manifest).toContain('android:screenOrientation="unspecified"')
+    expect(manifest).toMatch(/configChanges="[^"]*orientation\|screenSize/)
+  })
+
+  test("can fetch and package react-native-pdf's libraries", () => {
+    expect(read('android/build.gradle')).toContain('jitpack.io')
+    expect(read('android/app/build.gradle')).toContain('libc++_shared.so')
+  })
+})
+
+describe('iOS', () => {
+  test('asks only for the local network, in its own words', () => {
+    expect(plist.match(/NS\w+UsageDescription/g)).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ])
+    expect(plistValue('NSLocalNetworkUsageDescription')).toContain('PDFs')
+  })
+
+  // Any narrower key beside this one makes iOS ignore it.
+  test('allows plain HTTP to any server', () => {
+    expect(plistValue('NSAppTransportSecurity')).toBe(
+      '<dict><key>NSAllowsArbitraryLoads</key><true/></dict>',
+    )
+  })
+
+  test('runs on iPhone and iPad, upright and sideways, at full frame rate', () => {
+    expect(read('ios/PdfReaderNotebook.xcodeproj/project.pbxproj')).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"',
+    )
+    for (const device of ['', '~ipad'])
+      for (const turn of ['Portrait<', 'LandscapeLeft', 'LandscapeRight'])
+        expect(
+          plistValue(`UISupportedInterfaceOrientations${device}`),
+        ).toContain(turn)
+    expect(plistValue('CADisableMinimumFrameDurationOnPhone')).toBe('<true/>')
+  })
+})
