@@ -4,6 +4,7 @@ import {
 } from 'expo-document-picker'
 
 import type { Outcome } from '@/@types/outcome'
+import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { expectArrival } from '@/controllers/stores/arrivals.store'
 import { pickedFiles } from '@/services/files/picked-files.service'
 import { addDocument } from '@/services/library/add-document.service'
@@ -21,7 +22,11 @@ const enqueue = (asset: DocumentPickerAsset): void => {
   const bringIn = async (): Promise<void> => {
     const title = titleFromFileName(asset.name)
     const source = pickedFiles.sourceOf(asset)
-    settle(await addDocument(source, { title, source: 'import' }, transfer))
+    settle(
+      (asset.size ?? 0) > LARGEST_FILE_BYTES
+        ? refuse('tooLarge')
+        : await addDocument(source, { title, source: 'import' }, transfer),
+    )
     pickedFiles.release(asset)
   }
   // A native copy cannot be stopped. Once cancelled, it holds up nothing.
