@@ -18,6 +18,8 @@ const FLAGS = WITH_ANNOTATIONS | RED_FIRST
 const FINISHED = 2
 const CARRY_ON = 0
 const MOST_PIXELS = 2 ** 26
+/** PDFium misplaces a glyph that starts left of its bitmap, so clips start earlier. */
+const LEAD_IN_PIXELS = 64
 
 export const createPainter = (
   runtime: Runtime,
@@ -41,21 +43,23 @@ export const createPainter = (
     if (!isWhole || width * height > MOST_PIXELS) {
       throw new RangeError(`Cannot draw ${width} by ${height} pixels`)
     }
-    const bytes = width * height * 4
+    const leadIn = Math.min(Math.max(x, 0), LEAD_IN_PIXELS)
+    const stride = (leadIn + width) * 4
+    const bytes = stride * height
     release(runtime, buffer)
     buffer = allocate(runtime, bytes)
     pdfium.HEAPU8.fill(255, buffer, buffer + bytes)
     const bitmap = runtime.FPDFBitmap_CreateEx(
-      width,
+      leadIn + width,
       height,
       FOUR_CHANNELS,
       buffer,
-      width * 4,
+      stride,
     )
     const target = [
       bitmap,
       pointer,
-      -x,
+      leadIn - x,
       -y,
       pixels.width,
       pixels.height,
@@ -70,7 +74,19 @@ export const createPainter = (
       if (handle.form) runtime.FPDF_FFLDraw(handle.form, ...target)
     })
     runtime.FPDFBitmap_Destroy(bitmap)
+    for (let row = 0; leadIn > 0 && row < height; row++) {
+      const start = buffer + row * stride
+      pdfium.HEAPU8.copyWithin(
+        buffer + row * width * 4,
+        start + leadIn * 4,
+        start + stride,
+      )
+    }
     const heap = pdfium.HEAPU8.buffer as ArrayBuffer
-    return { width, height, data: new Uint8ClampedArray(heap, buffer, bytes) }
+    return {
+      width,
+      height,
+      data: new Uint8ClampedArray(heap, buffer, width * height * 4),
+    }
   }
 }

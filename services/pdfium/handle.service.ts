@@ -1,5 +1,9 @@
 import type { Outcome } from '@/@types/outcome'
-import type { ByteSource, FileProblem, PageAddress } from '@/@types/pdfium'
+import type { ByteSource, FileProblem } from '@/@types/pdfium'
+import {
+  createPageFinder,
+  type PageFinder,
+} from '@/services/pdfium/page-finder.service'
 import {
   type SlottedFile,
   withoutSlots,
@@ -15,15 +19,10 @@ import {
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
 /** One opening of a file in PDFium. */
-export interface Handle {
+export interface Handle extends PageFinder {
   document: Pointer
   /** The form environment. 0 where the document has no form. */
   form: Pointer
-  pageCount: number
-  /** The index by which PDFium's functions know a page. */
-  indexOf: (page: number) => number
-  /** 0 for a bad page. */
-  loadPage: (address: PageAddress) => Pointer
   /** The size of the streams that PDFium has read, all of which it keeps. */
   streamBytes: () => number
   close: () => void
@@ -37,6 +36,7 @@ const PARSER_READ_BYTES = 512
 const load = (
   runtime: Runtime,
   file: SlottedFile,
+  objects: RawObjects | null,
   password: string,
 ): OpenedHandle => {
   const { pdfium } = runtime
@@ -66,25 +66,11 @@ const load = (
     runtime.FPDF_GetFormType(document) && runtime.PDFiumExt_OpenFormFillInfo()
   const form =
     formInfo && runtime.PDFiumExt_InitFormFillEnvironment(document, formInfo)
-  const pageCount = runtime.FPDF_GetPageCount(document) - file.slotCount
-  const indexOf = (page: number): number => page + file.slotCount
-  const loadObject = (objectNumber: number): Pointer =>
-    file.offer(objectNumber, () =>
-      runtime.EPDFDoc_LoadPageByObjectNumber(document, objectNumber),
-    )
 
   return succeed({
     document,
     form,
-    pageCount,
-    indexOf,
-    loadPage: ({ page, objectNumber }) => {
-      if (!(page >= 0 && page < pageCount)) return 0
-      return (
-        (objectNumber && loadObject(objectNumber)) ||
-        runtime.FPDF_LoadPage(document, indexOf(page))
-      )
-    },
+    ...createPageFinder(runtime, document, file, objects),
     streamBytes: () => streamBytes,
     close: () => {
       if (form) runtime.PDFiumExt_ExitFormFillEnvironment(form)
@@ -103,7 +89,7 @@ export const openHandle = (
   password: string,
 ): OpenedHandle => {
   const slotted = objects && withSlots(source, objects)
-  const opened = slotted && load(runtime, slotted, password)
+  const opened = slotted && load(runtime, slotted, objects, password)
   if (opened?.ok) {
     const { document, pageCount, close } = opened.value
     // A tree whose root is mislabelled counts as one page under a new root.
@@ -114,5 +100,8 @@ export const openHandle = (
       return opened
     close()
   }
-  return load(runtime, withoutSlots(source), password)
+  const plain = load(runtime, withoutSlots(source), objects, password)
+  if (!plain.ok || plain.value.pageCount > 0) return plain
+  plain.value.close()
+  return refuse('damaged')
 }

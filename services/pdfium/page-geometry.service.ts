@@ -12,7 +12,7 @@ export interface PageGeometry {
   transformOf: (loaded: LoadedPage, page: number) => Matrix
 }
 
-const BAD_PAGE: PageMeasure = { width: 612, height: 792, objectNumber: 0 }
+const LETTER = { width: 612, height: 792 }
 
 export const createPageGeometry = (
   runtime: Runtime,
@@ -21,26 +21,22 @@ export const createPageGeometry = (
   const userUnitOf = createUserUnitReader(runtime, objects)
   return {
     measure: (handle, page) => {
-      const { document } = handle
-      const index = handle.indexOf(page)
-      const size = readFloats(runtime, 2, (into) =>
-        runtime.FPDF_GetPageSizeByIndexF(document, index, into),
+      const found = handle.walkTo(page)
+      if (!found) return { ...LETTER, objectNumber: 0 }
+      const { index, objectNumber } = found
+      const [width, height] = readFloats(runtime, 2, (into) =>
+        runtime.FPDF_GetPageSizeByIndexF(handle.document, index, into),
       )
-      if (!size) return BAD_PAGE
-      const [width, height] = size
-      const objectNumber = runtime.EPDFDoc_GetPageObjectNumberByIndex(
-        document,
-        index,
-      )
+      const area = width * height
+      if (area === 0 || !Number.isFinite(area))
+        return { ...LETTER, objectNumber }
       const unit = userUnitOf(handle, page, { width, height, objectNumber })
       return { width: width * unit, height: height * unit, objectNumber }
     },
     transformOf: ({ pointer, handle }, page) => {
-      const box = readFloats(runtime, 4, (into) =>
+      const [left, top, right, bottom] = readFloats(runtime, 4, (into) =>
         runtime.FPDF_GetPageBoundingBox(pointer, into),
       )
-      if (!box) throw new Error('PDFium has no box for a loaded page')
-      const [left, top, right, bottom] = box
       return pageTransform({
         box: { left, top, right, bottom },
         quarterTurns: runtime.FPDFPage_GetRotation(pointer),

@@ -22,7 +22,7 @@ export interface PagePool {
   close: () => void
 }
 
-const PAGES_KEPT = 4
+const PAGES_KEPT = 3
 const HELD_LIMIT = 24 * 2 ** 20
 /** Stands for glyphs and parsed objects, and renews the slots before they run out. */
 const HELD_PER_USE = HELD_LIMIT / SLOT_COUNT

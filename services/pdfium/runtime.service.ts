@@ -31,16 +31,17 @@ export const allocateStruct = (runtime: Runtime, fields: number[]): Pointer => {
   return pointer
 }
 
-/** The floats that a function writes through a pointer, or null if it fails. */
+/** The floats that a function writes through a pointer. */
 export const readFloats = (
   runtime: Runtime,
   count: number,
   write: (into: Pointer) => boolean,
-): number[] | null => {
+): number[] => {
   const into = allocate(runtime, count * 4)
-  const floats = write(into)
-    ? Array.from(runtime.pdfium.HEAPF32.subarray(into / 4, into / 4 + count))
-    : null
+  if (!write(into)) throw new Error('PDFium gave no measure for a page')
+  const floats = Array.from(
+    runtime.pdfium.HEAPF32.subarray(into / 4, into / 4 + count),
+  )
   release(runtime, into)
   return floats
 }

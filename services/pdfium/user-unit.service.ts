@@ -51,13 +51,10 @@ const save = (runtime: Runtime, document: Pointer): Uint8Array => {
 
 /** PDFium's copy of a page is repaired and decrypted, so it can be read. */
 const unitInCopy = (runtime: Runtime, handle: Handle, page: number): number => {
+  const found = handle.walkTo(page)
+  if (!found) return 1
   const copy = runtime.FPDF_CreateNewDocument()
-  runtime.FPDF_ImportPages(
-    copy,
-    handle.document,
-    `${handle.indexOf(page) + 1}`,
-    0,
-  )
+  runtime.FPDF_ImportPages(copy, handle.document, `${found.index + 1}`, 0)
   const objectNumber = runtime.EPDFDoc_GetPageObjectNumberByIndex(copy, 0)
   const bytes = save(runtime, copy)
   runtime.FPDF_CloseDocument(copy)
