@@ -45,6 +45,7 @@ const pathOf = (entry: CacheEntry): StoredPath =>
 export const createDocumentCache = (byteLimit: number): DocumentCache => {
   const ledger = recordTable<Shelf>('cache')
   let loaded: LRUCache<string, Shelf> | undefined
+  const evicted: string[] = []
   let lastChange = Promise.resolve()
 
   /** In order, so that no write outlives the removal that follows it. */
@@ -61,7 +62,7 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
       dispose: (_shelf, id, reason) => {
         if (reason === 'set') return
         ledger.remove(id)
-        void change(() => fileStore.remove(`${ROOT}/${id}`))
+        if (reason === 'evict') evicted.push(id)
       },
     })
     const stored = Object.entries(ledger.all())
@@ -71,7 +72,7 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
   }
 
   const has = (entry: CacheEntry): boolean =>
-    ledger.get(idOf(entry))?.bytesByName[entry.name] !== undefined
+    (loaded ?? ledger).get(idOf(entry))?.bytesByName[entry.name] !== undefined
 
   const removeFolder = (prefix: string): Promise<void> =>
     change(() => {
@@ -93,6 +94,8 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
     }
     ledger.put(id, shelf)
     shelves().set(id, shelf)
+    for (const old of evicted.splice(0))
+      await fileStore.remove(`${ROOT}/${old}`)
   }
 
   return {

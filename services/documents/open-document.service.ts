@@ -43,9 +43,9 @@ const toDocument = (
       if (!isHeld) return
       isHeld = false
       cancel()
-      if (!letGo() || file.password === undefined) return
-      void engine.close(file.path)
+      if (!letGo()) return
       forgetRecentThumbnails(file.path)
+      if (file.password !== undefined) void engine.close(file.path)
     },
   }
 }

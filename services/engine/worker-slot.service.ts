@@ -30,11 +30,11 @@ export const startSlot = <Task>(
   { onChange, onDone, onLost }: SlotEvents<Task>,
 ): WorkerSlot<Task> => {
   let isKilled = false
-  let slowTimer: ReturnType<typeof setTimeout> | undefined
+  let slowTimer: ReturnType<typeof setInterval> | undefined
   let stuckTimer: ReturnType<typeof setTimeout> | undefined
 
   const stopTimers = (): void => {
-    clearTimeout(slowTimer)
+    clearInterval(slowTimer)
     clearTimeout(stuckTimer)
   }
 
@@ -72,7 +72,8 @@ export const startSlot = <Task>(
     openSources: [],
     run: (task, request) => {
       slot.task = task
-      slowTimer = setTimeout(() => {
+      // It repeats, so that the scheduler notices when nobody wants the task any more.
+      slowTimer = setInterval(() => {
         slot.isSlow = true
         onChange()
       }, SLOW_AFTER_MS)

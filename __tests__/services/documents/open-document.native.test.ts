@@ -1,0 +1,191 @@
+import { existsSync } from 'node:fs'
+
+import { engineHost, pageNumberIn } from '@/__tests__/stand-ins/engine-host'
+import { storeDocument } from '@/__tests__/stand-ins/stored-document'
+import { PRIORITY } from '@/constants/engine'
+import { findDocument } from '@/controllers/stores/documents.store'
+import { longDocument, mixedShapeOf } from '@/scripts/documents/long-documents'
+import { documentCache } from '@/services/cache/document-cache.service'
+import { findLastPlace } from '@/services/cache/last-place.service'
+import {
+  forgetFile,
+  inspectFile,
+} from '@/services/documents/inspect-file.service'
+import {
+  openDocument,
+  openKnownDocument,
+} from '@/services/documents/open-document.service'
+import { findSurvey } from '@/services/documents/open-files.service'
+import { findThumbnail } from '@/services/documents/thumbnail.service'
+import { fileStore } from '@/services/files/file-store.service'
+
+jest.mock('@/services/engine/engine-host.service', () =>
+  require('@/__tests__/stand-ins/engine-host'),
+)
+
+const PROTECTED = '../shared/pdfs/libreoffice-writer-password.pdf'
+const now = () => PRIORITY.visiblePage
+const until = async (isMet) => {
+  while (!isMet()) await new Promise((resolve) => setTimeout(resolve, 10))
+}
+const shownSize = (page) => {
+  const { width, height } = mixedShapeOf(page + 1)
+  return { width, height }
+}
+const hasSizes = ({ fileUri }, first) =>
+  documentCache.has({ file: fileUri, shelf: 'sizes', name: String(first) })
+
+/** Reads at one page until every size is stored, then closes. */
+const readOnce = async (name, page) => {
+  const record = storeDocument(await longDocument(name))
+  const { value: document } = await openDocument(record, { page })
+  document.attend(page)
+  await findThumbnail(document.file, page, now)
+  for (let first = 0; first < document.pageCount; first += 1024)
+    await until(() => hasSizes(record, first))
+  document.release()
+  return findDocument(record.id)
+}
+
+beforeEach(async () => {
+  engineHost.setUp(true)
+  engineHost.requests.length = 0
+  await documentCache.clear()
+})
+
+test('opening measures a few pages, and the rest follow from the reader outwards', async () => {
+  const record = storeDocument(await longDocument('mixed-sizes'))
+  expect(openKnownDocument(record, 2000)).toBeNull()
+  const { value: document } = await openDocument(record, { page: 2000 })
+  const batches = () =>
+    engineHost.requests
+      .filter(({ name }) => name === 'measure')
+      .map(({ input }) => input)
+
+  expect(batches()).toEqual([{ first: 2000, count: 8 }])
+  expect(findDocument(record.id).pageCount).toBe(3000)
+  expect(document.sizeOf(2000)).toEqual(shownSize(2000))
+  expect(document.sizeOf(3)).toBe(document.sizeOf(2000))
+
+  const changed = jest.fn()
+  document.onSizesChanged(changed)
+  document.attend(2000)
+  await until(() => hasSizes(record, 0))
+  expect(batches()[1].first).toBe(1920)
+  expect(changed).toHaveBeenCalled()
+  const pages = [...Array(3000).keys()]
+  expect(pages.map(document.sizeOf)).toEqual(pages.map(shownSize))
+  document.release()
+})
+
+test('a known document opens anywhere, with its thumbnail, while the engine is down', async () => {
+  const record = await readOnce('mixed-sizes', 2499)
+  engineHost.setUp(false)
+
+  const document = openKnownDocument(record, 2499)
+  expect(document.sizeOf(2502)).toEqual(shownSize(2502))
+  document.release()
+
+  const { value: elsewhere } = await openDocument(record, { page: 703 })
+  expect(elsewhere.sizeOf(703)).toEqual(shownSize(703))
+  expect((await elsewhere.locate(703, now)).value.objectNumber).toBeGreaterThan(
+    0,
+  )
+  const thumbnail = await findThumbnail(elsewhere.file, 2499, now)
+  expect(thumbnail.value.uri).toMatch(/^file:/)
+  expect(await pageNumberIn(thumbnail.value.uri)).toBe(2500)
+  elsewhere.release()
+})
+
+test('sizes and thumbnails are made again after the system empties the cache', async () => {
+  const record = await readOnce('mixed-sizes', 10)
+  await fileStore.remove('cache/documents')
+  const { value: document } = await openDocument(record, { page: 1501 })
+  expect(document.sizeOf(1501)).toEqual(shownSize(1501))
+  const thumbnail = await findThumbnail(document.file, 10, now)
+  expect(await pageNumberIn(thumbnail.value.uri)).toBe(11)
+  document.release()
+})
+
+test('two askers share one thumbnail, and one that nobody wants is not made', async () => {
+  const file = {
+    path: storeDocument(await longDocument('manual-3000')).fileUri,
+  }
+  const outcomes = await Promise.all([
+    findThumbnail(file, 5, () => null),
+    findThumbnail(file, 5, now),
+    findThumbnail(file, 6, () => null),
+  ])
+  expect(outcomes.map(({ ok }) => ok)).toEqual([true, true, false])
+  expect(
+    engineHost.requests.filter(({ name }) => name === 'thumbnail'),
+  ).toHaveLength(1)
+})
+
+test('holders share one survey, and 100 opens and closes leave nothing behind', async () => {
+  const record = await readOnce('manual-3000', 40)
+  engineHost.requests.length = 0
+  jest.useFakeTimers()
+  for (let round = 0; round < 100; round++) {
+    const [left, right] = [1, 2].map(() => openKnownDocument(record, 40))
+    left.attend(40)
+    left.release()
+    left.release()
+    expect(findSurvey(record.fileUri).sizeOf).toBe(right.sizeOf)
+    right.release()
+  }
+  expect(jest.getTimerCount()).toBe(0)
+  jest.useRealTimers()
+  expect(findSurvey(record.fileUri)).toBeUndefined()
+  expect(engineHost.requests).toEqual([])
+})
+
+test('forgetting a file frees it and drops all that was made from it', async () => {
+  const record = await readOnce('manual-3000', 40)
+  await forgetFile(record.fileUri)
+  expect(engineHost.shared.has(record.fileUri)).toBe(false)
+  expect(await fileStore.list('cache/')).toEqual([])
+  expect(documentCache.sizeBytes()).toBe(0)
+  expect(openKnownDocument(record, 40)).toBeNull()
+})
+
+test('inspection counts the pages of a PDF and refuses anything else', async () => {
+  const manual = storeDocument(await longDocument('manual-3000'))
+  expect((await inspectFile(manual.fileUri)).value).toEqual({
+    pageCount: 3000,
+    isProtected: false,
+  })
+  expect((await inspectFile(storeDocument(__filename).fileUri)).problem).toBe(
+    'damaged',
+  )
+})
+
+const withSharedFiles = existsSync(PROTECTED) ? test : test.skip
+
+withSharedFiles(
+  'a protected file leaves no trace, and locks again (needs ../shared/pdfs)',
+  async () => {
+    const { id, fileUri } = storeDocument(PROTECTED)
+    const open = (password) =>
+      openDocument(findDocument(id), { page: 0, password })
+    expect((await open()).problem).toBe('needsPassword')
+    expect(findDocument(id).isProtected).toBe(true)
+
+    const { value: document } = await open('openpassword')
+    expect((await open('wrong')).problem).toBe('needsPassword')
+    expect(openKnownDocument(findDocument(id), 0)).toBeNull()
+    document.attend(0)
+    expect((await findThumbnail(document.file, 0, now)).value.uri).toMatch(
+      /^data:/,
+    )
+    document.release()
+
+    await until(() => !engineHost.shared.has(fileUri))
+    expect((await findThumbnail({ path: fileUri }, 0, now)).problem).toBe(
+      'needsPassword',
+    )
+    expect(await fileStore.list('cache/')).toEqual([])
+    expect(findLastPlace(fileUri)).toBeUndefined()
+    expect(JSON.stringify(findDocument(id))).not.toContain('openpassword')
+  },
+)
