@@ -82,6 +82,7 @@ export const engineHost = createThreadHost({
       require('@/services/files/phone-file.service').phoneFile(path).uri,
     ),
 })
+export const setEngineAwake = engineHost.setUp
 afterAll(() => engineHost.setUp(false))
 
 /** The page number that a generated page shows, from a JPEG's bytes or address. */

@@ -8,6 +8,7 @@ import type {
 } from '@/@types/engine'
 import type { StoredPath } from '@/@types/files'
 import type { Outcome } from '@/@types/outcome'
+import { PRIORITY } from '@/constants/engine'
 import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
 import {
   startSlot,
@@ -27,8 +28,6 @@ type Slot = WorkerSlot<Task>
 
 interface SharedFile {
   source: string
-  /** The one worker that walks this file's page tree, which is costly. */
-  measurer?: Slot
   awaitingClose: (() => void)[]
 }
 
@@ -45,6 +44,7 @@ export const createScheduler = (host: EngineHost): Engine => {
   const queue = createJobQueue()
   const files = new Map<StoredPath, SharedFile>()
   const slowSubjects = new LRUCache<string, true>({ max: 64 })
+  const lastServers = new LRUCache<string, Slot>({ max: 64 })
   let slots: Slot[] = []
   let isUp = false
   let isPlanned = false
@@ -119,25 +119,34 @@ export const createScheduler = (host: EngineHost): Engine => {
     if (isStarving && victim) retire(victim)
   }
 
+  /**
+   * Walking a file's page tree and decoding a page's pictures cost each worker
+   * the same again. So only a page on screen is spread over several.
+   */
+  const tieOf = (job: Job): Slot | undefined => {
+    const isOnScreen = (job.urgency() ?? Infinity) < PRIORITY.neighbourPreview
+    if (isOnScreen && job.name !== 'measure') return undefined
+    const last = lastServers.get(subjectOf(job))
+    return slots.find((slot) => slot === last && !slot.isSlow)
+  }
+
   /** Starts a job, or a step towards it. False where it lacks only a worker. */
   const advance = (job: Job, unclaimedOpenings: Set<Slot>): boolean => {
     const file = share(job.file.path)
-    const { source, measurer } = file
+    const { source } = file
     const slowCount = slots.map(runningJob).filter(isSlow).length
     if (file.awaitingClose.length > 0) return true
     if (isSlow(job) && slowCount >= Math.max(1, host.workerLimit - 1))
       return true
 
-    const isTied =
-      job.name === 'measure' &&
-      slots.some((slot) => slot === measurer && !slot.isSlow)
-    const free = slots.filter(
-      (slot) => slot.isReady && !slot.task && (!isTied || slot === measurer),
+    const tiedTo = tieOf(job)
+    const free = (tiedTo ? [tiedTo] : slots).filter(
+      ({ isReady, task }) => isReady && !task,
     )
     const head = { kind: 'call', source, password: job.file.password } as const
     const holder = free.find(({ openSources }) => openSources.includes(source))
     if (holder) {
-      if (job.name === 'measure') file.measurer = holder
+      lastServers.set(subjectOf(job), holder)
       const { name, input } = job
       holder.run({ kind: 'call', source, job }, { ...head, name, input })
       return true
@@ -145,7 +154,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     for (const slot of unclaimedOpenings)
       if (slot.task?.source === source) return unclaimedOpenings.delete(slot)
     free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
-    return free.length > 0 || isTied
+    return free.length > 0 || tiedTo !== undefined
   }
 
   const plan = (): void => {

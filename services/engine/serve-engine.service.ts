@@ -22,7 +22,7 @@ export const serveEngine = ({
   assets,
   openSource,
 }: WorkerSetup): void => {
-  const engine = assets.then(startPdfium)
+  const engine = assets.then((loaded) => startPdfium(loaded, reportProgress))
   const opened = new LRUCache<string, Opened>({
     max: OPEN_DOCUMENT_LIMIT,
     dispose: ({ document }) => document.close(),
@@ -33,15 +33,19 @@ export const serveEngine = ({
   const fail = (error: unknown): void =>
     port.postMessage({ kind: 'failed', reason: String(error) })
 
-  /** Reads show that a long call, such as repairing a huge file, is not stuck. */
+  /** Shows that a long call, such as repairing a huge file, is not stuck. */
+  const reportProgress = (): void => {
+    if (!hasWorked || Date.now() - reportedAt < PROGRESS_EVERY_MS) return
+    reportedAt = Date.now()
+    port.postMessage({ kind: 'progress' })
+  }
+
   const reporting = (bytes: ByteSource): ByteSource => ({
     size: bytes.size,
     close: () => bytes.close(),
     read: (offset, into) => {
       bytes.read(offset, into)
-      if (Date.now() - reportedAt < PROGRESS_EVERY_MS) return
-      reportedAt = Date.now()
-      port.postMessage({ kind: 'progress' })
+      reportProgress()
     },
   })
 

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs'
 
 import { engineHost, pageNumberIn } from '@/__tests__/stand-ins/engine-host'
+import { longDocument, requireInNode } from '@/__tests__/stand-ins/node-side'
 import { storeDocument } from '@/__tests__/stand-ins/stored-document'
 import { PRIORITY } from '@/constants/engine'
 import { findDocument } from '@/controllers/stores/documents.store'
-import { longDocument, mixedShapeOf } from '@/scripts/documents/long-documents'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { findLastPlace } from '@/services/cache/last-place.service'
 import {
@@ -23,6 +23,10 @@ jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
 )
 
+const { mixedShapeOf } = requireInNode('tsx/cjs/api').require(
+  require.resolve('@/scripts/documents/long-documents'),
+  __filename,
+)
 const PROTECTED = '../shared/pdfs/libreoffice-writer-password.pdf'
 const now = () => PRIORITY.visiblePage
 const until = async (isMet) => {
