@@ -11,7 +11,7 @@ export interface Point {
 
 /** Long enough for a velocity tracker to see that the finger has stopped. */
 const REST_MS = 150
-const FLING_STEP_MS = 8
+const SAMPLE_MS = 8
 
 export const centreOf = async (target: Locator): Promise<Point> => {
   const box = await target.boundingBox()
@@ -81,6 +81,27 @@ export const drag = async (page: Page, from: Point, to: Point) => {
   await finger.lift()
 }
 
+/** Moves up at `speed` px/s, on past the screen's edge. Like a finger, it waits for no frame. */
+export const dragSteadily = async (
+  page: Page,
+  from: Point,
+  speed: number,
+  seconds: number,
+) => {
+  const finger = await touchDown(page, from)
+  const start = performance.now()
+  const moves = []
+  for (let elapsed = 0; elapsed < seconds;) {
+    await sleep(SAMPLE_MS)
+    elapsed = (performance.now() - start) / 1000
+    const point = { x: from.x, y: from.y - speed * elapsed }
+    // A closed page also fails the lift, which reports it.
+    moves.push(sendTouch(page, 'touchMove', [point]).catch(() => {}))
+  }
+  await Promise.all(moves)
+  return { lift: finger.lift }
+}
+
 /** Lifts at `speed` px/s. The events carry their own times, so load does not change it. */
 export const fling = async (
   page: Page,
@@ -89,7 +110,7 @@ export const fling = async (
   speed = 4000,
 ) => {
   const duration = (1000 * Math.hypot(to.x - from.x, to.y - from.y)) / speed
-  const steps = Math.max(4, Math.round(duration / FLING_STEP_MS))
+  const steps = Math.max(4, Math.round(duration / SAMPLE_MS))
   const start = Date.now()
   await sendTouch(page, 'touchStart', [from], start)
   for (let step = 1; step <= steps; step++) {
