@@ -29,6 +29,11 @@ const pixelsFor = (size: Size, zoom: number): Size =>
     ),
   )
 
+/** False for a view that was laid out on a wrong estimate of the page's size. */
+const hasShapeOf = (pixels: Size, box: Size): boolean =>
+  Math.abs(pixels.width * box.height - pixels.height * box.width) <=
+  box.width + box.height
+
 /** A view draws at its layout size, so it is laid out large and shrunk into the box. */
 const placement = (pixels: Size, box: Size): ViewStyle => {
   const width = pixels.width / PixelRatio.get()
@@ -39,6 +44,7 @@ const placement = (pixels: Size, box: Size): ViewStyle => {
     left: 0,
     width,
     height,
+    opacity: hasShapeOf(pixels, box) ? 1 : 0,
     transformOrigin: 'top left',
     transform: [{ scaleX: box.width / width }, { scaleY: box.height / height }],
   }
@@ -68,8 +74,8 @@ const Surface = ({
   )
   const fail = useCallback(() => setFailed(true), [])
 
-  const drawnZoom = isCurrent ? zoom : (drawn?.zoom ?? null)
-  const paintedZoom = failed ? null : drawnZoom
+  const shown = !failed && drawn && hasShapeOf(drawn, size) ? drawn : null
+  const paintedZoom = shown && (isCurrent ? zoom : shown.zoom)
   useEffect(() => onPainted(paintedZoom), [onPainted, paintedZoom])
 
   if (failed) return null
