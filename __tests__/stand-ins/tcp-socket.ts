@@ -22,6 +22,9 @@ export const tcp = {
 
 const emit = (name, event) => DeviceEventEmitter.emit(name, event)
 
+export const failSocket = (id, error = 'No socket') =>
+  emit('error', { id, error })
+
 const find = (id) => {
   if (!tcp.open.has(id)) tcp.crashes.push(new Error(`No socket with id ${id}`))
   return tcp.open.get(id)
@@ -37,7 +40,7 @@ const accept = (serverId, socket) => {
       emit('data', { id, data: bytes.toString('base64', at, at + READ_BYTES) })
   })
   socket.on('end', () => emit('end', { id }))
-  socket.on('error', ({ message }) => emit('error', { id, error: message }))
+  socket.on('error', ({ message }) => failSocket(id, message))
 }
 
 const end = (id) => {
@@ -53,7 +56,7 @@ export const TcpSockets = {
   listen(id, { host, port }) {
     const server = net.createServer({ allowHalfOpen: true })
     server.on('connection', (socket) => accept(id, socket))
-    server.on('error', ({ message }) => emit('error', { id, error: message }))
+    server.on('error', ({ message }) => failSocket(id, message))
     server.listen(port, host, () => {
       tcp.open.set(id, server)
       const connection = {

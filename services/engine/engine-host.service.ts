@@ -12,6 +12,11 @@ const watchers = new Set<(isUp: boolean) => void>()
 let isUp = false
 let page: EnginePage | undefined
 
+const announce = (canRun: boolean): void =>
+  watchers.forEach((watcher) => watcher(canRun))
+
+const dismissAll = (): void => [false, isUp].forEach(announce)
+
 /**
  * iOS takes a suspended app's sockets, and both systems end a hidden WebView
  * first when memory is short. So each stay in the foreground has its own.
@@ -19,7 +24,7 @@ let page: EnginePage | undefined
 export const setEngineAwake = (awake: boolean): void => {
   if (awake === isUp) return
   isUp = awake
-  watchers.forEach((watcher) => watcher(awake))
+  announce(awake)
   if (!awake) page?.close('the app left the foreground')
 }
 
@@ -27,7 +32,7 @@ export const engineHost: EngineHost = {
   // Two, so that a slow page starves nothing.
   workerLimit: 2,
   startWorker: (onReply) => {
-    if (!page || page.isClosed()) page = openEnginePage()
+    if (!page || page.isClosed()) page = openEnginePage(dismissAll)
     return page.startWorker(onReply)
   },
   share: shareDocument,

@@ -10,7 +10,7 @@ import { runWebViewsInChromium } from '@/__tests__/stand-ins/chromium-web-view'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { PAGE_COUNTS, requireInNode } from '@/__tests__/stand-ins/node-side'
 import { shelve } from '@/__tests__/stand-ins/shelf'
-import { tcp } from '@/__tests__/stand-ins/tcp-socket'
+import { failSocket, tcp, TcpSockets } from '@/__tests__/stand-ins/tcp-socket'
 import { webViews } from '@/__tests__/stand-ins/web-view'
 import { EngineHost } from '@/components/engine-host'
 import { readPageMark } from '@/scripts/documents/page-mark'
@@ -147,6 +147,29 @@ test("a call outlives the WebView's process", async () => {
   await waitFor(() => expect(webView()).not.toBe(first), PATIENT)
   expect(await drawnNumber(manual, 41)).toBe(42)
   expect(tcp.listeners()).toHaveLength(1)
+})
+
+test('a call outlives a server that fails while the workers are starting', async () => {
+  await moveAppTo('background')
+  jest
+    .spyOn(TcpSockets, 'listen')
+    .mockImplementationOnce((id) => setTimeout(() => failSocket(id)))
+  const drawing = drawnNumber(manual, 6)
+  await moveAppTo('active')
+  expect(await drawing).toBe(7)
+})
+
+test('a server that never starts fails the call, and not the file', async () => {
+  await moveAppTo('background')
+  jest
+    .spyOn(TcpSockets, 'listen')
+    .mockImplementation((id) => setTimeout(() => failSocket(id)))
+  await moveAppTo('active')
+  expect(await call(manual, 'pageCount')).toMatchObject({
+    problem: 'engineFailed',
+  })
+  TcpSockets.listen.mockRestore()
+  expect(await drawnNumber(manual, 7)).toBe(8)
 })
 
 test('in the background nothing listens, and calls wait for a new server', async () => {

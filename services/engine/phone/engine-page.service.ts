@@ -26,7 +26,8 @@ export interface EnginePage {
   close: (reason: string) => void
 }
 
-export const openEnginePage = (): EnginePage => {
+/** `dismissAll` has the scheduler kill every worker, at no cost to any call. */
+export const openEnginePage = (dismissAll: () => void): EnginePage => {
   const listeners = new Map<number, (reply: EngineReply) => void>()
   const starting = new Set<number>()
   let lastWorker = 0
@@ -43,7 +44,13 @@ export const openEnginePage = (): EnginePage => {
     clearTimeout(loadingTimer)
     pageLinkStore.setState(null, true)
     void server.then((started) => started?.stop())
-    listeners.forEach((listener) => listener({ kind: 'failed', reason }))
+    // Each worker that fails to start costs every call an attempt, and one
+    // lost page should cost only one.
+    const workers = [...listeners.keys()]
+    const started = workers.filter((worker) => !starting.has(worker))
+    for (const worker of started.length > 0 ? started : workers.slice(0, 1))
+      listeners.get(worker)?.({ kind: 'failed', reason })
+    if (listeners.size > 0) dismissAll()
   }
 
   const receive: PageLink['receive'] = (json, post) => {
