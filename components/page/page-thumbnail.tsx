@@ -1,3 +1,4 @@
+import type { ImageProps } from 'expo-image'
 import { type ReactElement, useEffect } from 'react'
 
 import type { DocumentRecord } from '@/@types/library'
@@ -6,7 +7,7 @@ import { PRIORITY } from '@/constants/engine'
 import { useThumbnail } from '@/hooks/use-thumbnail'
 import { countPages } from '@/services/documents/page-count.service'
 
-interface PageThumbnailProps {
+interface PageThumbnailProps extends Pick<ImageProps, 'onLoad'> {
   record: DocumentRecord
   page: number
   password?: string
@@ -17,6 +18,7 @@ export const PageThumbnail = ({
   record,
   page,
   password,
+  onLoad,
 }: PageThumbnailProps): ReactElement | null => {
   const isLocked = record.isProtected && password === undefined
   const { uri } = useThumbnail({
@@ -36,5 +38,7 @@ export const PageThumbnail = ({
     }
   }, [record])
 
-  return uri ? <ThumbnailImage uri={uri} contentFit='contain' /> : null
+  return uri ? (
+    <ThumbnailImage uri={uri} contentFit='contain' onLoad={onLoad} />
+  ) : null
 }
