@@ -17,7 +17,7 @@ const phone = (platform) => ({
     ...shared.moduleNameMapper,
   },
   transform: {
-    '/assets/(engine|fonts)/':
+    '/assets/(engine/|fonts/.*ttf$)':
       '<rootDir>/__tests__/stand-ins/asset-transform.js',
   },
   setupFilesAfterEnv: ['<rootDir>/__tests__/stand-ins/register.ts'],
