@@ -1,0 +1,136 @@
+import { type Page } from '@playwright/test'
+import sharp from 'sharp'
+
+import {
+  enterPage,
+  expect,
+  goToPage,
+  importAndOpen,
+  paintedPageNumber,
+  pinch,
+  readView,
+  test,
+  waitForRest,
+  waitForSharp,
+} from '@/e2e/support'
+import { longDocument, ODD_PAGE } from '@/scripts/documents/long-documents'
+
+const CENTRE = { x: 190, y: 300 }
+/** Clear of the bars on both screens. */
+const SAMPLE = { x: 0, y: 60, width: 390, height: 660 }
+
+/** The tiles' own pixels, copied unscaled to where they lie in the sample. */
+const tilePixels = (page: Page) =>
+  page.evaluate(({ y, width, height }) => {
+    const copy = document.createElement('canvas')
+    copy.width = width * devicePixelRatio
+    copy.height = height * devicePixelRatio
+    for (const tile of document.querySelectorAll('canvas')) {
+      const box = tile.getBoundingClientRect()
+      if (Math.abs(box.width * devicePixelRatio - tile.width) > 0.1) continue
+      const left = Math.round(box.x * devicePixelRatio)
+      const top = Math.round((box.y - y) * devicePixelRatio)
+      copy.getContext('2d')!.drawImage(tile, left, top)
+    }
+    return copy.toDataURL().split(',')[1]
+  }, SAMPLE)
+
+const expectCrisp = async (page: Page) => {
+  await waitForRest(page)
+  await waitForSharp(page)
+  const rgba = (png: Buffer) => sharp(png).ensureAlpha().raw().toBuffer()
+  const screen = await rgba(await page.screenshot({ clip: SAMPLE }))
+  const drawn = await rgba(Buffer.from(await tilePixels(page), 'base64'))
+  let [inked, altered] = [0, 0]
+  for (let at = 0; at < drawn.length; at += 4) {
+    if (drawn[at + 3] === 0) continue
+    if (drawn[at] < 128) inked++
+    if (Math.abs(drawn[at] - screen[at]) > 2) altered++
+  }
+  expect(inked).toBeGreaterThan(1000)
+  expect(altered).toBe(0)
+}
+
+const pixelsHeld = (page: Page) =>
+  page
+    .locator('canvas')
+    .evaluateAll((tiles: HTMLCanvasElement[]) =>
+      tiles.reduce((sum, tile) => sum + tile.width * tile.height, 0),
+    )
+
+for (const deviceScaleFactor of [2, 3]) {
+  test.describe(`at scale ${deviceScaleFactor}`, () => {
+    test.use({ deviceScaleFactor })
+
+    test('drawn pixels reach the screen unaltered at every zoom', async ({
+      page,
+    }) => {
+      await importAndOpen(page, await longDocument('manual-3000'))
+      await goToPage(page, 2500)
+      await expectCrisp(page)
+
+      await pinch(page, CENTRE, 100, 200 / (await readView(page)).zoom)
+      await expectCrisp(page)
+
+      await pinch(page, CENTRE, 50, 340)
+      await expectCrisp(page)
+      expect((await readView(page)).zoom).toBeCloseTo(8)
+    })
+  })
+}
+
+test('a zoom keeps the old pixels until the new ones are there', async ({
+  page,
+}) => {
+  await importAndOpen(page, await longDocument('manual-3000'))
+  const sheet = page.getByTestId('page-1')
+  const before = await sheet.locator('canvas').first().getAttribute('width')
+  const stateOnRemoval = sheet.evaluate(
+    (element: HTMLElement) =>
+      new Promise((resolve) => {
+        const old = element.querySelector('canvas')!
+        new MutationObserver(() => {
+          if (!old.isConnected) resolve(element.dataset.state)
+        }).observe(element, { childList: true, subtree: true })
+      }),
+  )
+  await pinch(page, CENTRE, 100, 150)
+  expect(await stateOnRemoval).toBe('sharp')
+  await expect(sheet.locator(`canvas[width="${before}"]`)).toHaveCount(0)
+})
+
+test('a page 200 inches long is sharp far down, from few pixels', async ({
+  page,
+}) => {
+  await importAndOpen(page, await longDocument('long-page'))
+  await goToPage(page, ODD_PAGE)
+  await page.mouse.move(CENTRE.x, CENTRE.y)
+  await page.mouse.wheel(0, 7000)
+  await expect
+    .poll(async () => (await readView(page)).offsetY)
+    .toBeGreaterThan(2000)
+  await waitForRest(page)
+  await waitForSharp(page, ODD_PAGE)
+  expect(await pixelsHeld(page)).toBeLessThan(20_000_000)
+})
+
+test('a bad page says so, and spoils no other', async ({ page }) => {
+  await importAndOpen(page, await longDocument('bad-page'))
+  await enterPage(page, ODD_PAGE)
+  const bad = page.getByTestId(`page-${ODD_PAGE}`)
+  await expect(bad).toContainText('This page is damaged')
+  await expect(bad).toHaveAttribute('data-state', 'empty')
+  await goToPage(page, ODD_PAGE + 1)
+  expect(await paintedPageNumber(page, ODD_PAGE + 1)).toBe(ODD_PAGE + 1)
+})
+
+test('a slow page holds up neither its neighbour nor a jump away', async ({
+  page,
+}) => {
+  await importAndOpen(page, await longDocument('slow-page'))
+  await goToPage(page, 20)
+  await enterPage(page, ODD_PAGE)
+  await waitForSharp(page, ODD_PAGE + 1)
+  await goToPage(page, 30)
+  expect(await paintedPageNumber(page, 30)).toBe(30)
+})
