@@ -1,5 +1,6 @@
 import type { Rect, Size } from '@/@types/geometry'
 import type { Outcome } from '@/@types/outcome'
+import type { FONT_ASSETS } from '@/assets/fonts'
 
 /** Synchronous access to a file's bytes. `read` fills `into` or throws. */
 export interface ByteSource {
@@ -81,8 +82,7 @@ export interface PdfEngine {
   heapBytes: () => number
 }
 
-export type FallbackFont =
-  'DroidSansFallback.ttf' | 'LiberationSans-Regular.ttf'
+export type FallbackFont = keyof typeof FONT_ASSETS
 
 export interface EngineAssets {
   wasm: WebAssembly.Module

@@ -1,5 +1,4 @@
 import type { DrawRequest, Pixels } from '@/@types/pdfium'
-import type { FallbackFonts } from '@/services/pdfium/fonts.service'
 import type { LoadedPage } from '@/services/pdfium/page-pool.service'
 import {
   allocate,
@@ -23,7 +22,6 @@ const LEAD_IN_PIXELS = 64
 
 export const createPainter = (
   runtime: Runtime,
-  fonts: FallbackFonts,
   onProgress?: () => void,
 ): Painter => {
   const { pdfium } = runtime
@@ -67,12 +65,10 @@ export const createPainter = (
       FLAGS,
     ] as const
 
-    fonts.whileDrawing(() => {
-      const status = runtime.FPDF_RenderPageBitmap_Start(...target, pause)
-      runtime.FPDF_RenderPage_Close(pointer)
-      if (status !== FINISHED) throw new Error('PDFium could not draw')
-      if (handle.form) runtime.FPDF_FFLDraw(handle.form, ...target)
-    })
+    const status = runtime.FPDF_RenderPageBitmap_Start(...target, pause)
+    runtime.FPDF_RenderPage_Close(pointer)
+    if (status !== FINISHED) throw new Error('PDFium could not draw')
+    if (handle.form) runtime.FPDF_FFLDraw(handle.form, ...target)
     runtime.FPDFBitmap_Destroy(bitmap)
     for (let row = 0; leadIn > 0 && row < height; row++) {
       const start = buffer + row * stride

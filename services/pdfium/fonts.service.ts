@@ -4,47 +4,35 @@ import {
   type Pointer,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
+import { fallbackFontFor } from '@/utils/fallback-font.helpers'
 
-export interface FallbackFonts {
-  /**
-   * PDFium asks for a page's own fonts as it parses. It asks for Helvetica as it
-   * draws when one of them lacks a letter, as its built-in fonts do for Cyrillic
-   * and Greek. Only that request is worth reading a font file for.
-   */
-  whileDrawing: <Result>(draw: () => Result) => Result
-}
-
-const BUILT_IN = 0
-const EAST_ASIAN = 1
-const EUROPEAN = 2
-const FILES: Record<number, FallbackFont> = {
-  [EAST_ASIAN]: 'DroidSansFallback.ttf',
-  [EUROPEAN]: 'LiberationSans-Regular.ttf',
-}
-/** Shift JIS, Hangul, GB 2312 and Big5. */
-const EAST_ASIAN_CHARSETS = [128, 129, 134, 136]
 const WHOLE_FILE = 0
 
+/** Each font file is read when a page first needs it. */
 export const installFallbackFonts = (
   runtime: Runtime,
   readFont: EngineAssets['readFont'],
-): FallbackFonts => {
+): void => {
   const { pdfium } = runtime
-  const loaded: Record<number, Uint8Array> = {}
-  let drawing = false
+  /** PDFium's handle for a font is its place here, counted from 1. */
+  const loaded: { name: FallbackFont; bytes: Uint8Array }[] = []
 
   const mapFont = (
     _: Pointer,
-    _weight: number,
-    _italic: number,
+    weight: number,
+    italic: number,
     charset: number,
-    _pitch: number,
-    family: Pointer,
+    pitchFamily: number,
   ): number => {
-    if (EAST_ASIAN_CHARSETS.includes(charset)) return EAST_ASIAN
-    return drawing && pdfium.UTF8ToString(family) === 'Helvetica'
-      ? EUROPEAN
-      : BUILT_IN
+    const name = fallbackFontFor({
+      weight,
+      isItalic: italic !== 0,
+      charset,
+      pitchFamily,
+    })
+    if (!name) return 0
+    const known = loaded.findIndex((font) => font.name === name) + 1
+    return known || loaded.push({ name, bytes: readFont(name) })
   }
 
   const getFontData = (
@@ -55,7 +43,7 @@ export const installFallbackFonts = (
     room: number,
   ): number => {
     if (table !== WHOLE_FILE) return 0
-    const bytes = (loaded[font] ??= readFont(FILES[font]))
+    const { bytes } = loaded[font - 1]
     if (room >= bytes.length) pdfium.HEAPU8.set(bytes, into)
     return bytes.length
   }
@@ -67,8 +55,9 @@ export const installFallbackFonts = (
     into: Pointer,
     room: number,
   ): number => {
-    if (into) pdfium.stringToUTF8(FILES[font], into, room)
-    return FILES[font].length + 1
+    const { name } = loaded[font - 1]
+    if (into) pdfium.stringToUTF8(name, into, room)
+    return name.length + 1
   }
 
   const systemFontInfo = {
@@ -85,13 +74,4 @@ export const installFallbackFonts = (
   runtime.FPDF_SetSystemFontInfo(
     allocateStruct(runtime, Object.values(systemFontInfo)),
   )
-
-  return {
-    whileDrawing: (draw) => {
-      drawing = true
-      const result = draw()
-      drawing = false
-      return result
-    },
-  }
 }

@@ -18,12 +18,9 @@ export const startPdfium = async (
 ): Promise<PdfEngine> => {
   const runtime = await startRuntime(assets.wasm)
   runtime.PDFiumExt_Init()
+  installFallbackFonts(runtime, assets.readFont)
   const fuse = createFuse()
-  const paint = createPainter(
-    runtime,
-    installFallbackFonts(runtime, assets.readFont),
-    onProgress,
-  )
+  const paint = createPainter(runtime, onProgress)
 
   const open: PdfEngine['open'] = (source, password = '') => {
     let kept = false

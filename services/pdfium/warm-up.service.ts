@@ -8,16 +8,17 @@ const WORDS =
 const text = (font: string): string =>
   `BT/${font} 11 Tf 12 TL 9 380 Td ${WORDS.repeat(30)}ET`
 
-/** The built-in fonts cover two of the usual formats: CFF, and Type 1 for an unknown name. */
+/** Times falls back to a TrueType file, and PDFium's own Symbol is PostScript. */
 const RESOURCES =
-  '<</Font<</A<</Type/Font/Subtype/Type1/BaseFont/Times-Roman>>/B<</Type/Font/Subtype/Type1/BaseFont/Unknown/Encoding<</Differences[2/fi]>>>>>>>>'
+  '<</Font<</A<</Type/Font/Subtype/Type1/BaseFont/Times-Roman/Encoding<</Differences[2/fi]>>>>/B<</Type/Font/Subtype/Type1/BaseFont/Symbol>>>>>>'
 const CONTENTS = [
+  '0.9 g 9 9 90 90 re f 0 0 1 RG 9 9 m 50 90 90 50 200 9 c S',
   text('A'),
   text('B'),
-  `0.9 g 9 9 90 90 re f 0 0 1 RG 9 9 m 50 90 90 50 200 9 c S q 200 0 0 200 50 150 cm BI/W 256/H 256/BPC 8/CS/G ID ${'x'.repeat(256 * 256)} EI Q`,
+  `100 0 0 100 50 150 cm BI/W 128/H 128/BPC 8/CS/RGB ID ${'rgb'.repeat(128 * 128)} EI`,
 ]
-const PIXELS = { width: 750, height: 1000 }
-const SPARE_OBJECTS = 4000
+const PIXELS = { width: 900, height: 1200 }
+const SPARE_OBJECTS = 12_000
 const ROUNDS = 3
 
 const stream = (entries: string, data: Uint8Array): string => {

@@ -33,7 +33,8 @@ beforeAll(async () => {
   engine = await startEngine()
   runtime = await startRuntime(wasm)
   runtime.PDFiumExt_Init()
-  paint = createPainter(runtime, installFallbackFonts(runtime, readFont))
+  installFallbackFonts(runtime, readFont)
+  paint = createPainter(runtime)
 })
 
 /** Draws a few pages by index, from the file as it is, with no block cache. */
