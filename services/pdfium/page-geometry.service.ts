@@ -37,9 +37,17 @@ export const createPageGeometry = (
       const [left, top, right, bottom] = readFloats(runtime, 4, (into) =>
         runtime.FPDF_GetPageBoundingBox(pointer, into),
       )
+      const turns = runtime.FPDFPage_GetRotation(pointer)
       return pageTransform({
         box: { left, top, right, bottom },
-        quarterTurns: runtime.FPDFPage_GetRotation(pointer),
+        // PDFium tells the rotation of a page with no Type by its index only.
+        quarterTurns:
+          turns >= 0
+            ? turns
+            : runtime.EPDF_GetPageRotationByIndex(
+                handle.document,
+                handle.walkTo(page)?.index ?? -1,
+              ),
         userUnit: userUnitOf(handle, page, {
           width: runtime.FPDF_GetPageWidthF(pointer),
           height: runtime.FPDF_GetPageHeightF(pointer),

@@ -28,13 +28,25 @@ test('the size and the transform agree with where PDFium draws', () => {
     overhang: between(0, 50),
     rotate: fc.constantFrom(0, 90, 180, 270, -90, 450),
     unit: fc.constantFrom(1, 0.5, 2.5, 72),
+    typeKey: fc.constantFrom('Type', 'Typo'),
     x: between(5, 55),
     y: between(5, 55),
   })
   fc.assert(
     fc.property(
       pages,
-      ({ left, bottom, width, height, overhang, rotate, unit, x, y }) => {
+      ({
+        left,
+        bottom,
+        width,
+        height,
+        overhang,
+        rotate,
+        unit,
+        typeKey,
+        x,
+        y,
+      }) => {
         const spot = { x: left + x, y: bottom + y }
         const [right, top] = [left + width, bottom + height]
         const bytes = rawPdf({
@@ -47,7 +59,9 @@ test('the size and the transform agree with where PDFium draws', () => {
             },
           ],
         })
-        const document = valueOf(engine.open(sourceOf(bytes)))
+        const document = valueOf(
+          engine.open(sourceOf(edited(bytes, /Type(?=\/Page\/)/g, typeKey))),
+        )
         const pixels =
           rotate % 180 ? { width: height, height: width } : { width, height }
         expect(document.measure(1, 1)).toMatchObject([
