@@ -32,6 +32,8 @@ import {
 /** Pages that the reader may stray from the strip's middle before it follows. */
 const STRIP_DRIFT = 12
 const DOUBLE_TAP_FACTOR = 2
+/** Milliseconds between the jumps of a slider drag: time for a preview to show. */
+const SKIM_EVERY = 100
 
 export interface ViewportSetup {
   column: PageColumn
@@ -74,12 +76,15 @@ export const createViewportControl = ({
   let stripMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
   let target: Position | null = start
+  let skimmed: number | null = null
+  let skimTimer: ReturnType<typeof setTimeout> | undefined
   let connected = true
   const sight = createSightStore(column, known)
   const live = makeMutable(known)
 
   const publish = (): void => {
-    sight.setState(sightOf(column, known, pace, sight.getState()))
+    const seen = sightOf(column, known, pace, sight.getState())
+    sight.setState({ ...seen, currentPage: skimmed ?? seen.currentPage })
     onPosition(known.position)
   }
 
@@ -122,6 +127,8 @@ export const createViewportControl = ({
   }
 
   const show = (position: Position, hurried: boolean, size: Size): void => {
+    clearTimeout(skimTimer)
+    skimmed = null
     target = position
     known = { ...sceneAt(column, position, size), jump: known.jump + 1 }
     stripMiddle = known.position.page
@@ -144,7 +151,15 @@ export const createViewportControl = ({
     scene,
     goTo,
     goToPage: (page) => goTo(topOfPage(scene().position, page)),
-    skim: (page) => show(topOfPage(known.position, page), true, known.view),
+    skim: (page) => {
+      if (skimmed === null) {
+        skimTimer = setTimeout(() => {
+          show(topOfPage(known.position, skimmed ?? page), true, known.view)
+        }, SKIM_EVERY)
+      }
+      skimmed = page
+      sight.setState({ currentPage: page })
+    },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
     zoomTo: (zoom) => {
       const now = scene()
@@ -179,6 +194,7 @@ export const createViewportControl = ({
       if (layOutAgain()) publish()
       return () => {
         stop()
+        clearTimeout(skimTimer)
         onPosition(scene().position)
         rig.animation.set(0)
         rig.pinching.set(false)
