@@ -1,6 +1,7 @@
 export * from './app'
 export * from './devtools'
 export * from './fixtures'
+export * from './memory'
 export * from './pen'
 export * from './reader'
 export * from './touch'

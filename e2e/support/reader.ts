@@ -119,3 +119,9 @@ export const paintedPageNumber = async (page: Page, pageNumber: number) => {
     box.width,
   )
 }
+
+/** Jumps to a page of a generated document, and checks by pixels that it is the one. */
+export const visitPage = async (page: Page, pageNumber: number) => {
+  await goToPage(page, pageNumber)
+  expect(await paintedPageNumber(page, pageNumber)).toBe(pageNumber)
+}
