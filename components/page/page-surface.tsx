@@ -3,6 +3,7 @@ import { PixelRatio, View, type ViewStyle } from 'react-native'
 
 import type { Size } from '@/@types/geometry'
 import type { PageSurfaceProps } from '@/@types/open-document'
+import { EngineSurface } from '@/components/page/engine-surface'
 import { NativePageView } from '@/components/page/native-page-view'
 import { phoneFile } from '@/services/files/phone-file.service'
 import { largestTiledScale } from '@/utils/native-tiles.helpers'
@@ -50,20 +51,20 @@ const placement = (pixels: Size, box: Size): ViewStyle => {
   }
 }
 
-const Surface = ({
+const NativeSurface = ({
   document,
   page,
   size,
   zoom,
   hurried,
   onPainted,
-}: PageSurfaceProps): ReactElement | null => {
+  onFailed,
+}: PageSurfaceProps & { onFailed: () => void }): ReactElement => {
   const [uri] = useState(() => phoneFile(document.record.fileUri).uri)
   const [{ drawn, drawing }, setViews] = useState<Views>({})
-  const [failed, setFailed] = useState(false)
 
   // A view that is still opening is left to finish, even at an outdated size:
-  // Android never closes the file of one that is cut short.
+  // removing it would not stop its work.
   const wanted = { ...pixelsFor(size, zoom), zoom }
   const isCurrent = drawn !== undefined && keyOf(drawn) === keyOf(wanted)
   if (!hurried && !drawing && !isCurrent) setViews({ drawn, drawing: wanted })
@@ -72,13 +73,11 @@ const Surface = ({
     () => setViews((views) => ({ drawn: views.drawing ?? views.drawn })),
     [],
   )
-  const fail = useCallback(() => setFailed(true), [])
 
-  const shown = !failed && drawn && hasShapeOf(drawn, size) ? drawn : null
+  const shown = drawn && hasShapeOf(drawn, size) ? drawn : null
   const paintedZoom = shown && (isCurrent ? zoom : shown.zoom)
   useEffect(() => onPainted(paintedZoom), [onPainted, paintedZoom])
 
-  if (failed) return null
   return (
     <>
       {/* A new view starts blank or coarse, so it draws beneath the old one. */}
@@ -94,7 +93,7 @@ const Surface = ({
                 page={page}
                 password={document.password}
                 onDrawn={promote}
-                onFailed={fail}
+                onFailed={onFailed}
               />
             </View>
           ),
@@ -103,7 +102,17 @@ const Surface = ({
   )
 }
 
-/** A page's sharp pixels on a phone: one native view, or two while a zoom is redrawn. */
-export const PageSurface = (props: PageSurfaceProps): ReactElement => (
-  <Surface key={`${props.document.record.fileUri}#${props.page}`} {...props} />
-)
+/**
+ * A page's sharp pixels on a phone: one native view, or two while a zoom is
+ * redrawn. The engine takes over where the view refuses a file that it repairs.
+ */
+export const PageSurface = (props: PageSurfaceProps): ReactElement => {
+  const key = `${props.document.record.fileUri}#${props.page}`
+  const [refused, setRefused] = useState<string>()
+  const onFailed = useCallback(() => setRefused(key), [key])
+  return refused === key ? (
+    <EngineSurface {...props} />
+  ) : (
+    <NativeSurface key={key} {...props} onFailed={onFailed} />
+  )
+}

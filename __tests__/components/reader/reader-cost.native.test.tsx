@@ -1,0 +1,195 @@
+// What a phone pays for, counted: renders, native views and engine calls.
+import { screen } from '@testing-library/react-native'
+import { Image } from 'expo-image'
+
+import { engineHost } from '@/__tests__/stand-ins/engine-host'
+import { nextFrame, touchDown } from '@/__tests__/stand-ins/finger'
+import { pdfViews } from '@/__tests__/stand-ins/pdf-view'
+import { shelve } from '@/__tests__/stand-ins/shelf'
+import { lastPosition, rememberPosition } from '@/services/positions.service'
+
+import {
+  mountedPages,
+  openReader,
+  pageStates,
+  react,
+  runFor,
+  runUntil,
+  untilSharp,
+} from './phone-reader'
+
+jest.mock('@/services/engine/engine-host.service', () =>
+  require('@/__tests__/stand-ins/engine-host'),
+)
+jest.mock('expo-router', () => ({ useIsFocused: () => true }))
+
+const MIDDLE = { x: 200, y: 600 }
+/** A fitted page is 495 high with its gap, so a view of 750 shows three at most. */
+const LARGEST_WINDOW = 5
+
+const calls = (name) =>
+  engineHost.requests
+    .filter((one) => one.name === name)
+    .map(({ input }) => input)
+
+const untilPreviewed = () =>
+  runUntil(
+    () => screen.UNSAFE_queryAllByType(Image).length >= mountedPages().length,
+  )
+
+const openAt = async (name, pageNumber) => {
+  const record = await shelve(name)
+  const top = { offsetX: 0, offsetY: 0, zoom: 1, fitWidth: 612 }
+  rememberPosition(record.id, { ...top, page: pageNumber - 1 })
+  engineHost.requests.length = 0
+  pdfViews.reset()
+  await openReader(record)
+  return record
+}
+
+const readAt = async (name, pageNumber) => {
+  const record = await openAt(name, pageNumber)
+  await untilSharp()
+  await untilPreviewed()
+  return record
+}
+
+const drag = async (finger, step, frames, afterEach = () => {}) => {
+  for (let frame = 0; frame < frames; frame += 1) {
+    await finger.move(step)
+    afterEach()
+  }
+}
+
+beforeEach(() => {
+  // The engine's threads answer in their own time, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  })
+  engineHost.setUp(true)
+})
+afterEach(() => expect(pdfViews.reopens).toBe(0))
+
+test('mounts a native view for the visible pages and one each side', async () => {
+  await readAt('manual-3000', 2500)
+  expect(mountedPages()).toEqual([2499, 2500, 2501, 2502])
+  expect(pdfViews.pages()).toEqual(mountedPages())
+  expect(pdfViews.mounts).toHaveLength(4)
+})
+
+test('a scroll frame that keeps the window renders nothing', async () => {
+  const record = await readAt('manual-3000', 100)
+  const finger = touchDown('viewport-drag', MIDDLE)
+  // Starting to move turns the window to face ahead.
+  await drag(finger, { y: -3 }, 30)
+  while (screen.UNSAFE_queryAllByType(Image).length < mountedPages().length)
+    await new Promise(setImmediate)
+  const before = { ...react, ...lastPosition(record.id) }
+  await drag(finger, { y: -3 }, 40)
+  expect(lastPosition(record.id).offsetY).toBeGreaterThan(before.offsetY + 100)
+  expect(react.commits).toBe(before.commits)
+})
+
+test('reading onwards mounts each page once, in a bounded window', async () => {
+  await readAt('manual-3000', 100)
+  await drag(touchDown('viewport-drag', MIDDLE), { y: -16 }, 400, () =>
+    expect(mountedPages()).toEqual(expect.arrayContaining(pdfViews.pages())),
+  )
+  expect(pdfViews.mounts).toContain(114)
+  expect(pdfViews.mounts).toEqual([...new Set(pdfViews.mounts)])
+  expect(pdfViews.most).toBeLessThanOrEqual(LARGEST_WINDOW)
+  expect(pdfViews.cutShort).toBe(0)
+})
+
+test('a fast fling mounts no view, and previews only what passes', async () => {
+  await readAt('manual-3000', 100)
+  const passed = new Set(mountedPages())
+  const note = () => mountedPages().forEach((page) => passed.add(page))
+  const finger = touchDown('viewport-drag', MIDDLE)
+  await drag(finger, { y: -160 }, 3, note)
+  pdfViews.reset()
+  finger.lift()
+  for (let frame = 0; frame < 250; frame += 1) {
+    await nextFrame()
+    note()
+    if (frame === 40) expect(pdfViews.mounts).toEqual([])
+  }
+  await untilSharp()
+  await untilPreviewed()
+  expect(mountedPages()[0]).toBeGreaterThan(106)
+  expect(pdfViews.pages()).toEqual(mountedPages())
+  expect(pdfViews.most).toBeLessThanOrEqual(LARGEST_WINDOW)
+  expect(
+    calls('thumbnail').filter(({ page }) => !passed.has(page + 1)),
+  ).toEqual([])
+})
+
+test('a slider drag mounts no view until it ends', async () => {
+  await readAt('manual-3000', 1)
+  const passed = new Set(mountedPages())
+  const note = () => mountedPages().forEach((page) => passed.add(page))
+  pdfViews.reset()
+  const finger = touchDown('slider-drag', { x: 11, y: 20 })
+  await drag(finger, { x: 3 }, 40, () => {
+    note()
+    passed.add(screen.getByTestId('page-slider').props['aria-valuenow'])
+  })
+  await runFor(1000)
+  expect(pdfViews.mounts).toEqual([])
+  finger.lift()
+  await untilSharp()
+  await untilPreviewed()
+  note()
+  expect(mountedPages()[0]).toBeGreaterThan(1900)
+  expect([...pdfViews.mounts].sort()).toEqual(mountedPages())
+  expect(
+    calls('thumbnail').filter(({ page }) => !passed.has(page + 1)),
+  ).toEqual([])
+})
+
+test('opening 30,000 pages takes the same work as opening 3,000', async () => {
+  const workToOpen = async (name) => {
+    await openAt(name, 2500)
+    const measured = calls('measure').reduce((sum, { count }) => sum + count, 0)
+    await untilSharp()
+    await untilPreviewed()
+    screen.unmount()
+    const thumbnails = new Set(calls('thumbnail').map(({ page }) => page)).size
+    return { measured, thumbnails, views: pdfViews.mounts.length }
+  }
+  const short = await workToOpen('manual-3000')
+  expect(short.measured).toBeLessThanOrEqual(16)
+  expect(await workToOpen('manual-30000')).toEqual(short)
+})
+
+test('a known document opens and scrolls with the engine down', async () => {
+  const record = await readAt('mixed-sizes', 2500)
+  const pages = mountedPages()
+  screen.unmount()
+  engineHost.setUp(false)
+  engineHost.requests.length = 0
+
+  await openReader(record)
+  await untilSharp()
+  expect(pdfViews.pages()).toEqual(pages)
+  await drag(touchDown('viewport-drag', MIDDLE), { y: -16 }, 200)
+  await untilSharp()
+  expect(pdfViews.pages()[0]).toBeGreaterThan(pages.at(-1))
+  expect(engineHost.requests).toEqual([])
+})
+
+test('the engine draws a page that the native view refuses', async () => {
+  await openAt('manual-3000', 10)
+  pdfViews.badPages.add(10)
+  const tiles = () =>
+    screen.UNSAFE_queryAllByType(Image).filter(({ props }) => props.onDisplay)
+  await runUntil(() => {
+    tiles().forEach(({ props }) => props.onDisplay())
+    return pageStates().every((state) => state === 'sharp')
+  })
+  expect(pdfViews.pages()).toEqual([9, 11, 12])
+  expect(new Set(calls('picture').map(({ page }) => page + 1))).toEqual(
+    new Set([10]),
+  )
+})
