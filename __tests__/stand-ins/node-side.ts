@@ -1,10 +1,13 @@
 // Test tools that must see neither Expo's globals nor fake timers.
-const project = require.resolve('@/package.json')
-
 export const requireInNode = process
   .getBuiltinModule('module')
-  .createRequire(project)
+  .createRequire(require.resolve('@/package.json'))
 
+const unregister = requireInNode('tsx/cjs/api').register()
 export const { longDocument, PAGE_COUNTS } = requireInNode(
-  'tsx/cjs/api',
-).require('./scripts/documents/long-documents.ts', project)
+  './scripts/documents/long-documents.ts',
+)
+export const { smallDocument } = requireInNode(
+  './scripts/documents/small-document.ts',
+)
+unregister()
