@@ -19,7 +19,7 @@ export const useAddActions = (): AddAction[] => {
   return [
     {
       id: 'import',
-      glyph: 'file-import-outline',
+      glyph: 'file-plus-outline',
       label: t('library.importFile'),
       emptyLabel: t('library.import'),
       run: async () => {

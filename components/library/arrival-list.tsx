@@ -1,11 +1,35 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 
 import { ArrivalRow } from '@/components/library/arrival-row'
-import { useArrivalsStore } from '@/controllers/stores/arrivals.store'
+import { ActionButton } from '@/components/ui/action-button'
+import { Label } from '@/components/ui/label'
+import {
+  dismissArrivals,
+  isAnyUnderWay,
+  useArrivalsStore,
+} from '@/controllers/stores/arrivals.store'
 
 const Divider = (): ReactElement => <View className='mx-4 h-px bg-line' />
+
+const Summary = ({ count }: { count: number }): ReactElement => {
+  const { t } = useTranslation()
+  const isUnderWay = useArrivalsStore(isAnyUnderWay)
+  return (
+    <View className='w-full max-w-2xl flex-row items-center self-center pl-4 pr-1'>
+      <Label kind='strong' className='flex-1'>
+        {t('library.arrival.files', { count })}
+      </Label>
+      <ActionButton
+        kind='plain'
+        label={t(`library.arrival.${isUnderWay ? 'cancelAll' : 'dismissAll'}`)}
+        onPress={dismissArrivals}
+      />
+    </View>
+  )
+}
 
 /** Docks under the grid, so that no cover moves or is hidden when it appears. */
 export const ArrivalList = (): ReactElement | null => {
@@ -15,6 +39,7 @@ export const ArrivalList = (): ReactElement | null => {
   if (ids.length === 0) return null
   return (
     <View className='max-h-[40%] border-t border-line bg-raised'>
+      {ids.length > 1 && <Summary count={ids.length} />}
       <FlatList
         data={ids}
         keyExtractor={(id) => id}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { DocumentCover } from '@/components/library/document-cover'
 import { Label } from '@/components/ui/label'
@@ -12,8 +12,12 @@ interface DocumentCellProps {
   onOpen: (id: string) => void
 }
 
+/** Room for four lines. Equal rows never shift as the list measures them. */
+const TEXT_HEIGHT = 82
+
 const Cell = ({ id, onOpen }: DocumentCellProps): ReactElement | null => {
   const { t, i18n } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const record = useDocumentsStore(({ documents }) => documents[id])
   if (!record) return null
 
@@ -28,17 +32,17 @@ const Cell = ({ id, onOpen }: DocumentCellProps): ReactElement | null => {
         .filter(Boolean)
         .join(', ')}
       testID='library-item'
-      className='gap-2 rounded-lg p-2 pb-4 active:bg-sunken'
+      className='gap-2 rounded-lg p-2 active:bg-sunken'
       onPress={() => onOpen(id)}>
       <DocumentCover record={record} />
-      <View>
+      <View style={{ minHeight: TEXT_HEIGHT * fontScale }}>
         <Label kind='strong' numberOfLines={2} className='mb-0.5 leading-5'>
           {title}
         </Label>
-        <Label kind='caption' tone='muted'>
+        <Label kind='caption' tone='muted' numberOfLines={1}>
           {pages || kind}
         </Label>
-        <Label kind='caption' tone='muted'>
+        <Label kind='caption' tone='muted' numberOfLines={1}>
           {day}
         </Label>
       </View>

@@ -3,11 +3,22 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list'
-import { type ReactElement, useCallback, useEffect, useRef } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { useIsFocused } from 'expo-router'
+import {
+  Activity,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react'
+import { Platform, useWindowDimensions } from 'react-native'
 
 import { DocumentCell } from '@/components/library/document-cell'
-import { useArrivalsStore } from '@/controllers/stores/arrivals.store'
+import {
+  isAnyUnderWay,
+  useArrivalsStore,
+} from '@/controllers/stores/arrivals.store'
+import { useGridPlace } from '@/hooks/use-grid-place'
 
 interface LibraryGridProps {
   ids: string[]
@@ -32,10 +43,12 @@ export const LibraryGrid = ({
     (width - 2 * CONTENT.paddingHorizontal) /
       (NARROWEST_CELL * Math.max(1, fontScale)),
   )
+  const { columns, first, onScroll } = useGridPlace(list, Math.max(2, fitting))
+  // A browser gives a covered screen no size. Left awake, the list would measure
+  // its cells as empty and mount them all.
+  const isHidden = !useIsFocused() && Platform.OS === 'web'
 
-  const isReceiving = useArrivalsStore(({ arrivals }) =>
-    Object.values(arrivals).some(({ problem }) => !problem),
-  )
+  const isReceiving = useArrivalsStore(isAnyUnderWay)
   // New documents come first, so that is where to wait for them.
   useEffect(() => {
     if (isReceiving) list.current?.scrollToTop({ animated: false })
@@ -46,15 +59,20 @@ export const LibraryGrid = ({
     [onOpen],
   )
   return (
-    <FlashList
-      ref={list}
-      testID='library-grid'
-      data={ids}
-      numColumns={Math.max(2, fitting)}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      contentContainerStyle={CONTENT}
-      maintainVisibleContentPosition={KEEP_POSITION}
-    />
+    <Activity mode={isHidden ? 'hidden' : 'visible'}>
+      <FlashList
+        key={columns}
+        ref={list}
+        testID='library-grid'
+        data={ids}
+        numColumns={columns}
+        initialScrollIndex={first || undefined}
+        onScroll={onScroll}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        contentContainerStyle={CONTENT}
+        maintainVisibleContentPosition={KEEP_POSITION}
+      />
+    </Activity>
   )
 }

@@ -35,6 +35,14 @@ const drop = (id: string): void =>
     arrivals: rest,
   }))
 
+export const isAnyUnderWay = ({ arrivals }: ArrivalsState): boolean =>
+  Object.values(arrivals).some(({ problem }) => !problem)
+
+export const dismissArrivals = (): void =>
+  Object.values(useArrivalsStore.getState().arrivals).forEach(({ dismiss }) =>
+    dismiss(),
+  )
+
 /** Lists a file in the Library, with its progress and a way to cancel it. */
 export const expectArrival = (
   name: string,

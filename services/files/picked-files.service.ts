@@ -27,6 +27,8 @@ const copyFromProvider = async (
   } finally {
     clearInterval(poll)
   }
+  // A provider that loses its connection may simply end the stream.
+  if (size && target.size < size) throw new Error('The file ended early')
 }
 
 // The picker of iOS has already copied the file to the app's inbox. Moving that
