@@ -15,8 +15,8 @@ export type Jpeg = string
 
 /**
  * What a worker does with an open document. A new call is a line here and a
- * handler in `engine-calls.service.ts`. All but `bitmap`, which only the
- * browser asks for, take and return plain JSON.
+ * handler in `engine-calls.service.ts`. All but the last three, which only
+ * the browser asks for, take and return plain JSON.
  */
 export interface EngineCalls {
   pageCount: (nothing: null) => number
@@ -27,9 +27,13 @@ export interface EngineCalls {
   ) => Jpeg | null
   picture: (request: DrawRequest) => Jpeg | null
   bitmap: (request: DrawRequest) => ImageBitmap | null
+  png: (request: DrawRequest) => Uint8Array | null
+  /** The one call whose file is no PDF, but a stored picture. Null for a broken one. */
+  decode: (nothing: null) => ImageBitmap | null
 }
 
 export type CallName = keyof EngineCalls
+export type DocumentCallName = Exclude<CallName, 'decode'>
 export type CallInput<Name extends CallName> = Parameters<EngineCalls[Name]>[0]
 export type CallOutput<Name extends CallName> = ReturnType<EngineCalls[Name]>
 

@@ -18,6 +18,8 @@ export type PageProblem = CallProblem | 'badPage'
 /** What it takes to ask the engine about a page. */
 export interface PageFinder {
   file: EngineFile
+  /** What is in memory, for work that should start without a pause. */
+  measureOf: (page: number) => PageMeasure | undefined
   /** A page's exact size and its object number: known, stored or measured now. */
   locate: (
     page: number,

@@ -1,5 +1,7 @@
 import '@/global.css'
 import '@/i18n'
+// Routes load on first use. The reader's code is loaded now, so that no tap waits for it.
+import '@/components/reader/reader-screen'
 
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'

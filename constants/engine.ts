@@ -9,6 +9,9 @@ export const PRIORITY = {
   background: 6,
 } as const
 
+export const isOnScreen = (priority: number | null): boolean =>
+  priority !== null && priority < PRIORITY.neighbourPreview
+
 /** A call that has run this long may no longer keep others waiting. */
 export const SLOW_AFTER_MS = 700
 

@@ -1,17 +1,14 @@
 import { useLayoutEffect, useMemo, useSyncExternalStore } from 'react'
 
-import type { Rect } from '@/@types/geometry'
 import type { DrawnTile, PageFinder, Tile } from '@/@types/open-document'
 import { createTileSet } from '@/services/documents/tile-set.service'
-import { remoteness, tileKey } from '@/utils/tiles.helpers'
+import { tileKey } from '@/utils/tiles.helpers'
 
 export interface TileWish {
   finder: PageFinder
   tiles: Tile[]
-  /** Null draws nothing new. */
-  priority: number | null
-  /** Tiles are drawn from the middle of this area outwards. */
-  area: Rect | null
+  /** Null leaves a tile undrawn for now. */
+  priorityOf: (tile: Tile) => number | null
 }
 
 interface Tiles {
@@ -20,20 +17,11 @@ interface Tiles {
   markShown: (key: string) => void
 }
 
-export const useTiles = ({
-  finder,
-  tiles,
-  priority,
-  area,
-}: TileWish): Tiles => {
+export const useTiles = ({ finder, tiles, priorityOf }: TileWish): Tiles => {
   const set = useMemo(() => createTileSet(finder), [finder])
   const { drawn, shown } = useSyncExternalStore(set.subscribe, set.getState)
 
-  useLayoutEffect(() => {
-    set.want(tiles, (tile) =>
-      priority !== null && area ? priority + remoteness(tile, area) : priority,
-    )
-  }, [set, tiles, priority, area])
+  useLayoutEffect(() => set.want(tiles, priorityOf), [set, tiles, priorityOf])
   useLayoutEffect(() => set.clear, [set])
 
   return {

@@ -74,7 +74,21 @@ export const patchTiles = (
 }
 
 export const tileKey = ({ page, scale, pixels, clip }: Tile): string =>
-  `${page} ${scale} ${pixels.width}x${pixels.height} ${clip.x},${clip.y}`
+  [
+    page,
+    scale,
+    pixels.width,
+    pixels.height,
+    clip.x,
+    clip.y,
+    clip.width,
+    clip.height,
+  ].join('-')
+
+/** Whether a band reaches into an area in points. */
+export const touches = ({ scale, clip }: Tile, area: Rect): boolean =>
+  clip.y < (area.y + area.height) * scale &&
+  clip.y + clip.height > area.y * scale
 
 /** From 0 for a tile in the middle of an area, towards 1 for one far from it. */
 export const remoteness = ({ scale, clip }: Tile, area: Rect): number => {

@@ -2,9 +2,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useEffect,
+  useReducer,
   useState,
 } from 'react'
-import { PixelRatio, StyleSheet, View } from 'react-native'
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PageView } from '@/@types/viewport'
@@ -13,6 +14,7 @@ import { PagePatch } from '@/components/page/page-patch'
 import { PageSurface } from '@/components/page/page-surface'
 import { ThumbnailImage } from '@/components/page/thumbnail-image'
 import { PRIORITY } from '@/constants/engine'
+import { SURFACE } from '@/constants/page-surface'
 import { useThumbnail } from '@/hooks/use-thumbnail'
 import { needsPatch } from '@/utils/tiles.helpers'
 
@@ -27,7 +29,18 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: 'white',
   },
+  // On a layer of its own, a browser holds the picture at its size, not the page's.
+  preview: Platform.select<object>({
+    web: { willChange: 'transform' },
+    default: {},
+  }),
 })
+
+/** Where the engine is about to draw the page sharp, a preview would only delay it. */
+const previewPriority = ({ visible, hurried }: PageView): number =>
+  visible && (hurried || !SURFACE.isDrawnByEngine)
+    ? PRIORITY.visiblePreview
+    : PRIORITY.neighbourPreview
 
 /** One page, from the paper up: preview, sharp surface, patch, then the children. Key it by page. */
 export const DocumentPage = ({
@@ -35,13 +48,13 @@ export const DocumentPage = ({
   ...view
 }: DocumentPageProps): ReactElement => {
   const { document, page, size, zoom, visible } = view
-  const [hasPreview, setHasPreview] = useState(false)
+  const [hasPreview, notePreview] = useReducer(() => true, false)
   const [surfaceZoom, setSurfaceZoom] = useState<number | null>(null)
   const [patchZoom, setPatchZoom] = useState<number | null>(null)
   const { uri, problem } = useThumbnail({
     ...document.file,
     page,
-    priority: visible ? PRIORITY.visiblePreview : PRIORITY.neighbourPreview,
+    priority: previewPriority(view),
   })
   useEffect(() => {
     if (visible) document.attend(page)
@@ -62,7 +75,8 @@ export const DocumentPage = ({
         <ThumbnailImage
           uri={uri}
           contentFit='fill'
-          onLoad={() => setHasPreview(true)}
+          style={styles.preview}
+          onLoad={notePreview}
         />
       )}
       {isDrawable && <PageSurface {...view} onPainted={setSurfaceZoom} />}

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react'
 import { PixelRatio } from 'react-native'
 
-import type { PageSurfaceProps } from '@/@types/open-document'
+import type { PageSurfaceProps, Tile } from '@/@types/open-document'
 import { TileLayer } from '@/components/page/tile-layer'
 import { PRIORITY } from '@/constants/engine'
-import { needsPatch, surfaceTiles } from '@/utils/tiles.helpers'
+import { needsPatch, surfaceTiles, touches } from '@/utils/tiles.helpers'
 
 /** A whole page from the engine: the browser's surface, and a phone's where its own view fails. */
 export const EngineSurface = ({
@@ -22,17 +22,18 @@ export const EngineSurface = ({
     () => surfaceTiles(page, size, scale),
     [page, size, scale],
   )
-  const priority =
-    visible && !needsPatch(size, scale)
+  const priorityOf = (tile: Tile): number | null => {
+    if (hurried) return null
+    return area && touches(tile, area) && !needsPatch(size, scale)
       ? PRIORITY.visiblePage
       : PRIORITY.neighbourPage
+  }
 
   return (
     <TileLayer
       finder={document}
       tiles={tiles}
-      priority={hurried ? null : priority}
-      area={area}
+      priorityOf={priorityOf}
       zoom={zoom}
       onPainted={onPainted}
     />

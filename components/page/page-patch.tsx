@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native'
 import type { PageSurfaceProps } from '@/@types/open-document'
 import { TileLayer } from '@/components/page/tile-layer'
 import { PRIORITY } from '@/constants/engine'
-import { patchTiles } from '@/utils/tiles.helpers'
+import { patchTiles, remoteness } from '@/utils/tiles.helpers'
 
 /** Sharp pixels for just the part on screen, where the whole page is too large to draw. */
 export const PagePatch = ({
@@ -25,8 +25,9 @@ export const PagePatch = ({
     <TileLayer
       finder={document}
       tiles={tiles}
-      priority={hurried ? null : PRIORITY.visiblePage}
-      area={area}
+      priorityOf={(tile) =>
+        hurried || !area ? null : PRIORITY.visiblePage + remoteness(tile, area)
+      }
       zoom={zoom}
       onPainted={onPainted}
     />

@@ -1,14 +1,18 @@
 import { Image, type ImageProps } from 'expo-image'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-type ThumbnailImageProps = Pick<ImageProps, 'contentFit' | 'onLoad'> & {
+type ThumbnailImageProps = Pick<
+  ImageProps,
+  'contentFit' | 'onLoad' | 'style'
+> & {
   uri: string
 }
 
 /** expo-image's own cache stays off, or it would write a protected page to the disk. */
-export const ThumbnailImage = ({
+const Picture = ({
   uri,
+  style,
   ...props
 }: ThumbnailImageProps): ReactElement => (
   <Image
@@ -17,7 +21,10 @@ export const ThumbnailImage = ({
     loading='eager'
     draggable={false}
     alt=''
-    style={StyleSheet.absoluteFill}
+    style={[StyleSheet.absoluteFill, style]}
     {...props}
   />
 )
+
+// In the browser, every render of an expo-image forces a layout.
+export const ThumbnailImage = memo(Picture)

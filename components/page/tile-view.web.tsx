@@ -2,6 +2,13 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react'
 
 import type { TileViewProps } from '@/@types/open-document'
 
+/** Showing this frees a canvas's pixels at once. Showing null would allocate as many again. */
+const onePixel = (): ImageBitmap => {
+  const canvas = new OffscreenCanvas(1, 1)
+  canvas.getContext('2d', { willReadFrequently: true })
+  return canvas.transferToImageBitmap()
+}
+
 /**
  * A browser rounds a box to whole CSS pixels, which would resample the bitmap.
  * So the canvas keeps its natural size, and a transform shrinks it into page points.
@@ -19,7 +26,7 @@ export const TileView = ({ tile, onShown }: TileViewProps): ReactElement => {
     onShown(key)
     return () =>
       queueMicrotask(() => {
-        if (!element?.isConnected) context?.transferFromImageBitmap(null)
+        if (!element?.isConnected) context?.transferFromImageBitmap(onePixel())
       })
   }, [key, image, onShown])
 

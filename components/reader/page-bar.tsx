@@ -63,6 +63,7 @@ export const PageBar = (props: PageSliderProps): ReactElement => {
         <PageJump
           pageCount={pageCount}
           onJump={control.goToPage}
+          onTyped={props.onLinger}
           onClose={() => setTyping(false)}
         />
       )}

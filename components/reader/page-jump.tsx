@@ -13,6 +13,8 @@ interface PageJumpProps {
   pageCount: number
   onJump: (page: number) => void
   onClose: () => void
+  /** Hears of each valid number as it is typed. */
+  onTyped?: (page: number) => void
 }
 
 /** Takes a page number at the top of the pane, where no keyboard covers it. */
@@ -20,12 +22,19 @@ export const PageJump = ({
   pageCount,
   onJump,
   onClose,
+  onTyped,
 }: PageJumpProps): ReactElement => {
   const { t } = useTranslation()
   const palette = usePalette()
   const [text, setText] = useState('')
   const [refused, setRefused] = useState(false)
   useBackButton(onClose)
+
+  const change = (typed: string): void => {
+    const page = typedPage(typed, pageCount)
+    if (page !== null) onTyped?.(page)
+    setText(typed)
+  }
 
   const submit = (): void => {
     const page = typedPage(text, pageCount)
@@ -54,7 +63,7 @@ export const PageJump = ({
           submitBehavior='submit'
           blurOnSubmit={false}
           value={text}
-          onChangeText={setText}
+          onChangeText={change}
           onSubmitEditing={submit}
           className='min-h-11 min-w-0 flex-1 px-2 font-body text-[16px] text-content web:outline-none'
         />

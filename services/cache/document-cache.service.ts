@@ -25,7 +25,8 @@ export interface DocumentCache {
   addressOf: (entry: CacheEntry) => Promise<PictureAddress | null>
   /** Never fails: what does not fit on the disk is made again when needed. */
   write: (entry: CacheEntry, bytes: Uint8Array) => Promise<void>
-  drop: (file: StoredPath) => Promise<void>
+  /** Removes one shelf of a file, or else all of them. */
+  drop: (file: StoredPath, shelf?: string) => Promise<void>
   clear: () => Promise<void>
   sizeBytes: () => number
 }
@@ -38,7 +39,7 @@ interface Shelf {
 const folderOf = (file: StoredPath): string => file.replace(/^library\//, '')
 const idOf = ({ file, shelf }: CacheEntry): string =>
   `${folderOf(file)}/${shelf}`
-const pathOf = (entry: CacheEntry): StoredPath =>
+export const pathOf = (entry: CacheEntry): StoredPath =>
   `${ROOT}/${idOf(entry)}/${entry.name}`
 
 /** A ledger in MMKV counts the files, since listing thousands would stall a scroll. */
@@ -77,7 +78,7 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
   const removeFolder = (prefix: string): Promise<void> =>
     change(() => {
       for (const id of [...shelves().keys()])
-        if (id.startsWith(prefix)) shelves().delete(id)
+        if (`${id}/`.startsWith(prefix)) shelves().delete(id)
       return fileStore.remove(`${ROOT}/${prefix}`)
     })
 
@@ -108,7 +109,8 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
       change(() =>
         store(entry, bytes).catch(() => fileStore.remove(pathOf(entry))),
       ),
-    drop: (file) => removeFolder(`${folderOf(file)}/`),
+    drop: (file, shelf) =>
+      removeFolder(`${folderOf(file)}/${shelf ? `${shelf}/` : ''}`),
     clear: () => removeFolder(''),
     sizeBytes: () => shelves().calculatedSize,
   }

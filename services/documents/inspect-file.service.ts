@@ -3,7 +3,7 @@ import type { Outcome } from '@/@types/outcome'
 import { PRIORITY } from '@/constants/engine'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { forgetLastPlace } from '@/services/cache/last-place.service'
-import { findSurvey } from '@/services/documents/open-files.service'
+import { findSurvey, holdSurvey } from '@/services/documents/open-files.service'
 import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
 import { engine } from '@/services/engine/engine.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
@@ -11,6 +11,17 @@ import { refuse, succeed } from '@/utils/outcome.helpers'
 export interface FileFacts {
   pageCount: number | null
   isProtected: boolean
+}
+
+/** With these, even the first opening has pages in its first render. */
+const storeFirstSizes = async (
+  path: StoredPath,
+  pageCount: number,
+): Promise<void> => {
+  const { survey, letGo } = holdSurvey({ path }, pageCount)
+  await survey.locate(0, () => PRIORITY.opening)
+  survey.attend(0)
+  letGo()
 }
 
 export const inspectFile = async (
@@ -22,8 +33,10 @@ export const inspectFile = async (
     null,
     () => PRIORITY.opening,
   )
-  if (counted.ok)
+  if (counted.ok) {
+    await storeFirstSizes(path, counted.value)
     return succeed({ pageCount: counted.value, isProtected: false })
+  }
   if (counted.problem === 'needsPassword')
     return succeed({ pageCount: null, isProtected: true })
   if (counted.problem === 'damaged' || counted.problem === 'tooLarge')

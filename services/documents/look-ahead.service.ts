@@ -42,10 +42,7 @@ export const createLookAhead = (survey: PageSurvey): LookAhead => {
     const end = Math.min(first + PAGE_LIMIT, survey.pageCount)
 
     for (let page = first, left = viewHeight; page < end && left > 0; page++) {
-      void findThumbnail(survey.file, page, urgency).then((found) => {
-        if (found.ok) found.value.release()
-      })
-      await survey.locate(page, urgency)
+      if (!survey.measureOf(page)) await survey.locate(page, urgency)
       if (current !== plan) return
       const size = survey.sizeOf(page)
       if (SURFACE.isDrawnByEngine && !needsPatch(size, scale)) {
@@ -53,6 +50,10 @@ export const createLookAhead = (survey: PageSurvey): LookAhead => {
           if (tile.clip.y >= left * PixelRatio.get()) break
           plan.undo.push(drawTileAhead(survey, tile, PRIORITY.visiblePage))
         }
+      } else {
+        void findThumbnail(survey.file, page, urgency).then((found) => {
+          if (found.ok) found.value.release()
+        })
       }
       left -= size.height * zoom
     }

@@ -7,6 +7,7 @@ import type {
 } from '@/@types/open-document'
 import type { Outcome, Refusal } from '@/@types/outcome'
 import { PRIORITY } from '@/constants/engine'
+import { keepLastView } from '@/services/documents/last-view.service'
 import { createLookAhead } from '@/services/documents/look-ahead.service'
 import {
   holdSurvey,
@@ -26,28 +27,25 @@ const toDocument = (
   record: DocumentRecord,
   { survey, letGo }: SurveyHold,
 ): OpenDocument => {
-  const { file, pageCount, sizeOf, onSizesChanged, locate, attend } = survey
+  const { file } = survey
   const { prepare, cancel } = createLookAhead(survey)
   let isHeld = true
-  return {
+  const document: OpenDocument = {
+    ...survey,
     record,
     password: file.password,
-    file,
-    pageCount,
-    sizeOf,
-    onSizesChanged,
-    locate,
-    attend,
     prepare,
     release: () => {
       if (!isHeld) return
       isHeld = false
       cancel()
+      void keepLastView(document)
       if (!letGo()) return
       forgetRecentThumbnails(file.path)
       if (file.password !== undefined) void engine.close(file.path)
     },
   }
+  return document
 }
 
 /** Needs neither the engine nor the disk. Null where `openDocument` has to do it. */
@@ -57,7 +55,7 @@ export const openKnownDocument = (
 ): OpenDocument | null => {
   if (record.isProtected || record.pageCount === null) return null
   const hold = holdSurvey({ path: record.fileUri }, record.pageCount)
-  if (hold.survey.isMeasured(Math.min(page, record.pageCount - 1)))
+  if (hold.survey.measureOf(Math.min(page, record.pageCount - 1)))
     return toDocument(record, hold)
   hold.letGo()
   return null

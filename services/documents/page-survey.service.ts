@@ -28,7 +28,6 @@ const SETTLE_MS = 300
 
 /** Learns the size of every page of one open file, and keeps it for the next time. */
 export interface PageSurvey extends PageColumn, PageFinder {
-  isMeasured: (page: number) => boolean
   attend: (page: number) => void
   /** Stops measuring, and stores what has been learned. */
   stop: () => void
@@ -134,7 +133,7 @@ export const startSurvey = (
     file,
     pageCount,
     sizeOf: table.sizeOf,
-    isMeasured: (page) => table.isMeasured(page, 1),
+    measureOf: table.measureOf,
     onSizesChanged: (listener) => {
       listeners.add(listener)
       return () => listeners.delete(listener)

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand'
 
 import type { DrawnTile, PageFinder, Tile } from '@/@types/open-document'
-import { RETRY_AFTER_MS } from '@/constants/engine'
+import { isOnScreen, RETRY_AFTER_MS } from '@/constants/engine'
+import { noteOnScreen } from '@/services/documents/last-view.service'
 import { drawTile, freeImage } from '@/services/documents/tile.service'
 import { tileKey } from '@/utils/tiles.helpers'
 
@@ -84,6 +85,13 @@ export const createTileSet = (finder: PageFinder): TileSet => {
     }
   }
 
+  const reportOnScreen = (): void => {
+    const tiles = [...wanted.values()]
+      .filter(({ priority }) => isOnScreen(priority))
+      .map(({ tile }) => tile)
+    noteOnScreen(finder, store, tiles)
+  }
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
@@ -96,6 +104,7 @@ export const createTileSet = (finder: PageFinder): TileSet => {
       )
       prune()
       askForMissing()
+      reportOnScreen()
     },
     markShown: (key) => {
       const { drawn, shown } = store.getState()
@@ -108,6 +117,8 @@ export const createTileSet = (finder: PageFinder): TileSet => {
       retryTimer = undefined
       wanted = new Map()
       prune()
+      // A document that closes in this same commit still has its view to keep.
+      queueMicrotask(reportOnScreen)
     },
   }
 }

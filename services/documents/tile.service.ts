@@ -7,6 +7,10 @@ import type {
 } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { SURFACE } from '@/constants/page-surface'
+import {
+  isTileKept,
+  readKeptTile,
+} from '@/services/documents/last-view.service'
 import { engine } from '@/services/engine/engine.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import { pixelsAt } from '@/utils/page-pixels.helpers'
@@ -23,11 +27,12 @@ const keyOf = ({ file }: PageFinder, tile: Tile): string =>
   `${file.path} ${tileKey(tile)}`
 
 const askEngine = async (
-  { file, locate }: PageFinder,
+  { file, measureOf, locate }: PageFinder,
   { page, scale, pixels, clip }: Tile,
   urgency: Urgency,
 ): Promise<TileOutcome> => {
-  const located = await locate(page, urgency)
+  const known = measureOf(page)
+  const located = known ? succeed(known) : await locate(page, urgency)
   if (!located.ok) return located
   const exact = pixelsAt(located.value, scale)
   // A tile cut from a wrong estimate: the page asks again with its real size.
@@ -43,6 +48,15 @@ const askEngine = async (
   return drawn.value === null ? refuse('badPage') : succeed(drawn.value)
 }
 
+const obtain = async (
+  finder: PageFinder,
+  tile: Tile,
+  urgency: Urgency,
+): Promise<TileOutcome> => {
+  const kept = isTileKept(finder, tile) && (await readKeptTile(finder, tile, urgency))
+  return kept ? succeed(kept) : askEngine(finder, tile, urgency)
+}
+
 /** A bitmap's memory is outside the collector's sight, so it is freed by hand. */
 export const freeImage = (image: TileImage): void => {
   if (typeof image !== 'string') image.close()
@@ -56,7 +70,7 @@ export const drawTile = (
 ): Promise<TileOutcome> => {
   const key = keyOf(finder, tile)
   const ahead = drawnAhead.get(key)
-  if (!ahead) return askEngine(finder, tile, urgency)
+  if (!ahead) return obtain(finder, tile, urgency)
   drawnAhead.delete(key)
   ahead.claim.urgency = urgency
   return ahead.outcome
@@ -71,7 +85,7 @@ export const drawTileAhead = (
   const key = keyOf(finder, tile)
   if (drawnAhead.has(key)) return () => {}
   const claim: { urgency: Urgency } = { urgency: () => priority }
-  const outcome = askEngine(finder, tile, () => claim.urgency())
+  const outcome = obtain(finder, tile, () => claim.urgency())
   drawnAhead.set(key, { claim, outcome })
   return () => {
     if (drawnAhead.get(key)?.claim !== claim) return

@@ -16,11 +16,16 @@ const readFont = (name: FallbackFont): Uint8Array => {
   return new Uint8Array(request.response as ArrayBuffer)
 }
 
+/** A browser keeps streamed code between visits, but streams only what is served as WebAssembly. */
+const compile = async (response: Response): Promise<WebAssembly.Module> =>
+  response.headers.get('Content-Type') === 'application/wasm'
+    ? WebAssembly.compileStreaming(response)
+    : WebAssembly.compile(await response.arrayBuffer())
+
 serveEngine({
   port: self,
   openSource: openStoredFile,
   assets: fetch(new URL(wasmUri, self.origin))
-    .then((response) => response.arrayBuffer())
-    .then(WebAssembly.compile)
+    .then(compile)
     .then((wasm) => ({ wasm, readFont })),
 })

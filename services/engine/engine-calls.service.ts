@@ -1,14 +1,19 @@
 import { fromByteArray } from 'base64-js'
 
-import type { CallInput, CallName, CallOutput, Jpeg } from '@/@types/engine'
-import type { DrawRequest, PdfDocument } from '@/@types/pdfium'
+import type {
+  CallInput,
+  CallOutput,
+  DocumentCallName,
+  Jpeg,
+} from '@/@types/engine'
+import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
 import { pixelsAt, scaleForPixelCount } from '@/utils/page-pixels.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
 const PICTURE_QUALITY = 0.92
 
 type CallHandlers = {
-  [Name in CallName]: (
+  [Name in DocumentCallName]: (
     document: PdfDocument,
     input: CallInput<Name>,
   ) => CallOutput<Name> | Promise<CallOutput<Name>>
@@ -23,15 +28,21 @@ const drawImage = (
   return new ImageData(drawn.value.data, drawn.value.width, drawn.value.height)
 }
 
-const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> => {
+const encode = async (
+  image: ImageData,
+  format: ImageEncodeOptions,
+): Promise<Uint8Array> => {
   const canvas = new OffscreenCanvas(image.width, image.height)
   // The hint keeps the pixels off the GPU, which would only hand them back.
   canvas
     .getContext('2d', { willReadFrequently: true })
     ?.putImageData(image, 0, 0)
-  const file = await canvas.convertToBlob({ type: 'image/jpeg', quality })
-  return fromByteArray(new Uint8Array(await file.arrayBuffer()))
+  const file = await canvas.convertToBlob(format)
+  return new Uint8Array(await file.arrayBuffer())
 }
+
+const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> =>
+  fromByteArray(await encode(image, { type: 'image/jpeg', quality }))
 
 const HANDLERS: CallHandlers = {
   pageCount: (document) => document.pageCount,
@@ -51,11 +62,24 @@ const HANDLERS: CallHandlers = {
     const image = drawImage(document, request)
     return image && createImageBitmap(image)
   },
+  png: (document, request) => {
+    const image = drawImage(document, request)
+    return image && encode(image, { type: 'image/png' })
+  },
 }
 
 /** Runs in a worker. */
-export const answerCall = async <Name extends CallName>(
+export const answerCall = async <Name extends DocumentCallName>(
   document: PdfDocument,
   name: Name,
   input: CallInput<Name>,
 ): Promise<CallOutput<Name>> => HANDLERS[name](document, input)
+
+export const decodePicture = (
+  file: ByteSource,
+): Promise<ImageBitmap | null> => {
+  const bytes = new Uint8Array(file.size)
+  file.read(0, bytes)
+  file.close()
+  return createImageBitmap(new Blob([bytes])).catch(() => null)
+}

@@ -8,7 +8,7 @@ import type {
 } from '@/@types/engine'
 import type { StoredPath } from '@/@types/files'
 import type { Outcome } from '@/@types/outcome'
-import { PRIORITY } from '@/constants/engine'
+import { isOnScreen } from '@/constants/engine'
 import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
 import {
   startSlot,
@@ -83,12 +83,15 @@ export const createScheduler = (host: EngineHost): Engine => {
     return file
   }
 
+  const holdersOf = (source: string): Slot[] =>
+    slots.filter(
+      ({ openSources, task }) =>
+        openSources.includes(source) || task?.source === source,
+    )
+
   const releaseFiles = (): void => {
     for (const [path, { source, awaitingClose }] of files) {
-      const holders = slots.filter(
-        ({ openSources, task }) =>
-          openSources.includes(source) || task?.source === source,
-      )
+      const holders = holdersOf(source)
       if (holders.length === 0) {
         files.delete(path)
         host.unshare(path)
@@ -124,8 +127,7 @@ export const createScheduler = (host: EngineHost): Engine => {
    * the same again. So only a page on screen is spread over several.
    */
   const tieOf = (job: Job): Slot | undefined => {
-    const isOnScreen = (job.urgency() ?? Infinity) < PRIORITY.neighbourPreview
-    if (isOnScreen && job.name !== 'measure') return undefined
+    if (isOnScreen(job.urgency()) && job.name !== 'measure') return undefined
     const last = lastServers.get(subjectOf(job))
     return slots.find((slot) => slot === last && !slot.isSlow)
   }
@@ -144,7 +146,10 @@ export const createScheduler = (host: EngineHost): Engine => {
       ({ isReady, task }) => isReady && !task,
     )
     const head = { kind: 'call', source, password: job.file.password } as const
-    const holder = free.find(({ openSources }) => openSources.includes(source))
+    const holder = free.find(
+      ({ openSources }) =>
+        job.name === 'decode' || openSources.includes(source),
+    )
     if (holder) {
       lastServers.set(subjectOf(job), holder)
       const { name, input } = job
@@ -153,6 +158,8 @@ export const createScheduler = (host: EngineHost): Engine => {
     }
     for (const slot of unclaimedOpenings)
       if (slot.task?.source === source) return unclaimedOpenings.delete(slot)
+    const isServed = holdersOf(source).some((slot) => !slot.isSlow)
+    if (isServed && !isOnScreen(job.urgency())) return true
     free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
     return free.length > 0 || tiedTo !== undefined
   }

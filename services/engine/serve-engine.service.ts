@@ -3,7 +3,10 @@ import { LRUCache } from 'lru-cache'
 import type { EngineRequest, SourceProblem, WorkerSetup } from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
 import type { ByteSource, PdfDocument } from '@/@types/pdfium'
-import { answerCall } from '@/services/engine/engine-calls.service'
+import {
+  answerCall,
+  decodePicture,
+} from '@/services/engine/engine-calls.service'
 import { startPdfium } from '@/services/pdfium/pdfium.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
@@ -66,6 +69,10 @@ export const serveEngine = ({
     request: EngineRequest,
   ): Promise<Outcome<unknown, SourceProblem>> => {
     if (request.kind === 'close') return succeed(opened.delete(request.source))
+    if (request.name === 'decode') {
+      const file = await openSource(request.source)
+      return succeed(file && (await decodePicture(file)))
+    }
     const document = await open(request.source, request.password)
     if (!document.ok) return document
     return succeed(
