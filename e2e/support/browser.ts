@@ -32,9 +32,11 @@ export const LAUNCH_OPTIONS = {
   ],
 }
 
+export const SCREEN_SCALE = 2
+
 const touchScreen = (width: number, height: number) => ({
   viewport: { width, height },
-  deviceScaleFactor: 2,
+  deviceScaleFactor: SCREEN_SCALE,
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',

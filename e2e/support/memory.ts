@@ -27,11 +27,14 @@ export const browserMemoryMib = async (page: Page) => {
   return sizes.reduce((sum, size) => sum + size) / 1024
 }
 
-/** What the app still holds after a garbage collection. */
+/** What the app still holds once garbage is collected and the browser has dropped its own caches. */
 export const holdings = async (page: Page) => {
   const session = await devtools(page)
   await session.send('HeapProfiler.collectGarbage')
   await session.send('HeapProfiler.collectGarbage')
+  await session.send('Memory.simulatePressureNotification', {
+    level: 'critical',
+  })
   const counters = await session.send('Memory.getDOMCounters')
   const { usedSize } = await session.send('Runtime.getHeapUsage')
   return {

@@ -3,6 +3,8 @@ import sharp from 'sharp'
 
 import { readPageMark } from '@/scripts/documents/page-mark'
 
+import { SCREEN_SCALE } from './browser'
+
 const OFTEN = { intervals: [20, 50, 100] }
 const LETTER_WIDTH = 612
 
@@ -125,3 +127,7 @@ export const visitPage = async (page: Page, pageNumber: number) => {
   await goToPage(page, pageNumber)
   expect(await paintedPageNumber(page, pageNumber)).toBe(pageNumber)
 }
+
+/** Scrolls down by CSS pixels. Chromium divides a wheel's delta by the emulated scale. */
+export const turnWheel = (page: Page, pixels: number) =>
+  page.mouse.wheel(0, pixels * SCREEN_SCALE)

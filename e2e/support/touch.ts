@@ -113,12 +113,16 @@ export const fling = async (
   const steps = Math.max(4, Math.round(duration / SAMPLE_MS))
   const start = Date.now()
   await sendTouch(page, 'touchStart', [from], start)
-  for (let step = 1; step <= steps; step++) {
+  for (let step = 1; step < steps; step++) {
     const share = step / steps
     const at = start + duration * share
     await sendTouch(page, 'touchMove', [between(from, to, share)], at)
   }
-  await sendTouch(page, 'touchEnd', [], start + duration + 1)
+  // Queued together, so that a busy machine puts no pause before the lift.
+  await Promise.all([
+    sendTouch(page, 'touchMove', [to], start + duration),
+    sendTouch(page, 'touchEnd', [], start + duration + 1),
+  ])
 }
 
 /** Two fingers either side of `centre`, whose gap goes from one width to the other. */
