@@ -31,6 +31,9 @@ if (!asked.every((check) => known.includes(check))) {
 }
 
 installSystemPackages()
-const failed = (asked.length ? asked : known).filter((check) => !passes(check))
-console.log(failed.length ? `\nFailed: ${failed.join(', ')}` : '\nAll passed')
+const checks = asked.length ? asked : known
+const failed = checks.filter((check) => !passes(check))
+if (failed.length) console.error(`\nFailed: ${failed.join(', ')}`)
+const passed = checks.length - failed.length
+console.log(`\nChecks: ${passed} passed, ${failed.length} failed`)
 process.exit(failed.length ? 1 : 0)
