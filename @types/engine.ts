@@ -1,5 +1,5 @@
 import type { StoredPath } from '@/@types/files'
-import type { Size } from '@/@types/geometry'
+import type { Point, Size } from '@/@types/geometry'
 import type { Outcome } from '@/@types/outcome'
 import type {
   ByteSource,
@@ -12,6 +12,11 @@ import type {
 
 /** A JPEG file's bytes, in base64. */
 export type Jpeg = string
+
+/** A drawing without its white margins, and where in the drawing it lies. */
+export interface InkBitmap extends Point {
+  bitmap: ImageBitmap
+}
 
 /**
  * What a worker does with an open document. A new call is a line here and a
@@ -26,10 +31,11 @@ export interface EngineCalls {
     request: PageAddress & { pixelCount: number; size?: Size },
   ) => Jpeg | null
   picture: (request: DrawRequest) => Jpeg | null
-  bitmap: (request: DrawRequest) => ImageBitmap | null
-  png: (request: DrawRequest) => Uint8Array | null
+  bitmap: (request: DrawRequest) => InkBitmap | null
+  /** An `InkBitmap` as a file: x and y in 32 bits each, then a PNG. */
+  encode: (request: DrawRequest) => Uint8Array | null
   /** The one call whose file is no PDF, but a stored picture. Null for a broken one. */
-  decode: (nothing: null) => ImageBitmap | null
+  decode: (nothing: null) => InkBitmap | null
 }
 
 export type CallName = keyof EngineCalls
@@ -57,6 +63,8 @@ export type EngineRequest =
 export type EngineReply =
   | { kind: 'ready' }
   | { kind: 'progress' }
+  /** The request's file had to be opened, and the call itself starts now. */
+  | { kind: 'opened'; openSources: string[] }
   | {
       kind: 'done'
       outcome: Outcome<unknown, SourceProblem>

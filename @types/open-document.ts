@@ -1,4 +1,10 @@
-import type { CallProblem, EngineFile, Jpeg, Urgency } from '@/@types/engine'
+import type {
+  CallProblem,
+  EngineFile,
+  InkBitmap,
+  Jpeg,
+  Urgency,
+} from '@/@types/engine'
 import type { Rect, Size } from '@/@types/geometry'
 import type { DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
@@ -65,7 +71,7 @@ export interface Tile {
 }
 
 /** A bitmap in the browser, a JPEG on a phone. */
-export type TileImage = ImageBitmap | Jpeg
+export type TileImage = InkBitmap | Jpeg
 
 export interface DrawnTile extends Tile {
   key: string

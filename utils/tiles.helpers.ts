@@ -7,7 +7,7 @@ import {
 } from '@/utils/page-pixels.helpers'
 
 const PATCH_CELL: Size = { width: 1024, height: 1024 }
-const BAND_PIXELS = 1_200_000
+const BAND_PIXELS = 2_000_000
 const BAND_HEIGHT_LIMIT = 4096
 const BACKDROP_PIXELS = 2_400_000
 

@@ -7,7 +7,6 @@ import { serveEngine } from '@/services/engine/serve-engine.service'
 let onEncoded
 
 Object.assign(globalThis, {
-  ImageBitmap: class {},
   ImageData: class {
     constructor(data, width, height) {
       Object.assign(this, { data, width, height })

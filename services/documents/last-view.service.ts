@@ -1,4 +1,4 @@
-import type { Urgency } from '@/@types/engine'
+import type { InkBitmap, Urgency } from '@/@types/engine'
 import type { PageFinder, Tile } from '@/@types/open-document'
 import { PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
@@ -17,7 +17,7 @@ const onScreen = new WeakMap<PageFinder, Map<object, Tile[]>>()
 const entryOf = ({ file }: PageFinder, tile: Tile): CacheEntry => ({
   file: file.path,
   shelf: SHELF,
-  name: `${tileKey(tile)}.png`,
+  name: `${tileKey(tile)}.tile`,
 })
 
 /** Each layer of each page says which of its tiles are in view. */
@@ -47,14 +47,14 @@ export const keepLastView = async (finder: PageFinder): Promise<void> => {
     const { page, pixels, clip } = tile
     const objectNumber = measureOf(page)?.objectNumber
     const request = { page, objectNumber, pixels, clip }
-    const png = await engine.call(
+    const encoded = await engine.call(
       file,
-      'png',
+      'encode',
       request,
       () => PRIORITY.background,
     )
-    if (png.ok && png.value)
-      await documentCache.write(entryOf(finder, tile), png.value)
+    if (encoded.ok && encoded.value)
+      await documentCache.write(entryOf(finder, tile), encoded.value)
   }
   await Promise.all(tiles.map(keep))
 }
@@ -67,7 +67,7 @@ export const readKeptTile = async (
   finder: PageFinder,
   tile: Tile,
   urgency: Urgency,
-): Promise<ImageBitmap | null> => {
+): Promise<InkBitmap | null> => {
   const path = pathOf(entryOf(finder, tile))
   const decoded = await engine.call({ path }, 'decode', null, urgency)
   return decoded.ok ? decoded.value : null

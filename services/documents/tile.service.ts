@@ -53,13 +53,14 @@ const obtain = async (
   tile: Tile,
   urgency: Urgency,
 ): Promise<TileOutcome> => {
-  const kept = isTileKept(finder, tile) && (await readKeptTile(finder, tile, urgency))
+  const kept =
+    isTileKept(finder, tile) && (await readKeptTile(finder, tile, urgency))
   return kept ? succeed(kept) : askEngine(finder, tile, urgency)
 }
 
 /** A bitmap's memory is outside the collector's sight, so it is freed by hand. */
 export const freeImage = (image: TileImage): void => {
-  if (typeof image !== 'string') image.close()
+  if (typeof image !== 'string') image.bitmap.close()
 }
 
 /** The caller owns the image. */

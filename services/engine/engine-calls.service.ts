@@ -4,12 +4,16 @@ import type {
   CallInput,
   CallOutput,
   DocumentCallName,
+  InkBitmap,
   Jpeg,
 } from '@/@types/engine'
+import type { Rect } from '@/@types/geometry'
 import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
+import { inkBox } from '@/utils/ink-box.helpers'
 import { pixelsAt, scaleForPixelCount } from '@/utils/page-pixels.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
+const CORNER_BYTES = 8
 const PICTURE_QUALITY = 0.92
 
 type CallHandlers = {
@@ -31,12 +35,13 @@ const drawImage = (
 const encode = async (
   image: ImageData,
   format: ImageEncodeOptions,
+  box: Rect = { x: 0, y: 0, width: image.width, height: image.height },
 ): Promise<Uint8Array> => {
-  const canvas = new OffscreenCanvas(image.width, image.height)
+  const canvas = new OffscreenCanvas(box.width, box.height)
   // The hint keeps the pixels off the GPU, which would only hand them back.
   canvas
     .getContext('2d', { willReadFrequently: true })
-    ?.putImageData(image, 0, 0)
+    ?.putImageData(image, -box.x, -box.y)
   const file = await canvas.convertToBlob(format)
   return new Uint8Array(await file.arrayBuffer())
 }
@@ -58,13 +63,21 @@ const HANDLERS: CallHandlers = {
     const image = drawImage(document, request)
     return image && toJpeg(image, PICTURE_QUALITY)
   },
-  bitmap: (document, request) => {
+  bitmap: async (document, request) => {
     const image = drawImage(document, request)
-    return image && createImageBitmap(image)
+    if (!image) return null
+    const { x, y, width, height } = inkBox(image)
+    return { x, y, bitmap: await createImageBitmap(image, x, y, width, height) }
   },
-  png: (document, request) => {
+  encode: async (document, request) => {
     const image = drawImage(document, request)
-    return image && encode(image, { type: 'image/png' })
+    if (!image) return null
+    const box = inkBox(image)
+    const png = await encode(image, { type: 'image/png' }, box)
+    const file = new Uint8Array(CORNER_BYTES + png.length)
+    new Uint32Array(file.buffer, 0, 2).set([box.x, box.y])
+    file.set(png, CORNER_BYTES)
+    return file
   },
 }
 
@@ -75,11 +88,15 @@ export const answerCall = async <Name extends DocumentCallName>(
   input: CallInput<Name>,
 ): Promise<CallOutput<Name>> => HANDLERS[name](document, input)
 
-export const decodePicture = (
+export const decodePicture = async (
   file: ByteSource,
-): Promise<ImageBitmap | null> => {
+): Promise<InkBitmap | null> => {
   const bytes = new Uint8Array(file.size)
   file.read(0, bytes)
   file.close()
-  return createImageBitmap(new Blob([bytes])).catch(() => null)
+  const png = new Blob([bytes.subarray(CORNER_BYTES)])
+  const bitmap = await createImageBitmap(png).catch(() => null)
+  if (!bitmap) return null
+  const [x, y] = new Uint32Array(bytes.buffer, 0, 2)
+  return { x, y, bitmap }
 }

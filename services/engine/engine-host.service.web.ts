@@ -1,8 +1,8 @@
 import type { EngineHost, EngineReply } from '@/@types/engine'
 
 export const engineHost: EngineHost = {
-  // Two at least, so that a slow page starves nothing.
-  workerLimit: navigator.hardwareConcurrency >= 4 ? 3 : 2,
+  // With two, a slow page starves nothing. A third costs 40 MB and gains little.
+  workerLimit: 2,
   startWorker: (onReply) => {
     const worker = new Worker(
       new URL('./browser-engine.worker', window.location.href),

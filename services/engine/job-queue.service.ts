@@ -6,9 +6,11 @@ import type {
   Urgency,
 } from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
+import { isOnScreen, PRIORITY } from '@/constants/engine'
 import { refuse } from '@/utils/outcome.helpers'
 
 const ATTEMPTS = 2
+const PAINT_MS = 35
 
 export interface Job {
   file: EngineFile
@@ -30,13 +32,25 @@ export interface JobQueue {
   all: () => Job[]
 }
 
-export const createJobQueue = (): JobQueue => {
+export const createJobQueue = (onChange: () => void): JobQueue => {
   const jobs = new Map<
     Job,
     { failures: number; resolve: (outcome: JobOutcome) => void }
   >()
 
+  let paintTimer: ReturnType<typeof setTimeout> | undefined
+
+  /** Other work waits a moment, so that the cores are free to paint what has just arrived. */
+  const makeWayForPaint = (): void => {
+    clearTimeout(paintTimer)
+    paintTimer = setTimeout(() => {
+      paintTimer = undefined
+      onChange()
+    }, PAINT_MS)
+  }
+
   const finish = (job: Job, outcome: JobOutcome): void => {
+    if (outcome.ok && job.urgency() === PRIORITY.visiblePage) makeWayForPaint()
     jobs.get(job)?.resolve(outcome)
     jobs.delete(job)
   }
@@ -57,7 +71,8 @@ export const createJobQueue = (): JobQueue => {
         if (running.includes(job)) continue
         const priority = job.urgency()
         if (priority === null) finish(job, refuse('dropped'))
-        else ranked.push([job, priority])
+        else if (!paintTimer || isOnScreen(priority))
+          ranked.push([job, priority])
       }
       return ranked.sort((a, b) => a[1] - b[1]).map(([job]) => job)
     },

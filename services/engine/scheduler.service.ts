@@ -17,8 +17,8 @@ import {
 import { refuse } from '@/utils/outcome.helpers'
 
 /**
- * Opening is a task of its own, so the job that asked for it stays free for
- * any worker that has the file sooner.
+ * Where one worker has a file already, another opens it as a task of its own,
+ * so the job that asked stays free for whichever is ready sooner.
  */
 type Task =
   | { kind: 'open' | 'call'; source: string; job: Job }
@@ -36,12 +36,16 @@ const OPEN_CALL = { name: 'pageCount', input: null } as const
 const runningJob = ({ task }: Slot): Job | undefined =>
   task?.kind === 'call' ? task.job : undefined
 
+/** Not while it opens its file: a new worker would only have to start that again. */
+const isEvictable = ({ task, isSlow, openSources }: Slot): boolean =>
+  isSlow && task?.kind === 'call' && openSources.includes(task.source)
+
 const subjectOf = ({ file, name, input }: Job): string =>
   `${file.path}#${input && 'page' in input ? input.page : name}`
 
 /** Keeps no backlog: whenever a worker is free, it asks every call how urgent it is now. */
 export const createScheduler = (host: EngineHost): Engine => {
-  const queue = createJobQueue()
+  const queue = createJobQueue(() => planSoon())
   const files = new Map<StoredPath, SharedFile>()
   const slowSubjects = new LRUCache<string, true>({ max: 64 })
   const lastServers = new LRUCache<string, Slot>({ max: 64 })
@@ -110,7 +114,7 @@ export const createScheduler = (host: EngineHost): Engine => {
   const evictSlowCalls = (waiting: Job[]): void => {
     for (const slot of slots) {
       const job = runningJob(slot)
-      if (!job || !slot.isSlow) continue
+      if (!job || !isEvictable(slot)) continue
       slowSubjects.set(subjectOf(job), true)
       if (job.urgency() === null || !queue.all().includes(job)) retire(slot)
     }
@@ -118,7 +122,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     const isStarving =
       blocked.length >= Math.max(2, host.workerLimit) &&
       waiting.some((job) => !isSlow(job))
-    const victim = blocked.findLast(runningJob)
+    const victim = blocked.findLast(isEvictable)
     if (isStarving && victim) retire(victim)
   }
 
@@ -146,10 +150,12 @@ export const createScheduler = (host: EngineHost): Engine => {
       ({ isReady, task }) => isReady && !task,
     )
     const head = { kind: 'call', source, password: job.file.password } as const
-    const holder = free.find(
-      ({ openSources }) =>
-        job.name === 'decode' || openSources.includes(source),
-    )
+    const hasFile = (slot: Slot): boolean => slot.openSources.includes(source)
+    const mayOpen =
+      isOnScreen(job.urgency()) ||
+      holdersOf(source).every((slot) => slot.isSlow)
+    const holder =
+      mayOpen && !slots.some(hasFile) ? free.at(0) : free.find(hasFile)
     if (holder) {
       lastServers.set(subjectOf(job), holder)
       const { name, input } = job
@@ -158,8 +164,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     }
     for (const slot of unclaimedOpenings)
       if (slot.task?.source === source) return unclaimedOpenings.delete(slot)
-    const isServed = holdersOf(source).some((slot) => !slot.isSlow)
-    if (isServed && !isOnScreen(job.urgency())) return true
+    if (!mayOpen) return true
     free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
     return free.length > 0 || tiedTo !== undefined
   }

@@ -1,6 +1,11 @@
 import { LRUCache } from 'lru-cache'
 
-import type { EngineRequest, SourceProblem, WorkerSetup } from '@/@types/engine'
+import type {
+  EngineRequest,
+  InkBitmap,
+  SourceProblem,
+  WorkerSetup,
+} from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
 import type { ByteSource, PdfDocument } from '@/@types/pdfium'
 import {
@@ -61,7 +66,9 @@ export const serveEngine = ({
     const bytes = await openSource(source)
     if (!bytes) return refuse('fileMissing')
     const outcome = (await engine).open(reporting(bytes), password)
-    if (outcome.ok) opened.set(source, { document: outcome.value, password })
+    if (!outcome.ok) return outcome
+    opened.set(source, { document: outcome.value, password })
+    port.postMessage({ kind: 'opened', openSources: [...opened.keys()] })
     return outcome
   }
 
@@ -91,8 +98,9 @@ export const serveEngine = ({
     reportedAt = Date.now()
     try {
       const outcome = await answer(request)
-      const value = outcome.ok ? outcome.value : null
-      const transfer = value instanceof ImageBitmap ? [value] : []
+      const bitmap =
+        outcome.ok && (outcome.value as Partial<InkBitmap> | null)?.bitmap
+      const transfer = bitmap ? [bitmap] : []
       const openSources = [...opened.keys()]
       port.postMessage({ kind: 'done', outcome, openSources }, { transfer })
     } catch (error) {

@@ -46,6 +46,17 @@ export const startSlot = <Task>(
     )
   }
 
+  const startClocks = (): void => {
+    stopTimers()
+    slot.isSlow = false
+    // It repeats, so that the scheduler notices when nobody wants the task any more.
+    slowTimer = setInterval(() => {
+      slot.isSlow = true
+      onChange()
+    }, SLOW_AFTER_MS)
+    expectReply()
+  }
+
   const receive = (reply: EngineReply): void => {
     if (isKilled) return
     if (reply.kind === 'progress') return expectReply()
@@ -56,6 +67,9 @@ export const startSlot = <Task>(
       onLost(slot)
     } else if (reply.kind === 'ready') {
       slot.isReady = true
+    } else if (reply.kind === 'opened') {
+      slot.openSources = reply.openSources
+      startClocks()
     } else if (slot.task) {
       onDone(slot.task, reply.outcome)
       slot.task = null
@@ -72,12 +86,7 @@ export const startSlot = <Task>(
     openSources: [],
     run: (task, request) => {
       slot.task = task
-      // It repeats, so that the scheduler notices when nobody wants the task any more.
-      slowTimer = setInterval(() => {
-        slot.isSlow = true
-        onChange()
-      }, SLOW_AFTER_MS)
-      expectReply()
+      startClocks()
       worker.post(request)
     },
     kill: () => {
