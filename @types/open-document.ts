@@ -82,3 +82,8 @@ export interface TileViewProps {
   tile: DrawnTile
   onShown: (key: string) => void
 }
+
+export interface PagePreviewProps {
+  uri: string
+  onShown: () => void
+}

@@ -5,14 +5,14 @@ import {
   useReducer,
   useState,
 } from 'react'
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PageView } from '@/@types/viewport'
 import { PageNote } from '@/components/page/page-note'
 import { PagePatch } from '@/components/page/page-patch'
+import { PagePreview } from '@/components/page/page-preview'
 import { PageSurface } from '@/components/page/page-surface'
-import { ThumbnailImage } from '@/components/page/thumbnail-image'
 import { PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
 import { useThumbnail } from '@/hooks/use-thumbnail'
@@ -29,11 +29,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: 'white',
   },
-  // On a layer of its own, a browser holds the picture at its size, not the page's.
-  preview: Platform.select<object>({
-    web: { willChange: 'transform' },
-    default: {},
-  }),
 })
 
 /** Where the engine is about to draw the page sharp, a preview would only delay it. */
@@ -71,14 +66,7 @@ export const DocumentPage = ({
       {(isBlank || !isDrawable) && (
         <PageNote page={page} zoom={zoom} problem={problem} />
       )}
-      {uri && (
-        <ThumbnailImage
-          uri={uri}
-          contentFit='fill'
-          style={styles.preview}
-          onLoad={notePreview}
-        />
-      )}
+      {uri && <PagePreview uri={uri} onShown={notePreview} />}
       {isDrawable && <PageSurface {...view} onPainted={setSurfaceZoom} />}
       {isDrawable && isPatched && (
         <PagePatch {...view} onPainted={setPatchZoom} />

@@ -1,14 +1,8 @@
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react'
+import { type ReactElement, useLayoutEffect } from 'react'
 
 import type { InkBitmap } from '@/@types/engine'
 import type { TileViewProps } from '@/@types/open-document'
-
-/** Showing this frees a canvas's pixels at once. Showing null would allocate as many again. */
-const onePixel = (): ImageBitmap => {
-  const canvas = new OffscreenCanvas(1, 1)
-  canvas.getContext('2d', { willReadFrequently: true })
-  return canvas.transferToImageBitmap()
-}
+import { BitmapCanvas } from '@/components/page/bitmap-canvas'
 
 /**
  * A browser rounds a box to whole CSS pixels, which would resample the bitmap.
@@ -17,20 +11,7 @@ const onePixel = (): ImageBitmap => {
 export const TileView = ({ tile, onShown }: TileViewProps): ReactElement => {
   const { key, image, clip, scale } = tile
   const { bitmap, x, y } = image as InkBitmap
-  const [size] = useState({ width: bitmap.width, height: bitmap.height })
-  const canvas = useRef<HTMLCanvasElement>(null)
-
-  useLayoutEffect(() => {
-    const element = canvas.current
-    const context = element?.getContext('bitmaprenderer', { alpha: false })
-    // An effect can run again on the same canvas, which by then owns the pixels.
-    if (bitmap.width > 0) context?.transferFromImageBitmap(bitmap)
-    onShown(key)
-    return () =>
-      queueMicrotask(() => {
-        if (!element?.isConnected) context?.transferFromImageBitmap(onePixel())
-      })
-  }, [key, bitmap, onShown])
+  useLayoutEffect(() => onShown(key), [key, onShown])
 
   return (
     <div
@@ -45,11 +26,7 @@ export const TileView = ({ tile, onShown }: TileViewProps): ReactElement => {
         transformOrigin: '0 0',
         transform: `scale(${1 / scale}) translate(${clip.x}px, ${clip.y}px)`,
       }}>
-      <canvas
-        ref={canvas}
-        {...size}
-        style={{ position: 'absolute', left: x, top: y }}
-      />
+      <BitmapCanvas bitmap={bitmap} style={{ left: x, top: y }} />
     </div>
   )
 }

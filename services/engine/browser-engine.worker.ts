@@ -22,6 +22,9 @@ const compile = async (response: Response): Promise<WebAssembly.Module> =>
     ? WebAssembly.compileStreaming(response)
     : WebAssembly.compile(await response.arrayBuffer())
 
+// A worker's first use of storage waits for the page's thread, which a tap keeps busy.
+navigator.storage.getDirectory().catch(() => {})
+
 serveEngine({
   port: self,
   openSource: openStoredFile,
