@@ -2,13 +2,16 @@ import { type Page } from '@playwright/test'
 import sharp from 'sharp'
 
 import {
+  closeDocument,
   enterPage,
   expect,
   goToPage,
   importAndOpen,
+  openDocument,
   paintedPageNumber,
   pinch,
   readView,
+  restartApp,
   test,
   waitForRest,
   waitForSharp,
@@ -131,4 +134,32 @@ test('a slow page holds up neither its neighbour nor a jump away', async ({
   await waitForSharp(page, ODD_PAGE + 1)
   await goToPage(page, 30)
   expect(await paintedPageNumber(page, 30)).toBe(30)
+})
+
+test('a reopened view is the same to the pixel, and needs no reading of the file', async ({
+  page,
+}) => {
+  await importAndOpen(page, await longDocument('manual-3000'))
+  await goToPage(page, 2500)
+  await waitForSharp(page)
+  const drawn = await page.screenshot({ clip: SAMPLE })
+  await closeDocument(page)
+  const keptTiles = () =>
+    page.evaluate(
+      () =>
+        Object.entries(localStorage)
+          .find(([key]) => key.endsWith('/last-view'))?.[1]
+          .match(/\.tile/g).length,
+    )
+  await expect.poll(keptTiles).toBe(page.viewportSize()!.width < 500 ? 2 : 4)
+
+  await restartApp(page)
+  await expect(() =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory()
+      await root.removeEntry('library', { recursive: true })
+    }),
+  ).toPass()
+  await openDocument(page, 'manual-3000')
+  expect((await page.screenshot({ clip: SAMPLE })).equals(drawn)).toBe(true)
 })

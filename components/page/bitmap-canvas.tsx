@@ -1,16 +1,36 @@
 import {
   type CSSProperties,
   type ReactElement,
+  useInsertionEffect,
   useLayoutEffect,
   useRef,
   useState,
 } from 'react'
 
-/** Showing this frees a canvas's pixels at once. Showing null would allocate as many again. */
-const onePixel = (): ImageBitmap => {
-  const canvas = new OffscreenCanvas(1, 1)
-  canvas.getContext('2d', { willReadFrequently: true })
-  return canvas.transferToImageBitmap()
+/** A dropped canvas holds its copy of the pixels until the next collection, so none is dropped. */
+const spareCanvases: HTMLCanvasElement[] = []
+
+const show = (canvas: HTMLCanvasElement, bitmap: ImageBitmap): void =>
+  canvas
+    .getContext('bitmaprenderer', { alpha: false })
+    ?.transferFromImageBitmap(bitmap)
+
+const takeCanvas = (bitmap: ImageBitmap): HTMLCanvasElement => {
+  const canvas = spareCanvases.pop() ?? document.createElement('canvas')
+  canvas.style.cssText = 'display: block; width: 100%; height: 100%'
+  canvas.width = bitmap.width
+  canvas.height = bitmap.height
+  show(canvas, bitmap)
+  return canvas
+}
+
+/** Showing one pixel frees the bitmap at once. Showing null would allocate as much again. */
+const giveBack = (canvas: HTMLCanvasElement): void => {
+  const pixel = new OffscreenCanvas(1, 1)
+  pixel.getContext('2d', { willReadFrequently: true })
+  show(canvas, pixel.transferToImageBitmap())
+  canvas.remove()
+  spareCanvases.push(canvas)
 }
 
 interface BitmapCanvasProps {
@@ -24,20 +44,20 @@ export const BitmapCanvas = ({
   style,
 }: BitmapCanvasProps): ReactElement => {
   const [size] = useState({ width: bitmap.width, height: bitmap.height })
+  const box = useRef<HTMLDivElement>(null)
   const canvas = useRef<HTMLCanvasElement>(null)
 
   useLayoutEffect(() => {
-    const element = canvas.current
-    const context = element?.getContext('bitmaprenderer', { alpha: false })
-    // An effect can run again on the same canvas, which by then owns the pixels.
-    if (bitmap.width > 0) context?.transferFromImageBitmap(bitmap)
-    return () =>
-      queueMicrotask(() => {
-        if (!element?.isConnected) context?.transferFromImageBitmap(onePixel())
-      })
+    canvas.current ??= takeCanvas(bitmap)
+    box.current?.append(canvas.current)
   }, [bitmap])
-
-  return (
-    <canvas ref={canvas} {...size} style={{ position: 'absolute', ...style }} />
+  // Of all effects, only this kind ends on a real unmount alone.
+  useInsertionEffect(
+    () => () => {
+      if (canvas.current) giveBack(canvas.current)
+    },
+    [],
   )
+
+  return <div ref={box} style={{ position: 'absolute', ...size, ...style }} />
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { type ReactElement, useCallback, useDeferredValue } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { View } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
@@ -19,8 +19,6 @@ export const DocumentView = ({
   const { record, password } = document
   const control = useViewportControl(record.id, document)
   const focused = useIsFocused()
-  // The pages come first, and the controls in a render of their own.
-  const hasControls = useDeferredValue(true, false)
 
   const renderPage = useCallback(
     (view: PageView) => <DocumentPage document={document} {...view} />,
@@ -42,15 +40,13 @@ export const DocumentView = ({
         renderPage={renderPage}
         takesKeys={focused}
       />
-      {hasControls && (
-        <PageBar
-          control={control}
-          onLinger={prepare}
-          renderThumbnail={(page) => (
-            <PageThumbnail record={record} page={page} password={password} />
-          )}
-        />
-      )}
+      <PageBar
+        control={control}
+        onLinger={prepare}
+        renderThumbnail={(page) => (
+          <PageThumbnail record={record} page={page} password={password} />
+        )}
+      />
     </View>
   )
 }
