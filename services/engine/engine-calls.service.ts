@@ -43,6 +43,8 @@ const encode = async (
     .getContext('2d', { willReadFrequently: true })
     ?.putImageData(image, -box.x, -box.y)
   const file = await canvas.convertToBlob(format)
+  // A worker seldom collects its garbage, so the pixels are freed by hand.
+  canvas.width = 0
   return new Uint8Array(await file.arrayBuffer())
 }
 
