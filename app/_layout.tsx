@@ -9,6 +9,7 @@ import type { ReactElement } from 'react'
 import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
 import { ResumeReading } from '@/components/resume-reading'
+import { SoleCopy } from '@/components/sole-copy'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen'
 
@@ -16,15 +17,17 @@ export const unstable_settings = { anchor: '(tabs)' }
 
 const RootLayout = (): ReactElement => (
   <AppShell>
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name='(tabs)' />
-      <Stack.Screen
-        name='reader/index'
-        options={{ gestureEnabled: false, animation: 'none' }}
-      />
-    </Stack>
-    <EngineHost />
-    <ResumeReading />
+    <SoleCopy>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name='(tabs)' />
+        <Stack.Screen
+          name='reader/index'
+          options={{ gestureEnabled: false, animation: 'none' }}
+        />
+      </Stack>
+      <EngineHost />
+      <ResumeReading />
+    </SoleCopy>
   </AppShell>
 )
 

@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import type { PageColumn } from '@/@types/viewport'
+import { recordJump } from '@/controllers/stores/history.store'
 import {
   createViewportControl,
   type ViewportControl,
@@ -24,6 +25,7 @@ export const useViewportControl = (
       start: lastPosition(itemId) ?? openingPosition(column),
       view: { width, height },
       onPosition: (position) => rememberPosition(itemId, position),
+      onLeave: (position) => recordJump(itemId, position),
     }),
   )
   useLayoutEffect(() => control.connect(), [control])

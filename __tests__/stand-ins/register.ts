@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('expo-sqlite', () => require('./expo-sqlite'))
 jest.mock('react-native-blob-util', () => require('./blob-util'))
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
   require('./expo-file-system'),

@@ -33,6 +33,10 @@ export interface Rig {
   animation: SharedValue<number>
   pinching: SharedValue<boolean>
   watching: SharedValue<boolean>
+  /** True while a layer has the touch. No finger that is down meanwhile scrolls or taps. */
+  claimed: SharedValue<boolean>
+  /** False while one finger draws, and only two scroll. */
+  oneFingerScrolls: SharedValue<boolean>
   report: (position: Position, pace: Pace, jump: number) => void
 }
 

@@ -1,3 +1,5 @@
+import { createRef, type RefObject } from 'react'
+import type { View } from 'react-native'
 import { makeMutable } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
 import type { StoreApi } from 'zustand'
@@ -42,15 +44,20 @@ export interface ViewportSetup {
   view: Size
   /** Hears of every jump and stop, and twice a second in motion. */
   onPosition: (position: Position) => void
+  /** Hears of the place that a jump has left. */
+  onLeave: (position: Position) => void
 }
 
 /** React's side of one viewport. Gestures move it through `rig`. */
 export interface ViewportControl {
   column: PageColumn
+  element: RefObject<View | null>
   rig: Rig
   sight: StoreApi<Sight>
   scene: () => Scene
   goTo: (position: Position) => void
+  /** Goes there, and adds the place left to the history. So does `goToPage`. */
+  jumpTo: (position: Position) => void
   goToPage: (page: number) => void
   /** Passes over a page in a slider drag, which `goToPage` ends. */
   skim: (page: number) => void
@@ -69,6 +76,7 @@ export const createViewportControl = ({
   start,
   view,
   onPosition,
+  onLeave,
 }: ViewportSetup): ViewportControl => {
   // On a phone the UI thread's scene and this copy are each briefly behind.
   let known: LiveScene = { ...sceneAt(column, start, view), jump: 0 }
@@ -78,6 +86,7 @@ export const createViewportControl = ({
   let target: Position | null = start
   let skimmed: number | null = null
   let skimTimer: ReturnType<typeof setTimeout> | undefined
+  let skimStart: Position | null = null
   let connected = true
   const sight = createSightStore(column, known)
   const live = makeMutable(known)
@@ -115,6 +124,8 @@ export const createViewportControl = ({
     animation: makeMutable(0),
     pinching: makeMutable(false),
     watching: makeMutable(false),
+    claimed: makeMutable(false),
+    oneFingerScrolls: makeMutable(true),
     report: (position, reportedPace, jump) => {
       if (!connected || jump !== known.jump) return
       if (target && shallow(position, known.position)) return
@@ -138,6 +149,12 @@ export const createViewportControl = ({
     publish()
   }
   const goTo = (position: Position): void => show(position, false, known.view)
+  const jumpTo = (position: Position): void => {
+    const left = skimStart ?? scene().position
+    skimStart = null
+    goTo(position)
+    if (!shallow(left, known.position)) onLeave(left)
+  }
 
   const fitting = (page: number): Pick<Position, 'zoom' | 'fitWidth'> => {
     const fitWidth = column.sizeOf(page).width
@@ -146,12 +163,15 @@ export const createViewportControl = ({
 
   return {
     column,
+    element: createRef(),
     rig,
     sight,
     scene,
     goTo,
-    goToPage: (page) => goTo(topOfPage(scene().position, page)),
+    jumpTo,
+    goToPage: (page) => jumpTo(topOfPage(scene().position, page)),
     skim: (page) => {
+      skimStart ??= scene().position
       if (skimmed === null) {
         skimTimer = setTimeout(() => {
           show(topOfPage(known.position, skimmed ?? page), true, known.view)

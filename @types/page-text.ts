@@ -1,0 +1,10 @@
+/** A page's text, with the place of each of its characters. */
+export interface PageGlyphs {
+  text: string
+  /**
+   * Four numbers for each UTF-16 unit of `text`: x, y, width and height in page
+   * points, as tall as its line. All are 0 for a space or line break that
+   * PDFium has added.
+   */
+  boxes: number[]
+}

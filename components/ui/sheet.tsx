@@ -1,0 +1,114 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import { useBackButton } from '@/hooks/use-back-button'
+import { usePalette } from '@/hooks/use-palette'
+
+const WIDEST = 672
+const SLIDE = { duration: 180 }
+
+interface SheetProps {
+  title: string
+  /** Pixels above the home bar. Without it, most of the screen. */
+  height?: number
+  /** Leaves what is behind it in view and in use. */
+  modeless?: boolean
+  /** Takes the title's place, beside the close button. */
+  header?: ReactNode
+  onClose: () => void
+  /** Lists and scroll views must be the bottom sheet's own kinds. */
+  children: ReactNode
+}
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    accessibilityHint={null}
+    opacity={0.35}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+  />
+)
+
+/** A bottom sheet, open for as long as it is mounted. */
+export const Sheet = ({
+  title,
+  height,
+  modeless,
+  header,
+  onClose,
+  children,
+}: SheetProps): ReactElement => {
+  const { t } = useTranslation()
+  const palette = usePalette()
+  const screen = useWindowDimensions()
+  const { top, bottom, left } = useSafeAreaInsets()
+  useBackButton(onClose)
+
+  const wanted = height ?? Math.max(screen.height * 0.7, 400)
+  return (
+    <Portal>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        animationConfigs={SLIDE}
+        snapPoints={[Math.min(wanted + bottom, screen.height - top)]}
+        topInset={top}
+        keyboardBlurBehavior='restore'
+        backdropComponent={modeless ? undefined : Backdrop}
+        handleComponent={null}
+        backgroundComponent={null}
+        style={{
+          marginHorizontal: Math.max((screen.width - WIDEST) / 2, left),
+          borderTopLeftRadius: 20,
+          borderTopRightRadius: 20,
+          backgroundColor: palette.raised,
+          boxShadow: '0px -2px 12px rgba(15, 23, 42, 0.16)',
+        }}
+        onClose={onClose}>
+        <View
+          role='dialog'
+          aria-label={title}
+          aria-modal={modeless ? undefined : true}
+          className='flex-1'
+          style={{ paddingBottom: bottom }}>
+          <View className='mt-2 h-1 w-9 self-center rounded-full bg-line' />
+          <View className='min-h-12 flex-row items-center gap-1 pl-4 pr-2'>
+            {header ?? (
+              <Label
+                kind='heading'
+                role='heading'
+                numberOfLines={1}
+                className='flex-1'>
+                {title}
+              </Label>
+            )}
+            <GlyphButton
+              testID='sheet-close'
+              glyph='close'
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheet>
+    </Portal>
+  )
+}

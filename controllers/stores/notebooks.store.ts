@@ -1,0 +1,10 @@
+import type { NotebookRecord } from '@/@types/notebook'
+import { createRecordStore } from '@/controllers/stores/records.store'
+
+export const {
+  useRecords: useNotebooksStore,
+  find: findNotebook,
+  save: saveNotebook,
+  amend: amendNotebook,
+  remove: removeNotebook,
+} = createRecordStore<NotebookRecord>('notebook')

@@ -1,0 +1,93 @@
+/**
+ * Each entry takes the database up one format version, which SQLite keeps in
+ * `user_version`. A released entry never changes.
+ */
+export const MIGRATIONS: string[] = [
+  `
+  CREATE TABLE bookmarks (
+    id TEXT PRIMARY KEY,
+    documentId TEXT NOT NULL,
+    name TEXT NOT NULL,
+    page INTEGER NOT NULL,
+    zoom REAL NOT NULL,
+    offsetX REAL NOT NULL,
+    offsetY REAL NOT NULL,
+    fitWidth REAL,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX bookmarksByDocument ON bookmarks (documentId);
+
+  CREATE TABLE strokes (
+    id TEXT PRIMARY KEY,
+    ownerId TEXT NOT NULL,
+    pageIndex INTEGER NOT NULL,
+    tool TEXT NOT NULL,
+    colorHex TEXT NOT NULL,
+    widthMm REAL NOT NULL,
+    points TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX strokesByPage ON strokes (ownerId, pageIndex);
+
+  CREATE TABLE markups (
+    id TEXT PRIMARY KEY,
+    documentId TEXT NOT NULL,
+    pageIndex INTEGER NOT NULL,
+    kind TEXT NOT NULL,
+    quads TEXT NOT NULL,
+    textStart INTEGER NOT NULL,
+    quotedText TEXT NOT NULL,
+    noteText TEXT,
+    colorHex TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX markupsByPage ON markups (documentId, pageIndex);
+
+  CREATE TABLE notebookPages (
+    id TEXT PRIMARY KEY,
+    notebookId TEXT NOT NULL,
+    place INTEGER NOT NULL,
+    template TEXT NOT NULL,
+    imageUri TEXT,
+    width REAL NOT NULL,
+    height REAL NOT NULL
+  );
+  CREATE INDEX pagesByNotebook ON notebookPages (notebookId, place);
+
+  CREATE TABLE syncServers (
+    id TEXT PRIMARY KEY,
+    url TEXT NOT NULL,
+    username TEXT NOT NULL,
+    passwordRef TEXT NOT NULL,
+    remotePath TEXT NOT NULL,
+    localFolderId TEXT,
+    schedule TEXT NOT NULL,
+    isPaused INTEGER NOT NULL DEFAULT 0,
+    lastRunAt INTEGER,
+    status TEXT NOT NULL,
+    lastError TEXT
+  );
+
+  CREATE TABLE remoteItems (
+    id TEXT PRIMARY KEY,
+    serverId TEXT NOT NULL REFERENCES syncServers ON DELETE CASCADE,
+    href TEXT NOT NULL,
+    etag TEXT,
+    lastModified INTEGER,
+    sizeBytes INTEGER,
+    localDocId TEXT NOT NULL,
+    UNIQUE (serverId, href)
+  );
+
+  CREATE TABLE syncRuns (
+    id TEXT PRIMARY KEY,
+    serverId TEXT NOT NULL REFERENCES syncServers ON DELETE CASCADE,
+    startedAt INTEGER NOT NULL,
+    finishedAt INTEGER NOT NULL,
+    downloaded INTEGER NOT NULL,
+    skipped INTEGER NOT NULL,
+    failed INTEGER NOT NULL,
+    message TEXT
+  );
+  `,
+]
