@@ -1,3 +1,5 @@
+import type { Outcome } from '@/@types/outcome'
+
 /**
  * A path relative to the app's folders, which move on iOS updates. `library/`
  * holds the user's files; anything in `cache/` may vanish. In the browser it is
@@ -38,6 +40,8 @@ export interface FileStore {
   readStart: (path: StoredPath, length: number) => Promise<Uint8Array>
   /** Null where there is no such file. */
   addressOf: (path: StoredPath) => Promise<PictureAddress | null>
+  /** A stored file's bytes, which are never all in memory. */
+  copyOf: (path: StoredPath) => FileSource
   /** Every file at any depth below a folder. */
   list: (folder: StoredPath) => Promise<StoredEntry[]>
   /** Removes a file, or a folder with its contents. A missing one is fine. */
@@ -62,3 +66,15 @@ export type FileSource = (
   path: StoredPath,
   transfer: Transfer,
 ) => Promise<number>
+
+export type ShareProblem = 'diskFull' | 'shareFailed'
+
+/** Closing the share sheet without a choice is no problem. */
+export type Shared = Outcome<null, ShareProblem>
+
+/** `fileName` comes from `fileNameFor`, so it holds no path. */
+export type Share<Content> = (
+  content: Content,
+  fileName: string,
+  mimeType: string,
+) => Promise<Shared>

@@ -20,9 +20,21 @@ export interface DocumentRecord {
   remoteItemId: string | null
   isAnnotatedCopy: boolean
   originalDocId: string | null
+  /** Its sync server no longer lists it. It stays here, with a badge. */
+  isGoneFromServer?: boolean
   createdAt: number
   modifiedAt: number
 }
+
+export interface FolderRecord {
+  id: string
+  name: string
+  /** Null at the top of the Library. */
+  parentId: string | null
+  createdAt: number
+}
+
+export type Folders = Record<string, FolderRecord>
 
 /** The part of a record that changes with its file. */
 export type DocumentFile = Pick<

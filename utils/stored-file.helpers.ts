@@ -1,4 +1,10 @@
-import type { FileStore, StoredPath } from '@/@types/files'
+import type { FileStore, StoredPath, Transfer } from '@/@types/files'
+
+/** For a copy that shows no progress and cannot be cancelled. */
+export const UNWATCHED: Transfer = {
+  signal: new AbortController().signal,
+  onProgress: () => {},
+}
 
 export const childPath = (folder: StoredPath, name: string): StoredPath =>
   folder.endsWith('/') ? `${folder}${name}` : `${folder}/${name}`

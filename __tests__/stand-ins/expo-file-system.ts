@@ -124,6 +124,16 @@ class FileSystemFile extends FileSystemPath {
     return new Uint8Array(fs.readFileSync(this.path))
   }
 
+  async copy(to) {
+    const bytes = fs.readFileSync(this.path)
+    const descriptor = fs.openSync(to.path, 'wx')
+    try {
+      writeToDisk(descriptor, bytes)
+    } finally {
+      fs.closeSync(descriptor)
+    }
+  }
+
   async move(to) {
     if (to.exists) throw new Error('Destination already exists')
     fs.renameSync(this.path, to.path)

@@ -36,3 +36,6 @@ export const amendDocument = (
 /** Reads the stored index, which another browser tab may have added to. */
 export const isFileRecorded = (path: StoredPath): boolean =>
   Object.values(table.all()).some(({ fileUri }) => fileUri === path)
+
+export const useDocument = (id: string): DocumentRecord | undefined =>
+  useDocumentsStore(({ documents }) => documents[id])

@@ -71,6 +71,13 @@ export const fileStore: FileStore = {
     const file = writtenFile(path)
     return file && { uri: file.uri, release: () => undefined }
   },
+  // It runs on a native thread. iOS makes a clone, which takes no time or room.
+  copyOf: (original) => async (path) => {
+    const copy = phoneFile(path)
+    copy.parentDirectory.create({ intermediates: true, idempotent: true })
+    await phoneFile(original).copy(copy)
+    return copy.size
+  },
   list: async (folder) => filesBelow(folder),
   remove,
   // Android names the cause. iOS gives only a sentence in the user's language.

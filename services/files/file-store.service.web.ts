@@ -5,12 +5,14 @@ import type {
   StoredEntry,
   StoredPath,
 } from '@/@types/files'
+import { browserFileSource } from '@/services/files/copy-file.service'
 import {
   createFile,
   folderAt,
   locate,
   namesIn,
   nullIfMissing,
+  writtenFile,
 } from '@/services/files/opfs.service'
 import { childPath, writeWhole } from '@/utils/stored-file.helpers'
 
@@ -27,15 +29,6 @@ const openWriter = async (path: StoredPath): Promise<FileWriter> => {
     close: () => stream.close(),
     abandon: () => stream.abort(),
   }
-}
-
-/** A file is empty until its writer closes, and counts as none meanwhile. */
-const writtenFile = async (path: StoredPath): Promise<File | null> => {
-  const file = await locate(path)
-    .then(({ parent, name }) => parent.getFileHandle(name))
-    .then((handle) => handle.getFile())
-    .catch(nullIfMissing)
-  return file?.size ? file : null
 }
 
 const describeFile = async (
@@ -81,6 +74,8 @@ export const fileStore: FileStore = {
     const uri = URL.createObjectURL(file)
     return { uri, release: () => URL.revokeObjectURL(uri) }
   },
+  copyOf: (original) => async (path, transfer) =>
+    browserFileSource(await writtenFile(original))(path, transfer),
   list,
   remove,
   ranOutOfRoom: (error) =>

@@ -37,3 +37,12 @@ export const createFile = async (
   const { parent, name } = await locate(path, true)
   return parent.getFileHandle(name, { create: true })
 }
+
+/** A file is empty until its writer closes, and counts as none meanwhile. */
+export const writtenFile = async (path: StoredPath): Promise<File | null> => {
+  const file = await locate(path)
+    .then(({ parent, name }) => parent.getFileHandle(name))
+    .then((handle) => handle.getFile())
+    .catch(nullIfMissing)
+  return file?.size ? file : null
+}

@@ -1,25 +1,7 @@
 import type { PickedFiles } from '@/@types/library'
-import type { CopyOrder, CopyReport } from '@/services/files/copy-file.worker'
+import { browserFileSource } from '@/services/files/copy-file.service'
 
 export const pickedFiles: PickedFiles = {
-  sourceOf:
-    ({ file }) =>
-    async (path, { signal, onProgress }) => {
-      if (!file) throw new Error('The picker returned no file')
-      const worker = new Worker(
-        new URL('./copy-file.worker', window.location.href),
-      )
-      const order = (message: CopyOrder): void => worker.postMessage(message)
-      return new Promise<number>((resolve, reject) => {
-        worker.onerror = reject
-        worker.onmessage = ({ data }: MessageEvent<CopyReport>) => {
-          if (data.kind === 'progress') onProgress(data.bytes)
-          else if (data.kind === 'ended') resolve(data.bytes)
-          else reject(data.error)
-        }
-        signal.addEventListener('abort', () => order({ kind: 'stop' }))
-        order({ kind: 'copy', file, path })
-      }).finally(() => worker.terminate())
-    },
+  sourceOf: ({ file }) => browserFileSource(file),
   release: ({ uri }) => URL.revokeObjectURL(uri),
 }

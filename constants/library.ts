@@ -1,0 +1,2 @@
+/** Any file's name fits, so every imported title can be edited. */
+export const LONGEST_TITLE = 255
