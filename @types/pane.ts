@@ -10,7 +10,14 @@ export interface Tab {
   /** A document's id, or a notebook's. */
   itemId: string
   pinned: boolean
-  pane: PaneSide
+  /** Null while the tab is hidden. */
+  pane: PaneSide | null
+}
+
+export interface TabSet {
+  /** Oldest first. */
+  tabs: Tab[]
+  activePane: PaneSide
 }
 
 /** The sheets that the top bar opens over the active pane. */

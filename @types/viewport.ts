@@ -17,6 +17,8 @@ export interface Position {
 /** The pages that a viewport scrolls through. */
 export interface PageColumn {
   pageCount: number
+  /** A whiteboard: the one page is only an origin, and the view pans without limit. */
+  endless?: boolean
   /** Answers in constant time, with an estimate until the page is measured. */
   sizeOf: (page: number) => Size
   /** Calls back after any size has changed. Returns the way to stop. */
@@ -49,6 +51,7 @@ export interface Strip {
   /** Each page's top in points, and one more entry for the page after them. */
   tops: number[]
   widths: number[]
+  endless: boolean
 }
 
 /** All that places pages on the screen, as one value that changes at once. */

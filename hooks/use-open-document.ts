@@ -25,8 +25,9 @@ interface Opening extends Attempt {
 export const useOpenDocument = (
   record: DocumentRecord,
   firstPage: number,
+  knownPassword?: string,
 ): Opening => {
-  const [attempt, setAttempt] = useState<Attempt>({})
+  const [attempt, setAttempt] = useState<Attempt>({ password: knownPassword })
   const [outcome, setOutcome] = useState<Opened | null>(null)
 
   // A known document opens before the first paint, with no spinner between.

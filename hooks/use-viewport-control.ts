@@ -1,31 +1,32 @@
 import { useLayoutEffect, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
+import type { Tab } from '@/@types/pane'
 import type { PageColumn } from '@/@types/viewport'
 import { recordJump } from '@/controllers/stores/history.store'
 import {
   createViewportControl,
   type ViewportControl,
 } from '@/controllers/viewport/viewport-control'
-import { lastPosition, rememberPosition } from '@/services/positions.service'
+import { rememberTabPosition, tabPosition } from '@/services/positions.service'
 import { openingPosition } from '@/utils/scene-moves.helpers'
 
 /**
- * A viewport that starts where the item was left, and remembers where it goes.
+ * A viewport that starts where its tab was left, and remembers where it goes.
  * It serves one column for the life of its component.
  */
 export const useViewportControl = (
-  itemId: string,
+  tab: Tab,
   column: PageColumn,
 ): ViewportControl => {
   const { width, height } = useWindowDimensions()
   const [control] = useState(() =>
     createViewportControl({
       column,
-      start: lastPosition(itemId) ?? openingPosition(column),
+      start: tabPosition(tab) ?? openingPosition(column),
       view: { width, height },
-      onPosition: (position) => rememberPosition(itemId, position),
-      onLeave: (position) => recordJump(itemId, position),
+      onPosition: (position) => rememberTabPosition(tab, position),
+      onLeave: (position) => recordJump(tab.id, position),
     }),
   )
   useLayoutEffect(() => control.connect(), [control])

@@ -1,20 +1,30 @@
+import type { Tab } from '@/@types/pane'
 import type { Position } from '@/@types/viewport'
+import { useReaderStore } from '@/controllers/stores/reader.store'
 import { i18next } from '@/i18n'
 import { tellProblem } from '@/services/notice.service'
 import { recordTable } from '@/services/storage/key-value.service'
 
+// Each tab has a position, and each item has the last one, for its next tab.
 const table = recordTable<Position>('position')
 let failing = false
 
-export const lastPosition = (id: string): Position | undefined => table.get(id)
+export const tabPosition = ({ id, itemId }: Tab): Position | undefined =>
+  table.get(id) ?? table.get(itemId)
 
 /** A full store is reported once, and never interrupts the reading. */
-export const rememberPosition = (id: string, position: Position): void => {
+export const rememberTabPosition = (tab: Tab, position: Position): void => {
+  // A pane reports once more as it unmounts, which may be after its tab has closed.
+  if (!useReaderStore.getState().tabs.some(({ id }) => id === tab.id)) return
   try {
-    table.put(id, position)
+    table.put(tab.id, position)
+    table.put(tab.itemId, position)
     failing = false
   } catch {
     if (!failing) tellProblem(i18next.t('reader.positionNotSaved'))
     failing = true
   }
 }
+
+export const forgetPosition = (tabOrItemId: string): void =>
+  table.remove(tabOrItemId)

@@ -5,7 +5,8 @@ import { PAGE_GAP, STRIP_REACH } from '@/constants/viewport'
 export const stripAround = (column: PageColumn, page: number): Strip => {
   const first = Math.max(0, page - STRIP_REACH)
   const last = Math.min(column.pageCount - 1, page + STRIP_REACH)
-  const strip: Strip = { first, tops: [0], widths: [] }
+  const { endless = false } = column
+  const strip: Strip = { first, tops: [0], widths: [], endless }
   for (let each = first; each <= last; each++) {
     const { width, height } = column.sizeOf(each)
     strip.tops.push(strip.tops[each - first] + height + PAGE_GAP)

@@ -54,14 +54,16 @@ export const areaInView = (scene: Scene, page: number): Rect | null => {
   const { view, strip, position } = scene
   const box = pageBox(scene, page) as Rect
   const side = Math.max(view.width, view.height)
-  if (box.width * box.height <= 1.5 * side * side) return null
+  if (!strip.endless && box.width * box.height <= 1.5 * side * side) return null
 
   const size = sizeIn(strip, page)
   const cell = AREA_CELL / position.zoom
+  const within = (cells: number, limit: number): number =>
+    strip.endless ? cells * cell : clamp(cells * cell, 0, limit)
   const from = (corner: number, limit: number): number =>
-    clamp(Math.floor((-corner - AREA_MARGIN) / AREA_CELL) * cell, 0, limit)
+    within(Math.floor((-corner - AREA_MARGIN) / AREA_CELL), limit)
   const to = (reach: number, limit: number): number =>
-    clamp(Math.ceil((reach + AREA_MARGIN) / AREA_CELL) * cell, 0, limit)
+    within(Math.ceil((reach + AREA_MARGIN) / AREA_CELL), limit)
   const x = from(box.x, size.width)
   const y = from(box.y, size.height)
   return {

@@ -49,6 +49,7 @@ const sideReach = (scene: Scene): number => {
 const placed = (scene: Scene, wanted: Position, slack: number): Scene => {
   'worklet'
   const { strip, view } = scene
+  if (strip.endless) return { ...scene, position: wanted }
   const last = lastIn(strip)
   const shown = (view.height - END_CLEARANCE) / wanted.zoom
   const end =
@@ -105,16 +106,21 @@ export const zoomed = (
   )
 }
 
+/** The same place, named by the page being read and not by the one at the top. */
+export const fromCurrentPage = (scene: Scene): Position => {
+  'worklet'
+  const { strip, position } = scene
+  const page = currentPage(scene)
+  const between = topIn(strip, page) - topIn(strip, position.page)
+  return { ...position, page, offsetY: position.offsetY - between }
+}
+
 /** Takes a new layout, and holds the page being read still on the screen. */
 export const relaid = (scene: Scene, strip: Strip): Scene => {
   'worklet'
-  const page = clamp(currentPage(scene), strip.first, lastIn(strip))
-  const offsetY = viewTop(scene) - topIn(scene.strip, page)
-  return placed(
-    { ...scene, strip },
-    { ...scene.position, page, offsetY },
-    Math.abs(scene.position.offsetX),
-  )
+  const held = fromCurrentPage(scene)
+  const page = clamp(held.page, strip.first, lastIn(strip))
+  return placed({ ...scene, strip }, { ...held, page }, Math.abs(held.offsetX))
 }
 
 export const topOfPage = (from: Position, page: number): Position => ({

@@ -1,16 +1,15 @@
-import { Redirect, useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useFocusEffect, useRouter } from 'expo-router'
+import { type ReactElement, useCallback } from 'react'
 
 import { ReaderScreen } from '@/components/reader/reader-screen'
-import { useDocumentsStore } from '@/controllers/stores/documents.store'
-import { useReaderStore } from '@/controllers/stores/reader.store'
+import { activeTabOf, useReaderStore } from '@/controllers/stores/reader.store'
 
-const ReaderRoute = (): ReactElement => {
+const ReaderRoute = (): ReactElement | null => {
   const router = useRouter()
-  const id = useReaderStore((state) => state.documentId)
-  const record = useDocumentsStore((state) => state.documents[id ?? ''])
-  if (!record) return <Redirect href='/' />
-  return <ReaderScreen record={record} onBack={() => router.dismissTo('/')} />
+  const tab = useReaderStore(activeTabOf)
+  const leave = useCallback(() => router.dismissTo('/'), [router])
+  useFocusEffect(useCallback(() => (tab ? undefined : leave()), [tab, leave]))
+  return tab ? <ReaderScreen tab={tab} onBack={leave} /> : null
 }
 
 export default ReaderRoute

@@ -2,30 +2,44 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { DocumentRecord } from '@/@types/library'
+import type { PaneProps } from '@/@types/pane'
 import { DocumentView } from '@/components/reader/document-view'
 import { PasswordPrompt } from '@/components/reader/password-prompt'
 import { ActionButton } from '@/components/ui/action-button'
 import { StateMessage, Waiting } from '@/components/ui/state-message'
 import { useOpenDocument } from '@/hooks/use-open-document'
-import { lastPosition } from '@/services/positions.service'
+import { tabPosition } from '@/services/positions.service'
+
+interface DocumentPaneProps extends PaneProps {
+  record: DocumentRecord
+  /** By document, as typed since the reader came on screen. */
+  passwords: Map<string, string>
+}
 
 /** Opens a document and shows it, or shows why not. Key it by the file's path. */
 export const DocumentPane = ({
   record,
-}: {
-  record: DocumentRecord
-}): ReactElement => {
+  passwords,
+  ...pane
+}: DocumentPaneProps): ReactElement => {
   const { t } = useTranslation()
   const { outcome, password, tryAgain } = useOpenDocument(
     record,
-    lastPosition(record.id)?.page ?? 0,
+    tabPosition(pane.tab)?.page ?? 0,
+    passwords.get(record.id),
   )
 
   if (!outcome) return <Waiting />
-  if (outcome.ok) return <DocumentView document={outcome.value} />
+  if (outcome.ok) return <DocumentView document={outcome.value} {...pane} />
   if (outcome.problem === 'needsPassword') {
     return (
-      <PasswordPrompt wasWrong={password !== undefined} onSubmit={tryAgain} />
+      <PasswordPrompt
+        wasWrong={password !== undefined}
+        onSubmit={(typed) => {
+          passwords.set(record.id, typed)
+          tryAgain(typed)
+        }}
+      />
     )
   }
   return (

@@ -1,27 +1,30 @@
-import { useIsFocused } from 'expo-router'
-import { type ReactElement, useCallback } from 'react'
-import { View } from 'react-native'
+import { type ReactElement, type ReactNode, useCallback } from 'react'
 
 import type { OpenDocument } from '@/@types/open-document'
+import type { PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
+import { BookmarksSheet } from '@/components/bookmarks/bookmarks-sheet'
 import { DocumentPage } from '@/components/page/document-page'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
-import { PageBar } from '@/components/reader/page-bar'
-import { Viewport } from '@/components/viewport/viewport'
+import { PaneView } from '@/components/reader/pane-view'
+import { usePaneMode } from '@/hooks/use-pane-mode'
 import { useViewportControl } from '@/hooks/use-viewport-control'
 
-/** An open document in its viewport, under the floating controls. */
+/** An open document in its pane, with each feature's layer and sheet. */
 export const DocumentView = ({
   document,
-}: {
-  document: OpenDocument
-}): ReactElement => {
+  ...pane
+}: PaneProps & { document: OpenDocument }): ReactElement => {
   const { record, password } = document
-  const control = useViewportControl(record.id, document)
-  const focused = useIsFocused()
+  const control = useViewportControl(pane.tab, document)
+  const { panel, closePanel } = usePaneMode(pane)
 
   const renderPage = useCallback(
-    (view: PageView) => <DocumentPage document={document} {...view} />,
+    (view: PageView, onTop: ReactNode) => (
+      <DocumentPage document={document} {...view}>
+        {onTop}
+      </DocumentPage>
+    ),
     [document],
   )
   const prepare = useCallback(
@@ -33,20 +36,25 @@ export const DocumentView = ({
   )
 
   return (
-    <View className='flex-1'>
-      <Viewport
+    <>
+      <PaneView
+        {...pane}
         control={control}
         label={record.title}
+        layers={[]}
         renderPage={renderPage}
-        takesKeys={focused}
-      />
-      <PageBar
-        control={control}
         onLinger={prepare}
         renderThumbnail={(page) => (
           <PageThumbnail record={record} page={page} password={password} />
         )}
       />
-    </View>
+      {panel === 'bookmarks' && (
+        <BookmarksSheet
+          documentId={record.id}
+          control={control}
+          onClose={closePanel}
+        />
+      )}
+    </>
   )
 }

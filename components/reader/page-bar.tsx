@@ -49,13 +49,15 @@ export const PageBar = (props: PageSliderProps): ReactElement => {
   const { control } = props
   const { bottom } = useSafeAreaInsets()
   const [typing, setTyping] = useState(false)
-  const { pageCount } = control.column
+  const { pageCount, endless } = control.column
   return (
     <>
       <Pill
         className={`absolute self-center ${pageCount > 1 ? 'w-[94%] max-w-2xl' : ''}`}
         style={{ bottom: bottom + 12 }}>
-        <PageIndicator control={control} onPress={() => setTyping(true)} />
+        {!endless && (
+          <PageIndicator control={control} onPress={() => setTyping(true)} />
+        )}
         {pageCount > 1 && <PageSlider {...props} />}
         <ZoomMenu control={control} />
       </Pill>

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { TextInput } from 'react-native-paper'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { Glyph } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
+import { TextField } from '@/components/ui/text-field'
 
 interface PasswordPromptProps {
   wasWrong: boolean
@@ -30,26 +30,19 @@ export const PasswordPrompt = ({
             {t('reader.protected')}
           </Label>
         </View>
-        <TextInput
+        <TextField
           autoFocus
           secureTextEntry
           testID='password-input'
-          mode='outlined'
           label={t('reader.password')}
-          aria-label={t('reader.password')}
           autoCapitalize='none'
           autoComplete='off'
           returnKeyType='go'
-          error={wasWrong}
+          problem={wasWrong ? t('reader.wrongPassword') : undefined}
           value={password}
           onChangeText={setPassword}
           onSubmitEditing={submit}
         />
-        {wasWrong && (
-          <Label role='alert' kind='caption' tone='danger'>
-            {t('reader.wrongPassword')}
-          </Label>
-        )}
         <ActionButton label={t('common.open')} onPress={submit} />
       </View>
     </ScrollView>

@@ -1,44 +1,54 @@
-import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { type ReactElement, useState } from 'react'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useShallow } from 'zustand/react/shallow'
 
-import type { DocumentRecord } from '@/@types/library'
-import { DocumentPane } from '@/components/reader/document-pane'
-import { GlyphButton } from '@/components/ui/glyph-button'
-import { Label } from '@/components/ui/label'
+import type { Tab } from '@/@types/pane'
+import { TabPane } from '@/components/reader/tab-pane'
+import { TopBar } from '@/components/reader/top-bar'
+import { useReaderStore } from '@/controllers/stores/reader.store'
+import { tabIn } from '@/utils/tabs.helpers'
+
+/** A screen whose shorter side reaches this is a tablet's. */
+const TABLET_SIDE = 600
 
 interface ReaderScreenProps {
-  record: DocumentRecord
+  /** The active pane's. */
+  tab: Tab
   onBack: () => void
 }
 
 export const ReaderScreen = ({
-  record,
+  tab,
   onBack,
 }: ReaderScreenProps): ReactElement => {
-  const { t } = useTranslation()
   const { top, left, right } = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const canSplit = width > height && height >= TABLET_SIDE
+  const shown = useReaderStore(
+    useShallow((set) =>
+      canSplit ? [tabIn(set, 'left'), tabIn(set, 'right')] : [tab],
+    ),
+  ).filter((each) => each !== undefined)
+  // Switching tabs or turning the tablet asks for no password again. Leaving does.
+  const [passwords] = useState(() => new Map<string, string>())
+
   return (
     <View
       className='flex-1 bg-ground'
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <View className='h-12 flex-row items-center border-b border-line px-1'>
-        <GlyphButton
-          testID='reader-back'
-          glyph='arrow-left'
-          label={t('reader.backToLibrary')}
-          onPress={onBack}
-        />
-        <Label
-          kind='strong'
-          role='heading'
-          numberOfLines={1}
-          className='flex-1 pr-3'>
-          {record.title}
-        </Label>
+      <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
+      <View className='flex-1 flex-row gap-0.5'>
+        {shown.map((each) => (
+          <TabPane
+            key={each.id}
+            tab={each}
+            active={each.id === tab.id}
+            marked={shown.length > 1 && each.id === tab.id}
+            passwords={passwords}
+          />
+        ))}
       </View>
-      <DocumentPane key={record.fileUri} record={record} />
     </View>
   )
 }

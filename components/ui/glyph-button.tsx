@@ -20,6 +20,8 @@ interface GlyphButtonProps extends Omit<PressableProps, 'children'> {
   selected?: boolean
   /** For a screen's main action. */
   filled?: boolean
+  /** A smaller icon in the same target. */
+  small?: boolean
   disabled?: boolean
 }
 
@@ -28,6 +30,7 @@ export const GlyphButton = ({
   label,
   selected,
   filled,
+  small,
   disabled,
   className,
   ...props
@@ -39,10 +42,16 @@ export const GlyphButton = ({
     aria-pressed={selected}
     accessibilityState={{ selected }}
     disabled={disabled}
-    className={button({ selected, filled, disabled, className })}
+    className={button({
+      selected: selected && !small,
+      filled,
+      disabled,
+      className,
+    })}
     {...props}>
     <Glyph
       name={glyph}
+      size={small ? 18 : undefined}
       tone={filled ? 'inverse' : selected ? 'accent' : 'muted'}
     />
   </Pressable>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 
+import { ActionButton } from '@/components/ui/action-button'
 import { Glyph, type GlyphName } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
 import { usePalette } from '@/hooks/use-palette'
@@ -48,5 +49,23 @@ export const Waiting = (): ReactElement => {
         color={usePalette().accent}
       />
     </View>
+  )
+}
+
+interface NotLoadedProps {
+  failed: boolean
+  onRetry: () => void
+}
+
+export const NotLoaded = ({
+  failed,
+  onRetry,
+}: NotLoadedProps): ReactElement => {
+  const { t } = useTranslation()
+  if (!failed) return <Waiting />
+  return (
+    <StateMessage glyph='alert-circle-outline' title={t('common.notLoaded')}>
+      <ActionButton label={t('common.retry')} onPress={onRetry} />
+    </StateMessage>
   )
 }

@@ -1,19 +1,30 @@
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react'
+import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { View } from 'react-native'
-import { GestureDetector } from 'react-native-gesture-handler'
+import {
+  type ComposedGesture,
+  Gesture,
+  GestureDetector,
+  type GestureType,
+} from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 
 import type { PageView } from '@/@types/viewport'
 import { PageSlot } from '@/components/viewport/page-slot'
-import { viewportGesture } from '@/controllers/viewport/gestures'
+import {
+  type TouchHandlers,
+  viewportGesture,
+} from '@/controllers/viewport/gestures'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useDesktopInput } from '@/hooks/use-desktop-input'
+import { useLatestCall } from '@/hooks/use-latest-call'
 
-interface ViewportProps {
+interface ViewportProps extends TouchHandlers {
   control: ViewportControl
   label: string
   /** Keep it stable: a new function renders every page again. */
   renderPage: (view: PageView) => ReactNode
+  /** They run together with the viewport's own. Keep the list stable. */
+  gestures: (GestureType | ComposedGesture)[]
   takesKeys: boolean
 }
 
@@ -22,13 +33,25 @@ export const Viewport = ({
   control,
   label,
   renderPage,
+  gestures,
   takesKeys,
+  onTap,
+  onSwipe,
 }: ViewportProps): ReactElement => {
-  const element = useRef<View>(null)
+  const { element } = control
   const pages = useStore(control.sight, (sight) => sight.pages)
   useDesktopInput(element, control, takesKeys)
 
-  const gesture = useMemo(() => viewportGesture(control), [control])
+  const tap = useLatestCall(onTap)
+  const swipe = useLatestCall(onSwipe)
+  const own = useMemo(
+    () => viewportGesture(control, { onTap: tap, onSwipe: swipe }),
+    [control, tap, swipe],
+  )
+  const gesture = useMemo(
+    () => Gesture.Simultaneous(own, ...gestures),
+    [own, gestures],
+  )
 
   return (
     <GestureDetector gesture={gesture}>

@@ -21,6 +21,14 @@ const UPRIGHT_SLOPE = 2.5
 const FLING_WITHIN = 100
 const DOUBLE_TAP_TIME = 400
 const DOUBLE_TAP_REACH = 40
+const SWIPE_REACH = 50
+
+export interface TouchHandlers {
+  /** Returns true if it used the tap, which then starts no double tap. */
+  onTap: (point: Point) => boolean
+  /** Three fingers have swept sideways. */
+  onSwipe: (toRight: boolean) => void
+}
 
 interface Grip {
   middle: Point
@@ -33,6 +41,8 @@ interface Touching {
   start: Point
   /** The touch stopped a fling, so it is no tap. */
   caught: boolean
+  /** A layer has claimed the touch at some time since it began. */
+  yielded: boolean
   upright: boolean
   movedAt: number
   pinch: (Grip & { position: Position; jump: number }) | null
@@ -42,6 +52,7 @@ const UNTOUCHED: Touching = {
   fingers: 0,
   start: { x: 0, y: 0 },
   caught: false,
+  yielded: false,
   upright: true,
   movedAt: 0,
   pinch: null,
@@ -58,9 +69,11 @@ const gripOf = ([one, other]: TouchData[]): Grip => {
 /** Counts taps itself, so that a single one never waits for a second. */
 const tapHandler = (
   control: ViewportControl,
+  onTap: TouchHandlers['onTap'],
 ): ((point: Point, time: number) => void) => {
   let last = { x: 0, y: 0, time: 0 }
   return (point, time) => {
+    if (onTap(point)) return
     const isSecond =
       time - last.time < DOUBLE_TAP_TIME &&
       Math.hypot(point.x - last.x, point.y - last.y) < DOUBLE_TAP_REACH
@@ -73,9 +86,13 @@ const tapHandler = (
  * Drag, fling, pinch and tap, on the UI thread. The pinch reads the drag's own
  * touches, so that one calculation holds the page under both fingers.
  */
-export const viewportGesture = (control: ViewportControl): ComposedGesture => {
+export const viewportGesture = (
+  control: ViewportControl,
+  handlers: TouchHandlers,
+): ComposedGesture => {
   const { rig } = control
-  const onTap = tapHandler(control)
+  const { onSwipe } = handlers
+  const onTap = tapHandler(control, handlers.onTap)
   const touching = makeMutable(UNTOUCHED)
   const note = (change: Partial<Touching>): void => {
     'worklet'
@@ -84,7 +101,8 @@ export const viewportGesture = (control: ViewportControl): ComposedGesture => {
 
   const pinchTo = (grip: Grip): void => {
     'worklet'
-    const { pinch } = touching.get()
+    const { pinch, yielded } = touching.get()
+    if (yielded) return
     const scene = rig.scene.get()
     if (pinch?.jump !== scene.jump) {
       note({ pinch: { ...grip, position: scene.position, jump: scene.jump } })
@@ -115,7 +133,12 @@ export const viewportGesture = (control: ViewportControl): ComposedGesture => {
       if (numberOfTouches === changedTouches.length) {
         const { x, y } = changedTouches[0]
         const caught = rig.animation.get() !== 0
-        touching.set({ ...UNTOUCHED, start: { x, y }, caught })
+        const yielded = rig.claimed.get()
+        touching.set({ ...UNTOUCHED, start: { x, y }, caught, yielded })
+        // A claim can come and go between two of this gesture's own events.
+        rig.claimed.addListener(0, (claimed) => {
+          if (claimed) note({ yielded: true })
+        })
         rig.animation.set(0)
       }
       note({ fingers: Math.max(touching.get().fingers, numberOfTouches) })
@@ -129,16 +152,22 @@ export const viewportGesture = (control: ViewportControl): ComposedGesture => {
     })
     .onTouchesUp(endPinch)
     .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
-      const { fingers, start, upright: was } = touching.get()
-      if (numberOfPointers > 1 || fingers > 2) return
+      const { fingers, start, yielded, upright: was } = touching.get()
+      if (yielded || numberOfPointers > 1 || fingers > 2) return
+      if (!rig.oneFingerScrolls.get()) return
       const upright =
         was && Math.abs(y - start.y) > UPRIGHT_SLOPE * Math.abs(x - start.x)
       note({ upright, movedAt: Date.now() })
       moveBy(rig, { x: upright ? 0 : -changeX, y: -changeY })
     })
-    .onEnd(({ velocityX, velocityY }, lifted) => {
-      const { fingers, upright, movedAt } = touching.get()
-      if (!lifted || fingers > 1 || Date.now() - movedAt > FLING_WITHIN) return
+    .onEnd(({ velocityX, velocityY, translationX, translationY }, lifted) => {
+      const { fingers, yielded, upright, movedAt } = touching.get()
+      if (!lifted || yielded) return
+      const reach = Math.max(SWIPE_REACH, Math.abs(translationY))
+      if (fingers === 3 && Math.abs(translationX) > reach) {
+        scheduleOnRN(onSwipe, translationX > 0)
+      }
+      if (fingers > 1 || Date.now() - movedAt > FLING_WITHIN) return
       fling(rig, { x: upright ? 0 : -velocityX / 1000, y: -velocityY / 1000 })
     })
     .onFinalize(endPinch)
@@ -148,8 +177,8 @@ export const viewportGesture = (control: ViewportControl): ComposedGesture => {
     .maxDistance(SLOP)
     .maxDuration(350)
     .onEnd(({ x, y }, tapped) => {
-      const { fingers, caught } = touching.get()
-      if (tapped && fingers <= 1 && !caught) {
+      const { fingers, caught, yielded } = touching.get()
+      if (tapped && fingers <= 1 && !caught && !yielded) {
         scheduleOnRN(onTap, { x, y }, Date.now())
       }
     })

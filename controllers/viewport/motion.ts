@@ -84,7 +84,8 @@ const watch = (rig: Rig, from: LiveScene): void => {
     before = scene
 
     const hurried = fast || zooming
-    const news = `${heading} ${hurried} ${still} ${sightKey(scene, !hurried)}`
+    const sight = sightKey(scene, !hurried || scene.strip.endless)
+    const news = `${heading} ${hurried} ${still} ${sight}`
     silentFor += elapsed
     if (news !== told || (silentFor >= REPORT_EVERY && !still)) {
       told = news

@@ -40,8 +40,9 @@ export const sightOf = (
     const wanted = visible
       ? (areaInView(scene, page) ?? { x: 0, y: 0, ...size })
       : null
-    const area =
-      visible && hurried && old?.area ? old.area : kept(old?.area, wanted)
+    // A whiteboard has no paper beyond its area, so that keeps up at any pace.
+    const waits = visible && hurried && !column.endless
+    const area = waits && old?.area ? old.area : kept(old?.area, wanted)
     return kept(old, { page, size, zoom, visible, hurried, area })
   }
 

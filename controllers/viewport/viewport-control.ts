@@ -24,6 +24,7 @@ import { pointUnder } from '@/utils/scene.helpers'
 import {
   allowedZoom,
   fittedZoom,
+  openingPosition,
   relaid,
   sceneAt,
   scrolled,
@@ -182,6 +183,8 @@ export const createViewportControl = ({
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
     zoomTo: (zoom) => {
+      if (zoom === 'fit' && column.endless)
+        return jumpTo(openingPosition(column))
       const now = scene()
       const page = currentPage(now)
       const scale =

@@ -1,18 +1,20 @@
 import { Dimensions } from 'react-native'
 
 import type { DocumentRecord } from '@/@types/library'
+import type { Position } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import { openKnownDocument } from '@/services/documents/open-document.service'
 import { countPages } from '@/services/documents/page-count.service'
-import { lastPosition } from '@/services/positions.service'
 import { openingPosition, sceneAt } from '@/utils/scene-moves.helpers'
 
 const HELD_FOR_MS = 2000
 
 /** Sets the engine to work on a tapped document while React still builds the reader. */
-export const giveHeadStart = (record: DocumentRecord): void => {
+export const giveHeadStart = (
+  record: DocumentRecord,
+  left?: Position,
+): void => {
   if (record.isProtected) return
-  const left = lastPosition(record.id)
   const document = openKnownDocument(record, left?.page ?? 0)
   if (!document)
     return void countPages(record, undefined, () => PRIORITY.opening)

@@ -6,6 +6,7 @@ import { Dimensions } from 'react-native'
 
 import { FRAME_MS, nextFrame } from '@/__tests__/stand-ins/finger'
 import { ReaderScreen } from '@/components/reader/reader-screen'
+import { openTab } from '@/services/reading.service'
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 }
 
@@ -45,7 +46,7 @@ export const openReader = async (record) => {
   Dimensions.set({ window: PHONE, screen: PHONE })
   render(
     <Profiler id='reader' onRender={() => (react.commits += 1)}>
-      <ReaderScreen record={record} onBack={() => {}} />
+      <ReaderScreen tab={openTab(record.id)} onBack={() => {}} />
     </Profiler>,
   )
   await runUntil(() => screen.queryByTestId('reader-viewport'))

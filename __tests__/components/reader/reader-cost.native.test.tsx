@@ -6,7 +6,8 @@ import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { nextFrame, touchDown } from '@/__tests__/stand-ins/finger'
 import { pdfViews } from '@/__tests__/stand-ins/pdf-view'
 import { shelve } from '@/__tests__/stand-ins/shelf'
-import { lastPosition, rememberPosition } from '@/services/positions.service'
+import { rememberTabPosition, tabPosition } from '@/services/positions.service'
+import { openTab } from '@/services/reading.service'
 
 import {
   mountedPages,
@@ -40,7 +41,7 @@ const untilPreviewed = () =>
 const openAt = async (name, pageNumber) => {
   const record = await shelve(name)
   const top = { offsetX: 0, offsetY: 0, zoom: 1, fitWidth: 612 }
-  rememberPosition(record.id, { ...top, page: pageNumber - 1 })
+  rememberTabPosition(openTab(record.id), { ...top, page: pageNumber - 1 })
   engineHost.requests.length = 0
   pdfViews.reset()
   await openReader(record)
@@ -85,9 +86,11 @@ test('a scroll frame that keeps the window renders nothing', async () => {
   await drag(finger, { y: -3 }, 30)
   while (screen.UNSAFE_queryAllByType(Image).length < mountedPages().length)
     await new Promise(setImmediate)
-  const before = { ...react, ...lastPosition(record.id) }
+  const before = { ...react, ...tabPosition(openTab(record.id)) }
   await drag(finger, { y: -3 }, 40)
-  expect(lastPosition(record.id).offsetY).toBeGreaterThan(before.offsetY + 100)
+  expect(tabPosition(openTab(record.id)).offsetY).toBeGreaterThan(
+    before.offsetY + 100,
+  )
   expect(react.commits).toBe(before.commits)
 })
 

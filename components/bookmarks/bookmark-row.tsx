@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import type { Bookmark } from '@/services/bookmarks.service'
+
+interface BookmarkRowProps {
+  bookmark: Bookmark
+  onOpen: () => void
+  onRename: () => void
+  onDelete: () => void
+}
+
+export const BookmarkRow = ({
+  bookmark: { name, page, zoom },
+  onOpen,
+  onRename,
+  onDelete,
+}: BookmarkRowProps): ReactElement => {
+  const { t } = useTranslation()
+  return (
+    <View className='flex-row items-center border-b border-line pr-2'>
+      <Pressable
+        testID='bookmark-item'
+        role='button'
+        className='flex-1 px-4 py-2 active:bg-sunken'
+        onPress={onOpen}>
+        <Label numberOfLines={2}>{name}</Label>
+        <Label kind='caption' tone='muted'>
+          {t('reader.bookmarks.place', {
+            page: page + 1,
+            percent: Math.round(zoom * 100),
+          })}
+        </Label>
+      </Pressable>
+      <GlyphButton
+        glyph='pencil-outline'
+        label={t('reader.bookmarks.rename', { name })}
+        onPress={onRename}
+      />
+      <GlyphButton
+        glyph='trash-can-outline'
+        label={t('reader.bookmarks.delete', { name })}
+        onPress={onDelete}
+      />
+    </View>
+  )
+}

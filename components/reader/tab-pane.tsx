@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect } from 'react'
+import { View } from 'react-native'
+
+import type { PaneProps } from '@/@types/pane'
+import { DocumentPane } from '@/components/reader/document-pane'
+import { useTabItem } from '@/hooks/use-tab-item'
+import { closeTab, showTab } from '@/services/reading.service'
+
+interface TabPaneProps extends PaneProps {
+  /** Shows which half of a split is the active one. */
+  marked: boolean
+  passwords: Map<string, string>
+}
+
+export const TabPane = ({
+  marked,
+  passwords,
+  ...pane
+}: TabPaneProps): ReactElement => {
+  const { tab, active } = pane
+  const { document, notebook } = useTabItem(tab)
+  const isGone = !document && !notebook
+  useEffect(() => {
+    if (isGone) closeTab(tab)
+  }, [isGone, tab])
+
+  return (
+    <View
+      testID={`pane-${tab.pane}`}
+      className='flex-1'
+      onStartShouldSetResponderCapture={() => {
+        if (!active) showTab(tab)
+        return false
+      }}>
+      {document && (
+        <DocumentPane
+          key={document.fileUri}
+          record={document}
+          passwords={passwords}
+          {...pane}
+        />
+      )}
+      {marked && <View className='absolute inset-x-0 top-0 h-1 bg-accent' />}
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+import type { DocumentRecord } from '@/@types/library'
+import type { NotebookRecord } from '@/@types/notebook'
+import type { Tab } from '@/@types/pane'
+import {
+  findDocument,
+  useDocumentsStore,
+} from '@/controllers/stores/documents.store'
+import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
+
+interface TabItem {
+  document?: DocumentRecord
+  notebook?: NotebookRecord
+  title: string
+}
+
+export const useTabItem = ({ itemId }: Tab): TabItem => {
+  const document = useDocumentsStore(() => findDocument(itemId))
+  const notebook = useNotebooksStore((notebooks) => notebooks[itemId])
+  return { document, notebook, title: (document ?? notebook)?.title ?? '' }
+}
