@@ -1,0 +1,45 @@
+const STALL_SECONDS = 30
+
+export interface RequestWatch {
+  /** Aborts on a cancel, on a stall, and at `end`. */
+  signal: AbortSignal
+  /** Only time spent in here counts towards a stall, so a slow disk is none. */
+  waitFor: <Value>(arrival: Promise<Value>) => Promise<Value>
+  interruption: () => 'cancelled' | 'stalled' | null
+  end: () => void
+}
+
+/** Silence is counted in ticks, so time for which the app is suspended adds none. */
+export const watchRequest = (cancel?: AbortSignal): RequestWatch => {
+  const controller = new AbortController()
+  let silentSeconds: number | null = null
+  let hasStalled = false
+
+  const end = (): void => {
+    clearInterval(ticker)
+    cancel?.removeEventListener('abort', end)
+    controller.abort()
+  }
+  const ticker = setInterval(() => {
+    if (silentSeconds === null) return
+    silentSeconds += 1
+    hasStalled = silentSeconds >= STALL_SECONDS
+    if (hasStalled) end()
+  }, 1000)
+
+  cancel?.addEventListener('abort', end)
+  if (cancel?.aborted) end()
+
+  return {
+    signal: controller.signal,
+    end,
+    waitFor: (arrival) => {
+      silentSeconds = 0
+      return arrival.finally(() => (silentSeconds = null))
+    },
+    interruption: () => {
+      if (cancel?.aborted) return 'cancelled'
+      return hasStalled ? 'stalled' : null
+    },
+  }
+}

@@ -1,0 +1,20 @@
+import { fetch } from 'expo/fetch'
+import { getNetworkStateAsync } from 'expo-network'
+
+import type { Transport } from '@/@types/network'
+
+export const transport: Transport = {
+  fetch: (url, request) =>
+    fetch(url, {
+      ...request,
+      // expo/fetch has no `cache` option, and iOS keeps a cache of replies.
+      headers: { 'Cache-Control': 'no-cache, no-store', ...request.headers },
+      // A session cookie would outlive a changed password.
+      credentials: 'omit',
+      // iOS would drop the password on every redirect, even within an origin.
+      redirect: 'manual',
+    }),
+  // Android reports no failure that comes before the first read.
+  hidesCuts: true,
+  isOffline: async () => (await getNetworkStateAsync()).isConnected === false,
+}
