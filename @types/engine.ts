@@ -1,6 +1,8 @@
 import type { StoredPath } from '@/@types/files'
 import type { Point, Size } from '@/@types/geometry'
+import type { OutlineEntry, PageLink } from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
+import type { PageGlyphs } from '@/@types/page-text'
 import type {
   ByteSource,
   DrawRequest,
@@ -31,6 +33,10 @@ export interface EngineCalls {
     request: PageAddress & { pixelCount: number; size?: Size },
   ) => Jpeg | null
   picture: (request: DrawRequest) => Jpeg | null
+  /** A bad page has no glyphs and no links. */
+  glyphs: (address: PageAddress) => PageGlyphs
+  links: (address: PageAddress) => PageLink[]
+  outline: (nothing: null) => OutlineEntry[]
   bitmap: (request: DrawRequest) => InkBitmap | null
   /** An `InkBitmap` as a file: x and y in 32 bits each, then a PNG. */
   encode: (request: DrawRequest) => Uint8Array | null

@@ -1,5 +1,6 @@
 /** A page's text, with the place of each of its characters. */
 export interface PageGlyphs {
+  /** A line ends with `\n`, or with a soft hyphen (U+00AD) alone where a word runs on. */
   text: string
   /**
    * Four numbers for each UTF-16 unit of `text`: x, y, width and height in page

@@ -1,5 +1,7 @@
 import type { Rect, Size } from '@/@types/geometry'
+import type { OutlineEntry, PageLink } from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
+import type { PageGlyphs } from '@/@types/page-text'
 import type { FONT_ASSETS } from '@/assets/fonts'
 
 /** Synchronous access to a file's bytes. `read` fills `into` or throws. */
@@ -64,6 +66,9 @@ export interface PdfDocument {
   /** From the page's user space, where its text and links lie, to page points. */
   transformOf: (address: PageAddress) => Outcome<Matrix, 'badPage'>
   draw: (request: DrawRequest) => Outcome<Pixels, 'badPage'>
+  glyphs: (address: PageAddress) => Outcome<PageGlyphs, 'badPage'>
+  links: (address: PageAddress) => Outcome<PageLink[], 'badPage'>
+  outline: () => OutlineEntry[]
   /** Closes the source too. */
   close: () => void
 }

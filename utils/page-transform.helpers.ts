@@ -1,4 +1,5 @@
-import type { Point } from '@/@types/geometry'
+import type { Point, Rect } from '@/@types/geometry'
+import type { Destination } from '@/@types/navigation'
 import type { Matrix, PageFrame } from '@/@types/pdfium'
 
 /** Maps PDF user space to page points. */
@@ -24,3 +25,30 @@ export const transformPoint = (
   x: a * x + c * y + e,
   y: b * x + d * y + f,
 })
+
+/** Maps a box that is given by two opposite corners. */
+export const transformBox = (
+  matrix: Matrix,
+  [x1, y1, x2, y2]: number[],
+): Rect => {
+  const from = transformPoint(matrix, { x: x1, y: y1 })
+  const to = transformPoint(matrix, { x: x2, y: y2 })
+  return {
+    x: Math.min(from.x, to.x),
+    y: Math.min(from.y, to.y),
+    width: Math.abs(to.x - from.x),
+    height: Math.abs(to.y - from.y),
+  }
+}
+
+type Place = Omit<Destination, 'page'>
+
+/** An open coordinate stays open, and on a page that lies on its side it is the other one. */
+export const transformPlace = (matrix: Matrix, { x, y }: Place): Place => {
+  const point = transformPoint(matrix, { x: x ?? 0, y: y ?? 0 })
+  const [forX, forY] = matrix[0] === 0 ? [y, x] : [x, y]
+  return {
+    x: forX === null ? null : Math.max(point.x, 0),
+    y: forY === null ? null : Math.max(point.y, 0),
+  }
+}

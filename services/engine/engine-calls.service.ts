@@ -65,6 +65,15 @@ const HANDLERS: CallHandlers = {
     const image = drawImage(document, request)
     return image && toJpeg(image, PICTURE_QUALITY)
   },
+  glyphs: (document, address) => {
+    const read = document.glyphs(address)
+    return read.ok ? read.value : { text: '', boxes: [] }
+  },
+  links: (document, address) => {
+    const read = document.links(address)
+    return read.ok ? read.value : []
+  },
+  outline: (document) => document.outline(),
   bitmap: async (document, request) => {
     const image = drawImage(document, request)
     if (!image) return null

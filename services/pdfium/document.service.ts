@@ -6,15 +6,25 @@ import type {
   PdfDocument,
 } from '@/@types/pdfium'
 import { cacheBlocks } from '@/services/pdfium/block-cache.service'
+import {
+  createDestinations,
+  type Destinations,
+} from '@/services/pdfium/destinations.service'
 import type { Painter } from '@/services/pdfium/drawing.service'
 import type { Fuse } from '@/services/pdfium/fuse.service'
-import { openHandle } from '@/services/pdfium/handle.service'
+import { type Handle, openHandle } from '@/services/pdfium/handle.service'
+import { extractLinks } from '@/services/pdfium/link-annotations.service'
+import { extractOutline } from '@/services/pdfium/outline-entries.service'
 import { createPageGeometry } from '@/services/pdfium/page-geometry.service'
 import {
   createPagePool,
   type LoadedPage,
 } from '@/services/pdfium/page-pool.service'
-import { openRawObjects } from '@/services/pdfium/raw-objects.service'
+import { extractGlyphs } from '@/services/pdfium/page-text.service'
+import {
+  openRawObjects,
+  type RawObjects,
+} from '@/services/pdfium/raw-objects.service'
 import type { Runtime } from '@/services/pdfium/runtime.service'
 import { succeed } from '@/utils/outcome.helpers'
 
@@ -37,11 +47,15 @@ export const openDocument = (
 
   const { pageCount } = opened.value
   const geometry = createPageGeometry(runtime, objects)
-  const pool = createPagePool(runtime, opened.value, () => {
-    const again = openHandle(runtime, file, objects, password)
+  const openAgain = (forSlots: RawObjects | null): Handle => {
+    const again = openHandle(runtime, file, forSlots, password)
     if (!again.ok) throw new Error('PDFium could not open the file again')
     return again.value
-  })
+  }
+  const pool = createPagePool(runtime, opened.value, () => openAgain(objects))
+  let destinations: Destinations | undefined
+  const openDestinations = (): Destinations =>
+    (destinations ??= createDestinations(runtime, openAgain(null), geometry))
   const objectNumbers = new Uint32Array(pageCount)
   let closed = false
 
@@ -77,11 +91,32 @@ export const openDocument = (
     transformOf: (address) =>
       withPage(address, (loaded) => geometry.transformOf(loaded, address.page)),
     draw: (request) => withPage(request, (loaded) => paint(loaded, request)),
+    glyphs: (address) =>
+      withPage(address, (loaded) =>
+        extractGlyphs(
+          runtime,
+          loaded.pointer,
+          geometry.transformOf(loaded, address.page),
+        ),
+      ),
+    links: (address) =>
+      withPage(address, (loaded) =>
+        extractLinks(
+          runtime,
+          openDestinations,
+          loaded.pointer,
+          geometry.transformOf(loaded, address.page),
+        ),
+      ),
+    outline: () => whileOpen(() => extractOutline(runtime, openDestinations())),
     close: () => {
       if (closed) return
       closed = true
       try {
-        fuse.tidy(pool.close)
+        fuse.tidy(() => {
+          pool.close()
+          destinations?.handle.close()
+        })
       } finally {
         file.close()
       }

@@ -1,8 +1,12 @@
-import type { Matrix, PageMeasure } from '@/@types/pdfium'
+import type { Matrix, PageFrame, PageMeasure } from '@/@types/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { LoadedPage } from '@/services/pdfium/page-pool.service'
 import type { RawObjects } from '@/services/pdfium/raw-objects.service'
-import { readFloats, type Runtime } from '@/services/pdfium/runtime.service'
+import {
+  readFloats,
+  type Runtime,
+  withScratch,
+} from '@/services/pdfium/runtime.service'
 import { createUserUnitReader } from '@/services/pdfium/user-unit.service'
 import { pageTransform } from '@/utils/page-transform.helpers'
 
@@ -10,9 +14,36 @@ export interface PageGeometry {
   /** Reads the page's dictionary only, never its contents. */
   measure: (handle: Handle, page: number) => PageMeasure
   transformOf: (loaded: LoadedPage, page: number) => Matrix
+  /** The same from the page's dictionary alone. Null for a bad page. */
+  transformAt: (handle: Handle, page: number) => Matrix | null
 }
 
 const LETTER = { width: 612, height: 792 }
+const MEDIA_BOX = 0
+const CROP_BOX = 1
+
+/** The CropBox within the MediaBox. Null where that leaves nothing. */
+const boxAt = (
+  runtime: Runtime,
+  { document }: Handle,
+  index: number,
+): PageFrame['box'] | null => {
+  const [media, crop] = [MEDIA_BOX, CROP_BOX].map((kind) =>
+    withScratch(runtime, 16, (into) =>
+      runtime.EPDF_GetPageBoxByIndex(document, index, kind, into)
+        ? runtime.pdfium.HEAPF32.slice(into / 4, into / 4 + 4)
+        : null,
+    ),
+  )
+  if (!media) return null
+  const [left, top, right, bottom] = [
+    Math.max,
+    Math.min,
+    Math.min,
+    Math.max,
+  ].map((inner, side) => inner(media[side], (crop ?? media)[side]))
+  return left < right && bottom < top ? { left, top, right, bottom } : null
+}
 
 export const createPageGeometry = (
   runtime: Runtime,
@@ -32,6 +63,22 @@ export const createPageGeometry = (
         return { ...LETTER, objectNumber }
       const unit = userUnitOf(handle, page, { width, height, objectNumber })
       return { width: width * unit, height: height * unit, objectNumber }
+    },
+    transformAt: (handle, page) => {
+      const found = handle.walkTo(page)
+      const box = found && boxAt(runtime, handle, found.index)
+      if (!found || !box) return null
+      const { index, objectNumber } = found
+      const turns = runtime.EPDF_GetPageRotationByIndex(handle.document, index)
+      return pageTransform({
+        box,
+        quarterTurns: Math.max(turns, 0),
+        userUnit: userUnitOf(handle, page, {
+          width: box.right - box.left,
+          height: box.top - box.bottom,
+          objectNumber,
+        }),
+      })
     },
     transformOf: ({ pointer, handle }, page) => {
       const [left, top, right, bottom] = readFloats(runtime, 4, (into) =>

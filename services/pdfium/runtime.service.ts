@@ -31,17 +31,44 @@ export const allocateStruct = (runtime: Runtime, fields: number[]): Pointer => {
   return pointer
 }
 
+/** Lends zeroed bytes of the heap. */
+export const withScratch = <Result>(
+  runtime: Runtime,
+  bytes: number,
+  work: (at: Pointer) => Result,
+): Result => {
+  const at = allocate(runtime, bytes)
+  runtime.pdfium.HEAPU8.fill(0, at, at + bytes)
+  const result = work(at)
+  release(runtime, at)
+  return result
+}
+
 /** The floats that a function writes through a pointer. */
 export const readFloats = (
   runtime: Runtime,
   count: number,
   write: (into: Pointer) => boolean,
-): number[] => {
-  const into = allocate(runtime, count * 4)
-  if (!write(into)) throw new Error('PDFium gave no measure for a page')
-  const floats = Array.from(
-    runtime.pdfium.HEAPF32.subarray(into / 4, into / 4 + count),
-  )
-  release(runtime, into)
-  return floats
+): number[] =>
+  withScratch(runtime, count * 4, (into) => {
+    if (!write(into)) throw new Error('PDFium gave no measure for a page')
+    return Array.from(
+      runtime.pdfium.HEAPF32.subarray(into / 4, into / 4 + count),
+    )
+  })
+
+/** The text of a function that returns the bytes it needs, and fills them if they fit. */
+export const readString = (
+  runtime: Runtime,
+  encoding: 'utf8' | 'utf16',
+  write: (into: Pointer, size: number) => number,
+): string => {
+  const size = write(0, 0)
+  if (size === 0) return ''
+  return withScratch(runtime, size, (into) => {
+    write(into, size)
+    return encoding === 'utf8'
+      ? runtime.pdfium.UTF8ToString(into)
+      : runtime.pdfium.UTF16ToString(into)
+  })
 }

@@ -1,0 +1,72 @@
+import type { Destination } from '@/@types/navigation'
+import type { Handle } from '@/services/pdfium/handle.service'
+import type { PageGeometry } from '@/services/pdfium/page-geometry.service'
+import {
+  type Pointer,
+  type Runtime,
+  withScratch,
+} from '@/services/pdfium/runtime.service'
+import { transformPlace } from '@/utils/page-transform.helpers'
+
+/** Follows what an outline entry or a link points at. */
+export interface Destinations {
+  /** Has no page slots, so that PDFium's page indexes are the true ones. */
+  handle: Handle
+  /** Null for a broken destination, and for one in another file. */
+  follow: (action: Pointer, direct: () => Pointer) => Destination | null
+}
+
+const GO_TO = 1
+const VIEW = { fitH: 3, fitV: 4, fitR: 5, fitBH: 7, fitBV: 8 }
+const SCRATCH_WORDS = 6
+
+/** The left and top edges that a destination asks for, in user space. */
+const edgesOf = (
+  runtime: Runtime,
+  destination: Pointer,
+): Omit<Destination, 'page'> =>
+  withScratch(runtime, SCRATCH_WORDS * 4, (at) => {
+    const float = (word: number): number =>
+      runtime.pdfium.HEAPF32[at / 4 + word]
+    const isSet = (word: number): boolean =>
+      runtime.pdfium.HEAPU32[at / 4 + word] !== 0
+    const words = [at, at + 4, at + 8, at + 12, at + 16, at + 20] as const
+    if (runtime.FPDFDest_GetLocationInPage(destination, ...words))
+      return { x: isSet(0) ? float(3) : null, y: isSet(1) ? float(4) : null }
+
+    // PDFium gives 0 for an edge that the file leaves open.
+    switch (runtime.FPDFDest_GetView(destination, at + 16, at)) {
+      case VIEW.fitH:
+      case VIEW.fitBH:
+        return { x: null, y: float(0) || null }
+      case VIEW.fitV:
+      case VIEW.fitBV:
+        return { x: float(0) || null, y: null }
+      case VIEW.fitR:
+        return { x: float(0), y: Math.max(float(1), float(3)) || null }
+      default:
+        return { x: null, y: null }
+    }
+  })
+
+export const createDestinations = (
+  runtime: Runtime,
+  handle: Handle,
+  geometry: PageGeometry,
+): Destinations => ({
+  handle,
+  follow: (action, direct) => {
+    if (action && runtime.FPDFAction_GetType(action) > GO_TO) return null
+    const destination = direct()
+    if (!destination) return null
+    const page = runtime.FPDFDest_GetDestPageIndex(handle.document, destination)
+    if (page < 0 || page >= handle.pageCount) return null
+    const edges = edgesOf(runtime, destination)
+    const transform =
+      (edges.x !== null || edges.y !== null) &&
+      geometry.transformAt(handle, page)
+    return transform
+      ? { page, ...transformPlace(transform, edges) }
+      : { page, x: null, y: null }
+  },
+})
