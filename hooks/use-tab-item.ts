@@ -1,10 +1,7 @@
 import type { DocumentRecord } from '@/@types/library'
 import type { NotebookRecord } from '@/@types/notebook'
 import type { Tab } from '@/@types/pane'
-import {
-  findDocument,
-  useDocumentsStore,
-} from '@/controllers/stores/documents.store'
+import { useDocument } from '@/controllers/stores/documents.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
 
 interface TabItem {
@@ -14,7 +11,7 @@ interface TabItem {
 }
 
 export const useTabItem = ({ itemId }: Tab): TabItem => {
-  const document = useDocumentsStore(() => findDocument(itemId))
+  const document = useDocument(itemId)
   const notebook = useNotebooksStore((notebooks) => notebooks[itemId])
   return { document, notebook, title: (document ?? notebook)?.title ?? '' }
 }

@@ -27,6 +27,7 @@ export const LAUNCH_OPTIONS = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
+    '--use-fake-device-for-media-stream',
     `--disable-features=${UNWANTED_FEATURES.join()}`,
     `--host-resolver-rules=MAP * ~NOTFOUND${LOOPBACK_HOSTS.map((host) => `, EXCLUDE ${host}`).join('')}`,
   ],

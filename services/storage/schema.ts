@@ -36,7 +36,8 @@ export const MIGRATIONS: string[] = [
     kind TEXT NOT NULL,
     quads TEXT NOT NULL,
     textStart INTEGER NOT NULL,
-    quotedText TEXT NOT NULL,
+    textEnd INTEGER NOT NULL,
+    quotedText TEXT,
     noteText TEXT,
     colorHex TEXT NOT NULL,
     createdAt INTEGER NOT NULL
