@@ -1,0 +1,90 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { OpenDocument } from '@/@types/open-document'
+import { ActionButton } from '@/components/ui/action-button'
+import { Label } from '@/components/ui/label'
+import { StateMessage, Waiting } from '@/components/ui/state-message'
+import { useNotesMarkdown } from '@/hooks/use-notes-markdown'
+import { useSharing } from '@/hooks/use-sharing'
+import { shareBytes } from '@/services/files/share.service'
+import { fileNameFor } from '@/utils/file-name.helpers'
+
+const renderBlock = ({ item }: { item: string }): ReactElement => (
+  <Label
+    testID='markdown-block'
+    kind={/^#+ /.test(item) ? 'strong' : 'body'}
+    tone={item.startsWith('>') ? 'muted' : 'content'}
+    className='px-4 py-1.5'>
+    {item}
+  </Label>
+)
+
+const Markdown = ({
+  title,
+  blocks,
+}: {
+  title: string
+  blocks: string[]
+}): ReactElement => {
+  const { t } = useTranslation()
+  const { isBusy, share } = useSharing(() =>
+    shareBytes(
+      new TextEncoder().encode(`${blocks.join('\n\n')}\n`),
+      fileNameFor(title, 'md'),
+      'text/markdown',
+    ),
+  )
+  return (
+    <>
+      <View className='flex-1 border-y border-line bg-sunken'>
+        <BottomSheetFlatList
+          data={blocks}
+          renderItem={renderBlock}
+          initialNumToRender={24}
+          windowSize={7}
+          contentContainerStyle={{ paddingVertical: 8 }}
+        />
+      </View>
+      <ActionButton
+        glyph='share-variant-outline'
+        label={t('markup.shareNotes')}
+        busy={isBusy}
+        className='mx-4 my-3'
+        onPress={share}
+      />
+    </>
+  )
+}
+
+/** A document's notes as the Markdown that will be shared. */
+export const NotesPreview = ({
+  document,
+}: {
+  document: OpenDocument
+}): ReactElement => {
+  const { t } = useTranslation()
+  const { blocks, tryAgain } = useNotesMarkdown(document)
+  if (blocks === 'loading') return <Waiting />
+  if (blocks === 'none') {
+    return (
+      <StateMessage
+        glyph='marker'
+        title={t('markup.noNotesTitle')}
+        hint={t('markup.noNotesHint')}
+      />
+    )
+  }
+  if (blocks === 'failed') {
+    return (
+      <StateMessage
+        glyph='alert-circle-outline'
+        title={t('markup.notesFailed')}>
+        <ActionButton label={t('common.retry')} onPress={tryAgain} />
+      </StateMessage>
+    )
+  }
+  return <Markdown title={document.record.title} blocks={blocks} />
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+
+import type { TextRange, TextSelection } from '@/@types/markup'
+import { OUT_OF_VIEW, SELECTION_COLOR } from '@/constants/markup'
+import { handleGesture } from '@/controllers/markup/selection-gestures'
+import type { Selector } from '@/controllers/markup/selector'
+import type { Rig } from '@/controllers/viewport/motion'
+import { boxInView } from '@/utils/mark.helpers'
+import { handlePlace } from '@/utils/text-lines.helpers'
+
+const TARGET = 44
+const DROP = 18
+/** The target lies mostly away from the text, so that a short word's two stay apart. */
+const INSET = 6
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', width: TARGET, height: TARGET },
+  drop: {
+    margin: INSET,
+    width: DROP,
+    height: DROP,
+    borderRadius: DROP / 2,
+    borderTopLeftRadius: 0,
+    backgroundColor: SELECTION_COLOR,
+  },
+})
+
+interface SelectionHandleProps {
+  rig: Rig
+  selector: Selector
+  selection: TextSelection
+  edge: keyof TextRange
+}
+
+export const SelectionHandle = ({
+  rig,
+  selector,
+  selection,
+  edge,
+}: SelectionHandleProps): ReactElement => {
+  const { t } = useTranslation()
+  const gesture = useMemo(
+    () => handleGesture(rig, selector, edge),
+    [rig, selector, edge],
+  )
+  const { scene } = rig
+  const { page } = selection
+  const { x, y, away } = handlePlace(selection, edge)
+  const shiftX = away.x > 0 ? INSET : TARGET - INSET
+  const shiftY = away.y > 0 ? INSET : TARGET - INSET
+  const placement = useAnimatedStyle(() => {
+    const tip =
+      boxInView(scene.get(), page, { x, y, width: 0, height: 0 }) ?? OUT_OF_VIEW
+    return {
+      transform: [
+        { translateX: tip.x - shiftX },
+        { translateY: tip.y - shiftY },
+      ],
+    }
+  })
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        testID={`selection-${edge}`}
+        role='img'
+        aria-label={t(`markup.handles.${edge}`)}
+        style={[styles.target, placement]}>
+        <View
+          style={[
+            styles.target,
+            { transform: [{ scaleX: away.x }, { scaleY: away.y }] },
+          ]}>
+          <View style={styles.drop} />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  )
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated'
+
+import type { Size } from '@/@types/geometry'
+import type { MarkKind, TextSelection } from '@/@types/markup'
+import { ActionButton } from '@/components/ui/action-button'
+import { Pill } from '@/components/ui/pill'
+import { MARK_KINDS, OUT_OF_VIEW } from '@/constants/markup'
+import type { Rig } from '@/controllers/viewport/motion'
+import { useBackButton } from '@/hooks/use-back-button'
+import { boxInView, menuPlace } from '@/utils/mark.helpers'
+import { boundsOf } from '@/utils/nearness.helpers'
+import { quadsOf } from '@/utils/text-lines.helpers'
+
+interface SelectionMenuProps {
+  scene: Rig['scene']
+  selection: TextSelection
+  onChoose: (kind: MarkKind) => void
+  onDismiss: () => void
+}
+
+/** The pill that floats beside selected text. */
+export const SelectionMenu = ({
+  scene,
+  selection,
+  onChoose,
+  onDismiss,
+}: SelectionMenuProps): ReactElement => {
+  const { t } = useTranslation()
+  useBackButton(onDismiss)
+  const measured = useSharedValue<Size | null>(null)
+  const { page } = selection
+  const bounds = boundsOf(quadsOf(selection))
+  const placement = useAnimatedStyle(() => {
+    const text = boxInView(scene.get(), page, bounds)
+    const size = measured.get()
+    const { x, y } =
+      text && size ? menuPlace(text, size, scene.get().view) : OUT_OF_VIEW
+    return { transform: [{ translateX: x }, { translateY: y }] }
+  })
+
+  return (
+    <Animated.View
+      style={[{ position: 'absolute', maxWidth: '96%' }, placement]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        measured.set({ width: layout.width, height: layout.height })
+      }>
+      <Pill
+        role='toolbar'
+        aria-label={t('markup.selectedText')}
+        className='px-2'>
+        {MARK_KINDS.map((kind) => (
+          <ActionButton
+            key={kind}
+            kind='plain'
+            label={t(`markup.kinds.${kind}`)}
+            className='shrink'
+            onPress={() => onChoose(kind)}
+          />
+        ))}
+      </Pill>
+    </Animated.View>
+  )
+}

@@ -1,0 +1,102 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  ActivityIndicator,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from 'react-native'
+
+import type { OpenDocument } from '@/@types/open-document'
+import { NotesPreview } from '@/components/markup/notes-preview'
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { Sheet } from '@/components/ui/sheet'
+import { usePalette } from '@/hooks/use-palette'
+import { useSharing } from '@/hooks/use-sharing'
+import { shareStoredFile } from '@/services/files/share.service'
+import { fileNameFor } from '@/utils/file-name.helpers'
+
+const CHOICES_HEIGHT = 236
+
+interface ChoiceProps {
+  glyph: GlyphName
+  label: string
+  hint: string
+  busy?: boolean
+  onPress: () => void
+}
+
+const Choice = ({
+  glyph,
+  label,
+  hint,
+  busy,
+  onPress,
+}: ChoiceProps): ReactElement => {
+  const { accent } = usePalette()
+  return (
+    <Pressable
+      role='button'
+      aria-busy={busy}
+      disabled={busy}
+      className='min-h-[72px] flex-row items-center gap-4 border-t border-line px-4 py-2 active:bg-sunken'
+      onPress={onPress}>
+      <Glyph name={glyph} size={26} tone='accent' />
+      <View className='flex-1'>
+        <Label kind='strong'>{label}</Label>
+        <Label kind='caption' tone='muted'>
+          {hint}
+        </Label>
+      </View>
+      {busy && <ActivityIndicator aria-hidden color={accent} />}
+    </Pressable>
+  )
+}
+
+interface ShareSheetProps {
+  document: OpenDocument
+  onClose: () => void
+}
+
+/** Offers a document's file, and its notes. */
+export const ShareSheet = ({
+  document,
+  onClose,
+}: ShareSheetProps): ReactElement => {
+  const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  const [showsNotes, setShowsNotes] = useState(false)
+  const { fileUri, title } = document.record
+  const original = useSharing(() =>
+    shareStoredFile(fileUri, fileNameFor(title, 'pdf'), 'application/pdf'),
+  )
+
+  return showsNotes ? (
+    <Sheet key='notes' title={t('markup.notes')} onClose={onClose}>
+      <NotesPreview document={document} />
+    </Sheet>
+  ) : (
+    <Sheet
+      title={t('common.share')}
+      height={CHOICES_HEIGHT * Math.max(fontScale, 1)}
+      onClose={onClose}>
+      <BottomSheetScrollView>
+        <Choice
+          glyph='file-outline'
+          label={t('markup.original')}
+          hint={t('markup.originalHint')}
+          busy={original.isBusy}
+          onPress={original.share}
+        />
+        <Choice
+          glyph='language-markdown-outline'
+          label={t('markup.notes')}
+          hint={t('markup.notesHint')}
+          onPress={() => setShowsNotes(true)}
+        />
+      </BottomSheetScrollView>
+    </Sheet>
+  )
+}

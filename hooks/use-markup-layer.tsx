@@ -1,0 +1,96 @@
+import { useCallback, useEffect, useMemo } from 'react'
+
+import type { MarkKind, TextSelection } from '@/@types/markup'
+import type { OpenDocument } from '@/@types/open-document'
+import type { PaneLayer } from '@/@types/pane'
+import type { PageView } from '@/@types/viewport'
+import { PageMarks } from '@/components/markup/page-marks'
+import {
+  SelectionControls,
+  SelectionTint,
+} from '@/components/markup/selection-views'
+import { markSelection, reopenMark } from '@/controllers/markup/mark-actions'
+import { pressGesture } from '@/controllers/markup/selection-gestures'
+import { createSelector } from '@/controllers/markup/selector'
+import { marksOn } from '@/controllers/stores/marks.store'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { i18next } from '@/i18n'
+import { tellProblem } from '@/services/notice.service'
+import { markAt } from '@/utils/mark.helpers'
+
+/** Pixels by which a tap may miss a mark. */
+const TAP_REACH = 16
+
+interface MarkupSetup {
+  document: OpenDocument
+  control: ViewportControl
+  /** False leaves the marks in view, but takes no touches. */
+  selecting: boolean
+  /** False until the first page is sharp, so that no query delays it. */
+  ready?: boolean
+}
+
+/** Text selection, and the marks that are made from it. */
+export const useMarkupLayer = ({
+  document,
+  control,
+  selecting,
+  ready = true,
+}: MarkupSetup): PaneLayer => {
+  const documentId = document.record.id
+  const selector = useMemo(
+    () =>
+      createSelector(document, (problem) =>
+        tellProblem(i18next.t(`markup.problems.${problem}`)),
+      ),
+    [document],
+  )
+  useEffect(
+    () => (selecting ? selector.clear : undefined),
+    [selector, selecting],
+  )
+
+  const renderOnPage = useCallback(
+    ({ page, hurried }: PageView) => (
+      <>
+        <PageMarks
+          documentId={documentId}
+          page={page}
+          mayLoad={ready && !hurried}
+        />
+        <SelectionTint selector={selector} page={page} />
+      </>
+    ),
+    [documentId, ready, selector],
+  )
+
+  const touchable = useMemo((): PaneLayer => {
+    const { rig } = control
+    const mark = async (
+      selection: TextSelection,
+      kind: MarkKind,
+    ): Promise<void> => {
+      selector.clear()
+      if (await markSelection(document, selection, kind)) return
+      selector.state.setState({ selection })
+      tellProblem(i18next.t('common.notSaved'))
+    }
+    return {
+      overlay: (
+        <SelectionControls rig={rig} selector={selector} onMark={mark} />
+      ),
+      gesture: pressGesture(rig, selector).enabled(selecting),
+      onTap: (at) => {
+        const hadSelection = selector.state.getState().selection !== null
+        selector.clear()
+        if (hadSelection || !selecting) return hadSelection
+        const reach = TAP_REACH / control.scene().position.zoom
+        const tapped = markAt(marksOn(documentId, at.page), at, reach)
+        if (tapped) void reopenMark(document, tapped)
+        return tapped !== undefined
+      },
+    }
+  }, [control, document, documentId, selecting, selector])
+
+  return { renderOnPage, ...touchable }
+}
