@@ -3,4 +3,5 @@ onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
 patchedDependencies:
+  react-native-gesture-handler@2.32.0: patches/react-native-gesture-handler@2.32.0.patch
   react-native-pdf@7.0.5: patches/react-native-pdf@7.0.5.patch

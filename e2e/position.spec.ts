@@ -7,6 +7,7 @@ import {
   importAndOpen,
   indicatedPage,
   killApp,
+  nearView,
   openDocument,
   paintedPageNumber,
   pinch,
@@ -18,13 +19,6 @@ import {
   waitForSharp,
 } from '@/e2e/support'
 import { longDocument } from '@/scripts/documents/long-documents'
-
-const near = ({ page, zoom, offsetX, offsetY }) => ({
-  page,
-  zoom: expect.closeTo(zoom, 3),
-  offsetX: expect.closeTo(offsetX, 0),
-  offsetY: expect.closeTo(offsetY, 0),
-})
 
 /** As a hand does it: along the track, then away from it for finer and finer steps. */
 const slideTo = async (page, target, pageCount) => {
@@ -63,7 +57,7 @@ test('Import and restore position', async ({ page }) => {
   await expect(page.getByTestId('page-indicator')).toHaveText(
     'page 2500 / 3000',
   )
-  expect(await readView(page)).toEqual(near(left))
+  expect(await readView(page)).toEqual(nearView(left))
   expect(await paintedPageNumber(page, 2500)).toBe(2500)
 })
 
@@ -78,14 +72,14 @@ test('the place survives a reload and a killed app', async ({ page }) => {
 
   await page.reload()
   await waitForSharp(page)
-  expect(await readView(page)).toEqual(near(left))
+  expect(await readView(page)).toEqual(nearView(left))
 
   await drag(page, middle, { x: middle.x, y: middle.y - 200 })
   await page.waitForTimeout(1000)
   const later = await readView(page)
   const restarted = await killApp(page)
   await waitForSharp(restarted)
-  expect(await readView(restarted)).toEqual(near(later))
+  expect(await readView(restarted)).toEqual(nearView(later))
 })
 
 test('a start from the Library stays in the Library', async ({ page }) => {
@@ -112,7 +106,7 @@ test('rotation keeps the place, and a fitted view fitted', async ({ page }) => {
   expect(Math.abs(turned.offsetY - upright.offsetY)).toBeLessThan(1)
 
   await rotateScreen(page)
-  await expect.poll(() => readView(page)).toEqual(near(upright))
+  await expect.poll(() => readView(page)).toEqual(nearView(upright))
 })
 
 test('a typed page number jumps, and a wrong one is named', async ({

@@ -19,7 +19,7 @@ import { useThumbnail } from '@/hooks/use-thumbnail'
 import { needsPatch } from '@/utils/tiles.helpers'
 
 type DocumentPageProps = PropsWithChildren<
-  PageView & { document: OpenDocument }
+  PageView & { document: OpenDocument; onSharp: () => void }
 >
 
 const styles = StyleSheet.create({
@@ -40,6 +40,7 @@ const previewPriority = ({ visible, hurried }: PageView): number =>
 /** One page, from the paper up: preview, sharp surface, patch, then the children. Key it by page. */
 export const DocumentPage = ({
   children,
+  onSharp,
   ...view
 }: DocumentPageProps): ReactElement => {
   const { document, page, size, zoom, visible } = view
@@ -60,6 +61,9 @@ export const DocumentPage = ({
   const isBlank = !hasPreview && surfaceZoom === null
   const isSharp = (isPatched ? patchZoom : surfaceZoom) === zoom
   const state = isSharp ? 'sharp' : isBlank ? 'empty' : 'preview'
+  useEffect(() => {
+    if (isSharp) onSharp()
+  }, [isSharp, onSharp])
 
   return (
     <View testID={`page-${page + 1}`} dataSet={{ state }} style={styles.paper}>

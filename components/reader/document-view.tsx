@@ -4,9 +4,13 @@ import type { OpenDocument } from '@/@types/open-document'
 import type { PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
 import { BookmarksSheet } from '@/components/bookmarks/bookmarks-sheet'
+import { ContentsSheet } from '@/components/contents/contents-sheet'
 import { DocumentPage } from '@/components/page/document-page'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { PaneView } from '@/components/reader/pane-view'
+import { useFirstPaint } from '@/hooks/use-first-paint'
+import { useInkLayer } from '@/hooks/use-ink-layer'
+import { useLinkLayer } from '@/hooks/use-link-layer'
 import { usePaneMode } from '@/hooks/use-pane-mode'
 import { useViewportControl } from '@/hooks/use-viewport-control'
 
@@ -17,15 +21,25 @@ export const DocumentView = ({
 }: PaneProps & { document: OpenDocument }): ReactElement => {
   const { record, password } = document
   const control = useViewportControl(pane.tab, document)
-  const { panel, closePanel } = usePaneMode(pane)
+  const { annotating, panel, closePanel } = usePaneMode(pane)
+  const [ready, reportSharp] = useFirstPaint()
+
+  const sheetOf = useCallback(
+    (pageIndex: number) => ({ ownerId: record.id, pageIndex }),
+    [record.id],
+  )
+  const layers = [
+    useLinkLayer(document, control),
+    useInkLayer({ control, annotating, sheetOf }),
+  ]
 
   const renderPage = useCallback(
     (view: PageView, onTop: ReactNode) => (
-      <DocumentPage document={document} {...view}>
-        {onTop}
+      <DocumentPage document={document} onSharp={reportSharp} {...view}>
+        {ready && onTop}
       </DocumentPage>
     ),
-    [document],
+    [document, ready, reportSharp],
   )
   const prepare = useCallback(
     (page: number) => {
@@ -41,13 +55,20 @@ export const DocumentView = ({
         {...pane}
         control={control}
         label={record.title}
-        layers={[]}
+        layers={layers}
         renderPage={renderPage}
         onLinger={prepare}
         renderThumbnail={(page) => (
           <PageThumbnail record={record} page={page} password={password} />
         )}
       />
+      {panel === 'contents' && (
+        <ContentsSheet
+          document={document}
+          control={control}
+          onClose={closePanel}
+        />
+      )}
       {panel === 'bookmarks' && (
         <BookmarksSheet
           documentId={record.id}

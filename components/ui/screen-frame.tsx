@@ -8,8 +8,9 @@ import { Label } from '@/components/ui/label'
 
 interface ScreenFrameProps {
   title: string
-  /** Given on a pushed screen. A tab has none, and its tab bar clears the home bar. */
   onBack?: () => void
+  /** The tab bar lies below, and clears the home bar. So it does wherever there is no Back. */
+  inTab?: boolean
   actions?: ReactNode
   children: ReactNode
 }
@@ -17,6 +18,7 @@ interface ScreenFrameProps {
 export const ScreenFrame = ({
   title,
   onBack,
+  inTab = !onBack,
   actions,
   children,
 }: ScreenFrameProps): ReactElement => {
@@ -29,7 +31,7 @@ export const ScreenFrame = ({
         paddingTop: insets.top,
         paddingLeft: insets.left,
         paddingRight: insets.right,
-        paddingBottom: onBack ? insets.bottom : 0,
+        paddingBottom: inTab ? 0 : insets.bottom,
       }}>
       <View className='min-h-16 flex-row items-center gap-1 px-4'>
         {onBack && (

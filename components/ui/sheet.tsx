@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { Dimensions, useWindowDimensions, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -15,6 +15,14 @@ import { usePalette } from '@/hooks/use-palette'
 
 const WIDEST = 672
 const SLIDE = { duration: 180 }
+const HEADER_HEIGHT = 60
+
+const tallHeight = (screenHeight: number): number =>
+  Math.max(screenHeight * 0.7, 400)
+
+/** The most pixels that a sheet with no `height` has for its content. */
+export const tallSheetRoom = (): number =>
+  tallHeight(Dimensions.get('window').height) - HEADER_HEIGHT
 
 interface SheetProps {
   title: string
@@ -57,7 +65,7 @@ export const Sheet = ({
   const { top, bottom, left } = useSafeAreaInsets()
   useBackButton(onClose)
 
-  const wanted = height ?? Math.max(screen.height * 0.7, 400)
+  const wanted = height ?? tallHeight(screen.height)
   return (
     <Portal>
       <BottomSheet

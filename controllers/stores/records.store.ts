@@ -9,7 +9,7 @@ export interface RecordStore<Row> {
   save: (row: Row) => void
   /** Does nothing where the record has been deleted meanwhile. */
   amend: (id: string, change: Partial<Row>) => void
-  remove: (id: string) => void
+  remove: (...ids: string[]) => void
 }
 
 /** Records of one kind by id, in memory for the screens and in MMKV for good. */
@@ -31,9 +31,13 @@ export const createRecordStore = <Row extends { id: string }>(
       const row = find(id)
       if (row) save({ ...row, ...change })
     },
-    remove: (id) => {
-      table.remove(id)
-      useRecords.setState(({ [id]: _removed, ...rest }) => rest, true)
+    remove: (...ids) => {
+      const rest = { ...useRecords.getState() }
+      for (const id of ids) {
+        table.remove(id)
+        delete rest[id]
+      }
+      useRecords.setState(rest, true)
     },
   }
 }

@@ -131,3 +131,11 @@ export const visitPage = async (page: Page, pageNumber: number) => {
 /** Scrolls down by CSS pixels. Chromium divides a wheel's delta by the emulated scale. */
 export const turnWheel = (page: Page, pixels: number) =>
   page.mouse.wheel(0, pixels * SCREEN_SCALE)
+
+/** Matches a `readView` to within the rounding to screen pixels. */
+export const nearView = ({ page, zoom, offsetX, offsetY }) => ({
+  page,
+  zoom: expect.closeTo(zoom, 3),
+  offsetX: expect.closeTo(offsetX, 0),
+  offsetY: expect.closeTo(offsetY, 0),
+})

@@ -1,0 +1,63 @@
+import { type ReactElement, useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Destination } from '@/@types/navigation'
+import type { OpenDocument } from '@/@types/open-document'
+import { OutlineTree } from '@/components/contents/outline-tree'
+import { Sheet } from '@/components/ui/sheet'
+import { NotLoaded, StateMessage } from '@/components/ui/state-message'
+import { PRIORITY } from '@/constants/engine'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { useLoaded } from '@/hooks/use-loaded'
+import { readOutline } from '@/services/documents/outline.service'
+import { DESTINATION_MARGIN, positionFor } from '@/utils/links.helpers'
+import { fromCurrentPage } from '@/utils/scene-moves.helpers'
+
+interface ContentsSheetProps {
+  document: OpenDocument
+  control: ViewportControl
+  onClose: () => void
+}
+
+export const ContentsSheet = ({
+  document,
+  control,
+  onClose,
+}: ContentsSheetProps): ReactElement => {
+  const { t } = useTranslation()
+  const { value: outline, reload } = useLoaded(
+    useCallback(async () => {
+      const read = await readOutline(document, () => PRIORITY.visiblePage)
+      return read.ok ? read.value : null
+    }, [document]),
+  )
+  const open = useCallback(
+    (destination: Destination) => {
+      control.jumpTo(positionFor(destination, control.scene(), document))
+      onClose()
+    },
+    [control, document, onClose],
+  )
+  const { page, offsetY } = fromCurrentPage(control.scene())
+  const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
+
+  return (
+    <Sheet title={t('reader.panels.contents')} onClose={onClose}>
+      {!outline ? (
+        <NotLoaded failed={outline === null} onRetry={reload} />
+      ) : outline.length > 0 ? (
+        <OutlineTree
+          outline={outline}
+          place={{ page, x: null, y }}
+          onOpen={open}
+        />
+      ) : (
+        <StateMessage
+          glyph='format-list-bulleted'
+          title={t('reader.contents.empty')}
+          hint={t('reader.contents.emptyHint')}
+        />
+      )}
+    </Sheet>
+  )
+}
