@@ -36,8 +36,12 @@ export interface FileStore {
   writeAll: (path: StoredPath, bytes: Uint8Array) => Promise<void>
   /** For small files only. Null where there is no such file. */
   readAll: (path: StoredPath) => Promise<Uint8Array | null>
-  /** Up to `length` bytes from the start. None where there is no such file. */
-  readStart: (path: StoredPath, length: number) => Promise<Uint8Array>
+  /** Up to `length` bytes from `offset` on. None where there is no such file. */
+  readAt: (
+    path: StoredPath,
+    offset: number,
+    length: number,
+  ) => Promise<Uint8Array>
   /** Null where there is no such file. */
   addressOf: (path: StoredPath) => Promise<PictureAddress | null>
   /** A stored file's bytes, which are never all in memory. */

@@ -11,7 +11,7 @@ import { sweepLooseFiles } from '@/services/library/loose-files.service'
 export const useLibraryItems = (): string[] => {
   useEffect(() => void sweepLooseFiles(), [])
   return useDocumentsStore(
-    useShallow(({ documents }) =>
+    useShallow((documents) =>
       Object.values(documents)
         .sort((a, b) => b.modifiedAt - a.modifiedAt || (a.id < b.id ? -1 : 1))
         .map(({ id }) => id),

@@ -18,7 +18,7 @@ const TEXT_HEIGHT = 82
 const Cell = ({ id, onOpen }: DocumentCellProps): ReactElement | null => {
   const { t, i18n } = useTranslation()
   const { fontScale } = useWindowDimensions()
-  const record = useDocumentsStore(({ documents }) => documents[id])
+  const record = useDocumentsStore((documents) => documents[id])
   if (!record) return null
 
   const { title, pageCount, isProtected, modifiedAt } = record

@@ -3,14 +3,13 @@ import { randomUUID } from 'expo-crypto'
 import type { FolderRecord } from '@/@types/library'
 import { createRecordStore } from '@/controllers/stores/records.store'
 
-const { save, ...store } = createRecordStore<FolderRecord>('folder')
-
 export const {
   useRecords: useFoldersStore,
   find: findFolder,
+  save: saveFolder,
   amend: amendFolder,
   remove: removeFolder,
-} = store
+} = createRecordStore<FolderRecord>('folder')
 
 /** Throws when the store is full. */
 export const createFolder = (
@@ -18,6 +17,6 @@ export const createFolder = (
   parentId: string | null,
 ): FolderRecord => {
   const folder = { id: randomUUID(), name, parentId, createdAt: Date.now() }
-  save(folder)
+  saveFolder(folder)
   return folder
 }

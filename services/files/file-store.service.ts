@@ -59,12 +59,14 @@ export const fileStore: FileStore = {
   openWriter,
   writeAll: (path, bytes) => writeWhole(fileStore, path, bytes),
   readAll: async (path) => writtenFile(path)?.bytes() ?? null,
-  readStart: async (path, length) => {
+  readAt: async (path, offset, length) => {
     const handle = writtenFile(path)?.open(FileMode.ReadOnly)
+    if (!handle) return new Uint8Array()
     try {
-      return handle?.readBytes(length) ?? new Uint8Array()
+      handle.offset = offset
+      return handle.readBytes(length)
     } finally {
-      handle?.close()
+      handle.close()
     }
   },
   addressOf: async (path) => {

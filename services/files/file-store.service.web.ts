@@ -64,9 +64,11 @@ export const fileStore: FileStore = {
     const bytes = await file?.arrayBuffer().catch(nullIfMissing)
     return bytes ? new Uint8Array(bytes) : null
   },
-  readStart: async (path, length) => {
+  readAt: async (path, offset, length) => {
     const file = (await writtenFile(path)) ?? new Blob()
-    return new Uint8Array(await file.slice(0, length).arrayBuffer())
+    return new Uint8Array(
+      await file.slice(offset, offset + length).arrayBuffer(),
+    )
   },
   addressOf: async (path) => {
     const file = await writtenFile(path)

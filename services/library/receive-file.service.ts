@@ -45,7 +45,7 @@ const fill = async (
     const sizeBytes = await source(fileUri, transfer)
     if (transfer.signal.aborted) return refuse('cancelled')
     transfer.onProgress(sizeBytes)
-    return hasPdfHeader(await fileStore.readStart(fileUri, PDF_HEADER_SPAN))
+    return hasPdfHeader(await fileStore.readAt(fileUri, 0, PDF_HEADER_SPAN))
       ? succeed({ fileUri, sizeBytes, pageCount: null, isProtected: false })
       : refuse('notPdf')
   } catch (error) {

@@ -191,9 +191,9 @@ describe('with 2,000 documents', () => {
         title: `Manual ${n}`,
         modifiedAt: 1e12 - n,
       })
-    useDocumentsStore.setState({
-      documents: Object.fromEntries(records.map((one) => [one.id, one])),
-    })
+    useDocumentsStore.setState(
+      Object.fromEntries(records.map((one) => [one.id, one])),
+    )
     await showLibrary()
     await waitForCovers()
   })

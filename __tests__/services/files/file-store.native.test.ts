@@ -19,7 +19,7 @@ test('joins chunks in a file below folders that did not exist', async () => {
   await writer.close()
 
   expect(await fileStore.readAll('library/a/b/c.bin')).toEqual(bytes(1, 2, 3))
-  expect(await fileStore.readStart('library/a/b/c.bin', 2)).toEqual(bytes(1, 2))
+  expect(await fileStore.readAt('library/a/b/c.bin', 1, 2)).toEqual(bytes(2, 3))
 })
 
 test('leaves no tail of a longer file that it overwrites', async () => {
@@ -30,7 +30,7 @@ test('leaves no tail of a longer file that it overwrites', async () => {
 
 test('answers for missing files and folders without failing', async () => {
   expect(await fileStore.readAll('cache/none')).toBeNull()
-  expect(await fileStore.readStart('cache/none', 8)).toHaveLength(0)
+  expect(await fileStore.readAt('cache/none', 0, 8)).toHaveLength(0)
   expect(await fileStore.addressOf('cache/none')).toBeNull()
   expect(await fileStore.list('cache/none')).toEqual([])
   await expect(fileStore.remove('cache/none')).resolves.toBeUndefined()

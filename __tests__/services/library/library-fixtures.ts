@@ -10,8 +10,7 @@ export const PATIENTLY = { timeout: 60_000 }
 
 export const pdfBytes = (pageCount = 3) => smallDocument({ pageCount })
 
-export const documents = () =>
-  Object.values(useDocumentsStore.getState().documents)
+export const documents = () => Object.values(useDocumentsStore.getState())
 
 export const storedFiles = () => {
   const folder = join(disk.root, 'Documents/library')
@@ -26,5 +25,5 @@ export const storedBytes = (path) =>
 export const emptyTheLibrary = () => {
   resetDisk()
   dismissArrivals()
-  useDocumentsStore.setState({ documents: {} })
+  useDocumentsStore.setState({}, true)
 }
