@@ -36,6 +36,8 @@ export interface FileStore {
   writeAll: (path: StoredPath, bytes: Uint8Array) => Promise<void>
   /** For small files only. Null where there is no such file. */
   readAll: (path: StoredPath) => Promise<Uint8Array | null>
+  /** The whole file as UTF-8. Null where there is no such file. */
+  readText: (path: StoredPath) => Promise<string | null>
   /** Up to `length` bytes from `offset` on. None where there is no such file. */
   readAt: (
     path: StoredPath,

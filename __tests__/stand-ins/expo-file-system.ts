@@ -124,6 +124,10 @@ class FileSystemFile extends FileSystemPath {
     return new Uint8Array(fs.readFileSync(this.path))
   }
 
+  async text() {
+    return fs.readFileSync(this.path, 'utf8')
+  }
+
   async copy(to) {
     const bytes = fs.readFileSync(this.path)
     const descriptor = fs.openSync(to.path, 'wx')

@@ -53,7 +53,8 @@ const Progress = ({
   const share = totalBytes ? Math.min(1, (receivedBytes ?? 0) / totalBytes) : 0
   const status = (): string => {
     if (receivedBytes === null) return t('library.arrival.waiting')
-    if (!totalBytes) return t('library.arrival.copying')
+    if (!totalBytes)
+      return t('library.arrival.megabytes', { amount: receivedBytes / 1e6 })
     if (share === 1) return t('library.arrival.checking')
     return t('library.arrival.share', { share })
   }

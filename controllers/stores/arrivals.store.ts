@@ -11,6 +11,7 @@ interface ArrivalsState {
 }
 
 interface ExpectedArrival {
+  id: string
   transfer: Transfer
   /** Takes it off the list, unless there is a problem to show. */
   settle: (outcome: Outcome<unknown, ArrivalProblem>) => void
@@ -65,6 +66,7 @@ export const expectArrival = (
 
   put(id, { name, totalBytes, receivedBytes: null, problem: null, dismiss })
   return {
+    id,
     transfer: { signal: controller.signal, onProgress },
     settle: (outcome) =>
       outcome.ok || outcome.problem === 'cancelled'

@@ -13,6 +13,9 @@ export const {
   remove: removeDocument,
 } = createRecordStore<DocumentRecord>(KIND)
 
+export const allDocuments = (): DocumentRecord[] =>
+  Object.values(useDocumentsStore.getState())
+
 export const useDocument = (id: string): DocumentRecord | undefined =>
   useDocumentsStore((documents) => documents[id])
 

@@ -15,8 +15,9 @@ export const {
 export const createFolder = (
   name: string,
   parentId: string | null,
+  id: string = randomUUID(),
 ): FolderRecord => {
-  const folder = { id: randomUUID(), name, parentId, createdAt: Date.now() }
+  const folder = { id, name, parentId, createdAt: Date.now() }
   saveFolder(folder)
   return folder
 }

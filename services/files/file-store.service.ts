@@ -59,6 +59,7 @@ export const fileStore: FileStore = {
   openWriter,
   writeAll: (path, bytes) => writeWhole(fileStore, path, bytes),
   readAll: async (path) => writtenFile(path)?.bytes() ?? null,
+  readText: async (path) => writtenFile(path)?.text() ?? null,
   readAt: async (path, offset, length) => {
     const handle = writtenFile(path)?.open(FileMode.ReadOnly)
     if (!handle) return new Uint8Array()

@@ -64,6 +64,8 @@ export const fileStore: FileStore = {
     const bytes = await file?.arrayBuffer().catch(nullIfMissing)
     return bytes ? new Uint8Array(bytes) : null
   },
+  readText: async (path) =>
+    (await writtenFile(path))?.text().catch(nullIfMissing) ?? null,
   readAt: async (path, offset, length) => {
     const file = (await writtenFile(path)) ?? new Blob()
     return new Uint8Array(
