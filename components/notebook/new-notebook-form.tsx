@@ -1,0 +1,128 @@
+import { type PropsWithChildren, type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+
+import type { CoverId, PaperSize, Template } from '@/@types/notebook'
+import { ChoiceTile } from '@/components/notebook/choice-tile'
+import { NotebookCover } from '@/components/notebook/notebook-cover'
+import { TemplateTiles } from '@/components/notebook/template-tiles'
+import { ActionButton } from '@/components/ui/action-button'
+import { Label } from '@/components/ui/label'
+import { ScreenFrame } from '@/components/ui/screen-frame'
+import { TextField } from '@/components/ui/text-field'
+import { COVERS, LONGEST_TITLE, PAPERS } from '@/constants/notebook'
+import { useNameForm } from '@/hooks/use-name-form'
+import { createNotebook } from '@/services/notebook/notebooks.service'
+import { tellProblem } from '@/services/notice.service'
+
+interface NewNotebookFormProps {
+  folderId: string | null
+  onCreated: (id: string) => void
+  onBack: () => void
+}
+
+const Choices = ({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement => (
+  <View className='gap-2'>
+    <Label kind='strong' role='heading'>
+      {title}
+    </Label>
+    <View role='radiogroup' aria-label={title} className='flex-row flex-wrap'>
+      {children}
+    </View>
+  </View>
+)
+
+export const NewNotebookForm = ({
+  folderId,
+  onCreated,
+  onBack,
+}: NewNotebookFormProps): ReactElement => {
+  const { t } = useTranslation()
+  const [coverId, setCoverId] = useState<CoverId>('blue')
+  const [template, setTemplate] = useState<Template>('lined')
+  const [paperSize, setPaperSize] = useState<PaperSize>('a4')
+  const [creating, setCreating] = useState(false)
+  const name = useNameForm({
+    initial: t('notebook.untitled'),
+    longest: LONGEST_TITLE,
+    onSubmit: async (title) => {
+      setCreating(true)
+      const kind = paperSize === 'infinite' ? 'whiteboard' : 'notebook'
+      try {
+        const details = { title, folderId, coverId, paperSize, kind } as const
+        onCreated(await createNotebook(details, template))
+      } catch {
+        tellProblem(t('common.notSaved'))
+        setCreating(false)
+      }
+      return false
+    },
+  })
+
+  return (
+    <ScreenFrame
+      title={t('notebook.new')}
+      onBack={onBack}
+      actions={
+        <ActionButton
+          label={t('notebook.create')}
+          busy={creating}
+          onPress={name.submit}
+        />
+      }>
+      <View className='w-full max-w-2xl self-center px-4 pb-2'>
+        <TextField
+          selectTextOnFocus
+          label={t('notebook.title')}
+          returnKeyType='done'
+          value={name.value}
+          problem={name.problem}
+          onChangeText={name.change}
+        />
+      </View>
+      <ScrollView
+        keyboardDismissMode='on-drag'
+        keyboardShouldPersistTaps='handled'
+        contentContainerClassName='w-full max-w-2xl gap-5 self-center px-4 pb-4 pt-2'>
+        <Choices title={t('notebook.cover')}>
+          {(Object.keys(COVERS) as CoverId[]).map((cover) => (
+            <ChoiceTile
+              key={cover}
+              label={t(`notebook.covers.${cover}`)}
+              checked={cover === coverId}
+              className='flex-1 sm:p-2'
+              onPress={() => setCoverId(cover)}>
+              <View
+                className='w-full overflow-hidden rounded'
+                style={{ aspectRatio: 10 / 13 }}>
+                <NotebookCover record={{ coverId: cover }} />
+              </View>
+            </ChoiceTile>
+          ))}
+        </Choices>
+        <Choices title={t('notebook.paperSize')}>
+          {(Object.keys(PAPERS) as PaperSize[]).map((paper) => (
+            <ChoiceTile
+              key={paper}
+              label={t(`notebook.papers.${paper}`)}
+              checked={paper === paperSize}
+              className={`mb-1 mr-2 justify-center rounded-full px-4 ${paper === paperSize ? '' : 'bg-sunken'}`}
+              onPress={() => setPaperSize(paper)}>
+              <Label>{t(`notebook.papers.${paper}`)}</Label>
+            </ChoiceTile>
+          ))}
+        </Choices>
+        <Choices title={t('notebook.template')}>
+          <TemplateTiles
+            paperSize={paperSize}
+            chosen={template}
+            onChoose={setTemplate}
+          />
+        </Choices>
+      </ScrollView>
+    </ScreenFrame>
+  )
+}

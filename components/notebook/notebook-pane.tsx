@@ -1,0 +1,86 @@
+import { type ReactElement, useCallback, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { NotebookRecord } from '@/@types/notebook'
+import type { PaneProps } from '@/@types/pane'
+import { NotebookView } from '@/components/notebook/notebook-view'
+import { OneActionSheet } from '@/components/notebook/one-action-sheet'
+import { PagesSheet } from '@/components/notebook/pages-sheet'
+import { NotLoaded, StateMessage } from '@/components/ui/state-message'
+import { useNotebookPagesStore } from '@/controllers/stores/notebook-pages.store'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { useLoaded } from '@/hooks/use-loaded'
+import { usePaneMode } from '@/hooks/use-pane-mode'
+import { loadPages } from '@/services/notebook/notebook-pages.service'
+import { shareNotebook } from '@/services/notebook/share-notebook.service'
+import { openingPosition } from '@/utils/scene-moves.helpers'
+
+/** A notebook in its pane. The sheets outlast the view, which each change of pages renews. */
+export const NotebookPane = ({
+  record,
+  ...pane
+}: PaneProps & { record: NotebookRecord }): ReactElement => {
+  const { t } = useTranslation()
+  const { id, paperSize } = record
+  const control = useRef<ViewportControl>(null)
+  const list = useNotebookPagesStore((lists) => lists[id])
+  const { value, reload } = useLoaded(useCallback(() => loadPages(id), [id]))
+  const { annotating, panel, closePanel } = usePaneMode(pane)
+
+  if (!list) return <NotLoaded failed={value === null} onRetry={reload} />
+
+  const goToStart = (): void =>
+    control.current?.jumpTo(openingPosition(control.current.column))
+  const goToPage = (page: number): void => {
+    control.current?.goToPage(page)
+    closePanel()
+  }
+
+  return (
+    <>
+      {list.pages.length > 0 ? (
+        <NotebookView
+          key={list.revision}
+          ref={control}
+          record={record}
+          pages={list.pages}
+          annotating={annotating}
+          {...pane}
+        />
+      ) : (
+        <StateMessage glyph='notebook-outline' title={t('notebook.noPages')} />
+      )}
+      {panel === 'pages' &&
+        (paperSize === 'infinite' ? (
+          <OneActionSheet
+            title={t('notebook.pages')}
+            hint={t('notebook.whiteboardHint')}
+            glyph='crosshairs'
+            label={t('notebook.backToStart')}
+            onAct={goToStart}
+            onClose={closePanel}
+          />
+        ) : (
+          <PagesSheet
+            record={record}
+            pages={list.pages}
+            pageInView={() =>
+              control.current?.sight.getState().currentPage ?? 0
+            }
+            onOpenPage={goToPage}
+            onClose={closePanel}
+          />
+        ))}
+      {panel === 'share' && (
+        <OneActionSheet
+          title={t('common.share')}
+          hint={t('notebook.shareHint')}
+          glyph='file-pdf-box'
+          label={t('notebook.sharePdf')}
+          onAct={() => shareNotebook(id)}
+          onClose={closePanel}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,5 @@
+import type { FallbackFont } from '@/@types/pdfium'
+import { FONT_ASSETS } from '@/assets/fonts'
+
+export const readFontFile = async (name: FallbackFont): Promise<ArrayBuffer> =>
+  (await fetch(FONT_ASSETS[name])).arrayBuffer()

@@ -1,0 +1,98 @@
+import { randomUUID } from 'expo-crypto'
+
+import type { StoredPath } from '@/@types/files'
+import type { NotebookDetails, NotebookPage, Template } from '@/@types/notebook'
+import {
+  findNotebook,
+  removeNotebook,
+  saveNotebook,
+} from '@/controllers/stores/notebooks.store'
+import { fileStore } from '@/services/files/file-store.service'
+import {
+  pageRow,
+  readPages,
+  templatePage,
+} from '@/services/notebook/notebook-pages.service'
+import {
+  changeTidily,
+  photoFolder,
+} from '@/services/notebook/notebook-tidying.service'
+import { commit, type Statement } from '@/services/storage/database.service'
+import { childPath, UNWATCHED } from '@/utils/stored-file.helpers'
+
+/** The record comes last, so the Library never shows half a notebook. */
+export const recordNotebook = async (
+  id: string,
+  details: NotebookDetails,
+  pages: NotebookPage[],
+  ink: Statement[] = [],
+): Promise<string> => {
+  await commit(...pages.map((page, place) => pageRow(id, page, place)), ...ink)
+  const now = Date.now()
+  saveNotebook({
+    ...details,
+    id,
+    pageCount: pages.length,
+    createdAt: now,
+    modifiedAt: now,
+  })
+  fileStore.askToKeep()
+  return id
+}
+
+/** Makes a notebook of one page and returns its id, or throws and makes nothing. */
+export const createNotebook = (
+  details: NotebookDetails,
+  template: Template,
+): Promise<string> => {
+  const id = randomUUID()
+  return changeTidily(id, () =>
+    recordNotebook(id, details, [templatePage(template, details.paperSize)]),
+  )
+}
+
+/** Its pages, ink and photos go with its record. */
+export const deleteNotebook = (id: string): Promise<void> => {
+  removeNotebook(id)
+  return changeTidily(id, () => undefined)
+}
+
+const copyPhoto = async (
+  from: StoredPath,
+  notebookId: string,
+): Promise<StoredPath> => {
+  const name = from.slice(from.lastIndexOf('/') + 1)
+  const to = childPath(photoFolder(notebookId), name)
+  await fileStore.copyOf(from)(to, UNWATCHED)
+  return to
+}
+
+const copyInk = (from: NotebookPage, to: NotebookPage): Statement => [
+  `INSERT INTO strokes (id, ownerId, pageIndex, tool, colorHex, widthMm, points, createdAt)
+   SELECT lower(hex(randomblob(16))), ?, pageIndex, tool, colorHex, widthMm, points, createdAt
+   FROM strokes WHERE ownerId = ? ORDER BY rowid`,
+  to.id,
+  from.id,
+]
+
+/** Copies the pages, ink and photos, or throws and copies nothing. */
+export const duplicateNotebook = async (
+  id: string,
+  title: string,
+): Promise<void> => {
+  const copyId = randomUUID()
+  const copy = async (): Promise<void> => {
+    const record = findNotebook(id)
+    if (!record) return
+    const pages = await readPages(id)
+    const copies: NotebookPage[] = []
+    for (const page of pages) {
+      const imageUri = page.imageUri && (await copyPhoto(page.imageUri, copyId))
+      copies.push({ ...page, id: randomUUID(), imageUri })
+    }
+    const ink = pages.map((page, index) => copyInk(page, copies[index]))
+    await recordNotebook(copyId, { ...record, title }, copies, ink)
+  }
+  // It takes the original's turn too, so that a deletion waits for the copy.
+  await changeTidily(id, () => changeTidily(copyId, copy))
+}

@@ -1,0 +1,73 @@
+import { randomUUID } from 'expo-crypto'
+
+import type {
+  NotebookPage,
+  PaperSize,
+  PhotoTarget,
+  PreparedPhoto,
+} from '@/@types/notebook'
+import type { Outcome } from '@/@types/outcome'
+import { PAPERS } from '@/constants/notebook'
+import { findNotebook } from '@/controllers/stores/notebooks.store'
+import { fileStore } from '@/services/files/file-store.service'
+import { insertPages } from '@/services/notebook/notebook-pages.service'
+import {
+  changeTidily,
+  photoFolder,
+} from '@/services/notebook/notebook-tidying.service'
+import { recordNotebook } from '@/services/notebook/notebooks.service'
+import { photoSource } from '@/services/notebook/photo-source.service'
+import { photoPageSize } from '@/utils/notebook-page.helpers'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import { childPath, UNWATCHED } from '@/utils/stored-file.helpers'
+
+interface AddedPhotos {
+  /** Null where no page was added. */
+  notebookId: string | null
+  /** How many were left out, being damaged or no pictures at all. */
+  unreadable: number
+}
+
+const storePhoto = async (
+  notebookId: string,
+  paperSize: PaperSize,
+  photo: PreparedPhoto,
+): Promise<NotebookPage> => {
+  const id = randomUUID()
+  const name = `${id}.${photo.extension}`
+  const imageUri = childPath(photoFolder(notebookId), name)
+  await fileStore.writeAll(imageUri, photo.bytes)
+  const size = photoPageSize(photo, PAPERS[paperSize])
+  return { id, template: 'blank', imageUri, ...size }
+}
+
+/**
+ * Adds a page at the end for each readable photo. Progress counts photos, not
+ * bytes. A refusal leaves nothing behind.
+ */
+export const addPhotoPages = (
+  target: PhotoTarget,
+  uris: string[],
+  { signal, onProgress } = UNWATCHED,
+): Promise<Outcome<AddedPhotos, 'notSaved' | 'cancelled'>> => {
+  const isNew = typeof target !== 'string'
+  const id = isNew ? randomUUID() : target
+  const add = async (): Promise<AddedPhotos> => {
+    const details = isNew ? target : findNotebook(id)
+    if (!details) throw new Error('The notebook has been deleted')
+    const pages: NotebookPage[] = []
+    for (const [done, uri] of uris.entries()) {
+      onProgress(done)
+      const photo = await photoSource.prepare(uri).catch(() => null)
+      if (signal.aborted) throw new Error('Cancelled')
+      if (photo) pages.push(await storePhoto(id, details.paperSize, photo))
+    }
+    const unreadable = uris.length - pages.length
+    if (pages.length === 0) return { notebookId: null, unreadable }
+    await (isNew ? recordNotebook(id, details, pages) : insertPages(id, pages))
+    return { notebookId: id, unreadable }
+  }
+  return changeTidily(id, add)
+    .then(succeed, () => refuse(signal.aborted ? 'cancelled' : 'notSaved'))
+    .finally(() => uris.forEach(photoSource.release))
+}

@@ -1,0 +1,95 @@
+import type { Rect, Size } from '@/@types/geometry'
+import type { InkSheet, Line } from '@/@types/ink'
+import type { NotebookPage } from '@/@types/notebook'
+import type { Position } from '@/@types/viewport'
+import { POINTS_PER_MM } from '@/constants/ink'
+import { PHOTO_LIMITS } from '@/constants/notebook'
+import { topOfPage } from '@/utils/scene-moves.helpers'
+import { templateMarks } from '@/utils/template-marks.helpers'
+
+/** Sheets of paper that the tallest photo page is as long as. */
+const TALLEST_PHOTO = 4
+const CROP_MARGIN = 24
+
+export const inkSheetOf = ({ id }: NotebookPage): InkSheet => ({
+  ownerId: id,
+  pageIndex: 0,
+})
+
+export const wholeOf = ({ width, height }: Size): Rect => ({
+  x: 0,
+  y: 0,
+  width,
+  height,
+})
+
+/** The pixels that a photo is kept at. It is never enlarged. */
+export const boundedPixels = ({ width, height }: Size): Size => {
+  const scale = Math.min(
+    1,
+    PHOTO_LIMITS.side / Math.max(width, height),
+    Math.sqrt(PHOTO_LIMITS.pixels / (width * height)),
+  )
+  const scaled = (side: number): number => Math.max(1, Math.floor(side * scale))
+  return { width: scaled(width), height: scaled(height) }
+}
+
+/** A photo's page has the photo's shape, and is as wide as the notebook's paper. */
+export const photoPageSize = (photo: Size, paper: Size): Size => {
+  const shape = photo.width / photo.height
+  const width = Math.min(paper.width, TALLEST_PHOTO * paper.height * shape)
+  return { width, height: width / shape }
+}
+
+/** After an edit the view shows the first new page, or else stays with its own. */
+export const positionAfterEdit = (
+  position: Position,
+  before: NotebookPage[],
+  after: NotebookPage[],
+  showsNewPages: boolean,
+): Position => {
+  const known = new Set(before.map(({ id }) => id))
+  const added = after.findIndex(({ id }) => !known.has(id))
+  if (showsNewPages && added >= 0) return topOfPage(position, added)
+  const page = after.findIndex(({ id }) => id === before[position.page].id)
+  return page >= 0
+    ? { ...position, page }
+    : topOfPage(position, Math.min(position.page, after.length - 1))
+}
+
+const spanning = (boxes: Rect[], margin = 0): Rect => {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity]
+  for (const { x, y, width, height } of boxes) {
+    left = Math.min(left, x - margin)
+    top = Math.min(top, y - margin)
+    right = Math.max(right, x + width + margin)
+    bottom = Math.max(bottom, y + height + margin)
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top }
+}
+
+const boxOfLine = ({ points, widthMm }: Line): Rect =>
+  spanning(
+    points.map(({ x, y }) => ({ x, y, width: 0, height: 0 })),
+    widthMm * POINTS_PER_MM,
+  )
+
+/**
+ * The part of a page that a PDF shows: the paper and any ink beyond its edges.
+ * A whiteboard is cropped to its ink, and to its template where that is a layout.
+ */
+export const sharedArea = (
+  page: NotebookPage,
+  lines: Line[],
+  endless: boolean,
+): Rect => {
+  const paper = wholeOf(page)
+  if (lines.length === 0) return paper
+  const ink = spanning(lines.map(boxOfLine), endless ? CROP_MARGIN : 0)
+  const keepsPaper =
+    !endless ||
+    templateMarks(page.template, page, paper).some(
+      ({ kind }) => kind === 'frame',
+    )
+  return keepsPaper ? spanning([paper, ink]) : ink
+}
