@@ -5,12 +5,14 @@ import type { PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
 import { BookmarksSheet } from '@/components/bookmarks/bookmarks-sheet'
 import { ContentsSheet } from '@/components/contents/contents-sheet'
+import { ShareSheet } from '@/components/markup/share-sheet'
 import { DocumentPage } from '@/components/page/document-page'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { PaneView } from '@/components/reader/pane-view'
 import { useFirstPaint } from '@/hooks/use-first-paint'
 import { useInkLayer } from '@/hooks/use-ink-layer'
 import { useLinkLayer } from '@/hooks/use-link-layer'
+import { useMarkupLayer } from '@/hooks/use-markup-layer'
 import { usePaneMode } from '@/hooks/use-pane-mode'
 import { useViewportControl } from '@/hooks/use-viewport-control'
 
@@ -30,6 +32,7 @@ export const DocumentView = ({
   )
   const layers = [
     useLinkLayer(document, control),
+    useMarkupLayer({ document, control, selecting: !annotating, ready }),
     useInkLayer({ control, annotating, sheetOf }),
   ]
 
@@ -68,6 +71,9 @@ export const DocumentView = ({
           control={control}
           onClose={closePanel}
         />
+      )}
+      {panel === 'share' && (
+        <ShareSheet document={document} onClose={closePanel} />
       )}
       {panel === 'bookmarks' && (
         <BookmarksSheet

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
+import { MarkEditor } from '@/components/markup/mark-editor'
 import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
 import { useReaderStore } from '@/controllers/stores/reader.store'
@@ -49,6 +50,7 @@ export const ReaderScreen = ({
           />
         ))}
       </View>
+      <MarkEditor />
     </View>
   )
 }

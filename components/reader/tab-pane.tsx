@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react'
 import { View } from 'react-native'
 
 import type { PaneProps } from '@/@types/pane'
+import { NotebookPane } from '@/components/notebook/notebook-pane'
 import { DocumentPane } from '@/components/reader/document-pane'
 import { useTabItem } from '@/hooks/use-tab-item'
 import { closeTab, showTab } from '@/services/reading.service'
@@ -40,6 +41,7 @@ export const TabPane = ({
           {...pane}
         />
       )}
+      {notebook && <NotebookPane record={notebook} {...pane} />}
       {marked && <View className='absolute inset-x-0 top-0 h-1 bg-accent' />}
     </View>
   )

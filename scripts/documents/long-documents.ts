@@ -34,6 +34,7 @@ export const PAGE_COUNTS = {
   'manual-100000': 100_000,
   'mixed-sizes': 3000,
   'scan-500mb': 1200,
+  'scan-1gb': 2450,
   'scan-2gb': 5200,
   'long-page': 5,
   'slow-page': 40,
@@ -93,6 +94,7 @@ const PLANS: Record<
   }),
   'mixed-sizes': (count) => ({ ...manual(count), shapeOf: mixedShapeOf }),
   'scan-500mb': scan,
+  'scan-1gb': scan,
   'scan-2gb': scan,
   'long-page': (count) => ({
     ...manual(count),
