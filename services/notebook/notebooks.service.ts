@@ -78,7 +78,7 @@ const copyInk = (from: NotebookPage, to: NotebookPage): Statement => [
 /** Copies the pages, ink and photos, or throws and copies nothing. */
 export const duplicateNotebook = async (
   id: string,
-  title: string,
+  change: Pick<NotebookDetails, 'title' | 'folderId'>,
 ): Promise<void> => {
   const copyId = randomUUID()
   const copy = async (): Promise<void> => {
@@ -91,7 +91,7 @@ export const duplicateNotebook = async (
       copies.push({ ...page, id: randomUUID(), imageUri })
     }
     const ink = pages.map((page, index) => copyInk(page, copies[index]))
-    await recordNotebook(copyId, { ...record, title }, copies, ink)
+    await recordNotebook(copyId, { ...record, ...change }, copies, ink)
   }
   // It takes the original's turn too, so that a deletion waits for the copy.
   await changeTidily(id, () => changeTidily(copyId, copy))
