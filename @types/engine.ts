@@ -37,6 +37,11 @@ export interface EngineCalls {
   glyphs: (address: PageAddress) => PageGlyphs
   links: (address: PageAddress) => PageLink[]
   outline: (nothing: null) => OutlineEntry[]
+  /**
+   * The folded text of `page` and the pages after it, as many as fit in a short
+   * turn and at least one. A bad page has none.
+   */
+  texts: (run: { page: number; objectNumbers: number[] }) => string[]
   bitmap: (request: DrawRequest) => InkBitmap | null
   /** An `InkBitmap` as a file: x and y in 32 bits each, then a PNG. */
   encode: (request: DrawRequest) => Uint8Array | null
@@ -90,6 +95,8 @@ export interface EngineWorker {
 export interface EngineHost {
   /** How many workers may run at once. */
   workerLimit: number
+  /** How many more may run while a search extracts text. */
+  spareWorkers?: number
   startWorker: (onReply: (reply: EngineReply) => void) => EngineWorker
   /** Lets workers read a file, and returns what `openSource` will be given. */
   share: (path: StoredPath) => string

@@ -9,3 +9,15 @@ export interface PageGlyphs {
    */
   boxes: number[]
 }
+
+/** In UTF-16 units. `end` is just past the range. */
+export interface TextRange {
+  start: number
+  end: number
+}
+
+export interface SearchHit {
+  page: number
+  /** How many hits come before it on its page. */
+  onPage: number
+}

@@ -66,6 +66,8 @@ export interface PdfDocument {
   /** From the page's user space, where its text and links lie, to page points. */
   transformOf: (address: PageAddress) => Outcome<Matrix, 'badPage'>
   draw: (request: DrawRequest) => Outcome<Pixels, 'badPage'>
+  /** The `text` of `glyphs`, without the cost of the boxes. */
+  text: (address: PageAddress) => Outcome<string, 'badPage'>
   glyphs: (address: PageAddress) => Outcome<PageGlyphs, 'badPage'>
   links: (address: PageAddress) => Outcome<PageLink[], 'badPage'>
   outline: () => OutlineEntry[]

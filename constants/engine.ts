@@ -20,3 +20,6 @@ export const STUCK_AFTER_MS = 30_000
 
 /** A page on screen asks again after an engine failure, waiting twice as long each time. */
 export const RETRY_AFTER_MS = 1000
+
+/** Spare workers outlast a pause in typing, and then give their memory back. */
+export const SPARES_STAY_MS = 800

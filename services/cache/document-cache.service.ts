@@ -22,6 +22,7 @@ export interface DocumentCache {
   /** Answers without touching the disk. The system may still have removed the entry. */
   has: (entry: CacheEntry) => boolean
   read: (entry: CacheEntry) => Promise<Uint8Array | null>
+  readText: (entry: CacheEntry) => Promise<string | null>
   addressOf: (entry: CacheEntry) => Promise<PictureAddress | null>
   /** Never fails: what does not fit on the disk is made again when needed. */
   write: (entry: CacheEntry, bytes: Uint8Array) => Promise<void>
@@ -103,6 +104,8 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
     has,
     read: async (entry) =>
       has(entry) ? fileStore.readAll(pathOf(entry)).catch(() => null) : null,
+    readText: async (entry) =>
+      has(entry) ? fileStore.readText(pathOf(entry)).catch(() => null) : null,
     addressOf: async (entry) =>
       has(entry) ? fileStore.addressOf(pathOf(entry)).catch(() => null) : null,
     write: (entry, bytes) =>

@@ -11,10 +11,13 @@ import type { Rect } from '@/@types/geometry'
 import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
 import { inkBox } from '@/utils/ink-box.helpers'
 import { pixelsAt, scaleForPixelCount } from '@/utils/page-pixels.helpers'
+import { foldText } from '@/utils/text-folding.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
 const CORNER_BYTES = 8
 const PICTURE_QUALITY = 0.92
+/** A page that scrolls into view waits about this long behind a search. */
+const TEXT_TURN_MS = 40
 
 type CallHandlers = {
   [Name in DocumentCallName]: (
@@ -74,6 +77,16 @@ const HANDLERS: CallHandlers = {
     return read.ok ? read.value : []
   },
   outline: (document) => document.outline(),
+  texts: (document, { page, objectNumbers }) => {
+    const endsAt = performance.now() + TEXT_TURN_MS
+    const texts: string[] = []
+    for (const objectNumber of objectNumbers) {
+      const read = document.text({ page: page + texts.length, objectNumber })
+      texts.push(read.ok ? foldText(read.value) : '')
+      if (performance.now() > endsAt) break
+    }
+    return texts
+  },
   bitmap: async (document, request) => {
     const image = drawImage(document, request)
     if (!image) return null

@@ -31,6 +31,7 @@ export const setEngineAwake = (awake: boolean): void => {
 export const engineHost: EngineHost = {
   // Two, so that a slow page starves nothing.
   workerLimit: 2,
+  spareWorkers: 1,
   startWorker: (onReply) => {
     if (!page || page.isClosed()) page = openEnginePage(dismissAll)
     return page.startWorker(onReply)

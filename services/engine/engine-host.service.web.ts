@@ -1,8 +1,11 @@
 import type { EngineHost, EngineReply } from '@/@types/engine'
+import { clamp } from '@/utils/number.helpers'
 
 export const engineHost: EngineHost = {
   // With two, a slow page starves nothing. A third costs 40 MB and gains little.
   workerLimit: 2,
+  // One core stays free for scrolling.
+  spareWorkers: clamp(navigator.hardwareConcurrency - 3, 0, 2),
   startWorker: (onReply) => {
     const worker = new Worker(
       new URL('./browser-engine.worker', window.location.href),

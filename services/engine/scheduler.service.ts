@@ -8,7 +8,7 @@ import type {
 } from '@/@types/engine'
 import type { StoredPath } from '@/@types/files'
 import type { Outcome } from '@/@types/outcome'
-import { isOnScreen } from '@/constants/engine'
+import { isOnScreen, SPARES_STAY_MS } from '@/constants/engine'
 import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
 import {
   startSlot,
@@ -40,6 +40,9 @@ const runningJob = ({ task }: Slot): Job | undefined =>
 const isEvictable = ({ task, isSlow, openSources }: Slot): boolean =>
   isSlow && task?.kind === 'call' && openSources.includes(task.source)
 
+const isSpread = (job: Job): boolean =>
+  job.name === 'texts' || isOnScreen(job.urgency())
+
 const subjectOf = ({ file, name, input }: Job): string =>
   `${file.path}#${input && 'page' in input ? input.page : name}`
 
@@ -52,6 +55,8 @@ export const createScheduler = (host: EngineHost): Engine => {
   let slots: Slot[] = []
   let isUp = false
   let isPlanned = false
+  let limit = host.workerLimit
+  let spareTimer: ReturnType<typeof setTimeout> | undefined
 
   const retire = (slot: Slot): void => {
     slot.kill()
@@ -59,7 +64,7 @@ export const createScheduler = (host: EngineHost): Engine => {
   }
 
   const grow = (count: number): void => {
-    while (isUp && slots.length < Math.min(count, host.workerLimit)) {
+    while (isUp && slots.length < Math.min(count, limit)) {
       slots.push(
         startSlot<Task>(host, {
           onChange: planSoon,
@@ -76,6 +81,15 @@ export const createScheduler = (host: EngineHost): Engine => {
         }),
       )
     }
+  }
+
+  const allowSpares = (): void => {
+    limit = host.workerLimit + (host.spareWorkers ?? 0)
+    clearTimeout(spareTimer)
+    spareTimer = setTimeout(() => {
+      limit = host.workerLimit
+      planSoon()
+    }, SPARES_STAY_MS)
   }
 
   const share = (path: StoredPath): SharedFile => {
@@ -120,7 +134,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     }
     const blocked = slots.filter((slot) => slot.isSlow)
     const isStarving =
-      blocked.length >= Math.max(2, host.workerLimit) &&
+      blocked.length >= Math.max(2, limit) &&
       waiting.some((job) => !isSlow(job))
     const victim = blocked.findLast(isEvictable)
     if (isStarving && victim) retire(victim)
@@ -128,10 +142,10 @@ export const createScheduler = (host: EngineHost): Engine => {
 
   /**
    * Walking a file's page tree and decoding a page's pictures cost each worker
-   * the same again. So only a page on screen is spread over several.
+   * the same again. So only a page on screen and a search are spread over several.
    */
   const tieOf = (job: Job): Slot | undefined => {
-    if (isOnScreen(job.urgency()) && job.name !== 'measure') return undefined
+    if (isSpread(job) && job.name !== 'measure') return undefined
     const last = lastServers.get(subjectOf(job))
     return slots.find((slot) => slot === last && !slot.isSlow)
   }
@@ -152,8 +166,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     const head = { kind: 'call', source, password: job.file.password } as const
     const hasFile = (slot: Slot): boolean => slot.openSources.includes(source)
     const mayOpen =
-      isOnScreen(job.urgency()) ||
-      holdersOf(source).every((slot) => slot.isSlow)
+      isSpread(job) || holdersOf(source).every((slot) => slot.isSlow)
     const holder =
       mayOpen && !slots.some(hasFile) ? free.at(0) : free.find(hasFile)
     if (holder) {
@@ -171,6 +184,7 @@ export const createScheduler = (host: EngineHost): Engine => {
 
   const plan = (): void => {
     isPlanned = false
+    for (const spare of slots.slice(limit)) if (!spare.task) retire(spare)
     evictSlowCalls(queue.waiting(slots.map(runningJob)))
     releaseFiles()
     const waiting = queue.waiting(slots.map(runningJob))
@@ -195,6 +209,7 @@ export const createScheduler = (host: EngineHost): Engine => {
   return {
     warmUp: () => grow(host.workerLimit),
     call: (file, name, input, urgency) => {
+      if (name === 'texts') allowSpares()
       planSoon()
       return queue.add({ file, name, input, urgency }) as Promise<
         Outcome<CallOutput<typeof name>, CallProblem>

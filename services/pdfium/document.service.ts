@@ -20,7 +20,7 @@ import {
   createPagePool,
   type LoadedPage,
 } from '@/services/pdfium/page-pool.service'
-import { extractGlyphs } from '@/services/pdfium/page-text.service'
+import { extractGlyphs, extractText } from '@/services/pdfium/page-text.service'
 import {
   openRawObjects,
   type RawObjects,
@@ -91,6 +91,8 @@ export const openDocument = (
     transformOf: (address) =>
       withPage(address, (loaded) => geometry.transformOf(loaded, address.page)),
     draw: (request) => withPage(request, (loaded) => paint(loaded, request)),
+    text: (address) =>
+      withPage(address, ({ pointer }) => extractText(runtime, pointer)),
     glyphs: (address) =>
       withPage(address, (loaded) =>
         extractGlyphs(

@@ -7,6 +7,10 @@ import {
 } from '@/services/pdfium/runtime.service'
 import { transformBox } from '@/utils/page-transform.helpers'
 
+type BareExports = Runtime['pdfium'] & {
+  _FPDFText_GetUnicode: Runtime['FPDFText_GetUnicode']
+}
+
 const LINE_END_HYPHEN = 0x02
 const CARRIAGE_RETURN = 0x0d
 const LAST_CODE_POINT = 0x10ffff
@@ -28,9 +32,11 @@ const readCharacters = (
 ): string => {
   const textPage = runtime.FPDFText_LoadPage(page)
   const count = runtime.FPDFText_CountChars(textPage)
+  // The bare export, since the wrapper costs many times what the call does.
+  const codeAt = (runtime.pdfium as BareExports)._FPDFText_GetUnicode
   let text = ''
   for (let index = 0; index < count; index++) {
-    const character = characterOf(runtime.FPDFText_GetUnicode(textPage, index))
+    const character = characterOf(codeAt(textPage, index))
     text += character
     visit?.(textPage, index, character.length)
   }

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { ActionButton } from '@/components/ui/action-button'
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import type { SearchControl } from '@/controllers/search/search-control'
+import { SHORTEST_QUERY } from '@/utils/search-pattern.helpers'
+
+const ROW = 'flex-1 flex-row items-center gap-1 pb-1 pl-5 pr-2'
+
+/** The count and the two arrows, or why there is no count. */
+export const SearchStatus = ({
+  search,
+}: {
+  search: SearchControl
+}): ReactElement => {
+  const { t } = useTranslation()
+  const { phase, number, total, percentRead } = useStore(search.state)
+
+  if (phase === 'failed') {
+    return (
+      <View className={ROW}>
+        <Label role='alert' kind='caption' tone='danger' className='flex-1'>
+          {t('search.failed')}
+        </Label>
+        <ActionButton
+          kind='plain'
+          label={t('common.retry')}
+          onPress={search.submit}
+        />
+      </View>
+    )
+  }
+
+  const step = (direction: 1 | -1): void => {
+    Keyboard.dismiss()
+    search.step(direction)
+  }
+  const isSearching = phase === 'searching'
+  return (
+    <View className={ROW}>
+      <View className='flex-1' aria-live={isSearching ? 'off' : 'polite'}>
+        {phase !== 'idle' && (
+          <View
+            testID='search-count'
+            dataSet={{ state: isSearching ? 'searching' : 'done' }}>
+            <Label kind='control' numberOfLines={1}>
+              {number > 0
+                ? t('search.position', { number, total })
+                : t('search.total', { total })}
+            </Label>
+          </View>
+        )}
+        {phase !== 'done' && (
+          <Label kind='caption' tone='muted' numberOfLines={2}>
+            {t(`search.${phase}`, {
+              shortest: SHORTEST_QUERY,
+              percent: percentRead,
+            })}
+          </Label>
+        )}
+      </View>
+      {phase !== 'noText' && (
+        <>
+          <GlyphButton
+            testID='search-previous'
+            glyph='chevron-up'
+            label={t('search.previous')}
+            disabled={number === 0}
+            onPress={() => step(-1)}
+          />
+          <GlyphButton
+            testID='search-next'
+            glyph='chevron-down'
+            label={t('search.next')}
+            disabled={number === 0}
+            onPress={() => step(1)}
+          />
+        </>
+      )}
+    </View>
+  )
+}

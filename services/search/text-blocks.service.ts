@@ -1,0 +1,97 @@
+import { LRUCache } from 'lru-cache'
+
+import type { CallProblem, Urgency } from '@/@types/engine'
+import type { OpenDocument } from '@/@types/open-document'
+import type { Outcome } from '@/@types/outcome'
+import { documentCache } from '@/services/cache/document-cache.service'
+import { engine } from '@/services/engine/engine.service'
+import { succeed } from '@/utils/outcome.helpers'
+import { perOwner } from '@/utils/per-owner.helpers'
+import { createSharedWork } from '@/utils/shared-work.helpers'
+
+export const PAGES_IN_A_BLOCK = 32
+const PAGES_ON_A_SHELF = 1024
+const CHARACTERS_IN_MEMORY = 8_000_000
+/** Raise it with any change to extraction or folding, so that stored text is made again. */
+const TEXT_VERSION = 1
+
+type Texts = Outcome<string[], CallProblem>
+
+const memoryOf = perOwner(() => ({
+  join: createSharedWork<Texts>(),
+  blocks: new LRUCache<number, string[]>({
+    maxSize: CHARACTERS_IN_MEMORY,
+    sizeCalculation: (texts) =>
+      texts.reduce((sum, text) => sum + text.length, texts.length),
+  }),
+}))
+
+const extract = async (
+  { file, locate }: OpenDocument,
+  first: number,
+  count: number,
+  urgency: Urgency,
+): Promise<Texts> => {
+  const objectNumbers: number[] = []
+  for (const located of await Promise.all(
+    Array.from({ length: count }, (_, index) => locate(first + index, urgency)),
+  )) {
+    if (!located.ok) return located
+    objectNumbers.push(located.value.objectNumber)
+  }
+
+  const texts: string[] = []
+  while (texts.length < count) {
+    const rest = {
+      page: first + texts.length,
+      objectNumbers: objectNumbers.slice(texts.length),
+    }
+    const read = await engine.call(file, 'texts', rest, urgency)
+    if (!read.ok) return read
+    texts.push(...read.value)
+  }
+  return succeed(texts)
+}
+
+/** A stored block has a line for each page. */
+const restoreOrExtract = async (
+  document: OpenDocument,
+  first: number,
+  urgency: Urgency,
+): Promise<Texts> => {
+  const { file, pageCount } = document
+  const count = Math.min(PAGES_IN_A_BLOCK, pageCount - first)
+  const entry = {
+    file: file.path,
+    shelf: `text${TEXT_VERSION}-${Math.floor(first / PAGES_ON_A_SHELF)}`,
+    name: String(first),
+  }
+  const stored = (await documentCache.readText(entry))?.split('\n').slice(0, -1)
+  if (stored?.length === count) return succeed(stored)
+
+  const texts = await extract(document, first, count, urgency)
+  if (texts.ok && file.password === undefined) {
+    const lines = `${texts.value.join('\n')}\n`
+    void documentCache.write(entry, new TextEncoder().encode(lines))
+  }
+  return texts
+}
+
+/**
+ * The folded text of each page in the block that starts at `first`: from memory,
+ * from the disk or else from the engine. A protected file's stays in memory.
+ */
+export const readTextBlock = async (
+  document: OpenDocument,
+  first: number,
+  urgency: Urgency,
+): Promise<Texts> => {
+  const { blocks, join } = memoryOf(document.file)
+  const remembered = blocks.get(first)
+  if (remembered) return succeed(remembered)
+  const texts = await join(first, urgency, (joint) =>
+    restoreOrExtract(document, first, joint),
+  )
+  if (texts.ok) blocks.set(first, texts.value)
+  return texts
+}
