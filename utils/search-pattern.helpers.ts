@@ -43,7 +43,9 @@ export const patternFor = (query: string): RegExp | null => {
   let source = ''
   let before = ''
   // A decimal point goes with its digit, so that 1.5 does not find "1. 5".
-  for (const [, space, piece] of folded.matchAll(/( *)(\d[.,](?=\d)|[^ ][\udc00-\udfff]?)/g)) {
+  for (const [, space, piece] of folded.matchAll(
+    /( *)(\d[.,](?=\d)|[^ ][\udc00-\udfff]?)/g,
+  )) {
     if (before) source += gapBetween(before, piece, space !== '')
     source += sourceOf(piece)
     before = piece

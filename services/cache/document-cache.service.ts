@@ -26,6 +26,7 @@ export interface DocumentCache {
   addressOf: (entry: CacheEntry) => Promise<PictureAddress | null>
   /** Never fails: what does not fit on the disk is made again when needed. */
   write: (entry: CacheEntry, bytes: Uint8Array) => Promise<void>
+  writeText: (entry: CacheEntry, text: string) => Promise<void>
   /** Removes one shelf of a file, or else all of them. */
   drop: (file: StoredPath, shelf?: string) => Promise<void>
   clear: () => Promise<void>
@@ -100,6 +101,11 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
       await fileStore.remove(`${ROOT}/${old}`)
   }
 
+  const write: DocumentCache['write'] = (entry, bytes) =>
+    change(() =>
+      store(entry, bytes).catch(() => fileStore.remove(pathOf(entry))),
+    )
+
   return {
     has,
     read: async (entry) =>
@@ -108,10 +114,8 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
       has(entry) ? fileStore.readText(pathOf(entry)).catch(() => null) : null,
     addressOf: async (entry) =>
       has(entry) ? fileStore.addressOf(pathOf(entry)).catch(() => null) : null,
-    write: (entry, bytes) =>
-      change(() =>
-        store(entry, bytes).catch(() => fileStore.remove(pathOf(entry))),
-      ),
+    write,
+    writeText: (entry, text) => write(entry, new TextEncoder().encode(text)),
     drop: (file, shelf) =>
       removeFolder(`${folderOf(file)}/${shelf ? `${shelf}/` : ''}`),
     clear: () => removeFolder(''),

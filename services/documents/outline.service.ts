@@ -2,6 +2,7 @@ import type { CallProblem, EngineFile, Urgency } from '@/@types/engine'
 import type { OutlineEntry } from '@/@types/navigation'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
+import { documentCache } from '@/services/cache/document-cache.service'
 import { engine } from '@/services/engine/engine.service'
 import { succeed } from '@/utils/outcome.helpers'
 import { createSharedWork } from '@/utils/shared-work.helpers'
@@ -11,7 +12,24 @@ type Reading = Outcome<OutlineEntry[], CallProblem>
 const outlines = new WeakMap<EngineFile, OutlineEntry[]>()
 const join = createSharedWork<Reading>()
 
-/** Empty where the document has none. */
+const restoreOrExtract = async (
+  file: EngineFile,
+  urgency: Urgency,
+): Promise<Reading> => {
+  const entry = { file: file.path, shelf: 'outline', name: 'entries.json' }
+  const stored = await documentCache
+    .readText(entry)
+    .then((json) => json && (JSON.parse(json) as OutlineEntry[]))
+    .catch(() => null)
+  if (stored) return succeed(stored)
+
+  const read = await engine.call(file, 'outline', null, urgency)
+  if (read.ok && file.password === undefined)
+    void documentCache.writeText(entry, JSON.stringify(read.value))
+  return read
+}
+
+/** Empty where the document has none. A protected file's stays in memory. */
 export const readOutline = async (
   { file }: OpenDocument,
   urgency: Urgency,
@@ -19,7 +37,7 @@ export const readOutline = async (
   const known = outlines.get(file)
   if (known) return succeed(known)
   const read = await join(file.path, urgency, (joint) =>
-    engine.call(file, 'outline', null, joint),
+    restoreOrExtract(file, joint),
   )
   if (read.ok) outlines.set(file, read.value)
   return read

@@ -70,10 +70,8 @@ const restoreOrExtract = async (
   if (stored?.length === count) return succeed(stored)
 
   const texts = await extract(document, first, count, urgency)
-  if (texts.ok && file.password === undefined) {
-    const lines = `${texts.value.join('\n')}\n`
-    void documentCache.write(entry, new TextEncoder().encode(lines))
-  }
+  if (texts.ok && file.password === undefined)
+    void documentCache.writeText(entry, `${texts.value.join('\n')}\n`)
   return texts
 }
 
