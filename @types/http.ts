@@ -2,6 +2,7 @@ import type { Buffer } from 'buffer'
 
 /** What react-native-tcp-socket and Node's `net` have in common. */
 export interface NetSocket {
+  remoteAddress?: string
   on(event: 'data', listener: (chunk: Buffer | string) => void): unknown
   on(event: 'end' | 'close' | 'error' | 'timeout', run: () => void): unknown
   write(text: string, as: 'base64', done: (error?: unknown) => void): unknown
@@ -15,6 +16,8 @@ export interface NetSocket {
 export type ReadChunk = () => Promise<Uint8Array | null>
 
 export interface HttpRequest {
+  /** The IP address that it came from. */
+  sender: string
   method: string
   /** The path and query as they were sent, not decoded. */
   target: string
@@ -23,6 +26,8 @@ export interface HttpRequest {
   bodyLength: number
   /** The sender waits while this is not called. Rejects if the body is cut short. */
   readBody: ReadChunk
+  /** Closes the connection, with no response. */
+  drop: () => void
 }
 
 export interface StreamedBody {

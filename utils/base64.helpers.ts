@@ -3,7 +3,8 @@ const PIECE = 6144
 
 /**
  * Bytes cross to a phone's socket as base64. Hermes interprets JavaScript, so
- * the work for each byte is left to its built-in functions.
+ * the work for each byte is left to its built-in functions. base64-js does it
+ * in a loop, which is many times slower without a JIT.
  */
 export const toBase64 = (bytes: Uint8Array): string => {
   const pieces: string[] = []

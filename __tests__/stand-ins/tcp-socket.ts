@@ -16,6 +16,9 @@ export const tcp = {
   writes: 0,
   bytesWritten: 0,
   bytesRead: 0,
+  pauses: 0,
+  /** Set it to have the system refuse every listener with this message. */
+  refusal: null,
   listeners: () =>
     [...tcp.open.values()].filter((one) => one instanceof net.Server),
 }
@@ -33,7 +36,8 @@ const find = (id) => {
 const accept = (serverId, socket) => {
   const id = -++tcp.accepted
   tcp.open.set(id, socket)
-  emit('connection', { id: serverId, info: { id, connection: {} } })
+  const connection = { remoteAddress: socket.remoteAddress }
+  emit('connection', { id: serverId, info: { id, connection } })
   socket.on('data', (bytes) => {
     tcp.bytesRead += bytes.length
     for (let at = 0; at < bytes.length; at += READ_BYTES)
@@ -54,6 +58,8 @@ export const TcpSockets = {
   addListener() {},
   removeListeners() {},
   listen(id, { host, port }) {
+    if (tcp.refusal)
+      return void Promise.resolve().then(() => failSocket(id, tcp.refusal))
     const server = net.createServer({ allowHalfOpen: true })
     server.on('connection', (socket) => accept(id, socket))
     server.on('error', ({ message }) => failSocket(id, message))
@@ -80,7 +86,10 @@ export const TcpSockets = {
     )
   },
   setNoDelay: (id, noDelay) => find(id)?.setNoDelay(noDelay),
-  pause: (id) => find(id)?.pause(),
+  pause(id) {
+    tcp.pauses += 1
+    find(id)?.pause()
+  },
   resume: (id) => find(id)?.resume(),
   end,
   destroy: end,

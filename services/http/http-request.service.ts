@@ -67,16 +67,19 @@ export const readRequest = async (
     const chunk = await channel.read(remaining)
     if (!chunk) throw new Error('The request ended before its body did')
     remaining -= chunk.length
-    return chunk
+    // Expo's native modules know an array by its class's name, and refuse a Buffer.
+    return new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length)
   }
 
   return succeed({
     request: {
+      sender: channel.peer,
       method: HTTPParser.methods[head.method],
       target: head.url,
       headers,
       bodyLength,
       readBody,
+      drop: channel.close,
     },
     isReusable: () => head.shouldKeepAlive && remaining === 0,
   })

@@ -4,9 +4,12 @@ import type { NetSocket } from '@/@types/http'
 import { toBase64 } from '@/utils/base64.helpers'
 
 const UNREAD_LIMIT = 256 * 1024
+const BYTES_BETWEEN_RESTS = 2 * 1024 * 1024
 const IDLE_MS = 120_000
 
 export interface SocketChannel {
+  /** The other side's IP address. */
+  peer: string
   /** At most `limit` bytes, or null once the other side is done. */
   read: (limit: number) => Promise<Buffer | null>
   /** Makes bytes that were read too early the next to be read. */
@@ -23,11 +26,28 @@ export interface SocketChannel {
 export const openChannel = (socket: NetSocket): SocketChannel => {
   const unread: Buffer[] = []
   let unreadBytes = 0
+  let bytesSinceRest = 0
   let isPaused = false
   let hasEnded = false
   let isClosed = false
   let wakeReader: (() => void) | undefined
   let failWriter: (() => void) | undefined
+
+  const pause = (): void => {
+    if (isPaused || hasEnded || isClosed) return
+    isPaused = true
+    socket.pause()
+  }
+
+  /**
+   * A phone reads on a thread of its own, and what JavaScript has not yet seen
+   * queues up without limit. A timer runs only after that queue.
+   */
+  const rest = (): Promise<void> => {
+    bytesSinceRest = 0
+    pause()
+    return new Promise((resolve) => setTimeout(resolve))
+  }
 
   const resume = (): void => {
     if (!isPaused || isClosed) return
@@ -52,10 +72,8 @@ export const openChannel = (socket: NetSocket): SocketChannel => {
     if (isClosed) return
     unread.push(chunk as Buffer)
     unreadBytes += chunk.length
-    if (unreadBytes >= UNREAD_LIMIT && !isPaused && !hasEnded) {
-      isPaused = true
-      socket.pause()
-    }
+    bytesSinceRest += chunk.length
+    if (unreadBytes >= UNREAD_LIMIT) pause()
     wakeReader?.()
   })
   socket.on('end', () => {
@@ -70,9 +88,11 @@ export const openChannel = (socket: NetSocket): SocketChannel => {
   socket.setTimeout(IDLE_MS)
 
   return {
+    peer: socket.remoteAddress ?? '',
     close,
     putBack,
     read: async (limit) => {
+      if (bytesSinceRest >= BYTES_BETWEEN_RESTS) await rest()
       if (unread.length === 0) resume()
       while (unread.length === 0 && !hasEnded && !isClosed)
         await new Promise<void>((resolve) => (wakeReader = resolve))

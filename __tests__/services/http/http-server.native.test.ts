@@ -116,6 +116,15 @@ test('reads a long response no faster than it is taken', async () => {
   socket.destroy()
 })
 
+test('a body comes as plain arrays, which native modules take', async () => {
+  const port = await serve(async ({ readBody }) => ({
+    status: 200,
+    body: (await readBody()).constructor.name,
+  }))
+  const { text } = await ask(port, '/', { method: 'PUT', body: 'a' })
+  expect(text).toBe('Uint8Array')
+})
+
 test('a body that is cut short is an error, not an end', async () => {
   const sent = 'PUT / HTTP/1.1\r\nContent-Length: 9\r\n\r\nshort'
   expect(await converse(await serve(), [sent])).toMatch('HTTP/1.1 500 ')
