@@ -1,0 +1,122 @@
+import '@/__tests__/stand-ins/phone-globals'
+
+import { Buffer } from 'node:buffer'
+import { once } from 'node:events'
+import { Readable } from 'node:stream'
+
+import {
+  documents,
+  emptyTheLibrary,
+  pdfBytes,
+  storedBytes,
+  storedFiles,
+} from '@/__tests__/services/library/library-fixtures'
+import { serve } from '@/__tests__/services/network/loopback'
+import { disk } from '@/__tests__/stand-ins/expo-file-system'
+import { fileStore } from '@/services/files/file-store.service'
+import { downloadLink } from '@/services/transfer/link-download.service'
+
+jest.mock('@/services/engine/engine-host.service', () =>
+  require('@/__tests__/stand-ins/engine-host'),
+)
+
+const PDF = pdfBytes(4)
+
+let controller
+const download = async (answer, onProgress = () => {}) =>
+  downloadLink(`${await serve(answer)}/get`, 'manuals', () => ({
+    signal: controller.signal,
+    onProgress,
+  }))
+
+/** Answers with a body that never ends, and tells when it was dropped. */
+const endless = (start) => {
+  const filler = Buffer.alloc(2 ** 20)
+  const answer = (_, response) => {
+    answer.dropped = once(response, 'close')
+    response.write(start)
+    new Readable({
+      read() {
+        this.push(filler)
+      },
+    }).pipe(response)
+  }
+  return answer
+}
+
+beforeEach(() => {
+  emptyTheLibrary()
+  controller = new AbortController()
+})
+afterEach(() => {
+  expect(storedFiles()).toEqual(documents().map(({ fileUri }) => fileUri))
+  expect(disk.openHandles).toBe(0)
+})
+
+test('a PDF under any content type, with a late header, joins its folder', async () => {
+  const bytes = Buffer.concat([Buffer.alloc(1000, ' '), PDF])
+  const { value } = await download(({ url }, response) => {
+    if (url === '/get')
+      return response.writeHead(307, { Location: '/Pump%20%C3%A9.pdf' }).end()
+    response.setHeader('Content-Type', 'text/plain')
+    response.write(bytes.subarray(0, 1002))
+    setTimeout(() => response.end(bytes.subarray(1002)), 10)
+  })
+  expect(value).toMatchObject({
+    title: 'Pump é',
+    source: 'link',
+    folderId: 'manuals',
+    pageCount: 4,
+  })
+  expect(storedBytes(value.fileUri).equals(bytes)).toBe(true)
+})
+
+test.each([
+  ['notPdf', 200, { 'Content-Type': 'application/pdf' }, '<html>'],
+  ['notPdf', 200, {}, ''],
+  ['damaged', 200, {}, '%PDF-1.7 and no more'],
+  ['notFound', 404, {}, PDF],
+  ['needsSignIn', 401, {}, ''],
+  ['serverFailed', 503, {}, ''],
+  ['tooLong', 200, { 'Content-Length': 2e9 + 1 }, PDF],
+  ['cutOff', 200, { 'Content-Length': 2e9, Connection: 'close' }, PDF],
+])(
+  'adds nothing and reports %s for %i %j',
+  async (problem, status, headers, body) => {
+    const outcome = await download((_, response) =>
+      response.writeHead(status, headers).end(body),
+    )
+    expect(outcome.problem).toBe(problem)
+    expect(documents()).toEqual([])
+  },
+)
+
+test('drops a long body that is no PDF at its start', async () => {
+  const answer = endless('<html>')
+  expect((await download(answer)).problem).toBe('notPdf')
+  await answer.dropped
+})
+
+test('stops at 2 GB where no length is stated', async () => {
+  const discard = async () => {}
+  jest
+    .spyOn(fileStore, 'openWriter')
+    .mockResolvedValueOnce({ write: discard, close: discard, abandon: discard })
+  let written = 0
+  const answer = endless(PDF)
+  const outcome = await download(answer, (bytes) => (written = bytes))
+  expect(outcome.problem).toBe('tooLong')
+  expect(written).toBeGreaterThan(1.99e9)
+  expect(written).toBeLessThanOrEqual(2e9)
+  await answer.dropped
+})
+
+test.each([
+  ['cancelled', () => controller.abort()],
+  ['diskFull', () => (disk.freeBytes = 0)],
+])('ends midway as %s', async (problem, interrupt) => {
+  const answer = endless(PDF)
+  const outcome = await download(answer, (bytes) => bytes > 1e6 && interrupt())
+  expect(outcome.problem).toBe(problem)
+  await answer.dropped
+})

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react'
+
+import { LinkScreen } from '@/components/transfer/link-screen'
+import { useTransferRoute } from '@/hooks/use-transfer-route'
+
+const LinkRoute = (): ReactElement => <LinkScreen {...useTransferRoute()} />
+
+export default LinkRoute

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, View } from 'react-native'
+
+import type { TransferScreenProps, Upload } from '@/@types/transfer'
+import { ArrivalRow } from '@/components/library/arrival-row'
+import { StayAwake } from '@/components/transfer/stay-awake'
+import { WifiAddress } from '@/components/transfer/wifi-address'
+import { WifiHelp, WifiProblem } from '@/components/transfer/wifi-help'
+import { Glyph } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { Waiting } from '@/components/ui/state-message'
+import { useWifiTransfer } from '@/hooks/use-wifi-transfer'
+
+const UploadRow = ({ arrivalId, title }: Upload): ReactElement => {
+  const { t } = useTranslation()
+  if (title === undefined) return <ArrivalRow id={arrivalId} />
+  return (
+    <View accessible className='min-h-14 flex-row items-center gap-3 px-4'>
+      <Glyph name='check-circle-outline' tone='success' />
+      <Label kind='control' numberOfLines={2} className='flex-1'>
+        {title}
+      </Label>
+      <Label kind='caption' tone='success'>
+        {t('transfer.wifi.added')}
+      </Label>
+    </View>
+  )
+}
+
+export const WifiReceiver = ({
+  folderId,
+}: TransferScreenProps): ReactElement => {
+  const { address, uploads, retry } = useWifiTransfer(folderId)
+  if (!address) return <Waiting />
+  return (
+    <>
+      {address.ok && <StayAwake />}
+      <FlatList
+        data={uploads}
+        keyExtractor={({ arrivalId }) => arrivalId}
+        renderItem={({ item }) => <UploadRow {...item} />}
+        ListHeaderComponent={
+          address.ok ? (
+            <WifiAddress url={address.value} />
+          ) : (
+            <WifiProblem problem={address.problem} onRetry={retry} />
+          )
+        }
+        ListEmptyComponent={address.ok ? <WifiHelp /> : null}
+        contentContainerClassName='w-full max-w-2xl self-center pb-4'
+      />
+    </>
+  )
+}

@@ -1,0 +1,44 @@
+import { parse } from 'content-disposition'
+
+import { decodePercents } from '@/utils/address.helpers'
+
+const lastPart = (path: string): string =>
+  path.split(/[/\\]/).filter(Boolean).pop()?.trim() ?? ''
+
+export const hasPdfEnding = (name: string): boolean => /\.pdf$/i.test(name)
+
+/** Servers also put UTF-8 in a plain `filename`, as raw bytes or as escapes. */
+const asUtf8 = (name: string): string => {
+  try {
+    return decodeURIComponent(name.replace(/[\x80-\xff]+/g, escape))
+  } catch {
+    return name
+  }
+}
+
+const nameInHeader = (header: string): string => {
+  // Some servers leave out the type, which the parser expects first.
+  const { parameters } = parse(`inline; ${header}`)
+  const { filename = '', 'filename*': extended } = parameters
+  return lastPart(extended ? filename : asUtf8(filename))
+}
+
+/**
+ * The name that a server gives its file, or else the one in an address. A short
+ * link has it only after its redirect, and a link to a file store only before.
+ */
+export const downloadName = (
+  disposition: string | null,
+  asked: URL,
+  answered: URL,
+): string => {
+  const names = [asked, answered].map(({ pathname }) =>
+    lastPart(decodePercents(pathname)),
+  )
+  return (
+    nameInHeader(disposition ?? '') ||
+    names.find(hasPdfEnding) ||
+    names[0] ||
+    asked.hostname
+  )
+}
