@@ -29,7 +29,7 @@ const toJpeg = ({ data, width, height }) =>
     .toBuffer()
 
 export const createThreadHost = ({ pathOnDisk, workerLimit = 2 }) => {
-  let listener
+  const watchers = new Set()
   const host = {
     workerLimit,
     /** Every request that reached a worker. */
@@ -37,10 +37,10 @@ export const createThreadHost = ({ pathOnDisk, workerLimit = 2 }) => {
     /** The living workers, each with `thread` and `openSources`. */
     workers: new Set(),
     shared: new Set(),
-    setUp: (isUp) => listener?.(isUp),
+    setUp: (isUp) => watchers.forEach((watcher) => watcher(isUp)),
     watch: (watcher) => {
-      listener = watcher
-      listener(true)
+      watchers.add(watcher)
+      watcher(true)
     },
     share: (path) => {
       host.shared.add(path)

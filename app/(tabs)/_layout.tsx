@@ -7,7 +7,10 @@ import { Glyph } from '@/components/ui/glyph'
 import { FONTS } from '@/constants/theme'
 import { usePalette } from '@/hooks/use-palette'
 
-const TABS = [{ route: 'index', name: 'library', glyph: 'bookshelf' }] as const
+const TABS = [
+  { route: 'index', name: 'library', glyph: 'bookshelf' },
+  { route: 'sync', name: 'sync', glyph: 'cloud-sync-outline' },
+] as const
 
 const TabsLayout = (): ReactElement => {
   const { t } = useTranslation()

@@ -1,0 +1,56 @@
+import { type ReactElement, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, ScrollView } from 'react-native'
+
+import type { SyncServer } from '@/@types/sync'
+import { AccountFields } from '@/components/sync/account-fields'
+import { ConnectionCheck } from '@/components/sync/connection-check'
+import { LeaveGuard } from '@/components/sync/leave-guard'
+import { ScheduleField } from '@/components/sync/schedule-field'
+import { leaveServerScreen } from '@/components/sync/server-screen'
+import { TargetField } from '@/components/sync/target-field'
+import { ActionButton } from '@/components/ui/action-button'
+import { ScreenFrame } from '@/components/ui/screen-frame'
+import { useServerForm } from '@/hooks/use-server-form'
+
+export const ServerForm = ({ saved }: { saved?: SyncServer }): ReactElement => {
+  const { t } = useTranslation()
+  const form = useServerForm(saved)
+  const { values, change, isSaved } = form
+  useEffect(() => {
+    if (isSaved) leaveServerScreen()
+  }, [isSaved])
+
+  return (
+    <ScreenFrame
+      title={t(saved ? 'sync.edit' : 'sync.add')}
+      onBack={leaveServerScreen}
+      // Up here, the keyboard never covers it.
+      actions={
+        <ActionButton
+          testID='server-save'
+          label={t('common.save')}
+          busy={form.isSaving}
+          onPress={form.save}
+        />
+      }>
+      <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }}>
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          contentContainerClassName='w-full max-w-2xl gap-4 self-center px-4 pb-6 pt-1'>
+          <AccountFields form={form} saved={saved} />
+          <ConnectionCheck tested={form.tested} onTest={form.test} />
+          <TargetField
+            folderId={values.localFolderId}
+            onChange={(folderId) => change('localFolderId', folderId)}
+          />
+          <ScheduleField
+            schedule={values.schedule}
+            onChange={(schedule) => change('schedule', schedule)}
+          />
+        </ScrollView>
+      </KeyboardAvoidingView>
+      <LeaveGuard isOn={form.isChanged && !isSaved} />
+    </ScreenFrame>
+  )
+}

@@ -1,0 +1,21 @@
+import type { Schedule } from '@/@types/sync'
+
+export const SCHEDULES: Schedule[] = [
+  'off',
+  'hourly',
+  'daily',
+  'weekly',
+  'monthly',
+]
+
+/** How often the schedule is looked at, and how long a retry waits. */
+export const CHECK_MINUTES = 15
+
+export const SYNC_LIMITS = {
+  depth: 24,
+  folders: 10_000,
+  files: 50_000,
+  listingBytes: 16 * 2 ** 20,
+  loggedRuns: 20,
+  loggedFailures: 20,
+}

@@ -1,0 +1,162 @@
+import type { DocumentFile, DocumentRecord } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
+import type { RemoteFile, SyncProblem } from '@/@types/sync'
+import {
+  allDocuments,
+  amendDocument,
+  findDocument,
+} from '@/controllers/stores/documents.store'
+import { findFolder, useFoldersStore } from '@/controllers/stores/folders.store'
+import { i18next } from '@/i18n'
+import { recordDocument } from '@/services/library/add-document.service'
+import {
+  discardLooseFile,
+  markKept,
+  markLoose,
+} from '@/services/library/loose-files.service'
+import {
+  hasEndMark,
+  haveSameBytes,
+  inspectIfAble,
+} from '@/services/sync/file-checks.service'
+import { mirrorFolders } from '@/services/sync/mirrored-folders.service'
+import { hasAnnotations, hasItem } from '@/services/sync/sync-records.service'
+import { formatDay } from '@/utils/date.helpers'
+import { trailTo } from '@/utils/folder-tree.helpers'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import { titleFromFileName } from '@/utils/pdf-file.helpers'
+
+export interface Origin {
+  remote: RemoteFile
+  remoteItemId: string
+  targetId: string | null
+}
+
+type Placed = Outcome<DocumentRecord, SyncProblem>
+
+/** Read from the documents, which are written before the sync records and so are never behind. */
+const followedDocument = (remoteItemId: string): DocumentRecord | undefined =>
+  allDocuments()
+    .filter((document) => document.remoteItemId === remoteItemId)
+    .sort(
+      (a, b) =>
+        Number(a.isAnnotatedCopy) - Number(b.isAnnotatedCopy) ||
+        b.createdAt - a.createdAt,
+    )
+    .at(0)
+
+/** The same file, left in the target folder by a server that was removed or given another path. */
+const findLeftBehind = async (
+  file: DocumentFile,
+  { remote, targetId }: Origin,
+): Promise<DocumentRecord | undefined> => {
+  const isInTarget = ({ folderId }: DocumentRecord): boolean =>
+    targetId === null ||
+    trailTo(useFoldersStore.getState(), folderId).some(
+      ({ id }) => id === targetId,
+    )
+  for (const document of allDocuments()) {
+    if (
+      document.sizeBytes === file.sizeBytes &&
+      document.remoteItemId?.endsWith(`/${remote.segment}`) &&
+      isInTarget(document) &&
+      !(await hasItem(document.remoteItemId)) &&
+      (await haveSameBytes(document, file))
+    )
+      return document
+  }
+  return undefined
+}
+
+/** Gives a document the new file, unless it is annotated or deleted. */
+const replaceFile = async (
+  document: DocumentRecord,
+  file: DocumentFile,
+): Promise<boolean> => {
+  const { id, fileUri, sizeBytes, pageCount, isProtected, modifiedAt } =
+    document
+  if (document.isAnnotatedCopy || (await hasAnnotations(id))) return false
+  await markLoose(fileUri)
+  if (!findDocument(id)) return false
+  amendDocument(id, { ...file, modifiedAt: Date.now() })
+  // A stroke can end between the first answer and the switch.
+  if (await hasAnnotations(id).catch(() => true)) {
+    amendDocument(id, {
+      fileUri,
+      sizeBytes,
+      pageCount,
+      isProtected,
+      modifiedAt,
+    })
+    markKept(fileUri)
+    return false
+  }
+  markKept(file.fileUri)
+  await discardLooseFile(fileUri)
+  return true
+}
+
+const addBeside = (
+  annotated: DocumentRecord,
+  file: DocumentFile,
+  { remote, remoteItemId }: Origin,
+): Promise<Placed> => {
+  amendDocument(annotated.id, { isAnnotatedCopy: true })
+  // The title comes from the first of the line, so that dates do not pile up.
+  const originalDocId = annotated.originalDocId ?? annotated.id
+  return recordDocument(file, {
+    title: i18next.t('sync.updatedTitle', {
+      title:
+        findDocument(originalDocId)?.title ?? titleFromFileName(remote.name),
+      date: formatDay(Date.now(), i18next.language),
+    }),
+    source: 'webdav',
+    folderId: annotated.folderId,
+    remoteItemId,
+    originalDocId,
+  })
+}
+
+const addFirst = async (
+  file: DocumentFile,
+  { remote, remoteItemId, targetId }: Origin,
+): Promise<Placed> => {
+  if (targetId !== null && !findFolder(targetId)) return refuse('targetMissing')
+  return recordDocument(file, {
+    title: titleFromFileName(remote.name),
+    source: 'webdav',
+    folderId: mirrorFolders(targetId, remote.folders),
+    remoteItemId,
+  })
+}
+
+/**
+ * Returns the document that now holds a received file's bytes. Where that
+ * document has a file of its own, or on a refusal, the received one is still loose.
+ */
+export const placeFile = async (
+  received: DocumentFile,
+  origin: Origin,
+): Promise<Placed> => {
+  const { remoteItemId } = origin
+  const followed = followedDocument(remoteItemId)
+  if (followed) {
+    if (await haveSameBytes(followed, received)) return succeed(followed)
+    if (!(await hasEndMark(received)) && (await hasEndMark(followed)))
+      return refuse('damaged')
+  } else {
+    const leftBehind = await findLeftBehind(received, origin)
+    if (leftBehind) {
+      amendDocument(leftBehind.id, { remoteItemId, isGoneFromServer: false })
+      return succeed(leftBehind)
+    }
+  }
+
+  const checked = await inspectIfAble(received)
+  if (!checked.ok) return checked
+  const file = checked.value
+  if (followed && (await replaceFile(followed, file)))
+    return succeed({ ...followed, ...file })
+  const annotated = followed && findDocument(followed.id)
+  return annotated ? addBeside(annotated, file, origin) : addFirst(file, origin)
+}
