@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react'
+import { type ReactElement, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Destination } from '@/@types/navigation'
@@ -25,6 +25,7 @@ export const ContentsSheet = ({
   onClose,
 }: ContentsSheetProps): ReactElement => {
   const { t } = useTranslation()
+  const [opened, setOpened] = useState(false)
   const { value: outline, reload } = useLoaded(
     useCallback(async () => {
       const read = await readOutline(document, () => PRIORITY.visiblePage)
@@ -42,15 +43,20 @@ export const ContentsSheet = ({
   const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
 
   return (
-    <Sheet title={t('reader.panels.contents')} onClose={onClose}>
+    <Sheet
+      title={t('reader.panels.contents')}
+      onOpened={() => setOpened(true)}
+      onClose={onClose}>
       {!outline ? (
         <NotLoaded failed={outline === null} onRetry={reload} />
       ) : outline.length > 0 ? (
-        <OutlineTree
-          outline={outline}
-          place={{ page, x: null, y }}
-          onOpen={open}
-        />
+        opened && (
+          <OutlineTree
+            outline={outline}
+            place={{ page, x: null, y }}
+            onOpen={open}
+          />
+        )
       ) : (
         <StateMessage
           glyph='format-list-bulleted'

@@ -14,6 +14,7 @@ import { useInkLayer } from '@/hooks/use-ink-layer'
 import { useLinkLayer } from '@/hooks/use-link-layer'
 import { useMarkupLayer } from '@/hooks/use-markup-layer'
 import { usePaneMode } from '@/hooks/use-pane-mode'
+import { useSearchLayer } from '@/hooks/use-search-layer'
 import { useViewportControl } from '@/hooks/use-viewport-control'
 
 /** An open document in its pane, with each feature's layer and sheet. */
@@ -32,6 +33,12 @@ export const DocumentView = ({
   )
   const layers = [
     useLinkLayer(document, control),
+    useSearchLayer({
+      document,
+      control,
+      open: panel === 'search',
+      onClose: closePanel,
+    }),
     useMarkupLayer({ document, control, selecting: !annotating, ready }),
     useInkLayer({ control, annotating, sheetOf }),
   ]

@@ -32,6 +32,8 @@ interface SheetProps {
   modeless?: boolean
   /** Takes the title's place, beside the close button. */
   header?: ReactNode
+  /** The sheet has slid into place. Until then it holds its lists at their top. */
+  onOpened?: () => void
   onClose: () => void
   /** Lists and scroll views must be the bottom sheet's own kinds. */
   children: ReactNode
@@ -56,6 +58,7 @@ export const Sheet = ({
   height,
   modeless,
   header,
+  onOpened,
   onClose,
   children,
 }: SheetProps): ReactElement => {
@@ -89,6 +92,7 @@ export const Sheet = ({
           backgroundColor: palette.raised,
           boxShadow: '0px -2px 12px rgba(15, 23, 42, 0.16)',
         }}
+        onChange={onOpened}
         onClose={onClose}>
         <View
           role='dialog'
