@@ -10,25 +10,29 @@ import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
 import { ResumeReading } from '@/components/resume-reading'
 import { SoleCopy } from '@/components/sole-copy'
+import { useScheduledSync } from '@/hooks/use-scheduled-sync'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen'
 
 export const unstable_settings = { anchor: '(tabs)' }
 
-const RootLayout = (): ReactElement => (
-  <AppShell>
-    <SoleCopy>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name='(tabs)' />
-        <Stack.Screen
-          name='reader/index'
-          options={{ gestureEnabled: false, animation: 'none' }}
-        />
-      </Stack>
-      <EngineHost />
-      <ResumeReading />
-    </SoleCopy>
-  </AppShell>
-)
+const RootLayout = (): ReactElement => {
+  useScheduledSync()
+  return (
+    <AppShell>
+      <SoleCopy>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name='(tabs)' />
+          <Stack.Screen
+            name='reader/index'
+            options={{ gestureEnabled: false, animation: 'none' }}
+          />
+        </Stack>
+        <EngineHost />
+        <ResumeReading />
+      </SoleCopy>
+    </AppShell>
+  )
+}
 
 export default RootLayout

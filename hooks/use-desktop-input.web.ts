@@ -32,6 +32,11 @@ const turnWheel = (
   moveTo(rig, zoomed(scene, { zoom, fitWidth: null }, focus, focus).position)
 }
 
+/** The click that follows a tap would land on whatever the tap has just opened. */
+const dropClick = (event: TouchEvent): void => {
+  if (event.cancelable) event.preventDefault()
+}
+
 const actionFor = (
   control: ViewportControl,
   event: KeyboardEvent,
@@ -72,7 +77,11 @@ export const useDesktopInput: DesktopInput = (ref, control, takesKeys) => {
     const onWheel = (event: WheelEvent): void =>
       turnWheel(control, element, event)
     element.addEventListener('wheel', onWheel, { passive: false })
-    return () => element.removeEventListener('wheel', onWheel)
+    element.addEventListener('touchend', dropClick)
+    return () => {
+      element.removeEventListener('wheel', onWheel)
+      element.removeEventListener('touchend', dropClick)
+    }
   }, [ref, control])
 
   useEffect(() => {
