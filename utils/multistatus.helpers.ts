@@ -107,7 +107,7 @@ export const readMultistatus = (
   for (const { path, ...facts } of resources) {
     if (!isBelow(path, folder, 1)) continue
     const { name, segment } = path[folder.length]
-    if (name === '..' || name.includes('/')) continue
+    if (name === '.' || name === '..' || name.includes('/')) continue
     entries.set(segment, { ...facts, name, segment, url: base + segment })
   }
   return succeed([...entries.values()])
