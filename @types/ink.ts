@@ -31,3 +31,36 @@ export interface Stroke extends InkSheet, Line {
   id: string
   createdAt: number
 }
+
+/** One change, and one step of undo. A stroke that is altered is in both lists. */
+export interface InkEdit {
+  removed: Stroke[]
+  added: Stroke[]
+}
+
+export type NibTool = 'pen-1' | 'pen-2' | 'pen-3' | 'highlighter'
+export type Tool = NibTool | 'eraser' | 'lasso' | 'laser'
+export type EraserMode = 'stroke' | 'area'
+
+/** A page near the view, with its ink. */
+export interface InkPage {
+  page: number
+  sheet: InkSheet
+  strokes: Stroke[]
+}
+
+/** A ruler's middle in the view's pixels, and its turn in radians. */
+export interface Ruler extends Point {
+  angle: number
+  length: number
+}
+
+/** A shape that is only shown: the line under the pen, a lasso, a laser's trail. */
+export interface Trace {
+  path: string
+  colorHex: string
+  opacity: number
+  /** The path's point p is at origin + p × zoom in the view. */
+  origin: Point
+  zoom: number
+}

@@ -3,6 +3,7 @@ import { getStrokeOutlinePoints, getStrokePoints } from 'perfect-freehand'
 import type { Point } from '@/@types/geometry'
 import type { Line } from '@/@types/ink'
 import { POINTS_PER_MM } from '@/constants/ink'
+import { hundredths } from '@/utils/stroke-geometry.helpers'
 
 /** The library's tolerances suit a line this wide, so each is scaled to it. */
 const WORKING_WIDTH = 16
@@ -24,7 +25,7 @@ export const strokeOutline = ({ tool, widthMm, points }: Line): Point[] => {
 }
 
 const pair = (x: number, y: number): string =>
-  `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`
+  `${hundredths(x)} ${hundredths(y)}`
 
 /** That outline with its corners rounded, as SVG path data: M, then Qs, then Z. */
 export const strokePath = (line: Line): string => {

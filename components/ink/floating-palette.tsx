@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { Point, Size } from '@/@types/geometry'
+import { Swatches } from '@/components/ink/swatches'
+import { ToolButtons } from '@/components/ink/tool-buttons'
+import type { InkPane } from '@/controllers/ink/ink-pane'
+import { changeNib, hasNib, useTools } from '@/controllers/stores/tools.store'
+import { useBackButton } from '@/hooks/use-back-button'
+import { clamp } from '@/utils/number.helpers'
+
+/** Two rows of seven buttons, with the padding and border. */
+const SIZE: Size = { width: 318, height: 98 }
+
+interface FloatingPaletteProps {
+  pane: InkPane
+  at: Point
+  view: Size
+}
+
+/** The tools and colours under the hand. One choice closes it. */
+export const FloatingPalette = ({
+  pane,
+  at,
+  view,
+}: FloatingPaletteProps): ReactElement => {
+  const { t } = useTranslation()
+  const { tool, nibs } = useTools()
+  const close = (): void => pane.state.setState({ palette: null })
+  useBackButton(close)
+  return (
+    <View
+      testID='floating-palette'
+      role='toolbar'
+      aria-label={t('ink.palette')}
+      className='absolute rounded-3xl border border-line bg-raised p-1 shadow-float'
+      style={{
+        left: clamp(at.x - SIZE.width / 2, 0, view.width - SIZE.width),
+        top: clamp(at.y - SIZE.height / 2, 0, view.height - SIZE.height),
+      }}>
+      <ToolButtons testID='palette' onPicked={close} />
+      {hasNib(tool) && (
+        <Swatches
+          value={nibs[tool].colorHex}
+          onChange={(colorHex) => {
+            changeNib(tool, { colorHex })
+            close()
+          }}
+        />
+      )}
+    </View>
+  )
+}

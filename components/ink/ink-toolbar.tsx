@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { ToolButtons } from '@/components/ink/tool-buttons'
+import { ToolOptions } from '@/components/ink/tool-options'
+import { ActionButton } from '@/components/ui/action-button'
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import { Pill } from '@/components/ui/pill'
+import { type InkPane, stepInView, takeStep } from '@/controllers/ink/ink-pane'
+import { saveInkAgain, useInkStore } from '@/controllers/stores/ink.store'
+import { prefer, usePreferences } from '@/controllers/stores/settings.store'
+import type { UndoWay } from '@/utils/ink-edit.helpers'
+
+const StepButton = ({
+  pane,
+  way,
+}: {
+  pane: InkPane
+  way: UndoWay
+}): ReactElement => {
+  const { t } = useTranslation()
+  // Both an edit and a scroll can change the answer.
+  const possible = (): boolean => stepInView(pane, way) !== undefined
+  useStore(pane.state, possible)
+  const enabled = useStore(pane.control.sight, possible)
+  return (
+    <GlyphButton
+      glyph={way}
+      label={t(`ink.${way}`)}
+      disabled={!enabled}
+      onPress={() => takeStep(pane, way)}
+    />
+  )
+}
+
+export const InkToolbar = memo(function InkToolbar({
+  pane,
+}: {
+  pane: InkPane
+}): ReactElement {
+  const { t } = useTranslation()
+  const stylusOnly = usePreferences((settings) => settings.stylusOnly)
+  const rulerShown = useStore(pane.state, (state) => state.rulerShown)
+  const saveFailed = useInkStore((ink) => ink.saveFailed)
+  return (
+    <View
+      role='toolbar'
+      aria-label={t('ink.toolbar')}
+      pointerEvents='box-none'
+      className='flex-row flex-wrap justify-center gap-1.5 px-1 pt-2'>
+      <Pill>
+        <ToolButtons testID='tool' />
+      </Pill>
+      <Pill>
+        <ToolOptions pane={pane} />
+        <GlyphButton
+          testID='tool-ruler'
+          glyph='ruler'
+          label={t('ink.ruler')}
+          selected={rulerShown}
+          onPress={() => pane.state.setState({ rulerShown: !rulerShown })}
+        />
+        <GlyphButton
+          testID='stylus-only'
+          glyph='hand-back-right-off-outline'
+          label={t('ink.stylusOnly')}
+          selected={stylusOnly}
+          onPress={() => prefer({ stylusOnly: !stylusOnly })}
+        />
+        <StepButton pane={pane} way='undo' />
+        <StepButton pane={pane} way='redo' />
+      </Pill>
+      {saveFailed && (
+        <Pill className='max-w-full pl-4'>
+          <Label role='alert' kind='control' tone='danger' className='shrink'>
+            {t('ink.notSaved')}
+          </Label>
+          <ActionButton
+            kind='plain'
+            label={t('common.retry')}
+            onPress={saveInkAgain}
+          />
+        </Pill>
+      )}
+    </View>
+  )
+})

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/shallow'
+
+import type { InkSheet } from '@/@types/ink'
+import { type InkGroup, InkSurface } from '@/components/ink/ink-surface'
+import { type InkPane, pagesWithInk } from '@/controllers/ink/ink-pane'
+import { useInkStore } from '@/controllers/stores/ink.store'
+import { useHeldSheet } from '@/hooks/use-held-sheet'
+import { edited, sheetKey } from '@/utils/ink-edit.helpers'
+
+const HeldSheet = ({ sheet }: { sheet: InkSheet }): null => {
+  useHeldSheet(sheet)
+  return null
+}
+
+interface PaneInkProps {
+  pane: InkPane
+  sheetOf: InkPane['sheetOf']
+  annotating: boolean
+}
+
+/** The ink near the view. It lies over all pages, so none hides its neighbour's. */
+export const PaneInk = ({
+  pane,
+  sheetOf,
+  annotating,
+}: PaneInkProps): ReactElement => {
+  const { sight, column } = pane.control
+  const pages = useStore(
+    sight,
+    useShallow((seen) => pagesWithInk(seen, column.pageCount)),
+  )
+  const sheets = useInkStore((ink) => ink.sheets)
+  const { draft, selection, trails } = useStore(pane.state)
+
+  const groups = pages.flatMap((page): InkGroup[] => {
+    const sheet = sheetOf(page)
+    const id = sheetKey(sheet)
+    const saved = sheets[id]
+    if (!saved) return []
+    const strokes = draft ? edited(sheet, saved, draft) : saved
+    if (!selection) return [{ id, page, strokes }]
+    const { strokeIds, shift } = selection
+    const held = strokes.filter((each) => strokeIds.has(each.id))
+    const rest = strokes.filter((each) => !strokeIds.has(each.id))
+    return [
+      { id, page, strokes: rest },
+      { id: id + selection.id, page, strokes: held, shift },
+    ]
+  })
+
+  return (
+    <>
+      {pages.map(sheetOf).map((sheet) => (
+        <HeldSheet key={sheetKey(sheet)} sheet={sheet} />
+      ))}
+      {(annotating || groups.length > 0) && (
+        <InkSurface
+          control={pane.control}
+          groups={groups}
+          traces={[...trails, { id: 'live', trace: pane.trace }]}
+        />
+      )}
+    </>
+  )
+}

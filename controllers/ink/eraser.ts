@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto'
+
+import type { InkEdit, InkPoint, Stroke } from '@/@types/ink'
+import { INK_COLORS } from '@/constants/ink'
+import { editInk, inkInReach } from '@/controllers/ink/ink-pane'
+import { onPage, type ToolStart, traceInView } from '@/controllers/ink/tracing'
+import { useTools } from '@/controllers/stores/tools.store'
+import { leftByEraser } from '@/utils/stroke-geometry.helpers'
+
+/** Its width is in pixels, so zooming in makes it finer. */
+const TIP = { width: 20, colorHex: INK_COLORS.black, opacity: 0.15 }
+
+export const startEraser: ToolStart = (pane, scene, start) => {
+  const leavesPieces = useTools.getState().eraserMode === 'area'
+  const radius = TIP.width / 2 / scene.position.zoom
+  const pages = inkInReach(pane)
+  const removed: Stroke[] = []
+  const added = new Set<Stroke>()
+  let last = start
+  let changed = false
+
+  const cut = (stroke: Stroke, left: InkPoint[][]): Stroke[] => {
+    changed = true
+    if (!added.delete(stroke)) removed.push(stroke)
+    const pieces = leavesPieces
+      ? left.map((points) => ({ ...stroke, id: randomUUID(), points }))
+      : []
+    for (const piece of pieces) added.add(piece)
+    return pieces
+  }
+  const move = (next: InkPoint): void => {
+    for (const each of pages) {
+      const from = onPage(scene, each.page, last)
+      const to = onPage(scene, each.page, next)
+      each.strokes = each.strokes.flatMap((stroke) => {
+        const left = leftByEraser(stroke, from, to, radius)
+        return left ? cut(stroke, left) : stroke
+      })
+    }
+    last = next
+  }
+  const edit = (): InkEdit => ({ removed: [...removed], added: [...added] })
+
+  move(start)
+  return {
+    move,
+    show: () => {
+      pane.trace.setState(traceInView([last], TIP))
+      if (changed) pane.state.setState({ draft: edit() })
+      changed = false
+    },
+    finish: () => editInk(pane, edit()),
+    abandon: () => pane.state.setState({ draft: null }),
+  }
+}

@@ -1,0 +1,121 @@
+import { makeMutable, type SharedValue } from 'react-native-reanimated'
+import { createStore, type StoreApi } from 'zustand'
+
+import type { Point, Rect } from '@/@types/geometry'
+import type { InkEdit, InkPage, InkSheet, Ruler, Trace } from '@/@types/ink'
+import { changeInk, strokesOn } from '@/controllers/stores/ink.store'
+import type { Sight } from '@/controllers/viewport/sight.store'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import {
+  afterStep,
+  type InkHistory,
+  nextStep,
+  type UndoWay,
+  withEdit,
+} from '@/utils/ink-edit.helpers'
+import { holds } from '@/utils/page-strip.helpers'
+
+/** What the lasso holds. Each edit of it makes a new one. */
+export interface Selection {
+  id: string
+  strokeIds: Set<string>
+  /** The box around the strokes, in the points of this page. */
+  page: number
+  box: Rect
+  /** Page points by which a drag has moved it so far. */
+  shift: SharedValue<Point>
+}
+
+/** Surfaces follow it without React. */
+export type TraceStore = StoreApi<Trace | null>
+
+export interface InkPaneState {
+  history: InkHistory
+  /** What the eraser has done since it came down: shown, and not yet saved. */
+  draft: InkEdit | null
+  selection: Selection | null
+  trails: { id: string; trace: TraceStore }[]
+  /** Where the floating palette is open, in the view's pixels. */
+  palette: Point | null
+  rulerShown: boolean
+}
+
+export interface InkPaneSetup {
+  control: ViewportControl
+  sheetOf: (page: number) => InkSheet
+  onEdited: () => void
+}
+
+/** The ink of one viewport, for as long as that is on screen. */
+export interface InkPane extends InkPaneSetup {
+  state: StoreApi<InkPaneState>
+  /** What is under the pen now. */
+  trace: TraceStore
+  ruler: SharedValue<Ruler>
+}
+
+export const createTraceStore = (): TraceStore =>
+  createStore<Trace | null>(() => null)
+
+export const createInkPane = (setup: InkPaneSetup): InkPane => ({
+  ...setup,
+  state: createStore<InkPaneState>(() => ({
+    history: { undo: [], redo: [] },
+    draft: null,
+    selection: null,
+    trails: [],
+    palette: null,
+    rulerShown: false,
+  })),
+  trace: createTraceStore(),
+  ruler: makeMutable({ x: 0, y: 0, angle: 0, length: 0 }),
+})
+
+/** The visible pages and one on each side, whose ink may reach over the edge. */
+export const pagesWithInk = ({ pages }: Sight, pageCount: number): number[] => {
+  const near = pages.flatMap(({ page, visible }) =>
+    visible ? [page - 1, page, page + 1] : [],
+  )
+  return [...new Set(near)].filter((page) => page >= 0 && page < pageCount)
+}
+
+export const inkInReach = ({ control, sheetOf }: InkPane): InkPage[] => {
+  const { strip } = control.scene()
+  return pagesWithInk(control.sight.getState(), control.column.pageCount)
+    .filter((page) => holds(strip, page))
+    .map((page) => {
+      const sheet = sheetOf(page)
+      return { page, sheet, strokes: strokesOn(sheet) }
+    })
+}
+
+const make = (pane: InkPane, edit: InkEdit, history: InkHistory): void => {
+  void changeInk(edit).then((saved) => saved && pane.onEdited())
+  pane.state.setState({ history, draft: null, selection: null })
+}
+
+export const editInk = (pane: InkPane, edit: InkEdit): void => {
+  if (edit.removed.length + edit.added.length === 0) return
+  make(pane, edit, withEdit(pane.state.getState().history, edit))
+}
+
+export const stepInView = (
+  { state, control, sheetOf }: InkPane,
+  way: UndoWay,
+): InkEdit | undefined =>
+  nextStep(
+    state.getState().history,
+    way,
+    control.sight
+      .getState()
+      .pages.flatMap(({ page, visible }) => (visible ? sheetOf(page) : [])),
+  )
+
+export const takeStep = (pane: InkPane, way: UndoWay): void => {
+  const step = stepInView(pane, way)
+  if (step)
+    make(pane, step, afterStep(pane.state.getState().history, way, step))
+}
+
+export const togglePalette = ({ state }: InkPane, at: Point): void =>
+  state.setState(({ palette }) => ({ palette: palette ? null : at }))

@@ -1,0 +1,8 @@
+import { useEffect } from 'react'
+
+import type { InkSheet } from '@/@types/ink'
+import { holdSheet } from '@/controllers/stores/ink.store'
+
+/** Keeps a sheet's strokes in the ink store for the component's life. */
+export const useHeldSheet = ({ ownerId, pageIndex }: InkSheet): void =>
+  useEffect(() => holdSheet({ ownerId, pageIndex }), [ownerId, pageIndex])

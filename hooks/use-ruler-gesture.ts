@@ -1,0 +1,60 @@
+import { useMemo } from 'react'
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+
+import type { Point, Size } from '@/@types/geometry'
+import type { InkPane } from '@/controllers/ink/ink-pane'
+import { clamp } from '@/utils/number.helpers'
+
+/** Pixels at each end of the ruler where a drag turns it. */
+const RULER_HANDLE = 48
+
+/** Moves the ruler by its middle, and turns it by an end or with two fingers. */
+export const useRulerGesture = (
+  { ruler, control }: InkPane,
+  { width, height }: Size,
+): ComposedGesture => {
+  const { claimed } = control.rig
+
+  const grip = useSharedValue({ x: 0, y: 0, fingers: 1 })
+  // From the ruler's middle to a finger that holds an end.
+  const arm = useSharedValue<Point | null>(null)
+
+  return useMemo(() => {
+    const turnBy = (angle: number): void => {
+      'worklet'
+      ruler.set({ ...ruler.get(), angle: ruler.get().angle + angle })
+    }
+    const drag = Gesture.Pan()
+      .minDistance(4)
+      .averageTouches(true)
+      .onBegin(({ x, absoluteX, absoluteY }) => {
+        const { angle, length } = ruler.get()
+        const reach = x - length / 2
+        const atEnd = Math.abs(reach) > length / 2 - RULER_HANDLE
+        const end = { x: reach * Math.cos(angle), y: reach * Math.sin(angle) }
+        arm.set(atEnd ? end : null)
+        grip.set({ x: absoluteX, y: absoluteY, fingers: 1 })
+      })
+      .onUpdate(({ absoluteX, absoluteY, numberOfPointers: fingers }) => {
+        const before = grip.get()
+        grip.set({ x: absoluteX, y: absoluteY, fingers })
+        // The hand that steadies the ruler does not move it under a stroke.
+        if (claimed.get() || fingers !== before.fingers) return
+        const by = { x: absoluteX - before.x, y: absoluteY - before.y }
+        const from = arm.get()
+        if (from && fingers === 1) {
+          const to = { x: from.x + by.x, y: from.y + by.y }
+          arm.set(to)
+          return turnBy(Math.atan2(to.y, to.x) - Math.atan2(from.y, from.x))
+        }
+        const now = ruler.get()
+        const x = clamp(now.x + by.x, 0, width)
+        ruler.set({ ...now, x, y: clamp(now.y + by.y, 0, height) })
+      })
+    const twist = Gesture.Rotation().onChange(({ rotationChange }) => {
+      if (!claimed.get()) turnBy(rotationChange)
+    })
+    return Gesture.Simultaneous(drag, twist)
+  }, [ruler, claimed, grip, arm, width, height])
+}

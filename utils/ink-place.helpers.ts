@@ -1,0 +1,85 @@
+import type { Point } from '@/@types/geometry'
+import type { InkPoint, Line } from '@/@types/ink'
+import type { Scene } from '@/@types/viewport'
+import { clamp } from '@/utils/number.helpers'
+import { lastIn, pageAt, sizeIn, topIn } from '@/utils/page-strip.helpers'
+import { pageBox } from '@/utils/scene.helpers'
+import { boxOfLines, rounded } from '@/utils/stroke-geometry.helpers'
+
+type Transform = [
+  { translateX: number },
+  { translateY: number },
+  { scale: number },
+]
+
+/** Lays ink on its page, to the same screen pixel, `shift` page points aside. */
+export const inkTransform = (
+  scene: Scene,
+  page: number,
+  density: number,
+  shift?: Point,
+): Transform => {
+  'worklet'
+  const { zoom } = scene.position
+  const { x, y } = pageBox(scene, page) ?? { x: 0, y: 100_000 }
+  const snapped = (value: number): number =>
+    Math.round(value * density) / density
+  return [
+    { translateX: snapped(x + (shift?.x ?? 0) * zoom) },
+    { translateY: snapped(y + (shift?.y ?? 0) * zoom) },
+    { scale: zoom },
+  ]
+}
+
+/** What to add to a point of one page to name it in the points of another. */
+export const pageOffset = (
+  { strip }: Scene,
+  from: number,
+  to: number,
+): Point => ({
+  x: (sizeIn(strip, to).width - sizeIn(strip, from).width) / 2,
+  y: topIn(strip, from) - topIn(strip, to),
+})
+
+const middleOf = (line: Line): Point => {
+  const { x, y, width, height } = boxOfLines([line])
+  return { x: x + width / 2, y: y + height / 2 }
+}
+
+/**
+ * Limits a move so that no line's middle leaves the column of pages, or goes
+ * further from it: the view cannot be scrolled to what lies beyond.
+ */
+export const moveLimiter = (
+  { strip }: Scene,
+  pages: { page: number; strokes: Line[] }[],
+): ((by: Point) => Point) => {
+  if (strip.endless) return (by) => by
+  const end = topIn(strip, lastIn(strip)) + sizeIn(strip, lastIn(strip)).height
+  let [left, up, right, down] = [Infinity, Infinity, Infinity, Infinity]
+  for (const { page, strokes } of pages) {
+    for (const { x, y } of strokes.map(middleOf)) {
+      left = clamp(x, 0, left)
+      right = clamp(sizeIn(strip, page).width - x, 0, right)
+      up = clamp(topIn(strip, page) + y, 0, up)
+      down = clamp(end - topIn(strip, page) - y, 0, down)
+    }
+  }
+  return ({ x, y }) => ({ x: clamp(x, -left, right), y: clamp(y, -up, down) })
+}
+
+/** A line after a move, on the page that its middle has come to. */
+export const moved = (
+  scene: Scene,
+  from: number,
+  line: Line,
+  by: Point,
+): { page: number; points: InkPoint[] } => {
+  const { strip } = scene
+  const page = pageAt(strip, topIn(strip, from) + middleOf(line).y + by.y)
+  const offset = pageOffset(scene, from, page)
+  const points = line.points.map(({ x, y, pressure }) =>
+    rounded({ x: x + by.x + offset.x, y: y + by.y + offset.y, pressure }),
+  )
+  return { page, points }
+}
