@@ -40,7 +40,7 @@ export const DocumentView = ({
       onClose: closePanel,
     }),
     useMarkupLayer({ document, control, selecting: !annotating, ready }),
-    useInkLayer({ control, annotating, sheetOf }),
+    useInkLayer({ control, annotating, sheetOf, ready }),
   ]
 
   const renderPage = useCallback(
