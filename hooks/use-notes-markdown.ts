@@ -1,38 +1,31 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { OpenDocument } from '@/@types/open-document'
 import { PRIORITY } from '@/constants/engine'
+import { type Loaded, useLoaded } from '@/hooks/use-loaded'
 import { readNotes } from '@/services/markup/notes.service'
 import { markdownBlocks } from '@/utils/markdown.helpers'
 
-interface NotesMarkdown {
-  blocks: string[] | 'loading' | 'none' | 'failed'
-  tryAgain: () => void
-}
-
-export const useNotesMarkdown = (document: OpenDocument): NotesMarkdown => {
+/** The blocks of a document's export. Without marks there are none. */
+export const useNotesMarkdown = (document: OpenDocument): Loaded<string[]> => {
   const { t } = useTranslation()
-  const [blocks, setBlocks] = useState<NotesMarkdown['blocks']>('loading')
-  const isLoading = blocks === 'loading'
-
+  const priority = useRef<number | null>(null)
   useEffect(() => {
-    if (!isLoading) return
-    let isWanted = true
-    const headingOf = (page: number): string =>
-      t('markup.pageHeading', { page: page + 1 })
-    void readNotes(document, () => (isWanted ? PRIORITY.thumbnail : null)).then(
-      (notes) => {
-        if (!isWanted) return
-        if (!notes.ok) return setBlocks('failed')
-        if (notes.value.length === 0) return setBlocks('none')
-        setBlocks(markdownBlocks(document.record.title, notes.value, headingOf))
-      },
-    )
+    priority.current = PRIORITY.thumbnail
     return () => {
-      isWanted = false
+      priority.current = null
     }
-  }, [document, isLoading, t])
+  }, [])
 
-  return { blocks, tryAgain: () => setBlocks('loading') }
+  return useLoaded(
+    useCallback(async () => {
+      const notes = await readNotes(document, () => priority.current)
+      if (!notes.ok) return null
+      if (notes.value.length === 0) return []
+      return markdownBlocks(document.record.title, notes.value, (page) =>
+        t('markup.pageHeading', { page: page + 1 }),
+      )
+    }, [document, t]),
+  )
 }

@@ -1,33 +1,11 @@
-import type { Point, Rect } from '@/@types/geometry'
-import type {
-  HandlePlace,
-  LinedText,
-  Quad,
-  Side,
-  TextLine,
-  TextRange,
-  TextSelection,
-} from '@/@types/markup'
+import type { Rect } from '@/@types/geometry'
+import type { LinedText, Side, TextLine, TextRange } from '@/@types/markup'
 import type { PageGlyphs } from '@/@types/page-text'
-import {
-  boundsOf,
-  centreOf,
-  distanceTo,
-  gapTo,
-  leastBy,
-} from '@/utils/nearness.helpers'
-import { lineBoxes } from '@/utils/text-boxes.helpers'
+import { boundsOf, centreOf } from '@/utils/nearness.helpers'
 
 /** A soft hyphen ends its line with no line break after it. */
 const LINE = /[^\n\u00ad]+\u00ad?/g
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
-
-const TOWARDS: Record<Side, Point> = {
-  top: { x: 0, y: -1 },
-  right: { x: 1, y: 0 },
-  bottom: { x: 0, y: 1 },
-  left: { x: -1, y: 0 },
-}
 
 export const glyphBox = ({ boxes }: PageGlyphs, index: number): Rect => {
   const [x, y, width, height] = boxes.slice(index * 4, index * 4 + 4)
@@ -35,7 +13,10 @@ export const glyphBox = ({ boxes }: PageGlyphs, index: number): Rect => {
 }
 
 /** Where in a range something is printed. */
-const inkedIn = (glyphs: PageGlyphs, { start, end }: TextRange): number[] => {
+export const inkedIn = (
+  glyphs: PageGlyphs,
+  { start, end }: TextRange,
+): number[] => {
   const inked: number[] = []
   for (let index = start; index < end; index++) {
     const { width, height } = glyphBox(glyphs, index)
@@ -53,75 +34,42 @@ const footOf = (text: string, boxes: Rect[]): Side => {
   return across < 0 && !RIGHT_TO_LEFT.test(text) ? 'top' : 'bottom'
 }
 
-export const withLines = (glyphs: PageGlyphs): LinedText => ({
-  ...glyphs,
-  lines: [...glyphs.text.matchAll(LINE)].flatMap(({ 0: text, index }) => {
+const linesOf = (glyphs: PageGlyphs): TextLine[] =>
+  [...glyphs.text.matchAll(LINE)].flatMap(({ 0: text, index }) => {
     const range = { start: index, end: index + text.length }
     const boxes = inkedIn(glyphs, range).map((at) => glyphBox(glyphs, at))
     if (boxes.length === 0) return []
     return { ...range, ...boundsOf(boxes), foot: footOf(text, boxes) }
-  }),
-})
+  })
 
-/**
- * The nearest line decides the column. A line next to it that is level with the
- * point then wins, as when a finger is past the end of a paragraph's last line.
- */
-const lineNear = (lines: TextLine[], point: Point): TextLine => {
-  const nearest = leastBy(lines, (line) => distanceTo(line, point))
-  const place = lines.indexOf(nearest)
-  const isLevel = (line?: TextLine): boolean =>
-    line !== undefined &&
-    gapTo(line, point)[TOWARDS[line.foot].x === 0 ? 'y' : 'x'] === 0
-  return [nearest, lines[place + 1], lines[place - 1]].find(isLevel) ?? nearest
+/** Lines that run downwards are read from the right, but PDFium lists level ones from the left. */
+const inReadingOrder = (lines: TextLine[]): TextLine[] => {
+  const runs: TextLine[][] = []
+  lines.forEach((line, index) => {
+    const before = lines[index - 1]
+    const isBackwards =
+      before?.foot === 'left' &&
+      line.foot === 'left' &&
+      line.x > before.x + before.width / 2 &&
+      Math.abs(line.y - before.y) < line.width
+    if (isBackwards) runs[runs.length - 1].unshift(line)
+    else runs.push([line])
+  })
+  return runs.flat()
 }
 
-/** The printed character that a point stands for. The text must have a line. */
-export const glyphNear = (text: LinedText, point: Point): number => {
-  // Lines overlap where they are set close, or under a slanted watermark.
-  const under = text.lines.filter((line) => distanceTo(line, point) === 0)
-  const lines = under.length > 0 ? under : [lineNear(text.lines, point)]
-  return leastBy(
-    lines.flatMap((line) => inkedIn(text, line)),
-    (index) => {
-      const { x, y } = centreOf(glyphBox(text, index))
-      return Math.hypot(x - point.x, y - point.y)
-    },
-  )
-}
-
-/** The first or last printed character of a selection. */
-export const edgeGlyph = (
-  selection: TextSelection,
-  edge: keyof TextRange,
-): number => {
-  const inked = inkedIn(selection.text, selection)
-  return inked[edge === 'start' ? 0 : inked.length - 1]
-}
-
-export const quadsOf = ({ text, start, end }: TextSelection): Quad[] =>
-  text.lines.flatMap((line) =>
-    lineBoxes(text, Math.max(start, line.start), Math.min(end, line.end)).map(
-      (box) => ({ ...box, foot: line.foot }),
-    ),
-  )
-
-/** A handle hangs from the outer corner of its character, whichever way the line runs. */
-export const handlePlace = (
-  selection: TextSelection,
-  edge: keyof TextRange,
-): HandlePlace => {
-  const quads = quadsOf(selection)
-  const quad = quads[edge === 'start' ? 0 : quads.length - 1]
-  const glyph = glyphBox(selection.text, edgeGlyph(selection, edge))
-  const [centre, middle] = [centreOf(glyph), centreOf(quad)]
-  const down = TOWARDS[quad.foot]
-  const ahead = (centre.x - middle.x) * down.y - (centre.y - middle.y) * down.x
-  const outwards = Math.sign(Math.round(ahead)) || (edge === 'start' ? -1 : 1)
-  const away = { x: down.x + outwards * down.y, y: down.y - outwards * down.x }
-  return {
-    x: centre.x + (away.x * glyph.width) / 2,
-    y: centre.y + (away.y * glyph.height) / 2,
-    away,
+/** A page's printed lines in reading order. Stored marks count their ranges in this text. */
+export const withLines = (glyphs: PageGlyphs): LinedText => {
+  const page: LinedText = { text: '', boxes: [], lines: [] }
+  for (const line of inReadingOrder(linesOf(glyphs))) {
+    const start = page.text.length
+    page.text += glyphs.text.slice(line.start, line.end)
+    for (let at = line.start * 4; at < line.end * 4; at++)
+      page.boxes.push(glyphs.boxes[at])
+    page.lines.push({ ...line, start, end: page.text.length })
+    if (glyphs.text[line.end - 1] === '\u00ad') continue
+    page.text += '\n'
+    page.boxes.push(0, 0, 0, 0)
   }
+  return page
 }

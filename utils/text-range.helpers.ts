@@ -3,7 +3,8 @@ import type { TextRange } from '@/@types/markup'
 /** No word is followed further than this from where it was touched. */
 const LONGEST_REACH = 64
 
-const HAN = '[\\u3005\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}]'
+const HAN =
+  '[\\u2f00-\\u2fdf\\u3005\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}]'
 const HIRAGANA = '[\\u3041-\\u309f]'
 const KATAKANA = '[\\u30a1-\\u30fa\\u30fc-\\u30ff\\uff66-\\uff9f]'
 const UNSPACED = `(?:${HAN}|[\\u3000-\\u30ff\\uff00-\\uff0f\\uff1a-\\uff1f\\uff61-\\uff9f])`
@@ -51,6 +52,8 @@ export const quoteOf = (text: string, { start, end }: TextRange): string =>
       next === next.toUpperCase() ? `-${next}` : next,
     )
     .replace(new RegExp(`(?<=${UNSPACED})\\n(?=${UNSPACED})`, 'gu'), '')
-    .replace(/[\ufb00-\ufdff\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))
+    .replace(/[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g, (form) =>
+      form.normalize('NFKC'),
+    )
     .replace(/[\s\u0000-\u001f]+/g, ' ')
     .trim()

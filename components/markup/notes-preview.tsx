@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import type { OpenDocument } from '@/@types/open-document'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
-import { StateMessage, Waiting } from '@/components/ui/state-message'
+import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import { useNotesMarkdown } from '@/hooks/use-notes-markdown'
 import { useSharing } from '@/hooks/use-sharing'
 import { shareBytes } from '@/services/files/share.service'
@@ -66,24 +66,15 @@ export const NotesPreview = ({
   document: OpenDocument
 }): ReactElement => {
   const { t } = useTranslation()
-  const { blocks, tryAgain } = useNotesMarkdown(document)
-  if (blocks === 'loading') return <Waiting />
-  if (blocks === 'none') {
+  const { value: blocks, reload } = useNotesMarkdown(document)
+  if (!blocks) return <NotLoaded failed={blocks === null} onRetry={reload} />
+  if (blocks.length === 0) {
     return (
       <StateMessage
         glyph='marker'
         title={t('markup.noNotesTitle')}
         hint={t('markup.noNotesHint')}
       />
-    )
-  }
-  if (blocks === 'failed') {
-    return (
-      <StateMessage
-        glyph='alert-circle-outline'
-        title={t('markup.notesFailed')}>
-        <ActionButton label={t('common.retry')} onPress={tryAgain} />
-      </StateMessage>
     )
   }
   return <Markdown title={document.record.title} blocks={blocks} />

@@ -10,7 +10,7 @@ import { handleGesture } from '@/controllers/markup/selection-gestures'
 import type { Selector } from '@/controllers/markup/selector'
 import type { Rig } from '@/controllers/viewport/motion'
 import { boxInView } from '@/utils/mark.helpers'
-import { handlePlace } from '@/utils/text-lines.helpers'
+import { handlePlace } from '@/utils/selection.helpers'
 
 const TARGET = 44
 const DROP = 18

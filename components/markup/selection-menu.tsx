@@ -14,7 +14,7 @@ import type { Rig } from '@/controllers/viewport/motion'
 import { useBackButton } from '@/hooks/use-back-button'
 import { boxInView, menuPlace } from '@/utils/mark.helpers'
 import { boundsOf } from '@/utils/nearness.helpers'
-import { quadsOf } from '@/utils/text-lines.helpers'
+import { quadsOf } from '@/utils/selection.helpers'
 
 interface SelectionMenuProps {
   scene: Rig['scene']

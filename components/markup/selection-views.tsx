@@ -9,7 +9,7 @@ import { SELECTION_COLOR } from '@/constants/markup'
 import type { Selector } from '@/controllers/markup/selector'
 import type { Rig } from '@/controllers/viewport/motion'
 import { placedAt } from '@/utils/mark.helpers'
-import { lineBoxes } from '@/utils/text-boxes.helpers'
+import { quadsOf } from '@/utils/selection.helpers'
 
 const styles = StyleSheet.create({
   tint: { backgroundColor: `${SELECTION_COLOR}40` },
@@ -33,7 +33,7 @@ export const SelectionTint = ({
   )
   return (
     here &&
-    lineBoxes(here.text, here.start, here.end).map((box, index) => (
+    quadsOf(here).map((box, index) => (
       <View
         key={index}
         testID='selected-text'

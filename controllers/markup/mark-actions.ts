@@ -6,7 +6,7 @@ import { PRIORITY } from '@/constants/engine'
 import { FIRST_COLORS } from '@/constants/markup'
 import { marksOn, openMark, saveMark } from '@/controllers/stores/marks.store'
 import { withQuotes } from '@/services/markup/notes.service'
-import { quadsOf } from '@/utils/text-lines.helpers'
+import { quadsOf } from '@/utils/selection.helpers'
 import { quoteOf } from '@/utils/text-range.helpers'
 
 /**

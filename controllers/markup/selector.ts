@@ -8,13 +8,9 @@ import type { PagePoint } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { centreOf, distanceTo } from '@/utils/nearness.helpers'
-import {
-  edgeGlyph,
-  glyphBox,
-  glyphNear,
-  withLines,
-} from '@/utils/text-lines.helpers'
-import { characterAt, wordAt } from '@/utils/text-range.helpers'
+import { edgeGlyph, glyphNear, glyphRange } from '@/utils/selection.helpers'
+import { glyphBox, withLines } from '@/utils/text-lines.helpers'
+import { wordAt } from '@/utils/text-range.helpers'
 
 const UNMOVED = { x: 0, y: 0 }
 
@@ -40,7 +36,7 @@ interface Drag {
   /** The part that stays selected wherever the finger goes. */
   anchor: TextSelection
   from: Point
-  unitAt: (text: string, index: number) => TextRange
+  unitAt: (index: number) => TextRange
 }
 
 export const createSelector = (
@@ -61,7 +57,7 @@ export const createSelector = (
     if (!drag) return
     const { anchor, from, unitAt } = drag
     const finger = { x: from.x + offset.x, y: from.y + offset.y }
-    const reached = unitAt(anchor.text.text, glyphNear(anchor.text, finger))
+    const reached = unitAt(glyphNear(anchor.text, finger))
     const selection = {
       ...anchor,
       start: Math.min(anchor.start, reached.start),
@@ -91,8 +87,9 @@ export const createSelector = (
     if (text.lines.length === 0) return onProblem('noText')
     const index = glyphNear(text, at)
     if (distanceTo(glyphBox(text, index), at) > reach) return
-    const anchor = { page: at.page, text, ...wordAt(text.text, index) }
-    drag = { anchor, from: at, unitAt: wordAt }
+    const unitAt = (place: number): TextRange => wordAt(text.text, place)
+    const anchor = { page: at.page, text, ...unitAt(index) }
+    drag = { anchor, from: at, unitAt }
     dragBy(moved)
   }
 
@@ -102,9 +99,9 @@ export const createSelector = (
     const { text } = selection
     const kept = edgeGlyph(selection, edge === 'start' ? 'end' : 'start')
     drag = {
-      anchor: { ...selection, ...characterAt(text.text, kept) },
+      anchor: { ...selection, ...glyphRange(text, kept) },
       from: centreOf(glyphBox(text, edgeGlyph(selection, edge))),
-      unitAt: characterAt,
+      unitAt: (index) => glyphRange(text, index),
     }
     state.setState({ dragging: true })
   }

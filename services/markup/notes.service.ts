@@ -5,6 +5,7 @@ import type { Outcome } from '@/@types/outcome'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { select } from '@/services/storage/database.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
+import { withLines } from '@/utils/text-lines.helpers'
 import { quoteOf } from '@/utils/text-range.helpers'
 
 type NoteRow = Pick<
@@ -27,7 +28,7 @@ export const withQuotes = async (
     if (row.quotedText === null && read.page !== page) {
       const glyphs = await readGlyphs(document, page, urgency)
       if (!glyphs.ok) return refuse('unreadable')
-      read = { page, text: glyphs.value.text }
+      read = { page, text: withLines(glyphs.value).text }
     }
     const quote = row.quotedText ?? quoteOf(read.text, { start, end })
     notes.push({ page, quote, note: row.noteText })
@@ -44,7 +45,4 @@ export const readNotes = (
     `SELECT pageIndex, textStart, textEnd, quotedText, noteText FROM markups
      WHERE documentId = ? ORDER BY pageIndex, textStart, createdAt`,
     document.record.id,
-  ).then(
-    (rows) => withQuotes(document, rows, urgency),
-    () => refuse('unreadable'),
-  )
+  ).then((rows) => withQuotes(document, rows, urgency))
