@@ -39,7 +39,7 @@ export const DocumentView = ({
       open: panel === 'search',
       onClose: closePanel,
     }),
-    useMarkupLayer({ document, control, selecting: !annotating, ready }),
+    useMarkupLayer({ document, control, selecting: !annotating }),
     useInkLayer({ control, annotating, sheetOf, ready }),
   ]
 
