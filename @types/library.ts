@@ -1,6 +1,7 @@
 import type { DocumentPickerAsset } from 'expo-document-picker'
 
 import type { FileSource, StoredPath } from '@/@types/files'
+import type { NotebookRecord } from '@/@types/notebook'
 
 export type DocumentSource = 'import' | 'link' | 'wifi' | 'webdav' | 'scan'
 
@@ -36,6 +37,22 @@ export interface FolderRecord {
 
 export type Folders = Record<string, FolderRecord>
 
+/** A record of any kind, with what the Library lists it by. */
+export type LibraryItem = {
+  id: string
+  title: string
+  /** A folder that exists, or null for the top. */
+  folderId: string | null
+  modifiedAt: number
+} & (
+  | { kind: 'folder'; itemCount: number }
+  | { kind: 'document'; record: DocumentRecord }
+  | { kind: 'notebook'; record: NotebookRecord }
+)
+
+export type LibraryLayout = 'grid' | 'list'
+export type LibrarySort = 'name' | 'date'
+
 /** The part of a record that changes with its file. */
 export type DocumentFile = Pick<
   DocumentRecord,
@@ -43,7 +60,9 @@ export type DocumentFile = Pick<
 >
 
 export type DocumentDetails = Pick<DocumentRecord, 'title' | 'source'> &
-  Partial<Pick<DocumentRecord, 'folderId' | 'remoteItemId' | 'originalDocId'>>
+  Partial<
+    Pick<DocumentRecord, 'id' | 'folderId' | 'remoteItemId' | 'originalDocId'>
+  >
 
 export type ArrivalProblem =
   'cancelled' | 'notPdf' | 'damaged' | 'tooLarge' | 'diskFull' | 'copyFailed'
@@ -65,10 +84,4 @@ export interface PickedFiles {
   sourceOf: (asset: DocumentPickerAsset) => FileSource
   /** Frees what the picker made. It never touches the original. */
   release: (asset: DocumentPickerAsset) => void
-}
-
-/** A launch is one run of the app. Each browser tab is a launch of its own. */
-export interface Launches {
-  current: () => Promise<string>
-  running: () => Promise<string[]>
 }

@@ -5,29 +5,16 @@ import {
   devtools,
   expect,
   importFile,
-  killApp,
   libraryItem,
   pickFiles,
   restartApp,
   test,
 } from '@/e2e/support'
+import { pdf, storedFiles } from '@/e2e/support/library'
 import { longDocument } from '@/scripts/documents/long-documents'
-import { smallDocument } from '@/scripts/documents/small-document'
 
 const PROTECTED = '../shared/pdfs/libreoffice-writer-password.pdf'
 const ENGINE = '**/*.wasm'
-
-const pdf = (name, pageCount = 3) => ({
-  name,
-  buffer: smallDocument({ pageCount }),
-})
-
-const storedFiles = (page) =>
-  page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory()
-    const folder = await root.getDirectoryHandle('library', { create: true })
-    return Array.fromAsync(folder.keys())
-  })
 
 test('the empty Library imports a file, which outlasts a restart byte for byte', async ({
   page,
@@ -154,7 +141,7 @@ test('an engine that cannot start does not lose the import', async ({
   await expect(libraryItem(page, 'manual')).toContainText('3 pages')
 })
 
-test("a killed import is swept, but neither another tab's import nor a file whose record is lost", async ({
+test('a second tab waits for the first, then sweeps its unfinished import, but no file whose record is lost', async ({
   page,
   context,
 }) => {
@@ -170,10 +157,9 @@ test("a killed import is swept, but neither another tab's import nor a file whos
 
   const second = await context.newPage()
   await second.goto('/')
-  await second.getByText('No documents yet').waitFor()
+  await second.getByText('The app is open in another tab').waitFor()
   expect(await storedFiles(second)).toHaveLength(2)
-  await second.close()
 
-  const restarted = await killApp(page)
-  await expect.poll(() => storedFiles(restarted)).toEqual(kept)
+  await Promise.all([second.waitForEvent('load'), page.close()])
+  await expect.poll(() => storedFiles(second)).toEqual(kept)
 })

@@ -8,11 +8,9 @@ import {
   rotateScreen,
   test,
 } from '@/e2e/support'
-import { smallDocument } from '@/scripts/documents/small-document'
+import { pdf } from '@/e2e/support/library'
 
 const MOST_CELLS = 80
-
-const pdf = (name) => ({ name, buffer: smallDocument({ pageCount: 3 }) })
 
 test.beforeEach(async ({ page }) => {
   await importFile(page, pdf('Manual 0.pdf'))
@@ -33,16 +31,12 @@ test.beforeEach(async ({ page }) => {
   await libraryItem(page, 'Manual 0').waitFor()
 })
 
-// Rows are measured as they appear, which moves the end.
-const scrollToEnd = (page) =>
-  expect(async () => {
-    await page
-      .getByTestId('library-grid')
-      .evaluate((grid) => (grid.scrollTop = grid.scrollHeight))
-    await expect(libraryItem(page, 'Manual 1999')).toBeInViewport({
-      timeout: 500,
-    })
-  }).toPass()
+const scrollToEnd = async (page) => {
+  await page
+    .getByTestId('library-grid')
+    .evaluate((grid) => (grid.scrollTop = grid.scrollHeight))
+  await expect(libraryItem(page, 'Manual 1999')).toBeInViewport()
+}
 
 test('2,000 documents mount few cells, and the place outlasts a visit to the reader', async ({
   page,
@@ -73,7 +67,9 @@ test('a new document comes into view from far down the Library', async ({
   await expect(libraryItem(page, 'Newest')).toBeInViewport()
 })
 
-test('a rotation keeps the same documents in view', async ({ page }) => {
+test('a rotation, a search and the list layout keep the same documents in view', async ({
+  page,
+}) => {
   const grid = page.getByTestId('library-grid')
   await grid.evaluate((element) => (element.scrollTop = 20_000))
   const titleOnTop = () =>
@@ -86,5 +82,14 @@ test('a rotation keeps the same documents in view', async ({ page }) => {
   const title = await titleOnTop()
 
   await rotateScreen(page)
+  await expect(libraryItem(page, title)).toBeInViewport()
+
+  await page.getByRole('searchbox').fill('manual 1234')
+  await expect(page.getByTestId('library-item')).toHaveText([/Manual 1234/])
+  await page.keyboard.press('Escape')
+  await expect(libraryItem(page, title)).toBeInViewport()
+
+  await page.getByRole('button', { name: 'Show as list' }).tap()
+  await expect(libraryItem(page, title)).toContainText('·')
   await expect(libraryItem(page, title)).toBeInViewport()
 })

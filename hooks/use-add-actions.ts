@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import type { GlyphName } from '@/components/ui/glyph'
+import { useNotebookAddActions } from '@/hooks/use-notebook-add-actions'
+import { useTransferAddActions } from '@/hooks/use-transfer-add-actions'
 import { importFiles } from '@/services/library/import-files.service'
 import { tellProblem } from '@/services/notice.service'
 
@@ -13,8 +15,8 @@ export interface AddAction {
   run: () => void
 }
 
-/** The ways to add to the Library, in the order of the "+" menu. */
-export const useAddActions = (): AddAction[] => {
+/** The ways to add to a folder, in the order of the "+" menu. */
+export const useAddActions = (folderId: string | null): AddAction[] => {
   const { t } = useTranslation()
   return [
     {
@@ -23,9 +25,11 @@ export const useAddActions = (): AddAction[] => {
       label: t('library.importFile'),
       emptyLabel: t('library.import'),
       run: async () => {
-        const picked = await importFiles()
+        const picked = await importFiles(folderId)
         if (!picked.ok) tellProblem(t(`library.${picked.problem}`))
       },
     },
+    ...useTransferAddActions(folderId),
+    ...useNotebookAddActions(folderId),
   ]
 }

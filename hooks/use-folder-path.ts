@@ -13,3 +13,9 @@ export const useFolderPath = (folderId: string | null): string => {
     ].join(' › '),
   )
 }
+
+export const useFolderName = (folderId: string | null): string => {
+  const { t } = useTranslation()
+  const name = useFoldersStore((folders) => folderId && folders[folderId]?.name)
+  return name ?? t('common.tabs.library')
+}

@@ -1,20 +1,68 @@
-import { useEffect } from 'react'
-import { useShallow } from 'zustand/react/shallow'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { StoreApi } from 'zustand'
 
+import type { Folders, LibraryItem } from '@/@types/library'
 import { useDocumentsStore } from '@/controllers/stores/documents.store'
+import { useFoldersStore } from '@/controllers/stores/folders.store'
+import { useLibraryView } from '@/controllers/stores/library-view.store'
+import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
+import { sweepSharedCopies } from '@/services/files/share.service'
 import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
+import { placeOf } from '@/utils/folder-tree.helpers'
+import {
+  listItems,
+  searchTitles,
+  sortItems,
+} from '@/utils/library-items.helpers'
 
-/**
- * The ids of the Library's items, newest first. Each cell follows its own
- * record, so this changes only when the order does.
- */
-export const useLibraryItems = (): string[] => {
-  useEffect(() => void sweepLooseFiles(), [])
-  return useDocumentsStore(
-    useShallow((documents) =>
-      Object.values(documents)
-        .sort((a, b) => b.modifiedAt - a.modifiedAt || (a.id < b.id ? -1 : 1))
-        .map(({ id }) => id),
-    ),
+interface LibraryItems {
+  folders: Folders
+  /** The open folder, or the top once that is gone. */
+  folderId: string | null
+  all: LibraryItem[]
+  /** In order: the open folder's items, or what a search finds in all folders. */
+  shown: LibraryItem[]
+}
+
+/** A covered Library stands still, so that it costs the reader or a sync nothing. */
+const useWhileFocused = <State>(store: StoreApi<State>): State => {
+  const [state, setState] = useState(store.getState)
+  useFocusEffect(
+    useCallback(() => {
+      setState(store.getState())
+      return store.subscribe((changed) => setState(changed))
+    }, [store]),
   )
+  return state
+}
+
+export const useLibraryItems = (
+  openedId: string | null,
+  query: string,
+): LibraryItems => {
+  const { language } = useTranslation().i18n
+  const sort = useLibraryView((view) => view.sort)
+  const folders = useWhileFocused(useFoldersStore)
+  const documents = useWhileFocused(useDocumentsStore)
+  const notebooks = useWhileFocused(useNotebooksStore)
+  useEffect(() => {
+    void sweepLooseFiles().then(sweepNotebooks).then(sweepSharedCopies)
+  }, [])
+
+  const folderId = placeOf(folders, openedId)
+  const all = useMemo(
+    () =>
+      listItems(folders, Object.values(documents), Object.values(notebooks)),
+    [folders, documents, notebooks],
+  )
+  const shown = useMemo(() => {
+    const found = query
+      ? searchTitles(all, query)
+      : all.filter((item) => item.folderId === folderId)
+    return sortItems(found, sort, language)
+  }, [all, folderId, query, sort, language])
+  return { folders, folderId, all, shown }
 }

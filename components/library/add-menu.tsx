@@ -1,53 +1,46 @@
-import { type ReactElement, useCallback, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Menu } from 'react-native-paper'
 
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { Choice } from '@/components/library/choice-row'
+import { MenuButton } from '@/components/library/menu-button'
+import { NewFolderDialog } from '@/components/library/new-folder-dialog'
 import { useAddActions } from '@/hooks/use-add-actions'
 
-export const AddMenu = (): ReactElement => {
+interface AddMenuProps {
+  folderId: string | null
+  onAdd: () => void
+}
+
+export const AddMenu = ({ folderId, onAdd }: AddMenuProps): ReactElement => {
   const { t } = useTranslation()
-  const actions = useAddActions()
-  const [isOpen, setOpen] = useState(false)
-  const close = useCallback(() => setOpen(false), [])
+  const [isNaming, setNaming] = useState(false)
+  const choices: Choice[] = [
+    ...useAddActions(folderId),
+    {
+      id: 'folder',
+      glyph: 'folder-plus-outline',
+      label: t('library.newFolder'),
+      run: () => setNaming(true),
+    },
+  ]
   return (
-    <View>
-      <GlyphButton
+    <>
+      <MenuButton
         filled
+        name='add'
         glyph='plus'
         label={t('library.add')}
-        aria-expanded={isOpen}
-        testID='library-add'
-        onPress={() => setOpen(true)}
+        choices={choices.map((choice) => ({
+          ...choice,
+          run: () => {
+            onAdd()
+            choice.run()
+          },
+        }))}
       />
-      {/* A closed Menu plays its exit on mounting, and sticks shut if opened meanwhile. */}
-      {isOpen && (
-        <View className='absolute inset-0'>
-          <Menu
-            visible
-            onDismiss={close}
-            overlayAccessibilityLabel={t('common.close')}
-            anchor={<View className='h-12 w-11' />}
-            anchorPosition='bottom'
-            contentStyle={{ borderRadius: 16, minWidth: 208 }}>
-            {actions.map(({ id, glyph, label, run }) => (
-              <Menu.Item
-                key={id}
-                title={label}
-                accessibilityLabel={label}
-                leadingIcon={({ size }) => <Glyph name={glyph} size={size} />}
-                testID={`add-${id}`}
-                onPress={() => {
-                  close()
-                  run()
-                }}
-              />
-            ))}
-          </Menu>
-        </View>
+      {isNaming && (
+        <NewFolderDialog parentId={folderId} onClose={() => setNaming(false)} />
       )}
-    </View>
+    </>
   )
 }

@@ -6,27 +6,46 @@ import { ActionButton } from '@/components/ui/action-button'
 import { StateMessage } from '@/components/ui/state-message'
 import { useAddActions } from '@/hooks/use-add-actions'
 
-export const EmptyLibrary = (): ReactElement => {
+const GLYPHS = {
+  empty: 'bookshelf',
+  emptyFolder: 'folder-open-outline',
+  noMatch: 'magnify',
+} as const
+
+interface EmptyLibraryProps {
+  folderId: string | null
+  isSearching: boolean
+}
+
+export const EmptyLibrary = ({
+  folderId,
+  isSearching,
+}: EmptyLibraryProps): ReactElement => {
   const { t } = useTranslation()
-  const actions = useAddActions()
+  const actions = useAddActions(folderId)
+  const reason = isSearching ? 'noMatch' : folderId ? 'emptyFolder' : 'empty'
+  // During a search the message keeps to the top, clear of the keyboard.
   return (
-    <ScrollView className='flex-1' contentContainerClassName='grow'>
+    <ScrollView
+      className='flex-1'
+      contentContainerClassName={isSearching ? '' : 'grow'}>
       <StateMessage
-        glyph='bookshelf'
-        title={t('library.emptyTitle')}
-        hint={t('library.emptyHint')}>
-        {actions.map(
-          ({ id, glyph, emptyLabel, run }, index) =>
-            emptyLabel && (
-              <ActionButton
-                key={id}
-                kind={index === 0 ? 'primary' : 'secondary'}
-                glyph={glyph}
-                label={emptyLabel}
-                onPress={run}
-              />
-            ),
-        )}
+        glyph={GLYPHS[reason]}
+        title={t(`library.${reason}Title`)}
+        hint={t(`library.${reason}Hint`)}>
+        {!isSearching &&
+          actions.map(
+            ({ id, glyph, emptyLabel, run }, index) =>
+              emptyLabel && (
+                <ActionButton
+                  key={id}
+                  kind={index === 0 ? 'primary' : 'secondary'}
+                  glyph={glyph}
+                  label={emptyLabel}
+                  onPress={run}
+                />
+              ),
+          )}
       </StateMessage>
     </ScrollView>
   )

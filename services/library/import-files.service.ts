@@ -5,42 +5,35 @@ import {
 
 import type { Outcome } from '@/@types/outcome'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
-import { expectArrival } from '@/controllers/stores/arrivals.store'
 import { pickedFiles } from '@/services/files/picked-files.service'
 import { addDocument } from '@/services/library/add-document.service'
+import { queueArrival } from '@/services/library/arrival-queue.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import { titleFromFileName } from '@/utils/pdf-file.helpers'
 
-// Files share one disk, so they take turns and the first is readable sooner.
-let lastTurn: Promise<unknown> = Promise.resolve()
-
-const enqueue = (asset: DocumentPickerAsset): void => {
-  const { transfer, settle } = expectArrival(asset.name, asset.size ?? null)
-  const cancelled = new Promise((resolve) =>
-    transfer.signal.addEventListener('abort', resolve),
-  )
-  const bringIn = async (): Promise<void> => {
+const enqueue = (asset: DocumentPickerAsset, folderId: string | null): void =>
+  void queueArrival(asset.name, asset.size ?? null, async (transfer) => {
     const title = titleFromFileName(asset.name)
     const source = pickedFiles.sourceOf(asset)
-    settle(
+    const outcome =
       (asset.size ?? 0) > LARGEST_FILE_BYTES
         ? refuse('tooLarge')
-        : await addDocument(source, { title, source: 'import' }, transfer),
-    )
+        : await addDocument(
+            source,
+            { title, source: 'import', folderId },
+            transfer,
+          )
     pickedFiles.release(asset)
-  }
-  // A native copy cannot be stopped. Once cancelled, it holds up nothing.
-  const takeTurn = (): Promise<unknown> => Promise.race([bringIn(), cancelled])
-  lastTurn = lastTurn.then(takeTurn, takeTurn)
-}
+    return outcome
+  })
 
 /**
  * Shows the system's picker, and returns how many files were chosen. They go on
  * arriving whatever screen is open.
  */
-export const importFiles = async (): Promise<
-  Outcome<number, 'pickerFailed'>
-> => {
+export const importFiles = async (
+  folderId: string | null,
+): Promise<Outcome<number, 'pickerFailed'>> => {
   const picked = await getDocumentAsync({
     type: 'application/pdf',
     multiple: true,
@@ -49,6 +42,6 @@ export const importFiles = async (): Promise<
     base64: false,
   }).catch(() => null)
   if (!picked) return refuse('pickerFailed')
-  picked.assets?.forEach(enqueue)
+  picked.assets?.forEach((asset) => enqueue(asset, folderId))
   return succeed(picked.assets?.length ?? 0)
 }

@@ -1,33 +1,54 @@
+import { randomUUID } from 'expo-crypto'
+
 import type { StoredPath } from '@/@types/files'
 import { isFileRecorded } from '@/controllers/stores/documents.store'
 import { forgetFile } from '@/services/documents/inspect-file.service'
 import { fileStore } from '@/services/files/file-store.service'
-import { launches } from '@/services/library/launches.service'
+import { eraseAnnotations } from '@/services/library/annotations.service'
 import { recordTable } from '@/services/storage/key-value.service'
+import { soleAccess } from '@/services/storage/sole-access.service'
 
-// A file is loose from before its first byte until a record points at it. Only
-// a file noted here is ever swept, so a lost or unreadable index costs no file.
-const notes = recordTable<{ path: StoredPath; launch: string }>('loose-file')
+interface LooseFile {
+  path: StoredPath
+  /** The run of the app that noted it. */
+  launch: string
+  /** A document being deleted or duplicated, whose annotations share the file's fate. */
+  documentId?: string
+}
 
-export const markLoose = async (path: StoredPath): Promise<void> =>
-  notes.put(path, { path, launch: await launches.current() })
+const THIS_LAUNCH = randomUUID()
+
+// A file is loose from before its first byte until a record points at it, and
+// again from just before that record goes. Only a file noted here is ever swept,
+// so a lost or unreadable index costs no file.
+const notes = recordTable<LooseFile>('loose-file')
+
+export const markLoose = (path: StoredPath, documentId?: string): void =>
+  notes.put(path, { path, launch: THIS_LAUNCH, documentId })
 
 export const markKept = (path: StoredPath): void => notes.remove(path)
 
-export const discardLooseFile = async (path: StoredPath): Promise<void> => {
+export const discardLooseFile = async (
+  path: StoredPath,
+  documentId = notes.get(path)?.documentId,
+): Promise<void> => {
   try {
     await forgetFile(path)
+    // The file goes first, since SQLite needs room even to delete.
     await fileStore.remove(path)
+    if (documentId) await eraseAnnotations(documentId)
     notes.remove(path)
   } catch {
     // The note stays, so the next start tries again.
   }
 }
 
-/** Removes the files that a killed app or a closed tab left unfinished. */
+/** Removes what a killed app or a closed tab left unfinished. */
 export const sweepLooseFiles = async (): Promise<void> => {
+  await soleAccess.granted
   for (const { path, launch } of Object.values(notes.all())) {
-    if ((await launches.running()).includes(launch)) continue
+    // A sync may take a file up again while the sweep is at work.
+    if (launch === THIS_LAUNCH || notes.get(path)?.launch !== launch) continue
     if (isFileRecorded(path)) markKept(path)
     else await discardLooseFile(path)
   }

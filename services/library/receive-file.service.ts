@@ -40,7 +40,7 @@ const fill = async (
   transfer: Transfer,
 ): Promise<Received> => {
   try {
-    await markLoose(fileUri)
+    markLoose(fileUri)
     transfer.onProgress(0)
     const sizeBytes = await source(fileUri, transfer)
     if (transfer.signal.aborted) return refuse('cancelled')

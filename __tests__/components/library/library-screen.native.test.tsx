@@ -8,7 +8,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 
 import {
@@ -31,8 +31,10 @@ import LibraryRoute from '@/app/(tabs)/index'
 import { Notices } from '@/components/ui/notices'
 import {
   amendDocument,
+  saveDocument,
   useDocumentsStore,
 } from '@/controllers/stores/documents.store'
+import { createFolder } from '@/controllers/stores/folders.store'
 import * as dates from '@/utils/date.helpers'
 
 jest.mock('expo-document-picker', () =>
@@ -44,22 +46,15 @@ jest.mock('@/services/engine/engine-host.service', () =>
 jest.mock('expo-router', () => ({
   useRouter: () => null,
   useIsFocused: () => true,
-  useFocusEffect: () => {},
-}))
-// The native measurements that FlashList's own Jest set-up replaces, at a phone's sizes.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual(
-    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
-  ),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 187, height: 330 }),
+  useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }))
 
 const PDF = pdfBytes()
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 }
 const onAndroid = Platform.OS === 'android' ? describe : describe.skip
 
 const showLibrary = async () => {
+  Dimensions.set({ window: PHONE, screen: PHONE })
   render(
     <PaperProvider>
       <LibraryRoute />
@@ -117,6 +112,44 @@ test('a picker that fails says so', async () => {
   await showLibrary()
   await press('Import')
   expect(await see(/could not be chosen/)).toBeOnTheScreen()
+})
+
+test('a document shows at the top when its folder is gone, with a badge when its server dropped it', async () => {
+  const record = await shelve('mixed-sizes')
+  saveDocument({ ...record, folderId: 'gone', isGoneFromServer: true })
+  await showLibrary()
+  expect(screen.getByText('Removed from server')).toBeOnTheScreen()
+  expect(screen.getByTestId('library-item')).toHaveAccessibleName(
+    /^mixed-sizes.*Removed from server$/,
+  )
+})
+
+test('a long press leads to Delete, which asks first', async () => {
+  await pickInEmptyLibrary({ name: 'Manual.pdf', bytes: PDF })
+  fireEvent(await see('Manual'), 'longPress')
+  fireEvent.press(await see('Delete'))
+  await see('Delete “Manual”?')
+  expect(storedFiles()).toHaveLength(1)
+  await press('Delete')
+  await see('No documents yet')
+  await waitFor(() => expect(storedFiles()).toEqual([]), PATIENTLY)
+})
+
+onAndroid('the back button', () => {
+  test('ends a search, then goes up a folder at a time', async () => {
+    createFolder('Inner', createFolder('Outer', null).id)
+    await showLibrary()
+    await press(/^Outer/)
+    await press(/^Inner/)
+    fireEvent.changeText(screen.getByTestId('library-search'), 'xylophone')
+    await see('No matching titles')
+
+    for (const name of ['Inner', 'Outer', 'Library']) {
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+      expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
+      expect(screen.queryByText('No matching titles')).toBeNull()
+    }
+  })
 })
 
 onAndroid('from a content provider', () => {
@@ -199,17 +232,19 @@ describe('with 2,000 documents', () => {
   })
 
   test('no thumbnail is made for an item that never came near the screen', async () => {
-    fireEvent.scroll(screen.getByTestId('library-grid'), {
+    const grid = screen.getByTestId('library-grid')
+    fireEvent(grid, 'contentSizeChange', 390, 328_000)
+    fireEvent.scroll(grid, {
       nativeEvent: {
-        contentOffset: { x: 0, y: 100_000 },
-        contentSize: { width: 390, height: 330_000 },
+        contentOffset: { x: 0, y: 99_400 },
+        contentSize: { width: 390, height: 328_000 },
         layoutMeasurement: { width: 390, height: 700 },
       },
     })
     await see('Manual 606')
     await waitForCovers()
 
-    // Item 606 is at that offset. After a jump, the list also looks further ahead.
+    // Item 606 is at that offset.
     expect(coversMade()).toContain(606)
     expect(coversMade().filter((n) => n > 20 && n < 590)).toEqual([])
     expect(coversMade().length).toBeLessThan(60)

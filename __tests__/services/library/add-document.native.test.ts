@@ -2,7 +2,6 @@ import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { fileStore } from '@/services/files/file-store.service'
 import { addDocument } from '@/services/library/add-document.service'
-import { launches } from '@/services/library/launches.service'
 import {
   markLoose,
   sweepLooseFiles,
@@ -18,6 +17,7 @@ import {
   pdfBytes,
   storedBytes,
   storedFiles,
+  sweepAtNextStart,
 } from './library-fixtures'
 
 jest.mock('@/services/engine/engine-host.service', () =>
@@ -97,12 +97,6 @@ test('a cancel while the engine checks the file adds nothing', async () => {
 })
 
 describe('the sweep', () => {
-  const sweepAtNextStart = async () => {
-    const spy = jest.spyOn(launches, 'running').mockResolvedValue(['next'])
-    await sweepLooseFiles()
-    spy.mockRestore()
-  }
-
   test('spares a file on its way in, and removes it once its launch has ended', async () => {
     const { value } = await receive()
     await sweepLooseFiles()

@@ -4,13 +4,20 @@ import { join } from 'node:path'
 import { disk, resetDisk } from '@/__tests__/stand-ins/expo-file-system'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { dismissArrivals } from '@/controllers/stores/arrivals.store'
-import { useDocumentsStore } from '@/controllers/stores/documents.store'
+import {
+  allDocuments,
+  useDocumentsStore,
+} from '@/controllers/stores/documents.store'
+import { useFoldersStore } from '@/controllers/stores/folders.store'
+import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
+import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { recordTable } from '@/services/storage/key-value.service'
 
 export const PATIENTLY = { timeout: 60_000 }
 
 export const pdfBytes = (pageCount = 3) => smallDocument({ pageCount })
 
-export const documents = () => Object.values(useDocumentsStore.getState())
+export const documents = allDocuments
 
 export const storedFiles = () => {
   const folder = join(disk.root, 'Documents/library')
@@ -25,5 +32,13 @@ export const storedBytes = (path) =>
 export const emptyTheLibrary = () => {
   resetDisk()
   dismissArrivals()
-  useDocumentsStore.setState({}, true)
+  for (const store of [useDocumentsStore, useFoldersStore, useNotebooksStore])
+    store.setState({}, true)
+}
+
+export const sweepAtNextStart = () => {
+  const notes = recordTable('loose-file')
+  for (const [path, note] of Object.entries(notes.all()))
+    notes.put(path, { ...note, launch: 'ended' })
+  return sweepLooseFiles()
 }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, Pressable } from 'react-native'
+
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { usePalette } from '@/hooks/use-palette'
+
+export interface Choice {
+  id: string
+  glyph: GlyphName
+  label: string
+  /** Given where exactly one of the choices holds. */
+  checked?: boolean
+  destructive?: boolean
+  busy?: boolean
+  run: () => void
+}
+
+/** A line of a menu or a sheet. Unlike Paper's, it wraps a long label. */
+export const ChoiceRow = ({
+  id,
+  glyph,
+  label,
+  checked,
+  destructive,
+  busy,
+  run,
+}: Choice): ReactElement => {
+  const palette = usePalette()
+  return (
+    <Pressable
+      role={checked === undefined ? 'menuitem' : 'radio'}
+      aria-label={label}
+      aria-checked={checked}
+      aria-busy={busy}
+      disabled={busy}
+      testID={id}
+      className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
+      onPress={run}>
+      <Glyph name={glyph} tone={destructive ? 'danger' : 'muted'} />
+      <Label tone={destructive ? 'danger' : 'content'} className='shrink grow'>
+        {label}
+      </Label>
+      {checked && <Glyph name='check' tone='accent' />}
+      {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
+    </Pressable>
+  )
+}

@@ -1,0 +1,130 @@
+import type { TFunction } from 'i18next'
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { shallow } from 'zustand/shallow'
+
+import type { LibraryItem } from '@/@types/library'
+import { ItemCover } from '@/components/library/item-cover'
+import { Glyph } from '@/components/ui/glyph'
+import { GlyphButton } from '@/components/ui/glyph-button'
+import { Label } from '@/components/ui/label'
+import { useFolderName } from '@/hooks/use-folder-path'
+import type { ListShape } from '@/hooks/use-list-shape'
+import { formatDay } from '@/utils/date.helpers'
+
+export interface CellOptions extends Omit<ListShape, 'rowHeight'> {
+  /** Search results say where they are, in place of their date. */
+  namesFolder: boolean
+  onOpen: (item: LibraryItem) => void
+  onChoose: (item: LibraryItem) => void
+}
+
+interface ItemCellProps extends CellOptions {
+  item: LibraryItem
+}
+
+/** What the cover shows, for those who cannot see it. */
+const kindOf = (item: LibraryItem, t: TFunction): string =>
+  item.kind === 'document'
+    ? t(item.record.isProtected ? 'library.protected' : 'library.pagesUnknown')
+    : t(`library.${item.kind}`)
+
+const extentOf = (item: LibraryItem, t: TFunction): string | null => {
+  if (item.kind === 'folder')
+    return t('library.items', { count: item.itemCount })
+  const { pageCount } = item.record
+  return pageCount ? t('library.pages', { count: pageCount }) : null
+}
+
+const GoneBadge = ({ text }: { text: string }): ReactElement => (
+  <View className='max-w-full flex-row items-center gap-1 self-start rounded bg-content px-1.5'>
+    <Glyph name='cloud-off-outline' size={14} tone='inverse' />
+    <Label kind='caption' tone='inverse' className='shrink text-xs leading-5'>
+      {text}
+    </Label>
+  </View>
+)
+
+const Cell = ({
+  item,
+  layout,
+  columns,
+  textHeight,
+  namesFolder,
+  onOpen,
+  onChoose,
+}: ItemCellProps): ReactElement => {
+  const { t, i18n } = useTranslation()
+  const folder = useFolderName(item.folderId)
+  const { title } = item
+  const isRow = layout === 'list'
+  const kind = kindOf(item, t)
+  const extent = extentOf(item, t)
+  const origin = namesFolder
+    ? t('library.inFolder', { folder })
+    : formatDay(item.modifiedAt, i18n.language)
+  const facts = [extent ?? kind, origin]
+  const gone =
+    item.kind === 'document' && item.record.isGoneFromServer
+      ? t('library.goneFromServer')
+      : null
+  const badge = gone !== null && <GoneBadge text={gone} />
+  return (
+    <View style={{ width: `${100 / columns}%` }}>
+      <Pressable
+        role='button'
+        aria-label={[title, kind, extent, origin, gone]
+          .filter(Boolean)
+          .join(', ')}
+        testID='library-item'
+        className={
+          isRow
+            ? 'flex-1 select-none flex-row items-center gap-3 border-b border-line pl-4 pr-14 active:bg-sunken'
+            : 'flex-1 select-none justify-end gap-2 rounded-lg p-2 active:bg-sunken'
+        }
+        onPress={() => onOpen(item)}
+        onLongPress={() => onChoose(item)}>
+        <ItemCover item={item} isSmall={isRow} badge={!isRow && badge} />
+        <View
+          className={isRow ? 'flex-1 justify-center' : 'pr-6'}
+          style={{ height: textHeight }}>
+          <Label
+            kind='strong'
+            numberOfLines={isRow && badge ? 1 : 2}
+            className='mb-0.5 leading-5'>
+            {title}
+          </Label>
+          {(isRow ? [facts.join(' · ')] : facts).map((line, index) => (
+            <Label key={index} kind='caption' tone='muted' numberOfLines={1}>
+              {line}
+            </Label>
+          ))}
+          {isRow && badge}
+        </View>
+      </Pressable>
+      <View
+        pointerEvents='box-none'
+        className={
+          isRow
+            ? 'absolute bottom-2 right-2 justify-center'
+            : 'absolute -right-1 bottom-4'
+        }
+        style={{ height: textHeight }}>
+        <GlyphButton
+          glyph='dots-vertical'
+          label={t('library.actionsFor', { title })}
+          testID='library-item-actions'
+          onPress={() => onChoose(item)}
+        />
+      </View>
+    </View>
+  )
+}
+
+// Items are listed afresh after every change, so they are compared by their fields.
+export const ItemCell = memo(
+  Cell,
+  ({ item: before, ...old }, { item: after, ...options }) =>
+    shallow(before, after) && shallow(old, options),
+)

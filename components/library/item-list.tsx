@@ -1,0 +1,133 @@
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react'
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  VirtualizedList,
+} from 'react-native'
+
+import type { LibraryItem } from '@/@types/library'
+import { type CellOptions, ItemCell } from '@/components/library/item-cell'
+import {
+  isAnyUnderWay,
+  useArrivalsStore,
+} from '@/controllers/stores/arrivals.store'
+import { useLibraryView } from '@/controllers/stores/library-view.store'
+import { type ListShape, useListShape } from '@/hooks/use-list-shape'
+
+interface ItemListProps extends Pick<CellOptions, 'onOpen' | 'onChoose'> {
+  items: LibraryItem[]
+  folderId: string | null
+  query: string
+}
+
+/** The item on top of a list, which holds for as long as the order does. */
+interface Place {
+  order: string
+  index: number
+}
+
+interface RowsProps extends Omit<ItemListProps, 'folderId'>, ListShape {
+  lastPlace?: Place
+  onTopRow: (row: number, order: string) => void
+}
+
+const ROW = {
+  grid: 'flex-row px-2',
+  list: 'w-full max-w-2xl flex-row self-center',
+}
+
+// Cells are not recycled, which would scramble them for a keyboard or a screen reader.
+const Rows = ({
+  items,
+  query,
+  columns,
+  rowHeight,
+  lastPlace,
+  onTopRow,
+  ...cell
+}: RowsProps): ReactElement => {
+  const list = useRef<VirtualizedList<LibraryItem[]>>(null)
+  const sort = useLibraryView((view) => view.sort)
+  const order = `${sort}/${query}`
+  const rowCount = Math.ceil(items.length / columns)
+  const rowsInView = Math.ceil(useWindowDimensions().height / rowHeight)
+  // The list draws the rows above its first only once it has scrolled there.
+  const [firstRow] = useState(() =>
+    lastPlace?.order === order && rowCount > rowsInView
+      ? Math.min(Math.floor(lastPlace.index / columns), rowCount - 1)
+      : 0,
+  )
+
+  // By date, new documents come first, so that is where to wait for them.
+  const isAwaiting = useArrivalsStore(isAnyUnderWay) && sort === 'date'
+  const shownOrder = useRef(order)
+  useEffect(() => {
+    if (isAwaiting || shownOrder.current !== order)
+      list.current?.scrollToOffset({ offset: 0, animated: false })
+    shownOrder.current = order
+  }, [isAwaiting, order])
+
+  return (
+    <VirtualizedList<LibraryItem[]>
+      ref={list}
+      testID='library-grid'
+      data={items}
+      getItemCount={() => rowCount}
+      getItem={(_, row) => items.slice(row * columns, (row + 1) * columns)}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rowHeight,
+        offset: index * rowHeight,
+      })}
+      keyExtractor={(_, row) => String(row)}
+      renderItem={({ item: row }) => (
+        <View className={ROW[cell.layout]} style={{ height: rowHeight }}>
+          {row.map((item) => (
+            <ItemCell
+              key={item.id}
+              item={item}
+              columns={columns}
+              namesFolder={query !== ''}
+              {...cell}
+            />
+          ))}
+        </View>
+      )}
+      initialScrollIndex={firstRow}
+      initialNumToRender={rowsInView}
+      windowSize={2}
+      keyboardShouldPersistTaps='handled'
+      onScrollBeginDrag={Keyboard.dismiss}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        const row = Math.floor(Math.max(0, contentOffset.y + 1) / rowHeight)
+        onTopRow(row, order)
+      }}
+    />
+  )
+}
+
+/** Keeps the same items in view through a rotation, a new layout or a visit to a folder. */
+const List = ({ folderId, ...props }: ItemListProps): ReactElement | null => {
+  const shape = useListShape()
+  const [places] = useState(() => new Map<string, Place>())
+  const view = props.query ? 'search' : `folder/${folderId}`
+  const noteTopRow = (row: number, order: string): void => {
+    const { index = 0 } = places.get(view) ?? {}
+    // While its row is on top the item stays, or every rotation would drift upwards.
+    const stays = Math.floor(index / shape.columns) === row
+    places.set(view, { order, index: stays ? index : row * shape.columns })
+  }
+  if (props.items.length === 0) return null
+  return (
+    <Rows
+      key={`${view}/${shape.columns}/${shape.rowHeight}`}
+      lastPlace={places.get(view)}
+      onTopRow={noteTopRow}
+      {...shape}
+      {...props}
+    />
+  )
+}
+
+export const ItemList = memo(List)

@@ -1,0 +1,44 @@
+import {
+  commit,
+  select,
+  type Statement,
+} from '@/services/storage/database.service'
+
+/** Each table of annotations, with the column that names their document. */
+const TABLES = Object.entries({
+  strokes: 'ownerId',
+  markups: 'documentId',
+  bookmarks: 'documentId',
+})
+
+export const eraseAnnotations = (documentId: string): Promise<void> =>
+  commit(
+    ...TABLES.map(([table, owner]): Statement => [
+      `DELETE FROM ${table} WHERE ${owner} = ?`,
+      documentId,
+    ]),
+  )
+
+/** The rows never leave SQLite, however many there are. */
+export const copyAnnotations = async (
+  fromId: string,
+  toId: string,
+): Promise<void> => {
+  const copies = TABLES.map(async ([table, owner]): Promise<Statement> => {
+    const [{ columns }] = await select<{ columns: string }>(
+      `SELECT group_concat(name) AS columns FROM pragma_table_info(?)
+       WHERE name NOT IN ('id', ?)`,
+      table,
+      owner,
+    )
+    return [
+      `INSERT INTO ${table} (id, ${owner}, ${columns})
+       SELECT ? || rowid, ?, ${columns} FROM ${table}
+       WHERE ${owner} = ? ORDER BY rowid`,
+      `${toId}-`,
+      toId,
+      fromId,
+    ]
+  })
+  await commit(...(await Promise.all(copies)))
+}

@@ -1,0 +1,27 @@
+import type { LibraryItem } from '@/@types/library'
+import { amendDocument } from '@/controllers/stores/documents.store'
+import {
+  amendFolder,
+  useFoldersStore,
+} from '@/controllers/stores/folders.store'
+import { amendNotebook } from '@/controllers/stores/notebooks.store'
+import { liesWithin } from '@/utils/folder-tree.helpers'
+
+const AMEND = { document: amendDocument, notebook: amendNotebook }
+
+/** Throws when the store is full. */
+export const renameItem = ({ id, kind }: LibraryItem, title: string): void =>
+  kind === 'folder'
+    ? amendFolder(id, { name: title })
+    : AMEND[kind](id, { title })
+
+/** Throws when the store is full. */
+export const moveItem = (
+  { id, kind }: LibraryItem,
+  folderId: string | null,
+): void => {
+  if (kind !== 'folder') return AMEND[kind](id, { folderId })
+  if (liesWithin(useFoldersStore.getState(), folderId, id))
+    throw new Error('A folder cannot move into itself')
+  amendFolder(id, { parentId: folderId })
+}

@@ -1,0 +1,37 @@
+import type { DocumentRecord, LibraryItem } from '@/@types/library'
+import {
+  findDocument,
+  removeDocument,
+} from '@/controllers/stores/documents.store'
+import { removeFolder } from '@/controllers/stores/folders.store'
+import {
+  discardLooseFile,
+  markLoose,
+} from '@/services/library/loose-files.service'
+import { deleteNotebook } from '@/services/notebook/notebooks.service'
+import { forgetReading } from '@/services/reading.service'
+
+const discardFiles = async (documents: DocumentRecord[]): Promise<void> => {
+  for (const { id, fileUri } of documents) await discardLooseFile(fileUri, id)
+}
+
+/**
+ * The items leave the Library at once, and their files, annotations and caches
+ * follow. A crash leaves each item whole, or else noted for the next start's sweep.
+ */
+export const deleteItems = async (items: LibraryItem[]): Promise<void> => {
+  const idsOf = (kind: LibraryItem['kind']): string[] =>
+    items.filter((item) => item.kind === kind).map(({ id }) => id)
+  const documents = idsOf('document').flatMap((id) => findDocument(id) ?? [])
+
+  try {
+    for (const { id, fileUri } of documents) markLoose(fileUri, id)
+  } catch {
+    // Deleting is how a full store gets room, so it goes on without the notes.
+  }
+  for (const { id } of items) forgetReading(id)
+  removeDocument(...idsOf('document'))
+  const notebooksGone = idsOf('notebook').map((id) => deleteNotebook(id))
+  removeFolder(...idsOf('folder'))
+  await Promise.all([...notebooksGone, discardFiles(documents)])
+}
