@@ -20,7 +20,7 @@ import { longDocument, ODD_PAGE } from '@/scripts/documents/long-documents'
 
 const CENTRE = { x: 190, y: 300 }
 /** Clear of the bars on both screens. */
-const SAMPLE = { x: 0, y: 60, width: 390, height: 660 }
+const SAMPLE = { x: 0, y: 100, width: 390, height: 610 }
 
 /** The tiles' own pixels, copied unscaled to where they lie in the sample. */
 const tilePixels = (page: Page) =>

@@ -74,7 +74,7 @@ export const PaneView = ({
   }
 
   return (
-    <View className='flex-1 overflow-hidden'>
+    <View className='flex-1 overflow-hidden web:overflow-clip'>
       <Viewport
         control={control}
         label={label}

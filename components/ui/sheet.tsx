@@ -4,7 +4,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dimensions, useWindowDimensions, View } from 'react-native'
+import {
+  Dimensions,
+  Platform,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native'
 import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -16,6 +22,10 @@ import { usePalette } from '@/hooks/use-palette'
 const WIDEST = 672
 const SLIDE = { duration: 180 }
 const HEADER_HEIGHT = 60
+// A browser scrolls a merely hidden overflow to show a field that is still sliding in.
+const CLIPPED = Platform.select({
+  web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle,
+})
 
 const tallHeight = (screenHeight: number): number =>
   Math.max(screenHeight * 0.7, 400)
@@ -81,6 +91,7 @@ export const Sheet = ({
         animationConfigs={SLIDE}
         snapPoints={[Math.min(wanted + bottom, screen.height - top)]}
         topInset={top}
+        containerStyle={CLIPPED}
         keyboardBlurBehavior='restore'
         backdropComponent={modeless ? undefined : Backdrop}
         handleComponent={null}

@@ -62,7 +62,7 @@ export const Viewport = ({
         aria-label={label}
         tabIndex={0}
         collapsable={false}
-        className='flex-1 overflow-hidden bg-desk web:outline-none'
+        className='flex-1 overflow-hidden bg-desk web:overflow-clip web:outline-none'
         onLayout={({ nativeEvent: { layout } }) =>
           control.resize({ width: layout.width, height: layout.height })
         }>
