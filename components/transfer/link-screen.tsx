@@ -35,7 +35,8 @@ export const LinkScreen = (props: TransferScreenProps): ReactElement => {
             onSubmitEditing={start}
           />
           <Label kind='caption' tone='muted' className='px-1'>
-            {failure?.hint ?? t('transfer.link.guide')}
+            {failure?.hint ??
+              t(`transfer.link.${arrivalId ? 'mayLeave' : 'guide'}`)}
           </Label>
         </View>
         {arrivalId ? (

@@ -13,6 +13,8 @@ export const WifiAddress = ({ url }: { url: string }): ReactElement => {
       <View className='w-full rounded-xl bg-sunken p-3'>
         <Label
           selectable
+          adjustsFontSizeToFit
+          numberOfLines={1}
           testID='wifi-address'
           kind='heading'
           className='text-center'>
