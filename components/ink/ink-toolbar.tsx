@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import { memo, type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -45,16 +45,29 @@ export const InkToolbar = memo(function InkToolbar({
   const stylusOnly = usePreferences((settings) => settings.stylusOnly)
   const rulerShown = useStore(pane.state, (state) => state.rulerShown)
   const saveFailed = useInkStore((ink) => ink.saveFailed)
+  // The first page's top cannot be scrolled out from under the tools.
+  const [folded, setFolded] = useState(false)
+  if (folded && !saveFailed) {
+    return (
+      <Pill className='m-2 self-end'>
+        <GlyphButton
+          glyph='chevron-double-down'
+          label={t('ink.unfold')}
+          onPress={() => setFolded(false)}
+        />
+      </Pill>
+    )
+  }
   return (
     <View
       role='toolbar'
       aria-label={t('ink.toolbar')}
       pointerEvents='box-none'
-      className='flex-row flex-wrap justify-center gap-1.5 px-1 pt-2'>
+      className='flex-row flex-wrap justify-center gap-1.5 px-2 pt-2'>
       <Pill>
         <ToolButtons testID='tool' />
       </Pill>
-      <Pill>
+      <Pill className='max-w-full'>
         <ToolOptions pane={pane} />
         <GlyphButton
           testID='tool-ruler'
@@ -72,6 +85,11 @@ export const InkToolbar = memo(function InkToolbar({
         />
         <StepButton pane={pane} way='undo' />
         <StepButton pane={pane} way='redo' />
+        <GlyphButton
+          glyph='chevron-double-up'
+          label={t('ink.fold')}
+          onPress={() => setFolded(true)}
+        />
       </Pill>
       {saveFailed && (
         <Pill className='max-w-full pl-4'>

@@ -102,7 +102,7 @@ export const ToolOptions = ({ pane }: { pane: InkPane }): ReactElement => {
   const { t } = useTranslation()
   const tool = useTools((tools) => tools.tool)
   return (
-    <View className='w-[132px] flex-row items-center justify-evenly'>
+    <View className='w-[132px] shrink flex-row items-center justify-evenly'>
       {hasNib(tool) && <NibOptions tool={tool} />}
       {tool === 'eraser' && <EraserOptions />}
       {tool === 'lasso' && <LassoOptions pane={pane} />}

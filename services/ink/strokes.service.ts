@@ -34,8 +34,7 @@ const statementFor = ({ stroke, kept }: Change): Statement =>
     ? upsert('strokes', { ...stroke, points: JSON.stringify(stroke.points) })
     : ['DELETE FROM strokes WHERE id = ?', stroke.id]
 
-/** Brings SQLite up to date, and says whether it could. If not, the changes wait. */
-export const flushStrokes = async (): Promise<boolean> => {
+const sendUnsaved = async (): Promise<boolean> => {
   const sent = [...unsaved().values()]
   if (sent.length === 0) return true
   try {
@@ -50,6 +49,12 @@ export const flushStrokes = async (): Promise<boolean> => {
   }
   return true
 }
+
+let lastFlush = Promise.resolve(true)
+
+/** Brings SQLite up to date, and says whether it could. If not, the changes wait. */
+export const flushStrokes = (): Promise<boolean> =>
+  (lastFlush = lastFlush.then(sendUnsaved))
 
 /** Stores an edit, all or nothing, together with any that failed before it. */
 export const saveEdit = ({ removed, added }: InkEdit): Promise<boolean> => {
