@@ -9,24 +9,42 @@ export type PenPoint = Point & { pressure?: number }
 export const straightLine = (from: Point, to: Point, steps = 12): Point[] =>
   Array.from({ length: steps + 1 }, (_, n) => between(from, to, n / steps))
 
-export const penStroke = async (page: Page, points: PenPoint[]) => {
-  const session = await devtools(page)
-  const send = (
-    type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
-    { x, y, pressure = 0.5 }: PenPoint,
-  ) =>
-    session.send('Input.dispatchMouseEvent', {
-      type,
-      x,
-      y,
-      pointerType: 'pen',
-      button: 'left',
-      buttons: type === 'mouseReleased' ? 0 : 1,
-      clickCount: type === 'mouseMoved' ? 0 : 1,
-      force: type === 'mouseReleased' ? 0 : pressure,
-    })
+const sendPen = async (
+  page: Page,
+  type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
+  { x, y, pressure = 0.5 }: PenPoint,
+  button: 'left' | 'right' = 'left',
+) =>
+  (await devtools(page)).send('Input.dispatchMouseEvent', {
+    type,
+    x,
+    y,
+    pointerType: 'pen',
+    button,
+    buttons: type === 'mouseReleased' ? 0 : { left: 1, right: 2 }[button],
+    clickCount: type === 'mouseMoved' ? 0 : 1,
+    force: type === 'mouseReleased' ? 0 : pressure,
+  })
 
-  await send('mousePressed', points[0])
-  for (const point of points.slice(1)) await send('mouseMoved', point)
-  await send('mouseReleased', points[points.length - 1])
+/** Puts the pen down and leaves it there. */
+export const penDown = async (page: Page, start: PenPoint) => {
+  let at = start
+  await sendPen(page, 'mousePressed', at)
+  return {
+    moveThrough: async (points: PenPoint[]) => {
+      for (at of points) await sendPen(page, 'mouseMoved', at)
+    },
+    lift: () => sendPen(page, 'mouseReleased', at),
+  }
+}
+
+export const penStroke = async (page: Page, [start, ...rest]: PenPoint[]) => {
+  const pen = await penDown(page, start)
+  await pen.moveThrough(rest)
+  await pen.lift()
+}
+
+export const pressBarrelButton = async (page: Page, at: Point) => {
+  await sendPen(page, 'mousePressed', at, 'right')
+  await sendPen(page, 'mouseReleased', at, 'right')
 }
