@@ -53,8 +53,7 @@ export const dueAt = ({
   if (isPaused) return Infinity
   // "Sync will retry" is promised with no schedule too.
   if (schedule === 'off') return lastError === 'offline' ? retryAt : Infinity
-  // A refused sign-in that no longer pauses has been edited since.
-  if (lastError === 'offline' || lastError === 'signInRefused') return 0
+  if (lastError === 'offline') return 0
   return mayPass(lastError) ? retryAt : last.add(1, UNITS[schedule]).valueOf()
 }
 

@@ -50,7 +50,7 @@ type Place = Pick<ServerDraft, 'url' | 'remotePath'>
 export const folderUrlOf = ({ url, remotePath }: Place): URL => {
   const { origin, pathname } = new URL(url)
   const base = stepsOf(pathname).map((step) => readSegment(step).segment)
-  const below = stepsOf(remotePath).map(encodeURIComponent)
+  const below = stepsOf(decodePercents(remotePath)).map(encodeURIComponent)
   return new URL([origin, ...base, ...below, ''].join('/'))
 }
 

@@ -26,7 +26,7 @@ const STATUS_GLYPHS = {
 } as const
 
 export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
-  const { id, schedule, lastRunAt } = server
+  const { id, schedule } = server
   const { t } = useTranslation()
   const wording = useSyncWording()
   const [isRemoving, setRemoving] = useState(false)
@@ -37,7 +37,7 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
   const status = isRunning ? 'running' : server.status
   const { host, path } = describePlace(server)
   const timing = [
-    lastRunAt !== null && t('sync.lastRun', { time: wording.time(lastRunAt) }),
+    lastRun && t('sync.lastRun', { time: wording.time(lastRun.finishedAt) }),
     schedule !== 'off' && t(`sync.schedule.${schedule}`),
   ].filter(Boolean)
 

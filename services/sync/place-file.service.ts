@@ -76,8 +76,8 @@ const replaceFile = async (
   const { id, fileUri, sizeBytes, pageCount, isProtected, modifiedAt } =
     document
   if (document.isAnnotatedCopy || (await hasAnnotations(id))) return false
-  await markLoose(fileUri)
   if (!findDocument(id)) return false
+  markLoose(fileUri)
   amendDocument(id, { ...file, modifiedAt: Date.now() })
   // A stroke can end between the first answer and the switch.
   if (await hasAnnotations(id).catch(() => true)) {

@@ -55,8 +55,9 @@ export const saveServer = async (
     await passwordStore.write(passwordRef, password)
     await stopSync(id)
     const before = (await readServers()).find((server) => server.id === id)
+    // A mended or redirected server is due at once, not after a whole interval.
+    const isCurrent = before?.status === 'ok' && folderUrlOf(before).href === folderUrlOf(settings).href
     const server: SyncServer = {
-      lastRunAt: null,
       status: 'idle',
       lastError: null,
       ...before,
@@ -64,6 +65,7 @@ export const saveServer = async (
       id,
       passwordRef,
       isPaused: false,
+      lastRunAt: isCurrent ? before.lastRunAt : null,
     }
     await writeServer(server)
     if (before) await passwordStore.remove(before.passwordRef)
