@@ -56,7 +56,9 @@ export const saveServer = async (
     await stopSync(id)
     const before = (await readServers()).find((server) => server.id === id)
     // A mended or redirected server is due at once, not after a whole interval.
-    const isCurrent = before?.status === 'ok' && folderUrlOf(before).href === folderUrlOf(settings).href
+    const isCurrent =
+      before?.status === 'ok' &&
+      folderUrlOf(before).href === folderUrlOf(settings).href
     const server: SyncServer = {
       status: 'idle',
       lastError: null,

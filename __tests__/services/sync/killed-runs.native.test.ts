@@ -1,0 +1,109 @@
+import './syncing-phone'
+
+import {
+  documents,
+  storedBytes,
+  sweepAtNextStart,
+} from '@/__tests__/services/library/library-fixtures'
+import { engineHost } from '@/__tests__/stand-ins/engine-host'
+import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
+import { standInClient } from '@/__tests__/stand-ins/webdav-client'
+import { fileStore } from '@/services/files/file-store.service'
+import { createWebDavClient } from '@/services/sync/webdav-client.service'
+
+import {
+  addServer,
+  annotate,
+  counts,
+  edition,
+  library,
+  startAfresh,
+  sync,
+  titled,
+} from './sync-fixtures'
+
+jest.mock('@/services/sync/webdav-client.service', () => ({
+  createWebDavClient: jest.fn(),
+}))
+jest.mock('react-native-mmkv', () => {
+  const store = jest.requireActual('react-native-mmkv').createMMKV()
+  return { createMMKV: () => store }
+})
+
+const mmkv = require('react-native-mmkv').createMMKV()
+
+let stepsLeft = Infinity
+
+/** From its death on, a killed app changes nothing: it cannot even clear up. */
+const step = () => {
+  if (--stepsLeft < 0) throw new Error('Killed')
+}
+
+const countSteps = (owner, ...names) => {
+  for (const name of names) {
+    const act = owner[name].bind(owner)
+    owner[name] = (...args) => {
+      step()
+      return act(...args)
+    }
+  }
+}
+countSteps(mmkv, 'set', 'remove')
+countSteps(sqlite.database, 'prepare')
+countSteps(fileStore, 'openWriter', 'remove')
+
+const offer = (label, ...hrefs) => {
+  const bytes = edition(label)
+  const files = hrefs.map((href) => ({
+    href,
+    bytes,
+    etag: label,
+    lastModified: 0,
+    size: bytes.length,
+  }))
+  createWebDavClient.mockReturnValue(standInClient(files, step))
+}
+
+test.each(['second', 'third'])(
+  'killed at each step in turn, a run loses nothing, and the next brings the %s edition once',
+  async (last) => {
+    const hrefs = ['/Marked.pdf', '/Plain.pdf', '/Sub/New.pdf']
+    let steps = 0
+    for (let wasKilled = true; wasKilled; steps++) {
+      await startAfresh()
+      engineHost.setUp(false)
+      await addServer({ url: 'http://127.0.0.1' })
+      offer('first', '/Marked.pdf', '/Plain.pdf', '/Gone.pdf')
+      await sync()
+      const marked = titled('Marked')
+      const ids = documents().map(({ id }) => id)
+      await annotate(marked)
+
+      offer('second', ...hrefs)
+      stepsLeft = steps
+      await sync().catch(() => {})
+      wasKilled = stepsLeft < 0
+      stepsLeft = Infinity
+      await sweepAtNextStart()
+      expect(documents().map(({ id }) => id)).toEqual(
+        expect.arrayContaining(ids),
+      )
+      for (const line of library()) expect(line).toMatch(/: (first|second)$/)
+      expect(storedBytes(marked.fileUri).equals(edition('first'))).toBe(true)
+
+      offer(last, ...hrefs)
+      await sync()
+      expect(library()).toEqual([
+        'Gone: first',
+        `Marked (updated): ${last}`,
+        'Marked: first',
+        `Plain: ${last}`,
+        `Sub/New: ${last}`,
+      ])
+      expect(titled('Marked')).toEqual({ ...marked, isAnnotatedCopy: true })
+      expect(titled('Gone').isGoneFromServer).toBe(true)
+      expect(await sync()).toMatchObject(counts(0, 3))
+    }
+    expect(steps).toBeGreaterThan(30)
+  },
+)
