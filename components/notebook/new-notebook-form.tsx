@@ -8,6 +8,7 @@ import { NotebookCover } from '@/components/notebook/notebook-cover'
 import { TemplateTiles } from '@/components/notebook/template-tiles'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
+import { LeaveGuard } from '@/components/ui/leave-guard'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { TextField } from '@/components/ui/text-field'
 import { COVERS, LONGEST_TITLE, PAPERS } from '@/constants/notebook'
@@ -45,8 +46,9 @@ export const NewNotebookForm = ({
   const [template, setTemplate] = useState<Template>('lined')
   const [paperSize, setPaperSize] = useState<PaperSize>('a4')
   const [creating, setCreating] = useState(false)
+  const initial = t('notebook.untitled')
   const name = useNameForm({
-    initial: t('notebook.untitled'),
+    initial,
     longest: LONGEST_TITLE,
     onSubmit: async (title) => {
       setCreating(true)
@@ -123,6 +125,7 @@ export const NewNotebookForm = ({
           />
         </Choices>
       </ScrollView>
+      <LeaveGuard isOn={name.value !== initial && !creating} />
     </ScreenFrame>
   )
 }
