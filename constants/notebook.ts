@@ -28,8 +28,6 @@ export const COVERS = {
   grey: '#475569',
 }
 
-export const LONGEST_TITLE = 200
-
 /** About 230 dots to the inch on A4, within the texture size of every phone. */
 export const PHOTO_LIMITS = { pixels: 5_000_000, side: 4096 }
 export const PHOTO_QUALITY = 0.82

@@ -48,7 +48,10 @@ const photoFile = async () => ({
 })
 
 const choose = async (page: Page, openPicker: () => Promise<void>, files) => {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()])
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openPicker(),
+  ])
   await chooser.setFiles(files)
 }
 
@@ -103,7 +106,9 @@ test('Notebook', async ({ page }) => {
   await expect(libraryItem(page, 'Lectures')).toContainText('2 pages')
 })
 
-test('ink follows its page as pages are added, moved and deleted', async ({ page }) => {
+test('ink follows its page as pages are added, moved and deleted', async ({
+  page,
+}) => {
   const indicator = page.getByTestId('page-indicator')
   await add(page, 'quick-note')
   await write(page, page.getByTestId('page-1'))
@@ -125,18 +130,24 @@ test('ink follows its page as pages are added, moved and deleted', async ({ page
   await expectInMiddle(page.getByTestId('page-1'), 'ruling')
 })
 
-test('a whiteboard is ruled and takes ink far from its start', async ({ page }) => {
+test('a whiteboard is ruled and takes ink far from its start', async ({
+  page,
+}) => {
   const viewport = page.getByTestId('reader-viewport')
   await createNotebook(page, 'Infinite whiteboard', 'Grid')
   await viewport.hover()
   await turnWheel(page, -200_000)
   await page.mouse.wheel(400_000, 0)
-  await expect.poll(async () => (await readView(page, 1)).offsetX).toBeGreaterThan(50_000)
+  await expect
+    .poll(async () => (await readView(page, 1)).offsetX)
+    .toBeGreaterThan(50_000)
   expect((await readView(page, 1)).offsetY).toBeLessThan(-50_000)
   await expectInMiddle(viewport, 'ruling')
   await write(page, viewport)
 
-  expect(await sharePdf(page)).toMatch(/Page size: +\d{2,3}(\.\d+)? x \d\d(\.\d+)? pts/)
+  expect(await sharePdf(page)).toMatch(
+    /Page size: +\d{2,3}(\.\d+)? x \d\d(\.\d+)? pts/,
+  )
   await restartApp(page)
   await expectInMiddle(viewport, 'ink')
   await page.getByTestId('reader-pages').tap()
@@ -144,7 +155,10 @@ test('a whiteboard is ruled and takes ink far from its start', async ({ page }) 
   await expectInMiddle(viewport, 'ruling')
 })
 
-test('Scan and Photos start notebooks from the Library', async ({ page, context }) => {
+test('Scan and Photos start notebooks from the Library', async ({
+  page,
+  context,
+}) => {
   const indicator = page.getByTestId('page-indicator')
   const scan = async () => {
     await expect(page.locator('video')).toHaveJSProperty('readyState', 4)

@@ -37,7 +37,13 @@ test.each([
   ['leaves a deleted last page', 'ab', true, { page: 1, offsetY: 0 }],
 ])('after an edit the view %s', (_, after, active, expected) => {
   const pages = (ids) => [...ids].map((id) => ({ id }))
-  const position = { page: 2, offsetX: 5, offsetY: 300, zoom: 2, fitWidth: null }
+  const position = {
+    page: 2,
+    offsetX: 5,
+    offsetY: 300,
+    zoom: 2,
+    fitWidth: null,
+  }
   expect(
     positionAfterEdit(position, pages('abc'), pages(after), active),
   ).toEqual({ ...position, ...expected })

@@ -11,7 +11,10 @@ import {
 fc.configureGlobal({ seed: 7, numRuns: 60 })
 
 const between = (min, max) => fc.double({ min, max, noNaN: true })
-const papers = fc.record({ width: between(400, 900), height: between(500, 1200) })
+const papers = fc.record({
+  width: between(400, 900),
+  height: between(500, 1200),
+})
 const areas = (longest) =>
   fc.record({
     x: fc.integer({ min: -1e7, max: 1e7 }),
@@ -36,18 +39,20 @@ const overlap = (a, b) =>
   a.y < b.y + b.height &&
   b.y < a.y + a.height
 
-test.each(TEMPLATES)('%s stays on any paper, and its boxes stay apart', (name) =>
-  fc.assert(
-    fc.property(papers, (paper) => {
-      const marks = onPaper(name, paper)
-      const sheet = { x: 0, y: 0, ...paper }
-      expect(marks.filter((mark) => !holds(sheet, mark))).toEqual([])
-      const frames = marks.filter(({ kind }) => kind === 'frame')
-      expect(
-        frames.filter((a) => frames.some((b) => a !== b && overlap(a, b))),
-      ).toEqual([])
-    }),
-  ),
+test.each(TEMPLATES)(
+  '%s stays on any paper, and its boxes stay apart',
+  (name) =>
+    fc.assert(
+      fc.property(papers, (paper) => {
+        const marks = onPaper(name, paper)
+        const sheet = { x: 0, y: 0, ...paper }
+        expect(marks.filter((mark) => !holds(sheet, mark))).toEqual([])
+        const frames = marks.filter(({ kind }) => kind === 'frame')
+        expect(
+          frames.filter((a) => frames.some((b) => a !== b && overlap(a, b))),
+        ).toEqual([])
+      }),
+    ),
 )
 
 test('the templates all differ, and use exactly the translated labels', () => {
@@ -70,10 +75,14 @@ test.each([
       const rows = marks.filter(({ height }) => height === 0)
       const first = Math.floor(area.y / step) + 1
       expect(marks.every((mark) => holds(area, mark))).toBe(true)
-      expect(rows.every(({ y }, n) => Math.abs(y / step - first - n) < SLACK)).toBe(true)
+      expect(
+        rows.every(({ y }, n) => Math.abs(y / step - first - n) < SLACK),
+      ).toBe(true)
       expect(area.y + area.height - rows.at(-1).y).toBeLessThan(step + SLACK)
       if (name === 'dotted')
-        expect(rows[0].x / GRID_STEP).toBeCloseTo(Math.round(rows[0].x / GRID_STEP))
+        expect(rows[0].x / GRID_STEP).toBeCloseTo(
+          Math.round(rows[0].x / GRID_STEP),
+        )
     }),
   ),
 )
@@ -83,6 +92,7 @@ test('a ruling of any area has a bounded number of lines', () =>
     fc.property(
       fc.constantFrom(...TEMPLATES),
       areas(1e8),
-      (name, area) => templateMarks(name, LETTER, area).length <= 2 * MOST_RULES,
+      (name, area) =>
+        templateMarks(name, LETTER, area).length <= 2 * MOST_RULES,
     ),
   ))

@@ -1,7 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
-import { filesIn, picked, picture } from '@/__tests__/services/notebook/notebook-fixtures'
+import {
+  filesIn,
+  picked,
+  picture,
+} from '@/__tests__/services/notebook/notebook-fixtures'
 import { moveAppTo } from '@/__tests__/stand-ins/app-state'
 import { camera } from '@/__tests__/stand-ins/camera'
 import { ScanScreen } from '@/components/notebook/scan-screen'
@@ -13,7 +17,9 @@ jest.mock('expo-image-manipulator', () =>
 )
 
 const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, PATIENT))
+  fireEvent.press(
+    await screen.findByRole('button', { name, disabled: false }, PATIENT),
+  )
 const PATIENT = { timeout: 30_000 }
 
 test('a refusal links to Settings, and once allowed each photo is a page', async () => {

@@ -45,7 +45,11 @@ export const drawLine = (page, x, y, look = {}) =>
         tool: 'pen',
         colorHex: '#0000ff',
         widthMm: 3,
-        points: [0, 25, 50, 75, 100].map((by) => ({ x: x + by, y, pressure: 0.5 })),
+        points: [0, 25, 50, 75, 100].map((by) => ({
+          x: x + by,
+          y,
+          pressure: 0.5,
+        })),
         ...look,
       },
     ],

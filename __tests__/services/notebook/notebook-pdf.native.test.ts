@@ -22,7 +22,10 @@ jest.mock('expo-image-manipulator', () =>
 )
 
 const FILE = join(disk.root, 'shared.pdf')
-const [WHITE, BLUE] = [[255, 255, 255], [0, 0, 255]]
+const [WHITE, BLUE] = [
+  [255, 255, 255],
+  [0, 0, 255],
+]
 
 const compose = async (id) => {
   fs.writeFileSync(FILE, await composeNotebookPdf(findNotebook(id)))
@@ -31,19 +34,39 @@ const compose = async (id) => {
 
 /** A page as Poppler draws it, one pixel to a point. */
 const drawn = async (page) => {
-  const png = execFileSync('pdftoppm', ['-png', '-r', '72', '-singlefile', '-f', `${page}`, FILE])
-  const { data, info } = await sharp(png).raw().toBuffer({ resolveWithObject: true })
+  const png = execFileSync('pdftoppm', [
+    '-png',
+    '-r',
+    '72',
+    '-singlefile',
+    '-f',
+    `${page}`,
+    FILE,
+  ])
+  const { data, info } = await sharp(png)
+    .raw()
+    .toBuffer({ resolveWithObject: true })
   const at = (x, y) => {
     const start = (y * info.width + x) * info.channels
     return [...data.subarray(start, start + 3)]
   }
-  return { at, size: [info.width, info.height], picture: png.toString('base64') }
+  return {
+    at,
+    size: [info.width, info.height],
+    picture: png.toString('base64'),
+  }
 }
 
 test('every template, the photos and the ink reach the PDF', async () => {
   const id = await createNotebook(DETAILS, 'blank')
-  await insertPages(id, TEMPLATES.slice(1).map((name) => templatePage(name, 'letter')))
-  const redOnTop = picture(400, 100).extend({ bottom: 100, background: '#0000' })
+  await insertPages(
+    id,
+    TEMPLATES.slice(1).map((name) => templatePage(name, 'letter')),
+  )
+  const redOnTop = picture(400, 100).extend({
+    bottom: 100,
+    background: '#0000',
+  })
   await addPhotoPages(id, [
     await picked('a.png', redOnTop.png()),
     await picked('b.jpg', picture(300, 300, 'black').jpeg()),
@@ -62,15 +85,27 @@ test('every template, the photos and the ink reach the PDF', async () => {
 
   const [{ at, size }] = sheets
   expect(size).toEqual([612, 792])
-  expect([at(120, 200), at(170, 200), at(120, 215)]).toEqual([BLUE, BLUE, WHITE])
+  expect([at(120, 200), at(170, 200), at(120, 215)]).toEqual([
+    BLUE,
+    BLUE,
+    WHITE,
+  ])
   expect(at(290, 200)[2]).toBeCloseTo(255 * 0.65, -1)
   expect(at(230, 200)).toEqual(at(290, 200))
 
   expect(sheets[9].size).toEqual([612, 306])
-  expect([sheets[9].at(300, 50), sheets[9].at(300, 250)]).toEqual([[255, 0, 0], WHITE])
+  expect([sheets[9].at(300, 50), sheets[9].at(300, 250)]).toEqual([
+    [255, 0, 0],
+    WHITE,
+  ])
   // Ink beyond the paper's edge widens its page.
-  expect([sheets[10].at(300, 100), sheets[10].at(750, 100)]).toEqual([[0, 0, 0], BLUE])
-  expect(`${execFileSync('pdfimages', ['-list', '-l', '9', FILE])}`).not.toContain(' image ')
+  expect([sheets[10].at(300, 100), sheets[10].at(750, 100)]).toEqual([
+    [0, 0, 0],
+    BLUE,
+  ])
+  expect(
+    `${execFileSync('pdfimages', ['-list', '-l', '9', FILE])}`,
+  ).not.toContain(' image ')
   expect(`${execFileSync('pdfinfo', [FILE])}`).toContain(DETAILS.title)
 })
 
@@ -92,7 +127,8 @@ test('each letter of Russian, Japanese, Korean and Chinese has its own outline',
   const outline = createOutliner()
   const letters = [...'ÜçğłИтогиまとめ曜ノート요약월总结威胁總', '\u{10ffff}']
   const paths = new Set()
-  for (const letter of letters) paths.add(await outline(letter, { x: 0, y: 20 }))
+  for (const letter of letters)
+    paths.add(await outline(letter, { x: 0, y: 20 }))
   expect(paths.size).toBe(letters.length)
   for (const path of paths) expect(path).toMatch(/^M[MLQZ\d. -]+$/)
 })

@@ -28,7 +28,14 @@ import { select } from '@/services/storage/database.service'
 import { recordTable } from '@/services/storage/key-value.service'
 import { inkSheetOf } from '@/utils/notebook-page.helpers'
 
-import { DETAILS, drawLine, filesIn, picked, picture, sharp } from './notebook-fixtures'
+import {
+  DETAILS,
+  drawLine,
+  filesIn,
+  picked,
+  picture,
+  sharp,
+} from './notebook-fixtures'
 
 jest.mock('expo-image-manipulator', () =>
   require('@/__tests__/stand-ins/image-manipulator'),
@@ -54,14 +61,23 @@ afterEach(async () => {
 test('edits that do not wait for each other leave the order of a plain list', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.array(fc.tuple(fc.constantFrom('add', 'move', 'delete'), fc.nat(9), fc.nat(9)), { minLength: 12 }),
+      fc.array(
+        fc.tuple(
+          fc.constantFrom('add', 'move', 'delete'),
+          fc.nat(9),
+          fc.nat(9),
+        ),
+        { minLength: 12 },
+      ),
       async (edits) => {
         const id = await createNotebook(DETAILS, 'lined')
         const order = (await readPages(id)).map((page) => page.id)
         const running = []
         for (const [edit, pick, place] of edits) {
           if (edit === 'add' || order.length === 1) {
-            const pages = ['grid', 'swot'].map((name) => templatePage(name, 'a4'))
+            const pages = ['grid', 'swot'].map((name) =>
+              templatePage(name, 'a4'),
+            )
             order.splice(place, 0, ...pages.map((page) => page.id))
             running.push(insertPages(id, pages, place))
             continue
