@@ -5,11 +5,11 @@ export const PAPERS = {
   infinite: { width: 612, height: 792 },
 }
 
+/** The templates that repeat without end. The others are layouts of one page. */
+export const RULINGS = ['blank', 'lined', 'grid', 'dotted'] as const
+
 export const TEMPLATES = [
-  'blank',
-  'lined',
-  'grid',
-  'dotted',
+  ...RULINGS,
   'cornell',
   'todo',
   'weekly',

@@ -5,7 +5,7 @@ import type { Position } from '@/@types/viewport'
 import { POINTS_PER_MM } from '@/constants/ink'
 import { PHOTO_LIMITS } from '@/constants/notebook'
 import { topOfPage } from '@/utils/scene-moves.helpers'
-import { templateMarks } from '@/utils/template-marks.helpers'
+import { isRuling } from '@/utils/template-marks.helpers'
 
 /** Sheets of paper that the tallest photo page is as long as. */
 const TALLEST_PHOTO = 4
@@ -86,10 +86,5 @@ export const sharedArea = (
   const paper = wholeOf(page)
   if (lines.length === 0) return paper
   const ink = spanning(lines.map(boxOfLine), endless ? CROP_MARGIN : 0)
-  const keepsPaper =
-    !endless ||
-    templateMarks(page.template, page, paper).some(
-      ({ kind }) => kind === 'frame',
-    )
-  return keepsPaper ? spanning([paper, ink]) : ink
+  return endless && isRuling(page.template) ? ink : spanning([paper, ink])
 }

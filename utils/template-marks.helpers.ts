@@ -1,6 +1,7 @@
 import type { Rect, Size } from '@/@types/geometry'
 import type { Template, TemplateLabel, TemplateMark } from '@/@types/notebook'
 import { POINTS_PER_MM } from '@/constants/ink'
+import { RULINGS } from '@/constants/notebook'
 
 export const GRID_STEP = 5 * POINTS_PER_MM
 const LINE_STEP = 8 * POINTS_PER_MM
@@ -146,6 +147,9 @@ const SWOT: TemplateLabel[] = [
   'opportunities',
   'threats',
 ]
+
+export const isRuling = (template: Template): boolean =>
+  RULINGS.some((ruling) => ruling === template)
 
 /** A ruling covers `area`, wherever that lies. A layout fills the paper once. */
 export const templateMarks = (

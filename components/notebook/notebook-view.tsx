@@ -55,7 +55,7 @@ export const NotebookView = ({
     control,
     annotating,
     sheetOf: useCallback((page: number) => inkSheetOf(pages[page]), [pages]),
-    onEdited: useCallback(() => markModified(id), [id]),
+    onEdited: () => markModified(id),
   })
   const renderPage = useCallback(
     (view: PageView, onTop: ReactNode) => (

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
-import type { ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { type ReactElement, useState } from 'react'
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native'
 
 import type { NotebookPage } from '@/@types/notebook'
 import { type PageAction, PageRow } from '@/components/notebook/page-row'
@@ -21,27 +21,39 @@ export const PageList = ({
   start,
   onAction,
 }: PageListProps): ReactElement => {
-  const screen = useWindowDimensions()
-  const length = Math.round(ROW_HEIGHT * Math.max(1, screen.fontScale))
-  const fitting = Math.ceil(screen.height / length)
+  const { fontScale } = useWindowDimensions()
+  const length = Math.round(ROW_HEIGHT * Math.max(1, fontScale))
   const act = useLatestCall(onAction)
+  const [firstRow, setFirstRow] = useState<number>()
+  // A list that starts lower than it can scroll never draws the rows above.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const lowest = pages.length - layout.height / length
+    setFirstRow((row) => row ?? Math.max(0, Math.min(start - 1, lowest)))
+  }
   return (
-    <BottomSheetFlatList<NotebookPage>
-      data={pages}
-      keyExtractor={({ id }) => id}
-      getItemLayout={(_, index) => ({ length, index, offset: length * index })}
-      initialScrollIndex={Math.max(0, Math.min(start, pages.length) - 1)}
-      initialNumToRender={fitting}
-      windowSize={3}
-      renderItem={({ item, index }) => (
-        <PageRow
-          page={item}
-          index={index}
-          isLast={index === pages.length - 1}
-          height={length}
-          onAction={act}
+    <View className='flex-1' onLayout={measure}>
+      {firstRow !== undefined && (
+        <BottomSheetFlatList<NotebookPage>
+          data={pages}
+          keyExtractor={({ id }) => id}
+          getItemLayout={(_, index) => ({
+            length,
+            index,
+            offset: length * index,
+          })}
+          initialScrollIndex={firstRow}
+          windowSize={3}
+          renderItem={({ item, index }) => (
+            <PageRow
+              page={item}
+              index={index}
+              isLast={index === pages.length - 1}
+              height={length}
+              onAction={act}
+            />
+          )}
         />
       )}
-    />
+    </View>
   )
 }

@@ -30,7 +30,7 @@ export const TemplateMiniature = ({
         <TemplateDrawing
           template={template}
           paper={paper}
-          weight={0.75 / scale}
+          weight={1.6 / Math.sqrt(scale)}
           {...wholeOf(paper)}
         />
         {children}

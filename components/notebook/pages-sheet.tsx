@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { NotebookPage, NotebookRecord } from '@/@types/notebook'
@@ -9,6 +9,7 @@ import type { PageAction } from '@/components/notebook/page-row'
 import { ActionButton } from '@/components/ui/action-button'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { Sheet } from '@/components/ui/sheet'
+import { Waiting } from '@/components/ui/state-message'
 import {
   deletePage,
   movePage,
@@ -37,6 +38,7 @@ export const PagesSheet = ({
   onClose,
 }: PagesSheetProps): ReactElement => {
   const { t } = useTranslation()
+  const [isOpened, noteOpened] = useReducer(() => true, false)
   const [start, setStart] = useState(pageInView)
   const [adding, setAdding] = useState(false)
   const [question, setQuestion] = useState<Question | null>(null)
@@ -65,11 +67,14 @@ export const PagesSheet = ({
     <>
       <Sheet
         title={t(adding ? 'notebook.addPage' : 'notebook.pages')}
+        onOpened={noteOpened}
         onClose={onClose}>
         {adding ? (
           <AddPageChoices record={record} onAdded={showNewPages} />
-        ) : (
+        ) : isOpened ? (
           <PageList pages={pages} start={start} onAction={act} />
+        ) : (
+          <Waiting />
         )}
         <ActionButton
           kind={adding ? 'plain' : 'primary'}

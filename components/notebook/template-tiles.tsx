@@ -6,6 +6,7 @@ import { ChoiceTile } from '@/components/notebook/choice-tile'
 import { TemplateMiniature } from '@/components/notebook/page-miniature'
 import { Label } from '@/components/ui/label'
 import { PAPERS, TEMPLATES } from '@/constants/notebook'
+import { isRuling } from '@/utils/template-marks.helpers'
 
 const ROOM = { width: 80, height: 104 }
 
@@ -23,6 +24,9 @@ export const TemplateTiles = ({
   onChoose,
 }: TemplateTilesProps): ReactElement[] => {
   const { t } = useTranslation()
+  const paper = PAPERS[paperSize]
+  // A whole page of dots, this small, looks like a grid.
+  const corner = { width: paper.width / 4, height: paper.height / 4 }
   return TEMPLATES.map((template) => {
     const name = t(`notebook.templates.${template}`)
     return (
@@ -34,7 +38,7 @@ export const TemplateTiles = ({
         onPress={() => onChoose(template)}>
         <TemplateMiniature
           template={template}
-          paper={PAPERS[paperSize]}
+          paper={isRuling(template) ? corner : paper}
           room={ROOM}
         />
         <Label kind='caption' className='text-center'>
