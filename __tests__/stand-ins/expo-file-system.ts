@@ -64,6 +64,8 @@ class FileHandle {
   }
 
   writeBytes(bytes) {
+    if (bytes.constructor.name !== 'Uint8Array')
+      throw new Error('Cannot convert the argument')
     if (this.descriptor === null || this.mode === 'r')
       throw new Error('Unable to write to a file handle')
     writeToDisk(this.descriptor, bytes, this.offset)

@@ -40,7 +40,7 @@ const extentOf = (item: LibraryItem, t: TFunction): string | null => {
 const GoneBadge = ({ text }: { text: string }): ReactElement => (
   <View className='max-w-full flex-row items-center gap-1 self-start rounded bg-content px-1.5'>
     <Glyph name='cloud-off-outline' size={14} tone='inverse' />
-    <Label kind='caption' tone='inverse' className='shrink text-xs leading-5'>
+    <Label kind='caption' tone='inverse' className='shrink py-0.5 text-xs'>
       {text}
     </Label>
   </View>

@@ -22,7 +22,9 @@ const openWriter = async (path: StoredPath): Promise<FileWriter> => {
     handle.close()
   }
   return {
-    write: async (chunk) => handle.writeBytes(chunk),
+    // Native code knows an array by its constructor's name, and refuses a Buffer.
+    write: async ({ buffer, byteOffset, length }) =>
+      handle.writeBytes(new Uint8Array(buffer, byteOffset, length)),
     close,
     abandon: close,
   }

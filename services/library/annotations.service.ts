@@ -1,3 +1,4 @@
+import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   commit,
   select,
@@ -11,19 +12,28 @@ const TABLES = Object.entries({
   bookmarks: 'documentId',
 })
 
-export const eraseAnnotations = (documentId: string): Promise<void> =>
-  commit(
+/** A stroke that still waits for SQLite would miss a copy, or outlive a delete. */
+const storeWaitingStrokes = async (): Promise<void> => {
+  if (!(await flushStrokes()))
+    throw new Error('Some strokes are not stored yet')
+}
+
+export const eraseAnnotations = async (documentId: string): Promise<void> => {
+  await storeWaitingStrokes()
+  await commit(
     ...TABLES.map(([table, owner]): Statement => [
       `DELETE FROM ${table} WHERE ${owner} = ?`,
       documentId,
     ]),
   )
+}
 
 /** The rows never leave SQLite, however many there are. */
 export const copyAnnotations = async (
   fromId: string,
   toId: string,
 ): Promise<void> => {
+  await storeWaitingStrokes()
   const copies = TABLES.map(async ([table, owner]): Promise<Statement> => {
     const [{ columns }] = await select<{ columns: string }>(
       `SELECT group_concat(name) AS columns FROM pragma_table_info(?)

@@ -107,7 +107,7 @@ describe('the sweep', () => {
 
   test('spares a document whose launch was killed just after recording it', async () => {
     const { value } = await add(PDF)
-    await markLoose(value.fileUri)
+    markLoose(value.fileUri)
     await sweepAtNextStart()
     expect(storedFiles()).toEqual([value.fileUri])
   })

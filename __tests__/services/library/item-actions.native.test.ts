@@ -10,6 +10,7 @@ import { useReaderStore } from '@/controllers/stores/reader.store'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { engine } from '@/services/engine/engine.service'
 import { fileStore } from '@/services/files/file-store.service'
+import { flushStrokes, saveEdit } from '@/services/ink/strokes.service'
 import { addDocument } from '@/services/library/add-document.service'
 import { moveItem } from '@/services/library/change-item.service'
 import { deleteItems } from '@/services/library/delete-items.service'
@@ -123,6 +124,25 @@ test('a duplicate has its own file and annotations, and no tie to a server', asy
   expect(copy.isGoneFromServer).toBeUndefined()
   expect(storedBytes(copy.fileUri).equals(PDF)).toBe(true)
   expect(await annotations()).toEqual({ [copy.id]: rows })
+})
+
+test('a stroke whose save failed is still duplicated, and deleted', async () => {
+  const { id } = await addAnnotated('Manual')
+  const failToSave = async (strokeId) => {
+    const [row] = await select('SELECT * FROM strokes WHERE ownerId = ?', id)
+    const added = [{ ...row, id: strokeId, points: [] }]
+    await commit(['PRAGMA query_only = ON'])
+    expect(await saveEdit({ removed: [], added })).toBe(false)
+    await commit(['PRAGMA query_only = OFF'])
+  }
+  await failToSave('before the copy')
+  await duplicateItem({ ...itemOf('Manual'), title: 'Copy' }, [])
+  await failToSave('before the delete')
+  await deleteItems([itemOf('Manual')])
+  await flushStrokes()
+  expect(await select('SELECT ownerId FROM strokes')).toEqual(
+    Array(3).fill({ ownerId: itemOf('Copy').id }),
+  )
 })
 
 test('a duplicate that fills the disk says so, and leaves nothing', async () => {
