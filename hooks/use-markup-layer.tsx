@@ -26,8 +26,6 @@ interface MarkupSetup {
   control: ViewportControl
   /** False leaves the marks in view, but takes no touches. */
   selecting: boolean
-  /** False until the first page is sharp, so that no query delays it. */
-  ready?: boolean
 }
 
 /** Text selection, and the marks that are made from it. */
@@ -35,7 +33,6 @@ export const useMarkupLayer = ({
   document,
   control,
   selecting,
-  ready = true,
 }: MarkupSetup): PaneLayer => {
   const documentId = document.record.id
   const selector = useMemo(
@@ -53,15 +50,11 @@ export const useMarkupLayer = ({
   const renderOnPage = useCallback(
     ({ page, hurried }: PageView) => (
       <>
-        <PageMarks
-          documentId={documentId}
-          page={page}
-          mayLoad={ready && !hurried}
-        />
+        <PageMarks documentId={documentId} page={page} mayLoad={!hurried} />
         <SelectionTint selector={selector} page={page} />
       </>
     ),
-    [documentId, ready, selector],
+    [documentId, selector],
   )
 
   const touchable = useMemo((): PaneLayer => {

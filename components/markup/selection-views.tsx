@@ -15,6 +15,8 @@ const styles = StyleSheet.create({
   tint: { backgroundColor: `${SELECTION_COLOR}40` },
   controls: {
     ...StyleSheet.absoluteFill,
+    // Above the ink, which is a later layer.
+    zIndex: 1,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
