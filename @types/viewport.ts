@@ -59,6 +59,8 @@ export interface Scene {
   position: Position
   strip: Strip
   view: Size
+  /** Pixels of desk that can be scrolled into view above the first page. */
+  headroom: number
 }
 
 /** A point in a page's own points. It may lie outside the page. */

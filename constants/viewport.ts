@@ -7,6 +7,9 @@ export const FIT_MARGIN = 6
 /** Pixels that the last page can rise above the view's end, to clear the slider. */
 export const END_CLEARANCE = 150
 
+/** Pixels that the first page can sink while annotating, to clear the toolbar. */
+export const TOOLBAR_HEADROOM = 112
+
 export const MAX_ZOOM = 8
 
 /** Pages mounted beyond the visible ones. */

@@ -55,7 +55,7 @@ const placed = (scene: Scene, wanted: Position, slack: number): Scene => {
   const end =
     topIn(strip, last) + Math.max(0, sizeIn(strip, last).height - shown)
   const asked = viewTop({ ...scene, position: wanted })
-  const top = clamp(asked, -PAGE_GAP, end)
+  const top = clamp(asked, -PAGE_GAP - scene.headroom / wanted.zoom, end)
   const page = pageAt(strip, top)
   const unmoved = top === asked && page === wanted.page
   const offsetY = unmoved ? wanted.offsetY : top - topIn(strip, page)
@@ -143,6 +143,7 @@ export const sceneAt = (
   column: PageColumn,
   position: Position,
   view: Size,
+  headroom = 0,
 ): Scene => {
   const page = clamp(position.page, 0, column.pageCount - 1)
   const zoom =
@@ -151,5 +152,5 @@ export const sceneAt = (
       : fittedZoom(view, position.fitWidth)
   const wanted = { ...position, page, zoom }
   const strip = stripAround(column, page)
-  return placed({ position: wanted, strip, view }, wanted, 0)
+  return placed({ position: wanted, strip, view, headroom }, wanted, 0)
 }

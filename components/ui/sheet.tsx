@@ -88,6 +88,7 @@ export const Sheet = ({
         enablePanDownToClose
         enableDynamicSizing={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         animationConfigs={SLIDE}
         snapPoints={[Math.min(wanted + bottom, screen.height - top)]}
         topInset={top}

@@ -43,6 +43,7 @@ export interface ViewportSetup {
   start: Position
   /** A guess, so that the first render has pages. `resize` corrects it. */
   view: Size
+  headroom?: number
   /** Hears of every jump and stop, and twice a second in motion. */
   onPosition: (position: Position) => void
   /** Hears of the place that a jump has left. */
@@ -68,6 +69,7 @@ export interface ViewportControl {
   /** Fits the page under a point or, if it is fitted, zooms in on that point. */
   toggleZoom: (focus: Point) => void
   resize: (view: Size) => void
+  setHeadroom: (pixels: number) => void
   /** Follows the column's sizes. Returns the way to stop. */
   connect: () => () => void
 }
@@ -76,11 +78,12 @@ export const createViewportControl = ({
   column,
   start,
   view,
+  headroom,
   onPosition,
   onLeave,
 }: ViewportSetup): ViewportControl => {
   // On a phone the UI thread's scene and this copy are each briefly behind.
-  let known: LiveScene = { ...sceneAt(column, start, view), jump: 0 }
+  let known: LiveScene = { ...sceneAt(column, start, view, headroom), jump: 0 }
   let pace = AT_REST
   let stripMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
@@ -142,7 +145,10 @@ export const createViewportControl = ({
     clearTimeout(skimTimer)
     skimmed = null
     target = position
-    known = { ...sceneAt(column, position, size), jump: known.jump + 1 }
+    known = {
+      ...sceneAt(column, position, size, known.headroom),
+      jump: known.jump + 1,
+    }
     stripMiddle = known.position.page
     pace = { heading: 0, hurried }
     rig.animation.set(0)
@@ -208,6 +214,11 @@ export const createViewportControl = ({
       // A screen that is covered measures nothing in the browser.
       if (size.width * size.height === 0 || shallow(size, known.view)) return
       show(target ?? scene().position, false, size)
+    },
+    setHeadroom: (pixels) => {
+      if (pixels === known.headroom) return
+      known = { ...known, headroom: pixels }
+      goTo(scene().position)
     },
     connect: () => {
       connected = true
