@@ -46,7 +46,7 @@ const expectHitOn = async (page: Page, pageNumber: number) => {
     const [red] = (await sharp(await page.screenshot({ clip: hit })).stats())
       .channels
     expect(red.min).toBeLessThan(150)
-  }).toPass()
+  }).toPass({ timeout: 20_000 })
 }
 
 test('Search', async ({ page }) => {

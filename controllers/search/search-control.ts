@@ -16,7 +16,7 @@ import {
 import { patternFor } from '@/utils/search-pattern.helpers'
 
 const TYPING_PAUSE_MS = 200
-const REPORT_EVERY_MS = 120
+const REPORT_EVERY_MS = 200
 
 export interface SearchState {
   phase: 'idle' | 'searching' | 'done' | 'noText' | 'failed'

@@ -87,6 +87,7 @@ export const createScheduler = (host: EngineHost): Engine => {
     limit = host.workerLimit + (host.spareWorkers ?? 0)
     clearTimeout(spareTimer)
     spareTimer = setTimeout(() => {
+      if (queue.all().some(({ name }) => name === 'texts')) return allowSpares()
       limit = host.workerLimit
       planSoon()
     }, SPARES_STAY_MS)

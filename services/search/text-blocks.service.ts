@@ -9,7 +9,7 @@ import { succeed } from '@/utils/outcome.helpers'
 import { perOwner } from '@/utils/per-owner.helpers'
 import { createSharedWork } from '@/utils/shared-work.helpers'
 
-export const PAGES_IN_A_BLOCK = 32
+export const PAGES_IN_A_BLOCK = 64
 const PAGES_ON_A_SHELF = 1024
 const CHARACTERS_IN_MEMORY = 8_000_000
 /** Raise it with any change to extraction or folding, so that stored text is made again. */
