@@ -13,6 +13,7 @@ import {
   test as base,
   waitForSharp,
 } from '@/e2e/support'
+import { drawnStrokes } from '@/e2e/support/ink'
 import { addServer, fillServerForm, syncNow } from '@/e2e/support/sync'
 import { ACCOUNT, startWebDav, type WebDav } from '@/e2e/support/webdav-server'
 import { smallDocument } from '@/scripts/documents/small-document'
@@ -64,7 +65,7 @@ test('Annotated copy protection', async ({ page, dav }) => {
   await page.getByTestId('reader-annotate').tap()
   await page.getByTestId('tool-pen-1').waitFor()
   await penStroke(page, straightLine({ x: 120, y: 360 }, { x: 260, y: 420 }))
-  const strokes = page.getByTestId('ink-1').locator('path')
+  const strokes = drawnStrokes(page)
   await expect(strokes).toHaveCount(1)
   await closeDocument(page)
 

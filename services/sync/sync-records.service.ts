@@ -1,5 +1,6 @@
 import type { RemoteItem, SyncRun, SyncServer } from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
+import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   commit,
   select,
@@ -73,6 +74,8 @@ export const hasItem = async (id: string | null): Promise<boolean> =>
   (await select('SELECT 1 FROM remoteItems WHERE id = ?', id)).length > 0
 
 export const hasAnnotations = async (documentId: string): Promise<boolean> => {
+  // Strokes that still wait in their journal may be this document's.
+  if (!(await flushStrokes())) return true
   const found = await select(
     `SELECT 1 FROM strokes WHERE ownerId = ?
      UNION ALL SELECT 1 FROM markups WHERE documentId = ?
