@@ -1,3 +1,5 @@
+import type { ReadChunk } from '@/@types/http'
+
 export interface Credentials {
   username: string
   password: string
@@ -37,7 +39,10 @@ export interface Reply {
   header: (name: string) => string | null
   /** The body's size, or null where the reply does not tell it. */
   length: number | null
-  /** To be read once. It throws on a failure, and closes the reply as it ends. */
+  /**
+   * To be read once. A chunk is good only until the next is asked for. It throws
+   * on a failure, and closes the reply as it ends.
+   */
   chunks: AsyncIterable<Uint8Array>
   /** Why `chunks` threw, or null if it did not. */
   problem: () => NetworkProblem | null
@@ -62,6 +67,7 @@ export interface Transport {
       signal: AbortSignal
     },
   ) => Promise<FetchedResponse>
+  readerOf: (body: ReadableStream<Uint8Array>) => ReadChunk
   /** Whether a body that was cut off can end as if it were whole. */
   hidesCuts: boolean
   isOffline: () => Promise<boolean>

@@ -37,8 +37,8 @@ const openReply = (
   let problem: NetworkProblem | null = null
 
   // Reading starts at once, since a phone reports failures only from then on.
-  const reader = response.body?.getReader()
-  const firstRead = reader?.read()
+  const readNext = response.body && transport.readerOf(response.body)
+  const firstRead = readNext?.()
   firstRead?.catch(() => undefined)
 
   const checkSize = (bytes: number): void => {
@@ -51,12 +51,12 @@ const openReply = (
     try {
       checkSize(length ?? 0)
       let received = 0
-      for (let read = firstRead; read; read = reader?.read()) {
-        const { done, value } = await watch.waitFor(read)
-        if (done) break
-        received += value.length
+      for (let read = firstRead; read; read = readNext?.()) {
+        const chunk = await watch.waitFor(read)
+        if (!chunk) break
+        received += chunk.length
         checkSize(received)
-        if (value.length > 0) yield value
+        if (chunk.length > 0) yield chunk
       }
       if (transport.hidesCuts && received < (length ?? 0))
         throw new Error('The body is shorter than its length')

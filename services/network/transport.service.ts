@@ -14,6 +14,10 @@ export const transport: Transport = {
       // iOS would drop the password on every redirect, even within an origin.
       redirect: 'manual',
     }),
+  readerOf: (body) => {
+    const reader = body.getReader()
+    return async () => (await reader.read()).value ?? null
+  },
   // Android reports no failure that comes before the first read.
   hidesCuts: true,
   isOffline: async () => (await getNetworkStateAsync()).isConnected === false,

@@ -1,5 +1,7 @@
 import type { Transport } from '@/@types/network'
 
+const BUFFER_BYTES = 2 * 2 ** 20
+
 export const transport: Transport = {
   // A page may not read a redirect. The browser follows it, and drops the
   // password where the origin changes.
@@ -10,6 +12,17 @@ export const transport: Transport = {
       credentials: 'omit',
       referrerPolicy: 'no-referrer',
     }),
+  // One buffer serves every read. Spent ones would pile up until a collection.
+  readerOf: (body) => {
+    const reader = body.getReader({ mode: 'byob' })
+    let buffer = new ArrayBuffer(BUFFER_BYTES)
+    return async () => {
+      const { done, value } = await reader.read(new Uint8Array(buffer))
+      if (done) return null
+      buffer = value.buffer
+      return value
+    }
+  },
   hidesCuts: false,
   isOffline: async () => !navigator.onLine,
 }
