@@ -3,10 +3,13 @@ import fs from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 
+import { LANGUAGES } from '@/constants/languages'
+import english from '@/i18n/prompts/en.json'
 import { dependencies } from '@/package.json'
 
 const copy = fs.mkdtempSync(join(tmpdir(), 'prebuild-'))
 const read = (path) => fs.readFileSync(join(copy, path), 'utf8')
+const TAGS = LANGUAGES.map((code) => (code === 'zh' ? 'zh-Hans' : code))
 let manifest
 let plist
 
@@ -36,7 +39,7 @@ beforeAll(() => {
 afterAll(() => fs.rmSync(copy, { recursive: true }))
 
 const permissionsIn = (xml) =>
-  [...xml.matchAll(/<uses-permission [^>]*?permission\.(\w+)"[^>]*>/g)].map(
+  [...xml.matchAll(/<uses-permission\s[^>]*?permission\.(\w+)"[^>]*>/g)].map(
     ([tag, name]) => ({ name, isRemoved: tag.includes('node="remove"') }),
   )
 
@@ -59,9 +62,9 @@ describe('Android', () => {
     expect([...kept].sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
-      'CHANGE_NETWORK_STATE',
+      'CAMERA',
       'INTERNET',
-      'VIBRATE',
+      'RECEIVE_BOOT_COMPLETED',
       'WAKE_LOCK',
     ])
   })
@@ -76,6 +79,12 @@ describe('Android', () => {
     expect(manifest).toMatch(/configChanges="[^"]*orientation\|screenSize/)
   })
 
+  test("offers each language in the system's settings, and switches without restarting", () => {
+    const offered = read('android/app/src/main/res/xml/locales_config.xml')
+    for (const tag of TAGS) expect(offered).toContain(`"${tag}"`)
+    expect(manifest).toMatch(/configChanges="[^"]*locale/)
+  })
+
   test("can fetch and package react-native-pdf's libraries", () => {
     expect(read('android/build.gradle')).toContain('jitpack.io')
     expect(read('android/app/build.gradle')).toContain('libc++_shared.so')
@@ -83,11 +92,32 @@ describe('Android', () => {
 })
 
 describe('iOS', () => {
-  test('asks only for the local network, in its own words', () => {
-    expect(plist.match(/NS\w+UsageDescription/g)).toEqual([
+  test('asks only for the camera, the local network and chosen photos, in its own words', () => {
+    expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
+      'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ])
-    expect(plistValue('NSLocalNetworkUsageDescription')).toContain('PDFs')
+    for (const [key, prompt] of Object.entries(english.ios))
+      expect(plistValue(key)).toBe(`<string>${prompt}</string>`)
+  })
+
+  test.each(TAGS)('has each prompt in %s', (tag) => {
+    expect(plistValue('CFBundleLocalizations')).toContain(`>${tag}<`)
+    const prompts = [
+      ...read(
+        `ios/PdfReaderNotebook/Supporting/${tag}.lproj/InfoPlist.strings`,
+      ).matchAll(/^(\w+) = "([^"]+)";$/gm),
+    ]
+    expect(prompts.map(([, key]) => key)).toEqual(Object.keys(english.ios))
+    for (const [, key, prompt] of prompts)
+      expect(prompt === english.ios[key]).toBe(tag === 'en')
+  })
+
+  test('runs in the background only to fetch', () => {
+    expect(plistValue('UIBackgroundModes')).toBe(
+      '<array><string>fetch</string></array>',
+    )
   })
 
   // Any narrower key beside this one makes iOS ignore it.
