@@ -1,11 +1,12 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
+import type { Language } from '@/constants/languages'
 import { storeBacking } from '@/services/storage/key-value.service'
 
 export interface Preferences {
   /** Null follows the device. */
-  language: string | null
+  language: Language | null
   edgeTap: boolean
   stylusOnly: boolean
   usageData: boolean
