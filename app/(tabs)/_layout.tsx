@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/use-palette'
 const TABS = [
   { route: 'index', name: 'library', glyph: 'bookshelf' },
   { route: 'sync', name: 'sync', glyph: 'cloud-sync-outline' },
+  { route: 'settings', name: 'settings', glyph: 'cog-outline' },
 ] as const
 
 const TabsLayout = (): ReactElement => {

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, Pressable, View } from 'react-native'
+import { Switch } from 'react-native-paper'
+
+import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Label } from '@/components/ui/label'
+import { usePalette } from '@/hooks/use-palette'
+
+export const ROW =
+  'min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2'
+
+export type Setting = {
+  id: string
+  glyph: GlyphName
+  title: string
+  hint?: string
+  value?: string
+  /** A dot of this colour stands beside the value. */
+  colorHex?: string
+  busy?: boolean
+} & (
+  | { kind?: undefined }
+  | { kind: 'link' | 'action'; onPress: () => void }
+  | { kind: 'switch'; isOn: boolean; onPress: () => void }
+)
+
+export const SettingRow = ({ setting }: { setting: Setting }): ReactElement => {
+  const { id, glyph, title, hint, value, colorHex, busy, kind } = setting
+  const palette = usePalette()
+  const tone = kind === 'action' ? 'accent' : undefined
+  const content = (
+    <>
+      <Glyph name={glyph} tone={tone} />
+      <View className='flex-1'>
+        <Label tone={tone}>{title}</Label>
+        {hint !== undefined && (
+          <Label kind='caption' tone='muted'>
+            {hint}
+          </Label>
+        )}
+      </View>
+      {value !== undefined && (
+        <Label tone='muted' className='max-w-[50%] text-right'>
+          {value}
+        </Label>
+      )}
+      {colorHex !== undefined && (
+        <View
+          className='size-5 rounded-full border border-outline'
+          style={{ backgroundColor: colorHex }}
+        />
+      )}
+      {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
+      {kind === 'link' && <Glyph name='chevron-right' />}
+      {kind === 'switch' && (
+        // The whole row is the control, and this only shows its state.
+        <View aria-hidden pointerEvents='none'>
+          <Switch value={setting.isOn} />
+        </View>
+      )}
+    </>
+  )
+
+  const shared = { testID: `setting-${id}`, 'aria-busy': busy }
+  return kind === undefined ? (
+    <View accessible className={ROW} {...shared}>
+      {content}
+    </View>
+  ) : (
+    <Pressable
+      role={kind === 'switch' ? 'switch' : 'button'}
+      aria-checked={kind === 'switch' ? setting.isOn : undefined}
+      disabled={busy}
+      className={`${ROW} active:bg-sunken`}
+      onPress={setting.onPress}
+      {...shared}>
+      {content}
+    </Pressable>
+  )
+}
