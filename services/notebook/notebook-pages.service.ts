@@ -7,6 +7,7 @@ import {
   amendNotebook,
   findNotebook,
 } from '@/controllers/stores/notebooks.store'
+import { flushStrokes } from '@/services/ink/strokes.service'
 import { changeTidily } from '@/services/notebook/notebook-tidying.service'
 import {
   commit,
@@ -117,11 +118,12 @@ export const movePage = (
 
 /** Deletes a page with its ink and its photo. */
 export const deletePage = (notebookId: string, pageId: string): Promise<void> =>
-  changeTidily(notebookId, () =>
-    edit(
+  changeTidily(notebookId, async () => {
+    await flushStrokes()
+    await edit(
       notebookId,
       closeGap(notebookId, pageId),
       ['DELETE FROM notebookPages WHERE id = ?', pageId],
       ['DELETE FROM strokes WHERE ownerId = ?', pageId],
-    ),
-  )
+    )
+  })

@@ -2,6 +2,7 @@ import type { StoredPath } from '@/@types/files'
 import type { NotebookPage } from '@/@types/notebook'
 import { findNotebook } from '@/controllers/stores/notebooks.store'
 import { fileStore } from '@/services/files/file-store.service'
+import { flushStrokes } from '@/services/ink/strokes.service'
 import { commit, select } from '@/services/storage/database.service'
 import { recordTable } from '@/services/storage/key-value.service'
 
@@ -13,6 +14,8 @@ const turns = new Map<string, Promise<unknown>>()
 export const photoFolder = (id: string): StoredPath => `library/notebooks/${id}`
 
 const removeRemains = async (id: string): Promise<void> => {
+  await fileStore.remove(photoFolder(id))
+  await flushStrokes()
   await commit(
     [
       'DELETE FROM strokes WHERE ownerId IN (SELECT id FROM notebookPages WHERE notebookId = ?)',
@@ -20,7 +23,6 @@ const removeRemains = async (id: string): Promise<void> => {
     ],
     ['DELETE FROM notebookPages WHERE notebookId = ?', id],
   )
-  await fileStore.remove(photoFolder(id))
 }
 
 const removeUnusedPhotos = async (id: string): Promise<void> => {

@@ -8,6 +8,7 @@ import {
   saveNotebook,
 } from '@/controllers/stores/notebooks.store'
 import { fileStore } from '@/services/files/file-store.service'
+import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   pageRow,
   readPages,
@@ -84,6 +85,7 @@ export const duplicateNotebook = async (
   const copy = async (): Promise<void> => {
     const record = findNotebook(id)
     if (!record) return
+    if (!(await flushStrokes())) throw new Error('Some ink is not saved yet')
     const pages = await readPages(id)
     const copies: NotebookPage[] = []
     for (const page of pages) {

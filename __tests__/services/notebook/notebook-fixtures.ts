@@ -5,7 +5,7 @@ import { pathToFileURL } from 'node:url'
 
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { requireInNode } from '@/__tests__/stand-ins/node-side'
-import { writeStrokes } from '@/services/ink/strokes.service'
+import { saveEdit } from '@/services/ink/strokes.service'
 import { inkSheetOf } from '@/utils/notebook-page.helpers'
 
 export const sharp = requireInNode('sharp')
@@ -35,9 +35,9 @@ export const picked = async (name, image) => {
 
 /** Stores a level line that is 100 points long. */
 export const drawLine = (page, x, y, look = {}) =>
-  writeStrokes(
-    [],
-    [
+  saveEdit({
+    removed: [],
+    added: [
       {
         ...inkSheetOf(page),
         id: randomUUID(),
@@ -53,4 +53,4 @@ export const drawLine = (page, x, y, look = {}) =>
         ...look,
       },
     ],
-  )
+  })
