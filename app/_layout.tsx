@@ -4,13 +4,14 @@ import '@/i18n'
 import '@/components/reader/reader-screen'
 
 import { Stack } from 'expo-router'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 
 import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
 import { ResumeReading } from '@/components/resume-reading'
 import { SoleCopy } from '@/components/sole-copy'
 import { useScheduledSync } from '@/hooks/use-scheduled-sync'
+import { reportUsage } from '@/services/usage/usage-events.service'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen'
 
@@ -18,6 +19,7 @@ export const unstable_settings = { anchor: '(tabs)' }
 
 const RootLayout = (): ReactElement => {
   useScheduledSync()
+  useEffect(() => reportUsage(), [])
   return (
     <AppShell>
       <SoleCopy>

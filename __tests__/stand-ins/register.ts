@@ -32,4 +32,5 @@ afterEach(() =>
 )
 
 require('react-native-reanimated').setUpTests()
-require('@/i18n')
+// Loaded any sooner, it would open MMKV before a test can replace that.
+beforeAll(() => void require('@/i18n'))

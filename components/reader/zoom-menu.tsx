@@ -34,7 +34,11 @@ export const ZoomMenu = ({
   )
   if (!open) return button
   return (
-    <Menu visible anchor={button} onDismiss={() => setOpen(false)}>
+    <Menu
+      visible
+      overlayAccessibilityLabel={t('common.close')}
+      anchor={button}
+      onDismiss={() => setOpen(false)}>
       {CHOICES.map((choice) => (
         <Menu.Item
           key={choice}
