@@ -19,6 +19,7 @@ export const createPostingSink = (address: string): UsageSink => ({
       // A cookie would be an identifier.
       credentials: 'omit',
       referrerPolicy: 'no-referrer',
+      redirect: 'manual',
       signal: call.signal,
     })
       .catch(() => undefined)
