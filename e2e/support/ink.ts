@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 import sharp from 'sharp'
 
 import { type Stroke } from '@/@types/ink'
@@ -22,8 +22,8 @@ export const storedStrokes = async (page: Page, count: number) => {
 }
 
 /** Turns a page's points into screen places, as the page lies now. */
-export const placesOn = async (page: Page, pageNumber = 1, width = 612) => {
-  const box = (await page.getByTestId(`page-${pageNumber}`).boundingBox())!
+export const placesOn = async (within: Page | Locator, pageNumber = 1, width = 612) => {
+  const box = (await within.getByTestId(`page-${pageNumber}`).boundingBox())!
   const zoom = box.width / width
   return (x: number, y: number) => ({
     x: box.x + x * zoom,

@@ -18,10 +18,12 @@ import { commit, select } from '@/services/storage/database.service'
 jest.mock('@shopify/react-native-skia', () =>
   require('@/__tests__/stand-ins/skia').skiaPackage(),
 )
-jest.mock(
-  'react-native-reanimated/src/platformFunctions/setGestureState',
-  () => ({ setGestureState: () => {} }),
-)
+// Under Jest it does nothing but warn.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  setGestureState: () => {},
+}))
 
 // The view is as wide as the page, so at zoom 1 its pixels are the page's points.
 const PAGE = { width: 600, height: 800 }
