@@ -12,8 +12,7 @@ export const HIGHLIGHTER_OPACITY = 0.35
 export const THICKNESS_MM = { least: 0.1, most: 10, step: 0.1 }
 export const MOST_SWATCHES = 12
 
-/** For each page, while its pane stays open. */
-export const UNDO_STEPS = 100
+export const UNDO_STEPS = { forPage: 100, inAll: 2000 }
 
 /** In pixels. */
 export const RULER_WIDTH = 72

@@ -24,6 +24,7 @@ export const useInkInput: InkInput = (pane, pointers, annotating) => {
     const heedBarrel = (event: PointerEvent): void => {
       const pressed = event.button === BARREL && event.buttons & BARREL
       if (event.pointerType === 'pen' && pressed) {
+        frame = element.getBoundingClientRect()
         pointers.release(true)
         togglePalette(pane, contactOf(event))
       }
@@ -31,14 +32,12 @@ export const useInkInput: InkInput = (pane, pointers, annotating) => {
     const onDown = (event: PointerEvent): void => {
       frame = element.getBoundingClientRect()
       if (event.button === TIP) pointers.down(contactOf(event), event.isPrimary)
-      heedBarrel(event)
     }
     const onMove = (event: PointerEvent): void => {
       const samples = event.getCoalescedEvents?.() ?? []
       for (const sample of samples.length > 0 ? samples : [event]) {
         pointers.move(contactOf(sample))
       }
-      if (element.contains(event.target as Node)) heedBarrel(event)
     }
     const onUp = (event: PointerEvent): void => pointers.up(contactOf(event))
     const onCancel = (event: PointerEvent): void =>
@@ -51,7 +50,10 @@ export const useInkInput: InkInput = (pane, pointers, annotating) => {
     window.addEventListener('pointermove', onMove, options)
     window.addEventListener('pointerup', onUp, options)
     window.addEventListener('pointercancel', onCancel, options)
-    element.parentElement?.addEventListener('contextmenu', onMenu, options)
+    const withControls = element.parentElement as HTMLElement
+    withControls.addEventListener('pointerdown', heedBarrel, options)
+    withControls.addEventListener('pointermove', heedBarrel, options)
+    withControls.addEventListener('contextmenu', onMenu, options)
     return () => listening.abort()
   }, [pane, pointers, annotating])
   return undefined

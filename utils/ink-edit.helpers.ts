@@ -40,9 +40,11 @@ export const withEdit = (history: InkHistory, edit: InkEdit): InkHistory => {
   const sheet = edit.removed[0] ?? edit.added[0]
   const undo = [...history.undo, reversed(edit)]
   const own = undo.filter((step) => touches(step, sheet))
-  const expired = own.slice(0, -UNDO_STEPS)
+  const expired = own.slice(0, -UNDO_STEPS.forPage)
   return {
-    undo: undo.filter((step) => !expired.includes(step)),
+    undo: undo
+      .filter((step) => !expired.includes(step))
+      .slice(-UNDO_STEPS.inAll),
     redo: history.redo.filter((step) => !touches(step, sheet)),
   }
 }

@@ -24,7 +24,7 @@ const StepButton = ({
   const { t } = useTranslation()
   // Both an edit and a scroll can change the answer.
   const possible = (): boolean => stepInView(pane, way) !== undefined
-  useStore(pane.state, possible)
+  useInkStore(possible)
   const enabled = useStore(pane.control.sight, possible)
   return (
     <GlyphButton

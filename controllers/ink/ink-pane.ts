@@ -3,7 +3,11 @@ import { createStore, type StoreApi } from 'zustand'
 
 import type { Point, Rect } from '@/@types/geometry'
 import type { InkEdit, InkPage, InkSheet, Ruler, Trace } from '@/@types/ink'
-import { changeInk, strokesOn } from '@/controllers/stores/ink.store'
+import {
+  changeInk,
+  strokesOn,
+  useInkStore,
+} from '@/controllers/stores/ink.store'
 import type { Sight } from '@/controllers/viewport/sight.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import {
@@ -30,7 +34,6 @@ export interface Selection {
 export type TraceStore = StoreApi<Trace | null>
 
 export interface InkPaneState {
-  history: InkHistory
   /** What the eraser has done since it came down: shown, and not yet saved. */
   draft: InkEdit | null
   selection: Selection | null
@@ -60,7 +63,6 @@ export const createTraceStore = (): TraceStore =>
 export const createInkPane = (setup: InkPaneSetup): InkPane => ({
   ...setup,
   state: createStore<InkPaneState>(() => ({
-    history: { undo: [], redo: [] },
     draft: null,
     selection: null,
     trails: [],
@@ -91,20 +93,21 @@ export const inkInReach = ({ control, sheetOf }: InkPane): InkPage[] => {
 
 const make = (pane: InkPane, edit: InkEdit, history: InkHistory): void => {
   void changeInk(edit).then((saved) => saved && pane.onEdited())
-  pane.state.setState({ history, draft: null, selection: null })
+  useInkStore.setState({ history })
+  pane.state.setState({ draft: null, selection: null })
 }
 
 export const editInk = (pane: InkPane, edit: InkEdit): void => {
   if (edit.removed.length + edit.added.length === 0) return
-  make(pane, edit, withEdit(pane.state.getState().history, edit))
+  make(pane, edit, withEdit(useInkStore.getState().history, edit))
 }
 
 export const stepInView = (
-  { state, control, sheetOf }: InkPane,
+  { control, sheetOf }: InkPane,
   way: UndoWay,
 ): InkEdit | undefined =>
   nextStep(
-    state.getState().history,
+    useInkStore.getState().history,
     way,
     control.sight
       .getState()
@@ -114,7 +117,7 @@ export const stepInView = (
 export const takeStep = (pane: InkPane, way: UndoWay): void => {
   const step = stepInView(pane, way)
   if (step)
-    make(pane, step, afterStep(pane.state.getState().history, way, step))
+    make(pane, step, afterStep(useInkStore.getState().history, way, step))
 }
 
 export const togglePalette = ({ state }: InkPane, at: Point): void =>

@@ -4,16 +4,24 @@ import type { InkEdit, InkSheet, Stroke } from '@/@types/ink'
 import { i18next } from '@/i18n'
 import { readStrokes, saveEdit } from '@/services/ink/strokes.service'
 import { tellProblem } from '@/services/notice.service'
-import { edited, sheetKey, touches } from '@/utils/ink-edit.helpers'
+import {
+  edited,
+  type InkHistory,
+  sheetKey,
+  touches,
+} from '@/utils/ink-edit.helpers'
 
 interface Ink {
   /** The strokes of the sheets that are shown somewhere, by `sheetKey`. */
   sheets: Record<string, Stroke[] | undefined>
+  /** It outlasts a pane, which a new page, a split or another tab replaces. */
+  history: InkHistory
   saveFailed: boolean
 }
 
 export const useInkStore = create<Ink>(() => ({
   sheets: {},
+  history: { undo: [], redo: [] },
   saveFailed: false,
 }))
 

@@ -22,7 +22,11 @@ export const storedStrokes = async (page: Page, count: number) => {
 }
 
 /** Turns a page's points into screen places, as the page lies now. */
-export const placesOn = async (within: Page | Locator, pageNumber = 1, width = 612) => {
+export const placesOn = async (
+  within: Page | Locator,
+  pageNumber = 1,
+  width = 612,
+) => {
   const box = (await within.getByTestId(`page-${pageNumber}`).boundingBox())!
   const zoom = box.width / width
   return (x: number, y: number) => ({
