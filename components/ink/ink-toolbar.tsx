@@ -45,7 +45,6 @@ export const InkToolbar = memo(function InkToolbar({
   const stylusOnly = usePreferences((settings) => settings.stylusOnly)
   const rulerShown = useStore(pane.state, (state) => state.rulerShown)
   const saveFailed = useInkStore((ink) => ink.saveFailed)
-  // The first page's top cannot be scrolled out from under the tools.
   const [folded, setFolded] = useState(false)
   if (folded && !saveFailed) {
     return (
