@@ -28,7 +28,10 @@ export const eraseAnnotations = async (documentId: string): Promise<void> => {
   )
 }
 
-/** The rows never leave SQLite, however many there are. */
+/**
+ * The rows never leave SQLite, however many there are. Their new ids are random
+ * from the first digit, since strokes are drawn in batches that start by it.
+ */
 export const copyAnnotations = async (
   fromId: string,
   toId: string,
@@ -43,9 +46,8 @@ export const copyAnnotations = async (
     )
     return [
       `INSERT INTO ${table} (id, ${owner}, ${columns})
-       SELECT ? || rowid, ?, ${columns} FROM ${table}
+       SELECT lower(hex(randomblob(16))), ?, ${columns} FROM ${table}
        WHERE ${owner} = ? ORDER BY rowid`,
-      `${toId}-`,
       toId,
       fromId,
     ]

@@ -126,6 +126,19 @@ test('a duplicate has its own file and annotations, and no tie to a server', asy
   expect(await annotations()).toEqual({ [copy.id]: rows })
 })
 
+test('copied strokes get ids that spread over the batches they are drawn in', async () => {
+  const { id } = await addAnnotated('Manual')
+  const [row] = await select('SELECT * FROM strokes')
+  for (let n = 0; n < 50; n++)
+    await commit(upsert('strokes', { ...row, id: n }))
+  await duplicateItem(itemOf('Manual'), [])
+  const starts = await select(
+    'SELECT DISTINCT substr(id, 1, 2) FROM strokes WHERE ownerId != ?',
+    id,
+  )
+  expect(starts.length).toBeGreaterThan(10)
+})
+
 test('a stroke whose save failed is still duplicated, and deleted', async () => {
   const { id } = await addAnnotated('Manual')
   const failToSave = async (strokeId) => {
