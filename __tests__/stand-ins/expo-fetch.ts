@@ -4,6 +4,7 @@
 import { Buffer } from 'node:buffer'
 import { EventEmitter } from 'node:events'
 import http from 'node:http'
+import { URL } from 'node:url'
 import { createGunzip } from 'node:zlib'
 
 import { network } from './expo-network'
@@ -62,7 +63,7 @@ class NativeRequest {
       if (!network.isConnected) throw new Error('Network is unreachable')
       const options = { method, headers: Object.fromEntries(headers) }
       this.call = http.request(url, options, (head) => {
-        Object.assign(this.response.native, { head, url })
+        Object.assign(this.response.native, { head, url: new URL(url).href })
         head.on('end', () => (this.call = null))
         pump(this.response, head)
         resolve()

@@ -14,6 +14,14 @@ describe("with expo/fetch and React Native's polyfills", () => {
     expect(new AbortController().signal.throwIfAborted).toBeUndefined()
   })
 
+  test('a host with letters beyond ASCII answers from its own origin', async () => {
+    const served = await serve((_, response) => response.end())
+    const url = served.replace('127.0.0.1', '１２７.０.０.１')
+    const { value: reply } = await sendRequest({ url })
+    reply.close()
+    expect(new URL(reply.url).origin).toBe(new URL(url).origin)
+  })
+
   test.each(['/again', 'file:///library/own.pdf'])(
     'refuses to be redirected to %s',
     async (Location) => {
