@@ -1,7 +1,7 @@
 import type { Point } from '@/@types/geometry'
 import type { Destination, PageLink } from '@/@types/navigation'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
-import { clamp } from '@/utils/number.helpers'
+import { distanceTo, leastBy } from '@/utils/nearness.helpers'
 import { topOfPage } from '@/utils/scene-moves.helpers'
 
 /** Points left above and before a destination, which is often a text's baseline. */
@@ -28,17 +28,12 @@ export const positionFor = (
 /** The nearest link within `reach` of a point, since a finger is wider than a line. */
 export const linkNear = (
   links: PageLink[],
-  { x, y }: Point,
+  point: Point,
   reach: number,
 ): PageLink | undefined => {
-  const distanceTo = ({ box }: PageLink): number =>
-    Math.hypot(
-      x - clamp(x, box.x, box.x + box.width),
-      y - clamp(y, box.y, box.y + box.height),
-    )
-  return links
-    .filter((link) => distanceTo(link) <= reach)
-    .sort((one, other) => distanceTo(one) - distanceTo(other))[0]
+  const distanceOf = ({ box }: PageLink): number => distanceTo(box, point)
+  const near = links.filter((link) => distanceOf(link) <= reach)
+  return leastBy(near, distanceOf)
 }
 
 /** An address as it is shown and opened, or null unless it is http, https or mailto. */

@@ -18,16 +18,19 @@ export const centreOf = ({ x, y, width, height }: Rect): Point => ({
   y: y + height / 2,
 })
 
-export const boundsOf = (boxes: Rect[]): Rect => {
-  const x = Math.min(...boxes.map((box) => box.x))
-  const y = Math.min(...boxes.map((box) => box.y))
+export const enclose = (a: Rect, b: Rect): Rect => {
+  const x = Math.min(a.x, b.x)
+  const y = Math.min(a.y, b.y)
   return {
     x,
     y,
-    width: Math.max(...boxes.map((box) => box.x + box.width)) - x,
-    height: Math.max(...boxes.map((box) => box.y + box.height)) - y,
+    width: Math.max(a.x + a.width, b.x + b.width) - x,
+    height: Math.max(a.y + a.height, b.y + b.height) - y,
   }
 }
+
+/** Of one box or more. */
+export const boundsOf = (boxes: Rect[]): Rect => boxes.reduce(enclose)
 
 /** How far a point lies outside a box, on each axis. */
 export const gapTo = (box: Rect, { x, y }: Point): Point => ({

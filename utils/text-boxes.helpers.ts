@@ -1,20 +1,11 @@
 import type { Rect } from '@/@types/geometry'
 import type { PageGlyphs } from '@/@types/page-text'
+import { enclose } from '@/utils/nearness.helpers'
+import { glyphBox } from '@/utils/text-lines.helpers'
 
 /** Both are shares of a line's thickness. */
 const LEAST_OVERLAP = 0.4
 const WIDEST_GAP = 2
-
-const enclose = (a: Rect, b: Rect): Rect => {
-  const x = Math.min(a.x, b.x)
-  const y = Math.min(a.y, b.y)
-  return {
-    x,
-    y,
-    width: Math.max(a.x + a.width, b.x + b.width) - x,
-    height: Math.max(a.y + a.height, b.y + b.height) - y,
-  }
-}
 
 /** Lines run across, or down on a turned page and in vertical writing. */
 const continues = (line: Rect, glyph: Rect): boolean => {
@@ -30,15 +21,18 @@ const continues = (line: Rect, glyph: Rect): boolean => {
 
 /** Covers `text.slice(start, end)` with one box for each line, in reading order. */
 export const lineBoxes = (
-  { text, boxes }: PageGlyphs,
+  glyphs: PageGlyphs,
   start: number,
   end: number,
 ): Rect[] => {
   const lines: Rect[] = []
-  for (let at = Math.max(start, 0); at < Math.min(end, text.length); at++) {
-    const [x, y, width, height] = boxes.slice(at * 4, at * 4 + 4)
-    if (width === 0 || height === 0) continue
-    const glyph = { x, y, width, height }
+  for (
+    let at = Math.max(start, 0);
+    at < Math.min(end, glyphs.text.length);
+    at++
+  ) {
+    const glyph = glyphBox(glyphs, at)
+    if (glyph.width === 0 || glyph.height === 0) continue
     const line = lines.at(-1)
     if (line && continues(line, glyph))
       lines[lines.length - 1] = enclose(line, glyph)
