@@ -7,7 +7,8 @@ import type {
   StoredPath,
 } from '@/@types/files'
 import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
-import { childPath, writeWhole } from '@/utils/stored-file.helpers'
+import { writeWhole } from '@/services/files/write-whole.service'
+import { childPath } from '@/utils/stored-file.helpers'
 
 const NEARLY_FULL_BYTES = 64 * 2 ** 20
 

@@ -14,7 +14,8 @@ import {
   nullIfMissing,
   writtenFile,
 } from '@/services/files/opfs.service'
-import { childPath, writeWhole } from '@/utils/stored-file.helpers'
+import { writeWhole } from '@/services/files/write-whole.service'
+import { childPath } from '@/utils/stored-file.helpers'
 
 const remove = async (path: StoredPath): Promise<void> => {
   await locate(path)
