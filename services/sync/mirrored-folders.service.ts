@@ -7,7 +7,8 @@ import {
 const mirrorFolder = (parentId: string | null, remoteName: string): string => {
   const name = remoteName.normalize('NFC')
   // An id made from the server's name finds the folder again after a rename or a move.
-  const id = `${parentId ?? ''}/${encodeURIComponent(name)}`
+  // It holds no `%`, since the router decodes a parameter twice.
+  const id = `${parentId ?? ''}/${encodeURIComponent(name).replaceAll('%', '=')}`
   const folder =
     findFolder(id) ??
     Object.values(useFoldersStore.getState()).find(

@@ -1,5 +1,6 @@
 import type { RemoteItem, SyncRun, SyncServer } from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
+import { useOpenMark } from '@/controllers/stores/marks.store'
 import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   commit,
@@ -74,6 +75,8 @@ export const hasItem = async (id: string | null): Promise<boolean> =>
   (await select('SELECT 1 FROM remoteItems WHERE id = ?', id)).length > 0
 
 export const hasAnnotations = async (documentId: string): Promise<boolean> => {
+  // A note that is being typed has no row yet.
+  if (useOpenMark.getState().open?.mark.documentId === documentId) return true
   // Strokes that still wait in their journal may be this document's.
   if (!(await flushStrokes())) return true
   const found = await select(

@@ -14,6 +14,7 @@ import {
   createFolder,
   removeFolder,
 } from '@/controllers/stores/folders.store'
+import { useOpenMark } from '@/controllers/stores/marks.store'
 import { removeServer } from '@/services/sync/servers.service'
 import { stopSync } from '@/services/sync/sync.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
@@ -118,6 +119,13 @@ describe('an annotated copy', () => {
     put('/Pump.pdf', edition('second'))
     await sync()
     spy.mockRestore()
+    expect(library()).toEqual(BOTH)
+  })
+
+  test('whose first note is still being typed is kept', async () => {
+    useOpenMark.setState({ open: { mark: { documentId: titled('Pump').id } } })
+    put('/Pump.pdf', edition('second'))
+    await sync()
     expect(library()).toEqual(BOTH)
   })
 
