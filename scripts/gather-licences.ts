@@ -73,6 +73,8 @@ const shippedPackages = (): string[] => {
     for (const name of Object.keys(manifestIn(folder).dependencies ?? {}))
       if (!BUILD_TOOLS.some((tool) => tool.test(name)))
         folders.add(findPackage(name, folder))
+  // Of this build tool, only the module loader ships.
+  folders.add(findPackage('@expo/cli', findPackage('expo', resolve('.'))))
   return [...folders].slice(1)
 }
 
