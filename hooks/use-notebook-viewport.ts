@@ -3,6 +3,7 @@ import { useLayoutEffect, useMemo } from 'react'
 import type { NotebookPage } from '@/@types/notebook'
 import type { Tab } from '@/@types/pane'
 import type { PageColumn } from '@/@types/viewport'
+import { reviseHistory } from '@/controllers/stores/history.store'
 import { useNotebookPagesStore } from '@/controllers/stores/notebook-pages.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useViewportControl } from '@/hooks/use-viewport-control'
@@ -37,13 +38,17 @@ export const useNotebookViewport = ({
   useLayoutEffect(() => {
     // The viewport before this one has just saved its place in the old order.
     rememberTabPosition(tab, control.scene().position)
-    return useNotebookPagesStore.subscribe((lists) => {
+    return useNotebookPagesStore.subscribe((lists, earlier) => {
+      const before = earlier[tab.itemId]?.pages ?? pages
       const after = lists[tab.itemId]?.pages
       if (!after?.length || after === pages) return
       const { position } = control.scene()
       rememberTabPosition(
         tab,
         positionAfterEdit(position, pages, after, active),
+      )
+      reviseHistory(tab.id, (left) =>
+        positionAfterEdit(left, before, after, false),
       )
     })
   }, [tab, active, pages, control])

@@ -4,7 +4,9 @@ import type { NotebookPage } from '@/@types/notebook'
 import type { Position } from '@/@types/viewport'
 import { POINTS_PER_MM } from '@/constants/ink'
 import { PHOTO_LIMITS } from '@/constants/notebook'
+import { enclose } from '@/utils/nearness.helpers'
 import { topOfPage } from '@/utils/scene-moves.helpers'
+import { boxAround, cornersOf } from '@/utils/stroke-geometry.helpers'
 import { isRuling } from '@/utils/template-marks.helpers'
 
 /** Sheets of paper that the tallest photo page is as long as. */
@@ -51,28 +53,11 @@ export const positionAfterEdit = (
   const known = new Set(before.map(({ id }) => id))
   const added = after.findIndex(({ id }) => !known.has(id))
   if (showsNewPages && added >= 0) return topOfPage(position, added)
-  const page = after.findIndex(({ id }) => id === before[position.page].id)
+  const page = after.findIndex(({ id }) => id === before[position.page]?.id)
   return page >= 0
     ? { ...position, page }
     : topOfPage(position, Math.min(position.page, after.length - 1))
 }
-
-const spanning = (boxes: Rect[], margin = 0): Rect => {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity]
-  for (const { x, y, width, height } of boxes) {
-    left = Math.min(left, x - margin)
-    top = Math.min(top, y - margin)
-    right = Math.max(right, x + width + margin)
-    bottom = Math.max(bottom, y + height + margin)
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top }
-}
-
-const boxOfLine = ({ points, widthMm }: Line): Rect =>
-  spanning(
-    points.map(({ x, y }) => ({ x, y, width: 0, height: 0 })),
-    widthMm * POINTS_PER_MM,
-  )
 
 /**
  * The part of a page that a PDF shows: the paper and any ink beyond its edges.
@@ -85,6 +70,9 @@ export const sharedArea = (
 ): Rect => {
   const paper = wholeOf(page)
   if (lines.length === 0) return paper
-  const ink = spanning(lines.map(boxOfLine), endless ? CROP_MARGIN : 0)
-  return endless && isRuling(page.template) ? ink : spanning([paper, ink])
+  const corners = lines.flatMap(({ points, widthMm }) =>
+    cornersOf(boxAround(points, widthMm * POINTS_PER_MM)),
+  )
+  const ink = boxAround(corners, endless ? CROP_MARGIN : 0)
+  return endless && isRuling(page.template) ? ink : enclose(paper, ink)
 }

@@ -38,5 +38,18 @@ export const stepHistory = (
   return there
 }
 
+/** Keeps each position with its page when a notebook's pages change their order. */
+export const reviseHistory = (
+  tabId: string,
+  revise: (position: Position) => Position,
+): void => {
+  const trail = useHistoryStore.getState()[tabId]
+  if (!trail) return
+  const { back, forward } = trail
+  useHistoryStore.setState({
+    [tabId]: { back: back.map(revise), forward: forward.map(revise) },
+  })
+}
+
 export const forgetHistory = (tabId: string): void =>
   useHistoryStore.setState(({ [tabId]: _gone, ...rest }) => rest, true)
