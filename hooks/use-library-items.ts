@@ -49,7 +49,11 @@ export const useLibraryItems = (
   const documents = useWhileFocused(useDocumentsStore)
   const notebooks = useWhileFocused(useNotebooksStore)
   useEffect(() => {
-    void sweepLooseFiles().then(sweepNotebooks).then(sweepSharedCopies)
+    // What cannot be swept now waits for the next start.
+    sweepLooseFiles()
+      .then(sweepNotebooks)
+      .then(sweepSharedCopies)
+      .catch(() => {})
   }, [])
 
   const folderId = placeOf(folders, openedId)
