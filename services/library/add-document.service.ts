@@ -19,8 +19,8 @@ import { receiveFile } from '@/services/library/receive-file.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
 /**
- * Has the engine open a received file, and discards a damaged one. A failure of
- * the engine says nothing about the file, which passes with its pages unknown.
+ * Has the engine open a received file. A failure of the engine says nothing
+ * about the file, which passes with its pages unknown.
  */
 export const checkFile = async (
   file: DocumentFile,
@@ -28,7 +28,6 @@ export const checkFile = async (
   const facts = await inspectFile(file.fileUri)
   if (facts.ok) return succeed({ ...file, ...facts.value })
   if (facts.problem === 'engineFailed') return succeed(file)
-  await discardLooseFile(file.fileUri)
   return refuse(facts.problem)
 }
 
@@ -69,8 +68,8 @@ export const addDocument = async (
   const received = await receiveFile(source, transfer)
   if (!received.ok) return received
   const checked = await checkFile(received.value)
-  if (!checked.ok) return checked
-  if (!transfer.signal.aborted) return recordDocument(checked.value, details)
-  await discardLooseFile(checked.value.fileUri)
-  return refuse('cancelled')
+  if (checked.ok && !transfer.signal.aborted)
+    return recordDocument(checked.value, details)
+  await discardLooseFile(received.value.fileUri)
+  return checked.ok ? refuse('cancelled') : checked
 }
