@@ -1,6 +1,7 @@
 import type { Point } from '@/@types/geometry'
 import type { InkPoint, Line } from '@/@types/ink'
 import type { Scene } from '@/@types/viewport'
+import { centreOf } from '@/utils/nearness.helpers'
 import { clamp } from '@/utils/number.helpers'
 import { lastIn, pageAt, sizeIn, topIn } from '@/utils/page-strip.helpers'
 import { pageBox } from '@/utils/scene.helpers'
@@ -41,10 +42,7 @@ export const pageOffset = (
   y: topIn(strip, from) - topIn(strip, to),
 })
 
-const middleOf = (line: Line): Point => {
-  const { x, y, width, height } = boxOfLines([line])
-  return { x: x + width / 2, y: y + height / 2 }
-}
+const middleOf = (line: Line): Point => centreOf(boxOfLines([line]))
 
 /**
  * Limits a move so that no line's middle leaves the column of pages, or goes

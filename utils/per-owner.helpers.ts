@@ -1,11 +1,10 @@
 /** One value for each owner, made on first use and collected together with the owner. */
-export const perOwner = <Value>(
-  create: () => Value,
-): ((owner: object) => Value) => {
-  const values = new WeakMap<object, Value>()
+export const perOwner = <Value, Owner extends object = object>(
+  create: (owner: Owner) => Value,
+): ((owner: Owner) => Value) => {
+  const values = new WeakMap<Owner, Value>()
   return (owner) => {
-    const value = values.get(owner) ?? create()
-    values.set(owner, value)
-    return value
+    if (!values.has(owner)) values.set(owner, create(owner))
+    return values.get(owner) as Value
   }
 }

@@ -5,9 +5,9 @@ import type {
   Quad,
   Side,
   TextLine,
-  TextRange,
   TextSelection,
 } from '@/@types/markup'
+import type { TextRange } from '@/@types/page-text'
 import { centreOf, distanceTo, gapTo, leastBy } from '@/utils/nearness.helpers'
 import { lineBoxes } from '@/utils/text-boxes.helpers'
 import { glyphBox, inkedIn } from '@/utils/text-lines.helpers'

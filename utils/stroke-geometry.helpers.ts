@@ -1,6 +1,7 @@
 import type { Point, Rect } from '@/@types/geometry'
 import type { InkPoint, Line } from '@/@types/ink'
 import { POINTS_PER_MM } from '@/constants/ink'
+import { perOwner } from '@/utils/per-owner.helpers'
 
 export const hundredths = (value: number): number =>
   Math.round(value * 100) / 100
@@ -34,13 +35,7 @@ export const halfWidth = ({ widthMm }: Pick<Line, 'widthMm'>): number =>
 /** Works something out once for each line, and forgets it with the line. */
 export const onceForLine = <Value>(
   make: (line: Line) => Value,
-): ((line: Line) => Value) => {
-  const made = new WeakMap<Line, Value>()
-  return (line) => {
-    if (!made.has(line)) made.set(line, make(line))
-    return made.get(line) as Value
-  }
-}
+): ((line: Line) => Value) => perOwner(make)
 
 // Full pressure makes a line half as wide again.
 const boxOf = onceForLine((line) =>

@@ -1,6 +1,6 @@
 import type { Rect } from '@/@types/geometry'
-import type { LinedText, Side, TextLine, TextRange } from '@/@types/markup'
-import type { PageGlyphs } from '@/@types/page-text'
+import type { LinedText, Side, TextLine } from '@/@types/markup'
+import type { PageGlyphs, TextRange } from '@/@types/page-text'
 import { boundsOf, centreOf } from '@/utils/nearness.helpers'
 
 /** A soft hyphen ends its line with no line break after it. */

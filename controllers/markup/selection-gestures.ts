@@ -3,7 +3,7 @@ import { makeMutable } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
-import type { TextRange } from '@/@types/markup'
+import type { TextRange } from '@/@types/page-text'
 import type { Selector } from '@/controllers/markup/selector'
 import type { Rig } from '@/controllers/viewport/motion'
 import { pointUnder } from '@/utils/scene.helpers'
