@@ -1,11 +1,10 @@
 import { parse } from 'content-disposition'
 
 import { decodePercents } from '@/utils/address.helpers'
+import { hasPdfEnding } from '@/utils/pdf-file.helpers'
 
 const lastPart = (path: string): string =>
   path.split(/[/\\]/).filter(Boolean).pop()?.trim() ?? ''
-
-export const hasPdfEnding = (name: string): boolean => /\.pdf$/i.test(name)
 
 /** Servers also put UTF-8 in a plain `filename`, as raw bytes or as escapes. */
 const asUtf8 = (name: string): string => {

@@ -6,6 +6,8 @@ export const PDF_HEADER_SPAN = 1024 + PDF_MARK.length
 export const hasPdfHeader = (start: Uint8Array): boolean =>
   String.fromCharCode(...start.subarray(0, PDF_HEADER_SPAN)).includes(PDF_MARK)
 
+export const hasPdfEnding = (name: string): boolean => /\.pdf$/i.test(name)
+
 /**
  * The name on one line and without `.pdf`, unless nothing else is there. Accents
  * are composed as a keyboard types them, where Apple's file systems split them.

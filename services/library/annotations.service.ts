@@ -1,3 +1,4 @@
+import { useOpenMark } from '@/controllers/stores/marks.store'
 import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   commit,
@@ -16,6 +17,21 @@ const TABLES = Object.entries({
 const storeWaitingStrokes = async (): Promise<void> => {
   if (!(await flushStrokes()))
     throw new Error('Some strokes are not stored yet')
+}
+
+export const hasAnnotations = async (documentId: string): Promise<boolean> => {
+  // A note that is being typed has no row yet.
+  if (useOpenMark.getState().open?.mark.documentId === documentId) return true
+  // Strokes that still wait in their journal may be this document's.
+  if (!(await flushStrokes())) return true
+  const queries = TABLES.map(
+    ([table, owner]) => `SELECT 1 FROM ${table} WHERE ${owner} = ?`,
+  )
+  const found = await select(
+    `${queries.join(' UNION ALL ')} LIMIT 1`,
+    ...queries.map(() => documentId),
+  )
+  return found.length > 0
 }
 
 export const eraseAnnotations = async (documentId: string): Promise<void> => {

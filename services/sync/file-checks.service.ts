@@ -1,11 +1,10 @@
 import { Buffer } from 'buffer'
 
 import type { DocumentFile } from '@/@types/library'
-import type { Outcome } from '@/@types/outcome'
-import { inspectFile } from '@/services/documents/inspect-file.service'
 import { engineHost } from '@/services/engine/engine-host.service'
 import { fileStore } from '@/services/files/file-store.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { checkFile } from '@/services/library/add-document.service'
+import { succeed } from '@/utils/outcome.helpers'
 
 const PIECE_BYTES = 2 ** 20
 /** Some programs pad a file after its end mark. */
@@ -41,31 +40,23 @@ export const hasEndMark = async (file: DocumentFile): Promise<boolean> => {
 }
 
 let isEngineUp = false
-const awaitingEngine = new Set<(nothing: null) => void>()
+const awaitingEngine = new Set<() => void>()
 
 engineHost.watch((isUp) => {
   isEngineUp = isUp
-  if (!isUp) awaitingEngine.forEach((giveUp) => giveUp(null))
+  if (!isUp) awaitingEngine.forEach((pass) => pass())
 })
 
 /**
  * Has the engine open a file, unless it is down or goes down, as in the
  * background. The file then passes with its pages unknown.
  */
-export const inspectIfAble = async (
-  file: DocumentFile,
-): Promise<Outcome<DocumentFile, 'damaged' | 'tooLarge'>> => {
-  if (!isEngineUp) return succeed(file)
-  const facts = await new Promise<Awaited<
-    ReturnType<typeof inspectFile>
-  > | null>((resolve, reject) => {
-    awaitingEngine.add(resolve)
-    void inspectFile(file.fileUri)
+export const inspectIfAble: typeof checkFile = (file) =>
+  new Promise((resolve, reject) => {
+    const pass = (): void => resolve(succeed(file))
+    if (!isEngineUp) return pass()
+    awaitingEngine.add(pass)
+    void checkFile(file)
       .then(resolve, reject)
-      .finally(() => awaitingEngine.delete(resolve))
+      .finally(() => awaitingEngine.delete(pass))
   })
-  if (facts?.ok) return succeed({ ...file, ...facts.value })
-  return !facts || facts.problem === 'engineFailed'
-    ? succeed(file)
-    : refuse(facts.problem)
-}

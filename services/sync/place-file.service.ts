@@ -9,6 +9,7 @@ import {
 import { findFolder, useFoldersStore } from '@/controllers/stores/folders.store'
 import { i18next } from '@/i18n'
 import { recordDocument } from '@/services/library/add-document.service'
+import { hasAnnotations } from '@/services/library/annotations.service'
 import {
   discardLooseFile,
   markKept,
@@ -20,13 +21,13 @@ import {
   inspectIfAble,
 } from '@/services/sync/file-checks.service'
 import { mirrorFolders } from '@/services/sync/mirrored-folders.service'
-import { hasAnnotations, hasItem } from '@/services/sync/sync-records.service'
+import { hasItem } from '@/services/sync/sync-records.service'
 import { formatDay } from '@/utils/date.helpers'
-import { trailTo } from '@/utils/folder-tree.helpers'
+import { liesWithin } from '@/utils/folder-tree.helpers'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import { titleFromFileName } from '@/utils/pdf-file.helpers'
 
-export interface Origin {
+interface Origin {
   remote: RemoteFile
   remoteItemId: string
   targetId: string | null
@@ -52,9 +53,7 @@ const findLeftBehind = async (
 ): Promise<DocumentRecord | undefined> => {
   const isInTarget = ({ folderId }: DocumentRecord): boolean =>
     targetId === null ||
-    trailTo(useFoldersStore.getState(), folderId).some(
-      ({ id }) => id === targetId,
-    )
+    liesWithin(useFoldersStore.getState(), folderId, targetId)
   for (const document of allDocuments()) {
     if (
       document.sizeBytes === file.sizeBytes &&

@@ -8,6 +8,7 @@ import type {
 } from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
 import { refuse, succeed } from '@/utils/outcome.helpers'
+import { hasPdfEnding } from '@/utils/pdf-file.helpers'
 import { endsRun } from '@/utils/sync-rules.helpers'
 
 export interface RemoteTree {
@@ -20,7 +21,7 @@ type Folder = Pick<RemoteFile, 'url' | 'href' | 'folders'>
 
 /** macOS keeps a file's metadata beside it, under the same name after `._`. */
 const isPdf = ({ name, isFolder }: RemoteEntry): boolean =>
-  !isFolder && /\.pdf$/i.test(name) && !name.startsWith('._')
+  !isFolder && hasPdfEnding(name) && !name.startsWith('._')
 
 const likenessOf = (entries: RemoteEntry[]): string =>
   entries

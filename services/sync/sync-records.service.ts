@@ -1,7 +1,5 @@
 import type { RemoteItem, SyncRun, SyncServer } from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
-import { useOpenMark } from '@/controllers/stores/marks.store'
-import { flushStrokes } from '@/services/ink/strokes.service'
 import {
   commit,
   select,
@@ -73,19 +71,3 @@ export const deleteItems = (items: RemoteItem[]): Promise<void> =>
 
 export const hasItem = async (id: string | null): Promise<boolean> =>
   (await select('SELECT 1 FROM remoteItems WHERE id = ?', id)).length > 0
-
-export const hasAnnotations = async (documentId: string): Promise<boolean> => {
-  // A note that is being typed has no row yet.
-  if (useOpenMark.getState().open?.mark.documentId === documentId) return true
-  // Strokes that still wait in their journal may be this document's.
-  if (!(await flushStrokes())) return true
-  const found = await select(
-    `SELECT 1 FROM strokes WHERE ownerId = ?
-     UNION ALL SELECT 1 FROM markups WHERE documentId = ?
-     UNION ALL SELECT 1 FROM bookmarks WHERE documentId = ? LIMIT 1`,
-    documentId,
-    documentId,
-    documentId,
-  )
-  return found.length > 0
-}

@@ -7,8 +7,7 @@ import { addDocument } from '@/services/library/add-document.service'
 import { chunkSource } from '@/services/library/receive-file.service'
 import type { AccessCode } from '@/services/transfer/access-code.service'
 import { uploadPage } from '@/services/transfer/upload-page.service'
-import { hasPdfEnding } from '@/utils/download-name.helpers'
-import { titleFromFileName } from '@/utils/pdf-file.helpers'
+import { hasPdfEnding, titleFromFileName } from '@/utils/pdf-file.helpers'
 import { parseUploadPath } from '@/utils/upload-path.helpers'
 
 const STATUS = {
