@@ -1,7 +1,7 @@
 import type { FallbackFont } from '@/@types/pdfium'
 
 /** A font that a document does not embed, as PDFium describes it. */
-export interface WantedFont {
+interface WantedFont {
   weight: number
   isItalic: boolean
   charset: number

@@ -10,7 +10,7 @@ const LETTER: Size = { width: 612, height: 792 }
  * They go in and out as flat runs of width, height and object number, in which
  * a width of 0 marks a page that is not measured.
  */
-export interface PageTable {
+interface PageTable {
   measureOf: (page: number) => PageMeasure | undefined
   /** Equal sizes are one object. The first size put in stands for unmeasured pages. */
   sizeOf: (page: number) => Size

@@ -9,7 +9,7 @@ import { pageBox, viewTop } from '@/utils/scene.helpers'
 const AREA_CELL = 256
 const AREA_MARGIN = 64
 
-export interface PageRange {
+interface PageRange {
   first: number
   last: number
 }

@@ -48,7 +48,7 @@ export const splitDictionary = (text: string): RawDictionary | null => {
 export const joinDictionary = (entries: Iterable<[string, string]>): string =>
   `<<${Array.from(entries, ([key, value]) => `/${key} ${value}`).join(' ')}>>`
 
-export interface Reference {
+interface Reference {
   objectNumber: number
   generation: number
 }

@@ -43,7 +43,7 @@ export interface InkPaneState {
   rulerShown: boolean
 }
 
-export interface InkPaneSetup {
+interface InkPaneSetup {
   control: ViewportControl
   sheetOf: (page: number) => InkSheet
   onEdited: () => void

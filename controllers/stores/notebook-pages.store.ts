@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import type { NotebookPage } from '@/@types/notebook'
 
-export interface PageList {
+interface PageList {
   pages: NotebookPage[]
   /** Changes whenever a page is added, moved or deleted. */
   revision: number

@@ -2,7 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand'
 
 import { recordTable } from '@/services/storage/key-value.service'
 
-export interface RecordStore<Row> {
+interface RecordStore<Row> {
   useRecords: UseBoundStore<StoreApi<Record<string, Row>>>
   find: (id: string) => Row | undefined
   /** Throws when the store is full, and then changes nothing. */

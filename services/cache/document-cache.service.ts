@@ -18,7 +18,7 @@ export interface CacheEntry {
   name: string
 }
 
-export interface DocumentCache {
+interface DocumentCache {
   /** Answers without touching the disk. The system may still have removed the entry. */
   has: (entry: CacheEntry) => boolean
   read: (entry: CacheEntry) => Promise<Uint8Array | null>

@@ -13,9 +13,9 @@ const CONTINUE = 'HTTP/1.1 100 Continue\r\n\r\n'
 
 type Head = Parameters<OnHeadersCompleteParser>[0]
 
-export type RequestProblem = 'ended' | 'malformed' | 'headTooLong' | 'noLength'
+type RequestProblem = 'ended' | 'malformed' | 'headTooLong' | 'noLength'
 
-export interface Exchange {
+interface Exchange {
   request: HttpRequest
   /** Whether another request can follow on this connection. */
   isReusable: () => boolean

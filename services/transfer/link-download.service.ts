@@ -17,7 +17,7 @@ import {
 const LARGEST_DOWNLOAD_BYTES = 2_000_000_000
 
 /** Shows a step of the download: first the wait for the server, then the file. */
-export type ShowStep = (name: string, totalBytes: number | null) => Transfer
+type ShowStep = (name: string, totalBytes: number | null) => Transfer
 
 const problemOfStatus = (status: number): LinkProblem => {
   if (status === 401 || status === 403) return 'needsSignIn'
