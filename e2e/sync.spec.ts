@@ -49,6 +49,7 @@ test('Changed-files-only sync', async ({ page, dav }) => {
   await expect(page.getByTestId('sync-run')).toHaveCount(3)
   await press(page, 'Back')
   await page.getByTestId('tab-library').tap()
+  await expect(page.getByTestId('sync-now')).toBeHidden()
   await expect(libraryItem(page, 'Pump')).toContainText('30 pages')
   await expect(libraryItem(page, 'Café #1 100%')).toContainText(
     'Removed from server',

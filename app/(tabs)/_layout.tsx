@@ -1,6 +1,7 @@
-import { Tabs } from 'expo-router'
-import type { ReactElement } from 'react'
+import { Tabs, useIsFocused } from 'expo-router'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Glyph } from '@/components/ui/glyph'
@@ -13,12 +14,26 @@ const TABS = [
   { route: 'settings', name: 'settings', glyph: 'cog-outline' },
 ] as const
 
+/** A browser only stacks the tabs, which leaves those behind in a keyboard's reach. */
+const HiddenWhenBehind = ({ children }: PropsWithChildren): ReactElement => (
+  <View className={useIsFocused() ? 'flex-1' : 'invisible flex-1'}>
+    {children}
+  </View>
+)
+
 const TabsLayout = (): ReactElement => {
   const { t } = useTranslation()
   const palette = usePalette()
   const { bottom } = useSafeAreaInsets()
   return (
     <Tabs
+      screenLayout={({ children }) =>
+        Platform.OS === 'web' ? (
+          <HiddenWhenBehind>{children}</HiddenWhenBehind>
+        ) : (
+          children
+        )
+      }
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.accent,
