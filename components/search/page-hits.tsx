@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
 
-import type { Rect } from '@/@types/geometry'
 import type { OpenDocument } from '@/@types/open-document'
 import type { PageGlyphs } from '@/@types/page-text'
 import type { PageView } from '@/@types/viewport'
@@ -10,6 +9,7 @@ import { PRIORITY } from '@/constants/engine'
 import type { SearchControl } from '@/controllers/search/search-control'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { hitBoxes } from '@/utils/search-hits.helpers'
+import { overlap } from '@/utils/stroke-geometry.helpers'
 
 // Paper is white in both themes, so these colours are the same in both.
 const HIT: ViewStyle = {
@@ -30,12 +30,6 @@ interface PageHitsProps {
   search: SearchControl
   view: PageView
 }
-
-const meets = (box: Rect, area: Rect): boolean =>
-  box.x < area.x + area.width &&
-  area.x < box.x + box.width &&
-  box.y < area.y + area.height &&
-  area.y < box.y + box.height
 
 /** Highlights the hits in the part of a page that is on screen. */
 export const PageHits = ({
@@ -71,7 +65,7 @@ export const PageHits = ({
   )
   return hits.flatMap((boxes, onPage) =>
     boxes
-      .filter((box) => area && meets(box, area))
+      .filter((box) => area && overlap(box, area))
       .map(({ x, y, width, height }, line) => (
         <View
           key={`${onPage} ${line}`}
