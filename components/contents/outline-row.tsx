@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import type { Destination, OutlineEntry } from '@/@types/navigation'
 import { GlyphButton } from '@/components/ui/glyph-button'
 import { Label } from '@/components/ui/label'
 
 export const ROW_HEIGHT = 48
+const LINE_HEIGHT = 20
 const INDENT = 14
 const DEEPEST_INDENT = 6
 
@@ -29,6 +30,7 @@ export const OutlineRow = memo(function OutlineRow({
   onOpen,
 }: OutlineRowProps): ReactElement {
   const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
   const action = expanded ? 'collapse' : 'expand'
   return (
     <View
@@ -57,7 +59,8 @@ export const OutlineRow = memo(function OutlineRow({
         <Label
           kind={depth === 0 ? 'strong' : 'body'}
           tone={current ? 'accent' : 'content'}
-          numberOfLines={1}
+          numberOfLines={2 * LINE_HEIGHT * fontScale <= ROW_HEIGHT ? 2 : 1}
+          style={{ lineHeight: LINE_HEIGHT }}
           className='flex-1'>
           {title}
         </Label>

@@ -14,8 +14,8 @@ import type { Size } from '@/@types/geometry'
 import { Glyph } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
 import { POINTS_PER_MM, RULER_WIDTH } from '@/constants/ink'
+import { PALETTES } from '@/constants/theme'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { usePalette } from '@/hooks/use-palette'
 import { useRulerGesture } from '@/hooks/use-ruler-gesture'
 import { rulerDegrees } from '@/utils/ruler.helpers'
 
@@ -27,6 +27,9 @@ const BODY: ViewStyle = {
   height: RULER_WIDTH,
   justifyContent: 'center',
 }
+// It lies on paper, which is white in both themes.
+const { sunken, muted } = PALETTES.light
+const GRIP = 'rounded-full bg-sunken p-1'
 
 /** A mark on both edges for each 5 mm of the page, and a longer one for each 10. */
 const scalePath = (length: number, zoom: number): string => {
@@ -51,7 +54,6 @@ export const RulerView = ({
   const length = Math.min(width - 32, LONGEST)
   const zoom = useStore(control.sight, (sight) => sight.zoom)
   const gesture = useRulerGesture(pane, view)
-  const palette = usePalette()
   useLayoutEffect(() => {
     ruler.set({ x: width / 2, y: height / 2, angle: 0, length })
   }, [ruler, width, height, length])
@@ -78,12 +80,15 @@ export const RulerView = ({
       pointerEvents='box-none'
       style={[BODY, { width: length }, placement]}>
       <View pointerEvents='none' style={StyleSheet.absoluteFill}>
-        <View className='absolute inset-0 rounded border border-outline bg-sunken opacity-80' />
+        <View
+          className='absolute inset-0 rounded border border-outline opacity-80'
+          style={{ backgroundColor: sunken }}
+        />
         <Svg
           width={length}
           height={RULER_WIDTH}
           style={StyleSheet.absoluteFill}>
-          <Path d={scalePath(length, zoom)} stroke={palette.muted} />
+          <Path d={scalePath(length, zoom)} stroke={muted} />
         </Svg>
       </View>
       <GestureDetector gesture={gesture}>
@@ -94,9 +99,17 @@ export const RulerView = ({
           aria-label={t('ink.rulerHint')}
           collapsable={false}
           className='h-11 flex-row items-center justify-between px-3'>
-          <Glyph name='rotate-left' />
-          <Label kind='control'>{t('ink.degrees', { degrees: slope })}</Label>
-          <Glyph name='rotate-right' />
+          <View className={GRIP}>
+            <Glyph name='rotate-left' />
+          </View>
+          <View className={GRIP}>
+            <Label kind='control' className='px-1.5'>
+              {t('ink.degrees', { degrees: slope })}
+            </Label>
+          </View>
+          <View className={GRIP}>
+            <Glyph name='rotate-right' />
+          </View>
         </View>
       </GestureDetector>
     </Animated.View>

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { Choice } from '@/components/library/choice-row'
 import { MenuButton } from '@/components/library/menu-button'
 import { NewFolderDialog } from '@/components/library/new-folder-dialog'
+import type { Choice } from '@/components/ui/choice-row'
 import { useAddActions } from '@/hooks/use-add-actions'
 
 interface AddMenuProps {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -7,7 +7,7 @@ import { ChoiceTile } from '@/components/notebook/choice-tile'
 import { NotebookCover } from '@/components/notebook/notebook-cover'
 import { TemplateTiles } from '@/components/notebook/template-tiles'
 import { ActionButton } from '@/components/ui/action-button'
-import { Label } from '@/components/ui/label'
+import { ChoiceChips, ChoiceGroup } from '@/components/ui/choice-group'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { TextField } from '@/components/ui/text-field'
@@ -22,20 +22,6 @@ interface NewNotebookFormProps {
   onCreated: (id: string) => void
   onBack: () => void
 }
-
-const Choices = ({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactElement => (
-  <View className='gap-2'>
-    <Label kind='strong' role='heading'>
-      {title}
-    </Label>
-    <View role='radiogroup' aria-label={title} className='flex-row flex-wrap'>
-      {children}
-    </View>
-  </View>
-)
 
 export const NewNotebookForm = ({
   folderId,
@@ -90,7 +76,7 @@ export const NewNotebookForm = ({
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
         contentContainerClassName='w-full max-w-2xl gap-5 self-center px-4 pb-4 pt-2'>
-        <Choices title={t('notebook.cover')}>
+        <ChoiceGroup title={t('notebook.cover')}>
           {(Object.keys(COVERS) as CoverId[]).map((cover) => (
             <ChoiceTile
               key={cover}
@@ -105,26 +91,21 @@ export const NewNotebookForm = ({
               </View>
             </ChoiceTile>
           ))}
-        </Choices>
-        <Choices title={t('notebook.paperSize')}>
-          {(Object.keys(PAPERS) as PaperSize[]).map((paper) => (
-            <ChoiceTile
-              key={paper}
-              label={t(`notebook.papers.${paper}`)}
-              checked={paper === paperSize}
-              className={`mb-1 mr-2 justify-center rounded-full px-4 ${paper === paperSize ? '' : 'bg-sunken'}`}
-              onPress={() => setPaperSize(paper)}>
-              <Label>{t(`notebook.papers.${paper}`)}</Label>
-            </ChoiceTile>
-          ))}
-        </Choices>
-        <Choices title={t('notebook.template')}>
+        </ChoiceGroup>
+        <ChoiceChips
+          title={t('notebook.paperSize')}
+          choices={Object.keys(PAPERS) as PaperSize[]}
+          chosen={paperSize}
+          labelOf={(paper) => t(`notebook.papers.${paper}`)}
+          onChoose={setPaperSize}
+        />
+        <ChoiceGroup title={t('notebook.template')}>
           <TemplateTiles
             paperSize={paperSize}
             chosen={template}
             onChoose={setTemplate}
           />
-        </Choices>
+        </ChoiceGroup>
       </ScrollView>
       <LeaveGuard isOn={name.value !== initial && !creating} />
     </ScreenFrame>

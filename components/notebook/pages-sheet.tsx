@@ -80,7 +80,7 @@ export const PagesSheet = ({
           kind={adding ? 'plain' : 'primary'}
           glyph={adding ? undefined : 'plus'}
           label={t(adding ? 'common.cancel' : 'notebook.addPage')}
-          className='m-3 self-center'
+          className='mx-4 my-3'
           onPress={() => setAdding(!adding)}
         />
       </Sheet>

@@ -5,12 +5,13 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import type { SyncServer } from '@/@types/sync'
 import { AccountFields } from '@/components/sync/account-fields'
 import { ConnectionCheck } from '@/components/sync/connection-check'
-import { ScheduleField } from '@/components/sync/schedule-field'
 import { leaveServerScreen } from '@/components/sync/server-screen'
 import { TargetField } from '@/components/sync/target-field'
 import { ActionButton } from '@/components/ui/action-button'
+import { ChoiceChips } from '@/components/ui/choice-group'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { ScreenFrame } from '@/components/ui/screen-frame'
+import { SCHEDULES } from '@/constants/sync'
 import { useServerForm } from '@/hooks/use-server-form'
 
 export const ServerForm = ({ saved }: { saved?: SyncServer }): ReactElement => {
@@ -44,9 +45,12 @@ export const ServerForm = ({ saved }: { saved?: SyncServer }): ReactElement => {
             folderId={values.localFolderId}
             onChange={(folderId) => change('localFolderId', folderId)}
           />
-          <ScheduleField
-            schedule={values.schedule}
-            onChange={(schedule) => change('schedule', schedule)}
+          <ChoiceChips
+            title={t('sync.form.schedule')}
+            choices={SCHEDULES}
+            chosen={values.schedule}
+            labelOf={(schedule) => t(`sync.schedule.${schedule}`)}
+            onChoose={(schedule) => change('schedule', schedule)}
           />
         </ScrollView>
       </KeyboardAvoidingView>

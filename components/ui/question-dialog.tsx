@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import { Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { useBackButton } from '@/hooks/use-back-button'
+import { usePalette } from '@/hooks/use-palette'
 
 interface QuestionDialogProps {
   title: string
@@ -32,6 +33,8 @@ export const QuestionDialog = ({
   children,
 }: QuestionDialogProps): ReactElement => {
   const { t } = useTranslation()
+  // Paper paints a field, and the gap for its label, in the theme's background.
+  const theme = useTheme({ colors: { background: usePalette().raised } })
   useBackButton(onCancel)
   return (
     <Portal>
@@ -65,7 +68,7 @@ export const QuestionDialog = ({
             keyboardShouldPersistTaps='handled'
             contentContainerClassName='gap-3'>
             {message !== undefined && <Label tone='muted'>{message}</Label>}
-            {children}
+            <ThemeProvider theme={theme}>{children}</ThemeProvider>
           </ScrollView>
           <View className='-mr-3 flex-row flex-wrap justify-end gap-1'>
             <ActionButton

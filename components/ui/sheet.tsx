@@ -11,7 +11,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native'
-import { Portal } from 'react-native-paper'
+import { Portal, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { GlyphButton } from '@/components/ui/glyph-button'
@@ -56,7 +56,8 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
     accessibilityRole={null}
     accessibilityLabel={null}
     accessibilityHint={null}
-    opacity={0.35}
+    style={[props.style, { backgroundColor: useTheme().colors.backdrop }]}
+    opacity={1}
     appearsOnIndex={0}
     disappearsOnIndex={-1}
   />

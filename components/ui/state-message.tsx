@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { Glyph, type GlyphName } from '@/components/ui/glyph'
 import { Label } from '@/components/ui/label'
 import { usePalette } from '@/hooks/use-palette'
+
+/** On a lower screen the icon would push the buttons out of view. */
+const ROOM_FOR_GLYPH = 480
 
 interface StateMessageProps {
   glyph: GlyphName
@@ -23,9 +26,11 @@ export const StateMessage = ({
   children,
 }: StateMessageProps): ReactElement => (
   <View className='grow items-center justify-center gap-2 p-6'>
-    <View className='mb-2 size-16 items-center justify-center rounded-full bg-sunken'>
-      <Glyph name={glyph} size={32} />
-    </View>
+    {useWindowDimensions().height >= ROOM_FOR_GLYPH && (
+      <View className='mb-2 size-16 items-center justify-center rounded-full bg-sunken'>
+        <Glyph name={glyph} size={32} />
+      </View>
+    )}
     <Label kind='heading' role='heading' className='text-center'>
       {title}
     </Label>

@@ -7,7 +7,7 @@ import { usePalette } from '@/hooks/use-palette'
 
 export interface Choice {
   id: string
-  glyph: GlyphName
+  glyph?: GlyphName
   label: string
   /** Given where exactly one of the choices holds. */
   checked?: boolean
@@ -37,7 +37,7 @@ export const ChoiceRow = ({
       testID={id}
       className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
       onPress={run}>
-      <Glyph name={glyph} tone={destructive ? 'danger' : 'muted'} />
+      {glyph && <Glyph name={glyph} tone={destructive ? 'danger' : 'muted'} />}
       <Label tone={destructive ? 'danger' : 'content'} className='shrink grow'>
         {label}
       </Label>
