@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache'
+
 import type { StoredPath } from '@/@types/files'
 import { recordTable } from '@/services/storage/key-value.service'
 
@@ -15,22 +17,35 @@ interface LastPlace {
 
 const table = recordTable<LastPlace>('measures')
 
+let order: LRUCache<string, true> | undefined
+
+/** The files that have a place. Listing them scans all of MMKV, so it is done once. */
+const notedFiles = (): LRUCache<string, true> => {
+  if (order) return order
+  order = new LRUCache<string, true>({
+    max: DOCUMENT_LIMIT,
+    dispose: (_noted, file) => table.remove(file),
+  })
+  const stored = Object.entries(table.all())
+  stored.sort(([, a], [, b]) => a.notedAt - b.notedAt)
+  for (const [file] of stored) order.set(file, true)
+  return order
+}
+
 export const findLastPlace: (file: StoredPath) => LastPlace | undefined =
   table.get
 
-export const forgetLastPlace: (file: StoredPath) => void = table.remove
+export const forgetLastPlace = (file: StoredPath): void => {
+  order?.delete(file)
+  table.remove(file)
+}
 
 export const noteLastPlace = (
   file: StoredPath,
   first: number,
   values: number[],
 ): void => {
-  if (!table.get(file)) {
-    Object.entries(table.all())
-      .sort(([, a], [, b]) => b.notedAt - a.notedAt)
-      .slice(DOCUMENT_LIMIT - 1)
-      .forEach(([oldFile]) => table.remove(oldFile))
-  }
+  if (order || !table.get(file)) notedFiles().set(file, true)
   try {
     table.put(file, { first, values, notedAt: Date.now() })
   } catch {
