@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { Setting } from '@/components/settings/setting-row'
 import { useLoaded } from '@/hooks/use-loaded'
 import { documentCache } from '@/services/cache/document-cache.service'
-import { tellDone } from '@/services/notice.service'
+import { tellDone, tellProblem } from '@/services/notice.service'
 import { measureStorage } from '@/services/storage-use.service'
 import { byteSize } from '@/utils/byte-size.helpers'
 
@@ -31,10 +31,12 @@ export const useStorageRows = (): Setting[] => {
 
   const clear = async (): Promise<void> => {
     setClearing(true)
-    await documentCache.clear()
+    await documentCache.clear().then(
+      () => tellDone(t('settings.storage.cleared')),
+      () => tellProblem(t('common.crashTitle')),
+    )
     setClearing(false)
     reload()
-    tellDone(t('settings.storage.cleared'))
   }
 
   return [

@@ -7,6 +7,7 @@ import { recordTable } from '@/services/storage/key-value.service'
 const ROOT = 'cache/documents'
 const SHELF_LIMIT = 3000
 const BYTE_LIMIT = 192 * 2 ** 20
+const LONGEST_TURN_MS = 16
 
 /**
  * Something made from one version of a file. Entries of one shelf share a
@@ -29,6 +30,7 @@ interface DocumentCache {
   writeText: (entry: CacheEntry, text: string) => Promise<void>
   /** Removes one shelf of a file, or else all of them. */
   drop: (file: StoredPath, shelf?: string) => Promise<void>
+  /** Throws where something could not be removed. */
   clear: () => Promise<void>
   sizeBytes: () => number
 }
@@ -52,8 +54,11 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
   let lastChange = Promise.resolve()
 
   /** In order, so that no write outlives the removal that follows it. */
-  const change = (step: () => Promise<void>): Promise<void> =>
-    (lastChange = lastChange.then(step).catch(() => {}))
+  const change = (step: () => Promise<void>): Promise<void> => {
+    const turn = lastChange.then(step)
+    lastChange = turn.catch(() => {})
+    return turn
+  }
 
   const shelves = (): LRUCache<string, Shelf> => {
     if (loaded) return loaded
@@ -104,7 +109,20 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
   const write: DocumentCache['write'] = (entry, bytes) =>
     change(() =>
       store(entry, bytes).catch(() => fileStore.remove(pathOf(entry))),
-    )
+    ).catch(() => {})
+
+  const clear = async (): Promise<void> => {
+    let restedAt = performance.now()
+    for (const id of [...shelves().keys()]) {
+      await fileStore.remove(`${ROOT}/${id}`)
+      shelves().delete(id)
+      if (performance.now() - restedAt < LONGEST_TURN_MS) continue
+      // A phone deletes synchronously, so touches need a turn in between.
+      await new Promise((resolve) => setTimeout(resolve))
+      restedAt = performance.now()
+    }
+    await fileStore.remove(`${ROOT}/`)
+  }
 
   return {
     has,
@@ -117,8 +135,10 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
     write,
     writeText: (entry, text) => write(entry, new TextEncoder().encode(text)),
     drop: (file, shelf) =>
-      removeFolder(`${folderOf(file)}/${shelf ? `${shelf}/` : ''}`),
-    clear: () => removeFolder(''),
+      removeFolder(`${folderOf(file)}/${shelf ? `${shelf}/` : ''}`).catch(
+        () => {},
+      ),
+    clear: () => change(clear),
     sizeBytes: () => shelves().calculatedSize,
   }
 }

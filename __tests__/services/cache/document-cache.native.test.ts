@@ -59,3 +59,12 @@ test('a full disk leaves no part of an entry', async () => {
   expect(cache.has(entry('manual'))).toBe(false)
   expect(await bytesOnDisk()).toBe(0)
 })
+
+test('a clearing that fails says so, and still counts what is left', async () => {
+  await cache.write(entry('manual'), bytes(100))
+  jest.spyOn(fileStore, 'remove').mockRejectedValueOnce(new Error('Locked'))
+  await expect(cache.clear()).rejects.toThrow('Locked')
+  expect([cache.sizeBytes(), await bytesOnDisk()]).toEqual([100, 100])
+  await cache.clear()
+  expect([cache.sizeBytes(), await bytesOnDisk()]).toEqual([0, 0])
+})
