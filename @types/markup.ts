@@ -1,11 +1,5 @@
 import type { Point, Rect } from '@/@types/geometry'
-import type { PageGlyphs } from '@/@types/page-text'
-
-/** UTF-16 units of a page's text, from `start` up to but not including `end`. */
-export interface TextRange {
-  start: number
-  end: number
-}
+import type { PageGlyphs, TextRange } from '@/@types/page-text'
 
 export type Side = 'top' | 'right' | 'bottom' | 'left'
 
