@@ -5,21 +5,26 @@ const LOCK = 'stores'
 const HANDOVER = 700
 
 // The browser frees the lock when its tab closes or dies.
-const granted = new Promise<void>((resolve) => {
+const held = new Promise<void>((resolve) => {
   void navigator.locks.request(LOCK, () => new Promise(() => resolve()))
 })
 
+let hasWaited = false
+
 export const soleAccess: SoleAccess = {
-  granted,
+  // What a waiting tab read at its start is out of date by its turn, so it only reloads.
+  granted: held.then(() =>
+    hasWaited ? new Promise<void>(() => {}) : undefined,
+  ),
   onWaiting: (listener) => {
     const timer = setTimeout(async () => {
       const { pending = [] } = await navigator.locks.query()
       if (!pending.some(({ name }) => name === LOCK)) return
+      hasWaited = true
       listener()
-      // What this tab read at its start is out of date by the time its turn comes.
-      await granted
+      await held
       location.reload()
     }, HANDOVER)
-    void granted.then(() => clearTimeout(timer))
+    void held.then(() => clearTimeout(timer))
   },
 }
