@@ -7,6 +7,7 @@ import {
   restartApp,
   rotateScreen,
   test,
+  waitForSharp,
 } from '@/e2e/support'
 import { pdf } from '@/e2e/support/library'
 
@@ -57,6 +58,23 @@ test('2,000 documents mount few cells, and the place outlasts a visit to the rea
     .getByTestId('library-grid')
     .evaluate((grid) => (grid.scrollTop = 0))
   await expect(libraryItem(page, 'Manual 0')).toBeInViewport()
+})
+
+test('every row in view is drawn after a document was opened in mid-scroll', async ({
+  page,
+}) => {
+  await scrollToEnd(page)
+  await libraryItem(page, 'Manual 1999').evaluate((item: HTMLElement) => {
+    const grid = item.closest('[data-testid=library-grid]')
+    grid.addEventListener('scroll', () => item.click(), { once: true })
+    grid.scrollTop -= 20
+  })
+  await waitForSharp(page)
+  // Outlasts the timers by which the covered list reports and redraws.
+  await page.evaluate(() => new Promise((done) => setTimeout(done, 500)))
+  await closeDocument(page)
+  await expect(libraryItem(page, 'Manual 1999')).toBeInViewport()
+  await expect(libraryItem(page, 'Manual 1997')).toBeInViewport()
 })
 
 test('a new document comes into view from far down the Library', async ({

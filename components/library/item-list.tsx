@@ -1,6 +1,8 @@
 import { memo, type ReactElement, useEffect, useRef, useState } from 'react'
 import {
   Keyboard,
+  ScrollView,
+  type ScrollViewProps,
   useWindowDimensions,
   View,
   VirtualizedList,
@@ -36,6 +38,20 @@ const ROW = {
   grid: 'flex-row px-2',
   list: 'w-full max-w-2xl flex-row self-center',
 }
+
+// A browser's list that is covered just after a scroll reports no height and its top,
+// which would leave the rows in view undrawn when it comes back.
+const renderScroller = ({
+  onScroll,
+  ...props
+}: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => {
+      if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event)
+    }}
+  />
+)
 
 // Cells are not recycled, which would scramble them for a keyboard or a screen reader.
 const Rows = ({
@@ -94,6 +110,7 @@ const Rows = ({
           ))}
         </View>
       )}
+      renderScrollComponent={renderScroller}
       initialScrollIndex={firstRow}
       initialNumToRender={rowsInView}
       windowSize={2}
