@@ -98,10 +98,12 @@ const MarkForm = ({ mark, quote, isNew }: OpenMark): ReactElement => {
       {question && (
         <QuestionDialog
           destructive
-          title={t(`markup.${question}Title`)}
-          confirmLabel={t(
-            question === 'delete' ? 'common.delete' : 'markup.discard',
+          title={t(
+            question === 'delete'
+              ? 'markup.deleteTitle'
+              : 'common.discardTitle',
           )}
+          confirmLabel={t(`common.${question}`)}
           onConfirm={question === 'delete' ? remove : closeMark}
           onCancel={() => setQuestion(null)}
         />

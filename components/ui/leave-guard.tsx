@@ -26,8 +26,8 @@ export const LeaveGuard = ({
     leaving && (
       <QuestionDialog
         destructive
-        title={t('sync.form.discardTitle')}
-        confirmLabel={t('sync.form.discard')}
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
         onConfirm={() => navigation.dispatch(leaving)}
         onCancel={() => setLeaving(null)}
       />
