@@ -16,6 +16,8 @@ export interface ListShape {
 }
 
 const NARROWEST_CELL = 160
+/** Of a low screen's height, so that titles show on a phone held sideways. */
+const NARROWEST_SHARE = 0.35
 /** Around the grid, inside each cell, and under a cover. */
 const SPACE = 8
 /** Room for four lines under a cover, or three beside one. */
@@ -23,19 +25,26 @@ const TEXT_HEIGHT = { grid: 82, list: 62 }
 
 export const useListShape = (): ListShape => {
   const layout = useLibraryView((view) => view.layout)
-  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const { width: windowWidth, height, fontScale } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()
   const room = windowWidth - left - right - 2 * SPACE
+  const least = Math.min(NARROWEST_CELL, height * NARROWEST_SHARE)
   // A covered list cannot scroll to its place, so it takes a new width when it comes back.
   const [width, setWidth] = useState(room)
-  useFocusEffect(useCallback(() => setWidth(room), [room]))
+  const [narrowest, setNarrowest] = useState(least)
+  useFocusEffect(
+    useCallback(() => {
+      setWidth(room)
+      setNarrowest(least)
+    }, [room, least]),
+  )
 
   const scale = Math.max(1, fontScale)
   const textHeight = Math.ceil(TEXT_HEIGHT[layout] * scale)
   if (layout === 'list')
     return { layout, columns: 1, rowHeight: textHeight + 2 * SPACE, textHeight }
 
-  const columns = Math.max(2, Math.floor(width / (NARROWEST_CELL * scale)))
+  const columns = Math.max(2, Math.floor(width / (narrowest * scale)))
   const coverHeight = Math.ceil((width / columns - 2 * SPACE) / COVER_ROOM)
   const rowHeight = coverHeight + textHeight + 3 * SPACE
   return { layout, columns, rowHeight, textHeight }

@@ -2,7 +2,7 @@ import { useLayoutEffect, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import type { Tab } from '@/@types/pane'
-import type { PageColumn } from '@/@types/viewport'
+import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import { TOOLBAR_HEADROOM } from '@/constants/viewport'
 import { recordJump } from '@/controllers/stores/history.store'
 import { useAnnotating } from '@/controllers/stores/pane-mode.store'
@@ -12,6 +12,16 @@ import {
 } from '@/controllers/viewport/viewport-control'
 import { rememberTabPosition, tabPosition } from '@/services/positions.service'
 import { openingPosition } from '@/utils/scene-moves.helpers'
+
+/** The first page's top, below the drawing tools where they show. */
+export const clearStart = (
+  column: PageColumn,
+  { view, headroom }: Pick<Scene, 'view' | 'headroom'>,
+): Position => {
+  const start = openingPosition(column)
+  const above = (headroom * column.sizeOf(0).width) / view.width
+  return { ...start, offsetY: start.offsetY - above }
+}
 
 /**
  * A viewport that starts where its tab was left, and remembers where it goes.
@@ -23,12 +33,12 @@ export const useViewportControl = (
 ): ViewportControl => {
   const { width, height } = useWindowDimensions()
   const headroom = useAnnotating(tab) ? TOOLBAR_HEADROOM : 0
+  const room = { view: { width, height }, headroom }
   const [control] = useState(() =>
     createViewportControl({
       column,
-      start: tabPosition(tab) ?? openingPosition(column),
-      view: { width, height },
-      headroom,
+      start: tabPosition(tab) ?? clearStart(column, room),
+      ...room,
       onPosition: (position) => rememberTabPosition(tab, position),
       onLeave: (position) => recordJump(tab.id, position),
     }),

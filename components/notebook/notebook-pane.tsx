@@ -11,9 +11,9 @@ import { useNotebookPagesStore } from '@/controllers/stores/notebook-pages.store
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useLoaded } from '@/hooks/use-loaded'
 import { usePaneMode } from '@/hooks/use-pane-mode'
+import { clearStart } from '@/hooks/use-viewport-control'
 import { loadPages } from '@/services/notebook/notebook-pages.service'
 import { shareNotebook } from '@/services/notebook/share-notebook.service'
-import { openingPosition } from '@/utils/scene-moves.helpers'
 
 /** A notebook in its pane. The sheets outlast the view, which each change of pages renews. */
 export const NotebookPane = ({
@@ -30,7 +30,9 @@ export const NotebookPane = ({
   if (!list) return <NotLoaded failed={value === null} onRetry={reload} />
 
   const goToStart = (): void =>
-    control.current?.jumpTo(openingPosition(control.current.column))
+    control.current?.jumpTo(
+      clearStart(control.current.column, control.current.scene()),
+    )
   const goToPage = (page: number): void => {
     control.current?.goToPage(page)
     closePanel()

@@ -7,6 +7,7 @@ import { DocumentView } from '@/components/reader/document-view'
 import { PasswordPrompt } from '@/components/reader/password-prompt'
 import { ActionButton } from '@/components/ui/action-button'
 import { StateMessage, Waiting } from '@/components/ui/state-message'
+import { closePanel } from '@/controllers/stores/pane-mode.store'
 import { useOpenDocument } from '@/hooks/use-open-document'
 import { tabPosition } from '@/services/positions.service'
 
@@ -29,6 +30,12 @@ export const DocumentPane = ({
     passwords.get(record.id),
   )
 
+  const openAgain = (typed?: string): void => {
+    // A sheet asked for while there was nothing to show would come up unbidden.
+    closePanel()
+    tryAgain(typed)
+  }
+
   if (!outcome) return <Waiting />
   if (outcome.ok) return <DocumentView document={outcome.value} {...pane} />
   if (outcome.problem === 'needsPassword') {
@@ -37,7 +44,7 @@ export const DocumentPane = ({
         wasWrong={password !== undefined}
         onSubmit={(typed) => {
           passwords.set(record.id, typed)
-          tryAgain(typed)
+          openAgain(typed)
         }}
       />
     )
@@ -49,7 +56,7 @@ export const DocumentPane = ({
       hint={t(`reader.problems.${outcome.problem}.hint`)}>
       <ActionButton
         label={t('common.retry')}
-        onPress={() => tryAgain(password)}
+        onPress={() => openAgain(password)}
       />
     </StateMessage>
   )

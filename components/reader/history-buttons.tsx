@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { Glyph } from '@/components/ui/glyph'
 import { GlyphButton } from '@/components/ui/glyph-button'
 import { Pill } from '@/components/ui/pill'
 import {
@@ -9,10 +10,8 @@ import {
   useHistoryStore,
 } from '@/controllers/stores/history.store'
 
-const WAYS = [
-  { way: 'back', glyph: 'arrow-u-left-top' },
-  { way: 'forward', glyph: 'arrow-u-right-top' },
-] as const
+// Curved arrows would pass for the drawing tools' Undo and Redo.
+const GLYPHS = { back: 'chevron-left', forward: 'chevron-right' } as const
 
 interface HistoryButtonsProps {
   tabId: string
@@ -28,19 +27,20 @@ export const HistoryButtons = ({
   const { bottom } = useSafeAreaInsets()
   const trail = useHistoryStore((trails) => trails[tabId])
   if (!trail) return null
+  const step = (way: HistoryWay): ReactElement => (
+    <GlyphButton
+      testID={`history-${way}`}
+      glyph={GLYPHS[way]}
+      label={t(`reader.history.${way}`)}
+      disabled={trail[way].length === 0}
+      onPress={() => onStep(way)}
+    />
+  )
   return (
     <Pill className='absolute left-3' style={{ bottom: bottom + 66 }}>
-      {WAYS.map(({ way, glyph }) => (
-        <GlyphButton
-          key={way}
-          small
-          testID={`history-${way}`}
-          glyph={glyph}
-          label={t(`reader.history.${way}`)}
-          disabled={trail[way].length === 0}
-          onPress={() => onStep(way)}
-        />
-      ))}
+      {step('back')}
+      <Glyph name='history' size={18} />
+      {step('forward')}
     </Pill>
   )
 }

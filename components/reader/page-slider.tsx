@@ -87,7 +87,9 @@ export const PageSlider = ({
           <View
             testID='slider-bubble'
             className='items-center gap-1 rounded-2xl border border-line bg-raised p-3 shadow-float'>
-            <View className='h-40 w-32'>{renderThumbnail(page)}</View>
+            <View className='rounded bg-desk p-1'>
+              <View className='h-40 w-32'>{renderThumbnail(page)}</View>
+            </View>
             <Label kind='strong'>{place}</Label>
             {pageCount > trackWidth / 4 && (
               <Label kind='caption' tone='muted'>

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
-import { Menu } from 'react-native-paper'
+import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { ChoiceMenu } from '@/components/ui/choice-menu'
 import { Label } from '@/components/ui/label'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 
@@ -16,39 +16,35 @@ export const ZoomMenu = ({
 }): ReactElement => {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
+  const close = useCallback(() => setOpen(false), [])
   const zoom = useStore(control.sight, (sight) => sight.zoom)
   const percent = (share: number): string =>
     t('reader.percent', { percent: Math.round(share * 100) })
 
-  const button = (
-    <Pressable
-      testID='reader-zoom'
-      role='button'
-      aria-label={t('reader.zoom', { zoom: percent(zoom) })}
-      className='min-h-11 min-w-14 items-center justify-center pr-1 active:opacity-50'
-      onPress={() => setOpen(true)}>
-      <Label kind='control' tone='muted'>
-        {percent(zoom)}
-      </Label>
-    </Pressable>
-  )
-  if (!open) return button
   return (
-    <Menu
-      visible
-      overlayAccessibilityLabel={t('common.close')}
-      anchor={button}
-      onDismiss={() => setOpen(false)}>
-      {CHOICES.map((choice) => (
-        <Menu.Item
-          key={choice}
-          title={choice === 'fit' ? t('reader.fitWidth') : percent(choice)}
-          onPress={() => {
-            setOpen(false)
-            control.zoomTo(choice)
-          }}
+    <View>
+      {' '}
+      <Pressable
+        testID='reader-zoom'
+        role='button'
+        aria-label={t('reader.zoom', { zoom: percent(zoom) })}
+        className='min-h-11 min-w-14 items-center justify-center pr-1 active:opacity-50'
+        onPress={() => setOpen(true)}>
+        <Label kind='control' tone='muted'>
+          {percent(zoom)}
+        </Label>
+      </Pressable>
+      {open && (
+        <ChoiceMenu
+          name='zoom'
+          choices={CHOICES.map((choice) => ({
+            id: `${choice}`,
+            label: choice === 'fit' ? t('reader.fitWidth') : percent(choice),
+            run: () => control.zoomTo(choice),
+          }))}
+          onClose={close}
         />
-      ))}
-    </Menu>
+      )}
+    </View>
   )
 }
