@@ -6,6 +6,12 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
 }
 
+const withLazyImports = (platform) => {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`)
+  const [babel, options] = transform['\\.[jt]sx?$']
+  return [babel, { ...options, plugins: ['./__tests__/stand-ins/lazy-import'] }]
+}
+
 /** `*.native.test.ts(x)` runs once as an iPhone and once as an Android phone. */
 const phone = (platform) => ({
   ...shared,
@@ -19,6 +25,7 @@ const phone = (platform) => ({
   transform: {
     '/assets/(engine/|fonts/.*ttf$)':
       '<rootDir>/__tests__/stand-ins/asset-transform.js',
+    '\\.service\\.ts$': withLazyImports(platform),
   },
   setupFilesAfterEnv: ['<rootDir>/__tests__/stand-ins/register.ts'],
 })

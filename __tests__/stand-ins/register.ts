@@ -21,6 +21,7 @@ jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () =>
   require('./pdf-view'),
 )
 jest.mock('react-native-webview', () => require('./web-view'))
+jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet'))
 // Both systems hand back a file's address as it is.
 jest.mock('../../node_modules/expo-asset/build/ExpoAsset', () => ({
   downloadAsync: async (uri) => uri,

@@ -22,9 +22,9 @@ export const pageStates = () =>
   pageNodes().map(({ props }) => props.dataSet.state)
 
 /** Runs frames no faster than real time, so that the engine's threads keep up. */
-export const runUntil = async (isDone) => {
+export const runUntil = async (isDone, wanted = isDone) => {
   for (let frames = 0; !isDone(); frames += 1) {
-    if (frames > 1500) throw new Error(`Never came true: ${isDone}`)
+    if (frames > 1500) throw new Error(`Never came true: ${wanted}`)
     await nextFrame()
     await sleep(FRAME_MS)
   }
