@@ -6,6 +6,7 @@ import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { nextFrame, touchDown } from '@/__tests__/stand-ins/finger'
 import { pdfViews } from '@/__tests__/stand-ins/pdf-view'
 import { shelve } from '@/__tests__/stand-ins/shelf'
+import { saveDocument } from '@/controllers/stores/documents.store'
 import { rememberTabPosition, tabPosition } from '@/services/positions.service'
 import { openTab } from '@/services/reading.service'
 
@@ -40,6 +41,7 @@ const untilPreviewed = () =>
 
 const openAt = async (name, pageNumber) => {
   const record = await shelve(name)
+  saveDocument(record)
   const top = { offsetX: 0, offsetY: 0, zoom: 1, fitWidth: 612 }
   rememberTabPosition(openTab(record.id), { ...top, page: pageNumber - 1 })
   engineHost.requests.length = 0
