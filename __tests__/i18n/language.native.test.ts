@@ -1,4 +1,4 @@
-let mockTags
+let mockTags = ['en-US']
 jest.mock('expo-localization', () => ({
   getLocales: () => mockTags.map((languageTag) => ({ languageTag })),
 }))

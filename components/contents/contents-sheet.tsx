@@ -25,7 +25,7 @@ export const ContentsSheet = ({
   onClose,
 }: ContentsSheetProps): ReactElement => {
   const { t } = useTranslation()
-  const [opened, setOpened] = useState(false)
+  const [place, setPlace] = useState<Destination>()
   const { value: outline, reload } = useLoaded(
     useCallback(async () => {
       const read = await readOutline(document, () => PRIORITY.visiblePage)
@@ -39,24 +39,21 @@ export const ContentsSheet = ({
     },
     [control, document, onClose],
   )
-  const { page, offsetY } = fromCurrentPage(control.scene())
-  const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
+  const notePlace = (): void => {
+    const { page, offsetY } = fromCurrentPage(control.scene())
+    const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
+    setPlace({ page, x: null, y })
+  }
 
   return (
     <Sheet
       title={t('reader.panels.contents')}
-      onOpened={() => setOpened(true)}
+      onOpened={notePlace}
       onClose={onClose}>
       {!outline ? (
         <NotLoaded failed={outline === null} onRetry={reload} />
       ) : outline.length > 0 ? (
-        opened && (
-          <OutlineTree
-            outline={outline}
-            place={{ page, x: null, y }}
-            onOpen={open}
-          />
-        )
+        place && <OutlineTree outline={outline} place={place} onOpen={open} />
       ) : (
         <StateMessage
           glyph='format-list-bulleted'

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
 import type { ReactElement } from 'react'
 import { Platform, TextInput, type TextInputProps } from 'react-native'
 
+import { ON_ENTER } from '@/constants/fields'
 import { FONTS } from '@/constants/theme'
 import { usePalette } from '@/hooks/use-palette'
 
@@ -35,6 +36,7 @@ export const SheetInput = ({
         },
         style,
       ]}
+      {...ON_ENTER}
       {...props}
     />
   )

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 
 import { Label } from '@/components/ui/label'
+import { ON_ENTER } from '@/constants/fields'
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error'> {
   label: string
@@ -22,6 +23,7 @@ export const TextField = ({
       aria-label={label}
       error={Boolean(problem)}
       outlineStyle={{ borderRadius: 12 }}
+      {...ON_ENTER}
       {...props}
     />
     {Boolean(problem) && (

@@ -48,10 +48,6 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }))
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
 
 const PDF = pdfBytes()
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 }

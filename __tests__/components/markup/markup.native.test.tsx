@@ -25,10 +25,6 @@ import { openTab } from '@/services/reading.service'
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
 )
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}))
 jest.mock('expo-router', () => ({ useIsFocused: () => true }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
