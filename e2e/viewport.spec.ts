@@ -32,10 +32,11 @@ test.describe('in a long manual', () => {
 
   test('pages follow a finger, and a fling glides on', async ({ page }) => {
     const from = { x: 200, y: 650 }
-    await drag(page, from, { x: 200, y: 450 })
+    // Its first step is exactly the slop of a long press.
+    await drag(page, from, { x: 200, y: 500 })
     const { offsetY, zoom } = await readView(page, 1500)
-    expect(offsetY * zoom).toBeGreaterThan(170)
-    expect(offsetY * zoom).toBeLessThan(201)
+    expect(offsetY * zoom).toBeGreaterThan(120)
+    expect(offsetY * zoom).toBeLessThan(151)
 
     await expect(async () => {
       const before = await indicatedPage(page)

@@ -12,6 +12,8 @@ import { pointUnder } from '@/utils/scene.helpers'
 const HOLD_TIME = 450
 /** Pixels by which a press may miss a word. */
 const PRESS_REACH = 24
+/** A press fails long before this. At the default, a drag of exactly the slop would start it. */
+const OUT_OF_REACH = 1000
 
 /** A one-finger drag that keeps the pages still, and tells the selector how far it has come. */
 const selectingDrag = (
@@ -57,6 +59,7 @@ export const pressGesture = (rig: Rig, selector: Selector): PanGesture => {
   })
     .withTestId('select-text')
     .activateAfterLongPress(HOLD_TIME)
+    .minDistance(OUT_OF_REACH)
 }
 
 export const handleGesture = (
