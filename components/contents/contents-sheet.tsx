@@ -42,7 +42,7 @@ export const ContentsSheet = ({
   const notePlace = (): void => {
     const { page, offsetY } = fromCurrentPage(control.scene())
     const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
-    setPlace({ page, x: null, y })
+    setPlace((noted) => noted ?? { page, x: null, y })
   }
 
   return (
