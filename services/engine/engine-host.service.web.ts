@@ -4,8 +4,8 @@ import { clamp } from '@/utils/number.helpers'
 export const engineHost: EngineHost = {
   // With two, a slow page starves nothing. A third costs 40 MB and gains little.
   workerLimit: 2,
-  // One core stays free for scrolling.
-  spareWorkers: clamp(navigator.hardwareConcurrency - 3, 0, 2),
+  // A first search has a worker for each core, up to four.
+  spareWorkers: clamp(navigator.hardwareConcurrency - 2, 0, 2),
   startWorker: (onReply) => {
     const worker = new Worker(
       new URL('./browser-engine.worker', window.location.href),
