@@ -23,7 +23,6 @@ export const ZoomMenu = ({
 
   return (
     <View>
-      {' '}
       <Pressable
         testID='reader-zoom'
         role='button'
