@@ -144,6 +144,7 @@ export const sceneAt = (
   position: Position,
   view: Size,
   headroom = 0,
+  overhang = 0,
 ): Scene => {
   const page = clamp(position.page, 0, column.pageCount - 1)
   const zoom =
@@ -152,5 +153,6 @@ export const sceneAt = (
       : fittedZoom(view, position.fitWidth)
   const wanted = { ...position, page, zoom }
   const strip = stripAround(column, page)
-  return placed({ position: wanted, strip, view, headroom }, wanted, 0)
+  const scene = { position: wanted, strip, view, headroom, overhang }
+  return placed(scene, wanted, 0)
 }
