@@ -33,7 +33,10 @@ export interface PageView {
   zoom: number
   /** False for the window's two neighbours. */
   visible: boolean
-  /** True in a fast fling, a slider drag or a pinch: start nothing but previews. */
+  /**
+   * Start nothing but previews: true in a fast fling, a slider drag or a pinch,
+   * and for a neighbour while the visible pages start.
+   */
   hurried: boolean
   /**
    * In page points, the part that is on screen plus a margin; null for a
@@ -66,12 +69,4 @@ export interface Scene {
 /** A point in a page's own points. It may lie outside the page. */
 export interface PagePoint extends Point {
   page: number
-}
-
-/** The way the pages are going: 1 onwards, -1 back, 0 at rest. */
-export type Heading = -1 | 0 | 1
-
-export interface Pace {
-  heading: Heading
-  hurried: boolean
 }

@@ -1,5 +1,5 @@
 import type { Rect } from '@/@types/geometry'
-import type { Heading, Scene } from '@/@types/viewport'
+import type { Scene } from '@/@types/viewport'
 import { NEIGHBOURS, PAGE_GAP } from '@/constants/viewport'
 import { clamp } from '@/utils/number.helpers'
 import { lastIn, pageAt, sizeIn } from '@/utils/page-strip.helpers'
@@ -32,14 +32,16 @@ export const currentPage = ({ strip, position, view }: Scene): number => {
     : Math.min(position.page + 1, lastIn(strip))
 }
 
-/** The visible pages and two more: one each side at rest, both ahead in motion. */
+/**
+ * The visible pages and one each side. It follows the position alone, since on
+ * a phone every page that enters it is a new native view.
+ */
 export const windowRange = (
   visible: PageRange,
-  heading: Heading,
   pageCount: number,
 ): PageRange => {
   const span = visible.last - visible.first + NEIGHBOURS
-  const wanted = visible.first - (NEIGHBOURS * (1 - heading)) / 2
+  const wanted = visible.first - NEIGHBOURS / 2
   const first = clamp(wanted, 0, Math.max(0, pageCount - 1 - span))
   return { first, last: Math.min(first + span, pageCount - 1) }
 }

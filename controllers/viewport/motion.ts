@@ -2,7 +2,7 @@ import type { SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
-import type { Heading, Pace, Position, Scene } from '@/@types/viewport'
+import type { Position, Scene } from '@/@types/viewport'
 import { clamp } from '@/utils/number.helpers'
 import { holds } from '@/utils/page-strip.helpers'
 import { sightKey } from '@/utils/page-window.helpers'
@@ -37,7 +37,7 @@ export interface Rig {
   claimed: SharedValue<boolean>
   /** False while one finger draws, and only two scroll. */
   oneFingerScrolls: SharedValue<boolean>
-  report: (position: Position, pace: Pace, jump: number) => void
+  report: (position: Position, hurried: boolean, jump: number) => void
 }
 
 const travelled = (before: LiveScene, after: LiveScene): number => {
@@ -59,7 +59,6 @@ const watch = (rig: Rig, from: LiveScene): void => {
   let stillFor = 0
   let silentFor = 0
   let speed = 0
-  let heading: Heading = 0
   let fast = false
   let zooming = false
   let told = ''
@@ -79,18 +78,16 @@ const watch = (rig: Rig, from: LiveScene): void => {
     fast = Math.abs(speed) > (fast ? CALM_BELOW : HURRY_ABOVE)
     if (still) zooming = zooming && rig.pinching.get()
     else if (scene.position.zoom !== before.position.zoom) zooming = true
-    if (atRest || zooming) heading = 0
-    else if (Math.abs(speed) > 0.1) heading = speed > 0 ? 1 : -1
     before = scene
 
     const hurried = fast || zooming
     const sight = sightKey(scene, !hurried || scene.strip.endless)
-    const news = `${heading} ${hurried} ${still} ${sight}`
+    const news = `${hurried} ${still} ${sight}`
     silentFor += elapsed
     if (news !== told || (silentFor >= REPORT_EVERY && !still)) {
       told = news
       silentFor = 0
-      scheduleOnRN(rig.report, scene.position, { heading, hurried }, scene.jump)
+      scheduleOnRN(rig.report, scene.position, hurried, scene.jump)
     }
     if (atRest) rig.watching.set(false)
     else requestAnimationFrame(frame)

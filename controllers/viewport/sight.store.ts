@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 
-import type { Pace, PageColumn, PageView, Scene } from '@/@types/viewport'
+import type { PageColumn, PageView, Scene } from '@/@types/viewport'
 import {
   areaInView,
   currentPage,
@@ -15,9 +15,9 @@ export interface Sight {
   currentPage: number
   /** The zoom at which the view last settled. */
   zoom: number
+  /** Visible pages have just started to draw, and the neighbours are held back. */
+  neighboursWait: boolean
 }
-
-export const AT_REST: Pace = { heading: 0, hurried: false }
 
 /** Keeps the old object where nothing in it changed, so that React skips it. */
 const kept = <Value>(old: Value | undefined, fresh: Value): Value =>
@@ -26,15 +26,18 @@ const kept = <Value>(old: Value | undefined, fresh: Value): Value =>
 export const sightOf = (
   column: PageColumn,
   scene: Scene,
-  { heading, hurried }: Pace,
+  hurried: boolean,
   before?: Sight,
 ): Sight => {
   const zoom = hurried && before ? before.zoom : scene.position.zoom
   const seen = visibleRange(scene)
-  const { first, last } = windowRange(seen, heading, column.pageCount)
+  const { first, last } = windowRange(seen, column.pageCount)
+
+  const oldView = (page: number): PageView | undefined =>
+    before?.pages.find((each) => each.page === page)
 
   const viewOf = (page: number): PageView => {
-    const old = before?.pages.find((each) => each.page === page)
+    const old = oldView(page)
     const size = kept(old?.size, column.sizeOf(page))
     const visible = page >= seen.first && page <= seen.last
     const wanted = visible
@@ -46,17 +49,30 @@ export const sightOf = (
     return kept(old, { page, size, zoom, visible, hurried, area })
   }
 
-  const pages = Array.from({ length: last - first + 1 }, (_, index) =>
+  const startsDrawing = ({ page }: PageView): boolean =>
+    oldView(page)?.hurried !== false || before?.zoom !== zoom
+
+  const views = Array.from({ length: last - first + 1 }, (_, index) =>
     viewOf(first + index),
   )
+  const neighboursWait =
+    !hurried &&
+    (before?.neighboursWait ||
+      views.some((view) => view.visible && startsDrawing(view)))
+  const pages = views.flatMap((view) => {
+    if (view.visible || !neighboursWait || !startsDrawing(view)) return view
+    const old = oldView(view.page)
+    return old ? kept(old, { ...view, hurried: true }) : []
+  })
   return {
     pages: kept(before?.pages, pages),
     currentPage: currentPage(scene),
     zoom,
+    neighboursWait,
   }
 }
 
 export const createSightStore = (
   column: PageColumn,
   scene: Scene,
-): StoreApi<Sight> => createStore(() => sightOf(column, scene, AT_REST))
+): StoreApi<Sight> => createStore(() => sightOf(column, scene, false))

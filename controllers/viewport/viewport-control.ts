@@ -13,7 +13,6 @@ import {
   type Rig,
 } from '@/controllers/viewport/motion'
 import {
-  AT_REST,
   createSightStore,
   type Sight,
   sightOf,
@@ -37,6 +36,8 @@ const STRIP_DRIFT = 12
 const DOUBLE_TAP_FACTOR = 2
 /** Milliseconds between the jumps of a slider drag: time for a preview to show. */
 const SKIM_EVERY = 100
+/** Milliseconds by which visible pages start before their neighbours. */
+const NEIGHBOUR_DELAY = 50
 
 export interface ViewportSetup {
   column: PageColumn
@@ -84,20 +85,31 @@ export const createViewportControl = ({
 }: ViewportSetup): ViewportControl => {
   // On a phone the UI thread's scene and this copy are each briefly behind.
   let known: LiveScene = { ...sceneAt(column, start, view, headroom), jump: 0 }
-  let pace = AT_REST
+  let hurried = false
   let stripMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
   let target: Position | null = start
   let skimmed: number | null = null
   let skimTimer: ReturnType<typeof setTimeout> | undefined
   let skimStart: Position | null = null
+  let neighbourTimer: ReturnType<typeof setTimeout> | undefined
   let connected = true
   const sight = createSightStore(column, known)
   const live = makeMutable(known)
 
+  const releaseNeighboursSoon = (): void => {
+    if (!sight.getState().neighboursWait) return
+    neighbourTimer ??= setTimeout(() => {
+      neighbourTimer = undefined
+      sight.setState({ neighboursWait: false })
+      publish()
+    }, NEIGHBOUR_DELAY)
+  }
+
   const publish = (): void => {
-    const seen = sightOf(column, known, pace, sight.getState())
+    const seen = sightOf(column, known, hurried, sight.getState())
     sight.setState({ ...seen, currentPage: skimmed ?? seen.currentPage })
+    releaseNeighboursSoon()
     onPosition(known.position)
   }
 
@@ -130,18 +142,18 @@ export const createViewportControl = ({
     watching: makeMutable(false),
     claimed: makeMutable(false),
     oneFingerScrolls: makeMutable(true),
-    report: (position, reportedPace, jump) => {
+    report: (position, isHurried, jump) => {
       if (!connected || jump !== known.jump) return
       if (target && shallow(position, known.position)) return
       target = null
       known = { ...known, position }
-      pace = reportedPace
+      hurried = isHurried
       if (Math.abs(position.page - stripMiddle) > STRIP_DRIFT) layOutAgain()
       publish()
     },
   }
 
-  const show = (position: Position, hurried: boolean, size: Size): void => {
+  const show = (position: Position, isHurried: boolean, size: Size): void => {
     clearTimeout(skimTimer)
     skimmed = null
     target = position
@@ -150,7 +162,7 @@ export const createViewportControl = ({
       jump: known.jump + 1,
     }
     stripMiddle = known.position.page
-    pace = { heading: 0, hurried }
+    hurried = isHurried
     rig.animation.set(0)
     live.set(known)
     publish()
@@ -226,8 +238,11 @@ export const createViewportControl = ({
         if (layOutAgain()) publish()
       })
       if (layOutAgain()) publish()
+      releaseNeighboursSoon()
       return () => {
         stop()
+        clearTimeout(neighbourTimer)
+        neighbourTimer = undefined
         clearTimeout(skimTimer)
         onPosition(scene().position)
         rig.animation.set(0)
