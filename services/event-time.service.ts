@@ -1,0 +1,5 @@
+/** Milliseconds at which the touch being handled happened. */
+export const eventTime = (): number => {
+  'worklet'
+  return Date.now()
+}
