@@ -64,6 +64,8 @@ export interface Scene {
   view: Size
   /** Pixels of desk that can be scrolled into view above the first page. */
   headroom: number
+  /** Points by which ink nearby lies beyond the pages. The view can go that much further. */
+  overhang?: number
 }
 
 /** A point in a page's own points. It may lie outside the page. */

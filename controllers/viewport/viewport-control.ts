@@ -71,6 +71,7 @@ export interface ViewportControl {
   toggleZoom: (focus: Point) => void
   resize: (view: Size) => void
   setHeadroom: (pixels: number) => void
+  setOverhang: (points: number) => void
   /** Follows the column's sizes. Returns the way to stop. */
   connect: () => () => void
 }
@@ -158,7 +159,7 @@ export const createViewportControl = ({
     skimmed = null
     target = position
     known = {
-      ...sceneAt(column, position, size, known.headroom),
+      ...sceneAt(column, position, size, known.headroom, known.overhang),
       jump: known.jump + 1,
     }
     stripMiddle = known.position.page
@@ -231,6 +232,14 @@ export const createViewportControl = ({
       if (pixels === known.headroom) return
       known = { ...known, headroom: pixels }
       goTo(scene().position)
+    },
+    setOverhang: (overhang) => {
+      if (overhang === (known.overhang ?? 0)) return
+      known = { ...known, overhang }
+      live.modify((value) => {
+        'worklet'
+        return { ...value, overhang }
+      })
     },
     connect: () => {
       connected = true
