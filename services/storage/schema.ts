@@ -91,4 +91,46 @@ export const MIGRATIONS: string[] = [
     message TEXT
   );
   `,
+  `
+  CREATE TABLE indexBackup (
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    record TEXT,
+    PRIMARY KEY (kind, id)
+  );
+
+  CREATE TABLE looseFiles (
+    path TEXT PRIMARY KEY,
+    launch TEXT NOT NULL,
+    documentId TEXT
+  );
+
+  CREATE TABLE unsettledNotebooks (id TEXT PRIMARY KEY);
+
+  ALTER TABLE markups ADD COLUMN isQuoteFinal INTEGER NOT NULL DEFAULT 0;
+
+  -- Format 1 has a stroke on the page where it began. It goes to the notebook page
+  -- that holds its middle, and keeps its place on screen. Pages lay 10 points apart.
+  WITH strays AS MATERIALIZED (
+    SELECT strokes.id, home.id AS homeId, (home.width - page.width) / 2 AS byX,
+      iif(home.place > page.place, -page.height - 10, home.height + 10) AS byY
+    FROM strokes
+    JOIN notebookPages page ON page.id = strokes.ownerId
+    JOIN notebookPages home ON home.notebookId = page.notebookId
+      AND home.place = page.place + (
+        SELECT (middle > page.height + 5) - (middle < -5) FROM (
+          SELECT (min(value ->> 'y') + max(value ->> 'y')) / 2.0 AS middle
+          FROM json_each(iif(json_valid(points), points, '[]'))))
+    WHERE home.id != page.id
+  )
+  UPDATE strokes SET ownerId = homeId, points = (
+    SELECT json_group_array(json_set(value,
+      '$.x', round((value ->> 'x') + byX, 2),
+      '$.y', round((value ->> 'y') + byY, 2)))
+    FROM json_each(points))
+  FROM strays WHERE strays.id = strokes.id;
+  `,
 ]
+
+/** One number for SQLite and MMKV. A change to MMKV alone adds an empty migration. */
+export const FORMAT = MIGRATIONS.length
