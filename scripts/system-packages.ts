@@ -12,7 +12,9 @@ export const NGINX_DAV = '/usr/lib/nginx/modules/ngx_http_dav_ext_module.so'
 const PACKAGES: Record<string, string[]> = {
   'apache2-bin': [APACHE],
   chromium: CHROMIUM_NAMES,
+  clang: ['clang'],
   curl: ['curl'],
+  'default-jdk-headless': ['javac'],
   'fonts-dejavu-core': ['/usr/share/fonts/truetype/dejavu/DejaVuSerif.ttf'],
   'libnginx-mod-http-dav-ext': [NGINX_DAV],
   nginx: [NGINX],
