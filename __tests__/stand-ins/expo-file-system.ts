@@ -3,12 +3,11 @@
  * File, Directory and Paths run on top of it. It refuses what either platform's
  * source refuses, and has only the calls that the app makes.
  */
+import { Buffer } from 'node:buffer'
 import fs from 'node:fs'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
-
-import { Platform } from 'react-native'
 
 const root = fs.mkdtempSync(join(tmpdir(), 'phone-files-'))
 const ROOMY = 64 * 2 ** 30
@@ -33,7 +32,7 @@ export const writeToDisk = (descriptor, bytes, position = null) => {
   disk.freeBytes -= fs.writeSync(descriptor, bytes, 0, fits, position)
   if (fits < bytes.length)
     throw new Error(
-      Platform.OS === 'ios'
+      process.env.EXPO_OS === 'ios'
         ? 'Die Datei konnte nicht gesichert werden.'
         : 'write failed: ENOSPC (No space left on device)',
     )
@@ -116,6 +115,15 @@ class FileSystemFile extends FileSystemPath {
   create({ intermediates = false, overwrite = false } = {}) {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true })
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' })
+  }
+
+  write(content, { encoding, append }) {
+    const descriptor = fs.openSync(this.path, append ? 'a' : 'w')
+    try {
+      writeToDisk(descriptor, Buffer.from(content, encoding))
+    } finally {
+      fs.closeSync(descriptor)
+    }
   }
 
   open(mode = 'rw') {
