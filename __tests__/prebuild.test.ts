@@ -6,17 +6,19 @@ import { join, resolve } from 'node:path'
 import { LANGUAGES } from '@/constants/languages'
 import english from '@/i18n/prompts/en.json'
 import { dependencies } from '@/package.json'
+import { NATIVE_BUILD_ENV } from '@/scripts/native-build-tools'
 
 const copy = fs.mkdtempSync(join(tmpdir(), 'prebuild-'))
 const read = (path) => fs.readFileSync(join(copy, path), 'utf8')
 const TAGS = LANGUAGES.map((code) => (code === 'zh' ? 'zh-Hans' : code))
+const APP_DELEGATE = 'ios/PdfReaderNotebook/AppDelegate.swift'
 let manifest
 let plist
 
 beforeAll(() => {
   for (const name of ['app.json', 'package.json'])
     fs.copyFileSync(name, join(copy, name))
-  for (const name of ['assets', 'i18n', 'node_modules'])
+  for (const name of ['assets', 'i18n', 'node_modules', 'plugins'])
     fs.symlinkSync(resolve(name), join(copy, name))
   execFileSync(
     process.execPath,
@@ -24,12 +26,7 @@ beforeAll(() => {
     {
       cwd: copy,
       stdio: 'pipe',
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-      },
+      env: { ...NATIVE_BUILD_ENV, CI: '1' },
     },
   )
   manifest = read('android/app/src/main/AndroidManifest.xml')
@@ -117,6 +114,23 @@ describe('iOS', () => {
   test('runs in the background only to fetch', () => {
     expect(plistValue('UIBackgroundModes')).toBe(
       '<array><string>fetch</string></array>',
+    )
+  })
+
+  // iOS 27 ends an app without scenes at launch.
+  test('adopts the scene life cycle, with one scene', () => {
+    expect(plist).toContain('<key>UIApplicationSceneManifest</key>')
+    expect(plistValue('UISceneDelegateClassName')).toBe(
+      '<string>EXExpoAppSceneDelegate</string>',
+    )
+    expect(plistValue('UIApplicationSupportsMultipleScenes')).toBe('<false/>')
+    expect(read(APP_DELEGATE)).toContain('ExpoReactNativeFactoryProvider {')
+    expect(read(APP_DELEGATE)).not.toContain('startReactNative')
+  })
+
+  test('starts JavaScript for a background fetch that has no scene', () => {
+    expect(read(APP_DELEGATE)).toMatch(
+      /class AppDelegate.*performFetch.*initializeReactHost.*super\.application\(application, performFetch.*class ReactNativeDelegate/s,
     )
   })
 
