@@ -32,6 +32,21 @@ const layerRules = LAYERS.map((folders, depth) => ({
   },
 }))
 
+// A phone draws a string only inside a text component. A browser draws it anywhere.
+const BOX =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Label|Text)$/])'
+const STRING =
+  ':matches(Literal[value=type(string)], Literal[value=type(number)], TemplateLiteral, CallExpression[callee.name="t"])'
+const BRANCH = ':matches(ConditionalExpression, LogicalExpression)'
+const rawText = [
+  // JSX drops white space only where it spans lines.
+  `${BOX} > JSXText[value=/\\S|^ +$/]`,
+  `${BOX} > JSXExpressionContainer > ${STRING}`,
+  `${BOX} > JSXExpressionContainer > ${BRANCH} > ${STRING}`,
+  `${BOX} > JSXExpressionContainer > ${BRANCH} > ${BRANCH} > ${STRING}`,
+  `${BOX} > JSXExpressionContainer > LogicalExpression[left.property.name="length"]`,
+].map((selector) => ({ selector, message: 'Put text inside a Label.' }))
+
 export default defineConfig([
   globalIgnores([
     'dist',
@@ -71,6 +86,10 @@ export default defineConfig([
     },
   },
   layerRules,
+  {
+    files: filesIn(LAYERS.flat()),
+    rules: { 'no-restricted-syntax': ['error', ...rawText] },
+  },
   {
     files: ['*.config.ts', ...filesIn(['__tests__'])],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
