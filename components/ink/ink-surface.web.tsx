@@ -10,7 +10,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useStore } from 'zustand'
 
 import type { Stroke, Trace } from '@/@types/ink'
-import type { InkGroup, InkSurfaceProps } from '@/components/ink/ink-surface'
+import type {
+  InkGroup,
+  InkSurfaceProps,
+} from '@/components/ink/ink-surface.types'
 import { HIGHLIGHTER_OPACITY } from '@/constants/ink'
 import type { TraceStore } from '@/controllers/ink/ink-pane'
 import {

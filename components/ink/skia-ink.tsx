@@ -13,7 +13,10 @@ import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated'
 
 import type { Stroke, Trace } from '@/@types/ink'
-import type { InkGroup, InkSurfaceProps } from '@/components/ink/ink-surface'
+import type {
+  InkGroup,
+  InkSurfaceProps,
+} from '@/components/ink/ink-surface.types'
 import { HIGHLIGHTER_OPACITY } from '@/constants/ink'
 import type { TraceStore } from '@/controllers/ink/ink-pane'
 import type { Rig } from '@/controllers/viewport/motion'
