@@ -38,6 +38,23 @@ export interface InkEdit {
   added: Stroke[]
 }
 
+/** An edit on its way to SQLite. */
+export interface JournalEntry {
+  removedIds: string[]
+  added: Stroke[]
+}
+
+export type UndoWay = 'undo' | 'redo'
+
+/** The edits that each way would make, the next one last. */
+export type InkHistory = Record<UndoWay, InkEdit[]>
+
+/** A part of a line, in the points of the page that it lies on. */
+export interface PagePiece {
+  page: number
+  points: InkPoint[]
+}
+
 export type NibTool = 'pen-1' | 'pen-2' | 'pen-3' | 'highlighter'
 export type Tool = NibTool | 'eraser' | 'lasso' | 'laser'
 export type EraserMode = 'stroke' | 'area'

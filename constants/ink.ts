@@ -14,6 +14,9 @@ export const MOST_SWATCHES = 12
 
 export const UNDO_STEPS = { forPage: 100, inAll: 2000 }
 
+/** Milliseconds after the stylus lifts in which a touch still counts as its hand's. */
+export const PALM_GUARD_TIME = 400
+
 /** In pixels. */
 export const RULER_WIDTH = 72
 

@@ -3,6 +3,7 @@ import { type Page } from '@playwright/test'
 import {
   drag,
   expect,
+  handLeaves,
   importAndOpen,
   killApp,
   penDown,
@@ -56,6 +57,7 @@ test('Stylus-only mode', async ({ page }) => {
   await storedStrokes(page, 1)
   expect(await readView(page, 1)).toEqual(after)
 
+  await handLeaves(page)
   await pinch(page, { x: 200, y: 400 }, 100, 200)
   expect((await readView(page, 1)).zoom).toBeCloseTo(2 * after.zoom, 1)
   await expect(drawnStrokes(page)).toHaveCount(1)
@@ -100,6 +102,7 @@ test('one finger draws, two scroll, and a mark at the edge turns no page', async
   await storedStrokes(page, 3)
   expect(await readView(page, 1)).toEqual(before)
 
+  await handLeaves(page)
   const pair = (y: number) => [150, 250].map((x) => ({ x, y }))
   const fingers = await touchDown(page, ...pair(500))
   await fingers.moveTo(pair(400))
@@ -115,6 +118,7 @@ test('a palm that lands before or during a stroke draws and moves nothing', asyn
   const before = await readView(page, 1)
   const line = (y: number) => straightLine({ x: 60, y }, { x: 200, y }, 4)
   for (const y of [280, 340]) {
+    await handLeaves(page)
     const early = await touchDown(page, { x: 300, y: 520 })
     await penStroke(page, line(y))
     await early.moveTo({ x: 300, y: 440 }, 4)

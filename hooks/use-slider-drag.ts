@@ -28,14 +28,23 @@ export const useSliderDrag = (
 
   const gesture = useMemo(() => {
     const { skim, goToPage } = control
-    const { scene } = control.rig
+    const { scene, claimed } = control.rig
     const { pageCount } = control.column
     const last = pageCount - 1
+    const end = (): void => {
+      'worklet'
+      const page = held.get()
+      if (page === null) return
+      held.set(null)
+      scheduleOnRN(setDragging, false)
+      scheduleOnRN(goToPage, Math.round(page))
+    }
     return Gesture.Pan()
       .withTestId('slider-drag')
       .minDistance(0)
       .maxPointers(1)
       .onBegin(({ x, absoluteX, absoluteY }) => {
+        if (claimed.get()) return
         const rate = pagesPerPixel(pageCount, trackWidth, 0)
         const touched = clamp((x - THUMB_SIZE / 2) * rate, 0, last)
         const current = currentPage(scene.get())
@@ -47,7 +56,9 @@ export const useSliderDrag = (
         scheduleOnRN(skim, Math.round(page))
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
-        const before = held.get() ?? 0
+        const before = held.get()
+        // A stroke ends the drag of a hand that reached the slider first.
+        if (before === null || claimed.get()) return end()
         const { x, y } = finger.get()
         const away = Math.abs(absoluteY - y)
         const rate = pagesPerPixel(pageCount, trackWidth, away)
@@ -58,13 +69,7 @@ export const useSliderDrag = (
           scheduleOnRN(skim, Math.round(page))
         }
       })
-      .onFinalize(() => {
-        const page = held.get()
-        if (page === null) return
-        held.set(null)
-        scheduleOnRN(setDragging, false)
-        scheduleOnRN(goToPage, Math.round(page))
-      })
+      .onFinalize(end)
   }, [control, trackWidth, held, finger])
 
   return { gesture, dragging, held }

@@ -1,6 +1,7 @@
 import type { Point } from '@/@types/geometry'
 import type { InkPoint, Line } from '@/@types/ink'
 import type { Scene } from '@/@types/viewport'
+import { PAGE_GAP } from '@/constants/viewport'
 import { centreOf } from '@/utils/nearness.helpers'
 import { clamp } from '@/utils/number.helpers'
 import { lastIn, pageAt, sizeIn, topIn } from '@/utils/page-strip.helpers'
@@ -66,7 +67,7 @@ export const moveLimiter = (
   return ({ x, y }) => ({ x: clamp(x, -left, right), y: clamp(y, -up, down) })
 }
 
-/** A line after a move, on the page that its middle has come to. */
+/** A line after a move, on the page that is nearest to its middle. */
 export const moved = (
   scene: Scene,
   from: number,
@@ -74,7 +75,8 @@ export const moved = (
   by: Point,
 ): { page: number; points: InkPoint[] } => {
   const { strip } = scene
-  const page = pageAt(strip, topIn(strip, from) + middleOf(line).y + by.y)
+  const y = topIn(strip, from) + middleOf(line).y + by.y
+  const page = pageAt(strip, y + PAGE_GAP / 2)
   const offset = pageOffset(scene, from, page)
   const points = line.points.map(({ x, y, pressure }) =>
     rounded({ x: x + by.x + offset.x, y: y + by.y + offset.y, pressure }),

@@ -38,6 +38,7 @@ const sideReach = (scene: Scene): number => {
   for (let page = first; page <= last; page++) {
     widest = Math.max(widest, sizeIn(scene.strip, page).width)
   }
+  widest += 2 * (scene.overhang ?? 0)
   const shown = (scene.view.width - 2 * FIT_MARGIN) / scene.position.zoom
   return widest - shown > 0.01 ? (widest - shown) / 2 : 0
 }
@@ -48,14 +49,16 @@ const sideReach = (scene: Scene): number => {
  */
 const placed = (scene: Scene, wanted: Position, slack: number): Scene => {
   'worklet'
-  const { strip, view } = scene
+  const { strip, view, headroom, overhang = 0 } = scene
   if (strip.endless) return { ...scene, position: wanted }
   const last = lastIn(strip)
   const shown = (view.height - END_CLEARANCE) / wanted.zoom
   const end =
-    topIn(strip, last) + Math.max(0, sizeIn(strip, last).height - shown)
+    topIn(strip, last) +
+    Math.max(0, sizeIn(strip, last).height + overhang - shown)
   const asked = viewTop({ ...scene, position: wanted })
-  const top = clamp(asked, -PAGE_GAP - scene.headroom / wanted.zoom, end)
+  const start = -PAGE_GAP - overhang - headroom / wanted.zoom
+  const top = clamp(asked, start, end)
   const page = pageAt(strip, top)
   const unmoved = top === asked && page === wanted.page
   const offsetY = unmoved ? wanted.offsetY : top - topIn(strip, page)

@@ -38,7 +38,7 @@ export const onceForLine = <Value>(
 ): ((line: Line) => Value) => perOwner(make)
 
 // Full pressure makes a line half as wide again.
-const boxOf = onceForLine((line) =>
+export const boxOf = onceForLine((line) =>
   boxAround(line.points, 1.5 * halfWidth(line)),
 )
 
@@ -57,7 +57,11 @@ export const overlap = (one: Rect, other: Rect): boolean =>
   one.y <= other.y + other.height &&
   other.y <= one.y + one.height
 
-const partWay = (from: InkPoint, to: InkPoint, share: number): InkPoint =>
+export const partWay = (
+  from: InkPoint,
+  to: InkPoint,
+  share: number,
+): InkPoint =>
   rounded({
     x: from.x + (to.x - from.x) * share,
     y: from.y + (to.y - from.y) * share,

@@ -113,7 +113,7 @@ test('moved ink lands where it was dragged, and never leaves the pages', () => {
       const [{ x, y }] = points
       expect(to.x + x).toBeCloseTo(from.x + dot.x + by.x, 1)
       expect(to.y + y).toBeCloseTo(from.y + dot.y + by.y, 1)
-      const margins = [x, y, to.width - x, to.height + 10 - y]
+      const margins = [x, y + 5, to.width - x, to.height + 5 - y]
       expect(Math.min(...margins)).toBeGreaterThan(-0.02)
     }),
   )

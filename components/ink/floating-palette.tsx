@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { Point, Size } from '@/@types/geometry'
 import { Swatches } from '@/components/ink/swatches'
 import { ToolButtons } from '@/components/ink/tool-buttons'
+import { PalmGuard } from '@/components/ui/palm-guard'
 import type { InkPane } from '@/controllers/ink/ink-pane'
 import { changeNib, hasNib, useTools } from '@/controllers/stores/tools.store'
 import { useBackButton } from '@/hooks/use-back-button'
@@ -30,7 +30,7 @@ export const FloatingPalette = ({
   const close = (): void => pane.state.setState({ palette: null })
   useBackButton(close)
   return (
-    <View
+    <PalmGuard
       testID='floating-palette'
       role='toolbar'
       aria-label={t('ink.palette')}
@@ -49,6 +49,6 @@ export const FloatingPalette = ({
           }}
         />
       )}
-    </View>
+    </PalmGuard>
   )
 }

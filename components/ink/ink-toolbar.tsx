@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 
+import type { UndoWay } from '@/@types/ink'
 import { ToolButtons } from '@/components/ink/tool-buttons'
 import { ToolOptions } from '@/components/ink/tool-options'
 import { ActionButton } from '@/components/ui/action-button'
 import { GlyphButton } from '@/components/ui/glyph-button'
 import { Label } from '@/components/ui/label'
 import { Pill } from '@/components/ui/pill'
-import { type InkPane, stepInView, takeStep } from '@/controllers/ink/ink-pane'
-import { saveInkAgain, useInkStore } from '@/controllers/stores/ink.store'
+import { canTakeStep, type InkPane, takeStep } from '@/controllers/ink/ink-pane'
+import { useInkStore } from '@/controllers/stores/ink.store'
 import { prefer, usePreferences } from '@/controllers/stores/settings.store'
-import type { UndoWay } from '@/utils/ink-edit.helpers'
+import { saveInkAgain } from '@/services/ink/shown-ink.service'
 
 const StepButton = ({
   pane,
@@ -23,7 +24,7 @@ const StepButton = ({
 }): ReactElement => {
   const { t } = useTranslation()
   // Both an edit and a scroll can change the answer.
-  const possible = (): boolean => stepInView(pane, way) !== undefined
+  const possible = (): boolean => canTakeStep(pane, way)
   useInkStore(possible)
   const enabled = useStore(pane.control.sight, possible)
   return (

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/shallow'
 
 import type { InkSheet } from '@/@types/ink'
-import { type InkGroup, InkSurface } from '@/components/ink/ink-surface'
+import { InkSurface } from '@/components/ink/ink-surface'
+import type { InkGroup } from '@/components/ink/ink-surface.types'
 import { type InkPane, pagesWithInk } from '@/controllers/ink/ink-pane'
 import { useInkStore } from '@/controllers/stores/ink.store'
 import { useHeldSheet } from '@/hooks/use-held-sheet'
 import { edited, sheetKey } from '@/utils/ink-edit.helpers'
+import { overhangOf } from '@/utils/ink-paper.helpers'
 
 const HeldSheet = ({ sheet }: { sheet: InkSheet }): null => {
   useHeldSheet(sheet)
@@ -26,13 +28,21 @@ export const PaneInk = ({
   sheetOf,
   annotating,
 }: PaneInkProps): ReactElement => {
-  const { sight, column } = pane.control
+  const { sight, column, setOverhang } = pane.control
   const pages = useStore(
     sight,
     useShallow((seen) => pagesWithInk(seen, column.pageCount)),
   )
   const sheets = useInkStore((ink) => ink.sheets)
   const { draft, selection, trails } = useStore(pane.state)
+
+  useEffect(() => {
+    if (column.endless) return
+    const overhangs = pages.map((page) =>
+      overhangOf(column, page, sheets[sheetKey(sheetOf(page))] ?? []),
+    )
+    setOverhang(Math.max(0, ...overhangs))
+  }, [column, pages, sheets, sheetOf, setOverhang])
 
   const groups = pages.flatMap((page): InkGroup[] => {
     const sheet = sheetOf(page)

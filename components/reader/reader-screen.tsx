@@ -7,6 +7,8 @@ import type { Tab } from '@/@types/pane'
 import { MarkEditor } from '@/components/markup/mark-editor'
 import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
+import { PalmGuard } from '@/components/ui/palm-guard'
+import { isGuarding } from '@/controllers/stores/palm-guard.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { tabIn } from '@/utils/tabs.helpers'
 
@@ -37,17 +39,22 @@ export const ReaderScreen = ({
   return (
     <View
       className='flex-1 bg-ground'
+      // A stroke takes the touch away from a button that the hand reached first.
+      onMoveShouldSetResponderCapture={() => isGuarding()}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
+      <PalmGuard>
+        <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
+      </PalmGuard>
       <View className='flex-1 flex-row gap-0.5'>
         {shown.map((each) => (
-          <TabPane
-            key={each.id}
-            tab={each}
-            active={each.id === tab.id}
-            marked={shown.length > 1 && each.id === tab.id}
-            passwords={passwords}
-          />
+          <PalmGuard key={each.id} off={each.id === tab.id} className='flex-1'>
+            <TabPane
+              tab={each}
+              active={each.id === tab.id}
+              marked={shown.length > 1 && each.id === tab.id}
+              passwords={passwords}
+            />
+          </PalmGuard>
         ))}
       </View>
       <MarkEditor />

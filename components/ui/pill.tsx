@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react'
-import { View, type ViewProps } from 'react-native'
+import type { ViewProps } from 'react-native'
 import { twMerge } from 'tailwind-merge'
+
+import { PalmGuard } from '@/components/ui/palm-guard'
 
 /** A row of controls that floats over the pages. */
 export const Pill = ({ className, ...props }: ViewProps): ReactElement => (
-  <View
+  <PalmGuard
     className={twMerge(
       'flex-row items-center rounded-full border border-line bg-raised shadow-float',
       className,

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { GlyphButton } from '@/components/ui/glyph-button'
 import { Label } from '@/components/ui/label'
+import { PalmGuard } from '@/components/ui/palm-guard'
 import { useBackButton } from '@/hooks/use-back-button'
 import { usePalette } from '@/hooks/use-palette'
 
@@ -107,7 +108,7 @@ export const Sheet = ({
         }}
         onChange={onOpened}
         onClose={onClose}>
-        <View
+        <PalmGuard
           role='dialog'
           aria-label={title}
           aria-modal={modeless ? undefined : true}
@@ -132,7 +133,7 @@ export const Sheet = ({
             />
           </View>
           {children}
-        </View>
+        </PalmGuard>
       </BottomSheet>
     </Portal>
   )

@@ -3,8 +3,9 @@ import { randomUUID } from 'expo-crypto'
 import type { InkEdit, InkPoint, Stroke } from '@/@types/ink'
 import { INK_COLORS } from '@/constants/ink'
 import { editInk, inkInReach } from '@/controllers/ink/ink-pane'
-import { onPage, type ToolStart, traceInView } from '@/controllers/ink/tracing'
+import { type ToolStart, traceInView } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
+import { onPage } from '@/utils/ink-paper.helpers'
 import { leftByEraser } from '@/utils/stroke-geometry.helpers'
 
 /** Its width is in pixels, so zooming in makes it finer. */

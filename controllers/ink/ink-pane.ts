@@ -2,21 +2,20 @@ import { makeMutable, type SharedValue } from 'react-native-reanimated'
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Point, Rect } from '@/@types/geometry'
-import type { InkEdit, InkPage, InkSheet, Ruler, Trace } from '@/@types/ink'
-import {
-  changeInk,
-  strokesOn,
-  useInkStore,
-} from '@/controllers/stores/ink.store'
+import type {
+  InkEdit,
+  InkHistory,
+  InkPage,
+  InkSheet,
+  Ruler,
+  Trace,
+  UndoWay,
+} from '@/@types/ink'
+import { strokesOn, useInkStore } from '@/controllers/stores/ink.store'
 import type { Sight } from '@/controllers/viewport/sight.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import {
-  afterStep,
-  type InkHistory,
-  nextStep,
-  type UndoWay,
-  withEdit,
-} from '@/utils/ink-edit.helpers'
+import { changeInk } from '@/services/ink/shown-ink.service'
+import { canStep, nextStep, withEdit } from '@/utils/ink-history.helpers'
 import { holds } from '@/utils/page-strip.helpers'
 
 /** What the lasso holds. Each edit of it makes a new one. */
@@ -102,22 +101,17 @@ export const editInk = (pane: InkPane, edit: InkEdit): void => {
   make(pane, edit, withEdit(useInkStore.getState().history, edit))
 }
 
-export const stepInView = (
-  { control, sheetOf }: InkPane,
-  way: UndoWay,
-): InkEdit | undefined =>
-  nextStep(
-    useInkStore.getState().history,
-    way,
-    control.sight
-      .getState()
-      .pages.flatMap(({ page, visible }) => (visible ? sheetOf(page) : [])),
-  )
+const sheetsInView = ({ control, sheetOf }: InkPane): InkSheet[] =>
+  control.sight
+    .getState()
+    .pages.flatMap(({ page, visible }) => (visible ? sheetOf(page) : []))
+
+export const canTakeStep = (pane: InkPane, way: UndoWay): boolean =>
+  canStep(useInkStore.getState().history, way, sheetsInView(pane))
 
 export const takeStep = (pane: InkPane, way: UndoWay): void => {
-  const step = stepInView(pane, way)
-  if (step)
-    make(pane, step, afterStep(useInkStore.getState().history, way, step))
+  const step = nextStep(useInkStore.getState().history, way, sheetsInView(pane))
+  if (step) make(pane, step.edit, step.history)
 }
 
 export const togglePalette = ({ state }: InkPane, at: Point): void =>

@@ -12,12 +12,12 @@ import {
   type Selection,
 } from '@/controllers/ink/ink-pane'
 import {
-  onPage,
   type ToolRun,
   type ToolStart,
   traceInView,
 } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
+import { onPage } from '@/utils/ink-paper.helpers'
 import { moved, moveLimiter, pageOffset } from '@/utils/ink-place.helpers'
 import { holds } from '@/utils/page-strip.helpers'
 import {

@@ -1,9 +1,10 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
 
 import type { InkPoint } from '@/@types/ink'
-import { EVEN_PRESSURE } from '@/constants/ink'
+import { EVEN_PRESSURE, PALM_GUARD_TIME } from '@/constants/ink'
 import type { Hand } from '@/controllers/ink/hand'
+import { setWriting } from '@/controllers/stores/palm-guard.store'
 import type { Rig } from '@/controllers/viewport/motion'
 import { distance } from '@/utils/stroke-geometry.helpers'
 
@@ -17,6 +18,14 @@ const SURE_AFTER = 32
 export interface Contact extends InkPoint {
   id: number
   stylus: boolean
+}
+
+/** The contact that draws, with the pixels that it has come. */
+type Owner = Contact & { travel: number }
+
+const isSure = (owner: Owner | null): boolean => {
+  'worklet'
+  return owner !== null && (owner.stylus || owner.travel >= SURE_AFTER)
 }
 
 type WhoDraws = 'nobody' | 'stylus' | 'anyone'
@@ -49,18 +58,41 @@ export const createPointers = (
 ): Pointers => {
   const whoDraws = makeMutable<WhoDraws>('nobody')
   const taken = makeMutable(false)
-  const owner = makeMutable<(Contact & { travel: number }) | null>(null)
+  const owner = makeMutable<Owner | null>(null)
+
+  const freePages = (): void => {
+    'worklet'
+    if (!owner.get()) claimed.set(false)
+  }
+  let guardTimer: ReturnType<typeof setTimeout> | undefined
+  const raiseGuard = (): void => {
+    clearTimeout(guardTimer)
+    setWriting(owner, true)
+  }
+  const lowerGuard = (delay: number): void => {
+    guardTimer = setTimeout(() => {
+      setWriting(owner, false)
+      scheduleOnUI(freePages)
+    }, delay)
+  }
 
   const own = (contact: Contact, travel: number): void => {
     'worklet'
+    const wasSure = isSure(owner.get())
     owner.set({ ...contact, travel })
-    if (contact.stylus || travel >= SURE_AFTER) claimed.set(true)
+    if (wasSure || !isSure(owner.get())) return
+    claimed.set(true)
+    scheduleOnRN(raiseGuard)
   }
   const release = (keep: boolean): void => {
     'worklet'
-    if (!owner.get()) return
+    const before = owner.get()
+    if (!before) return
     owner.set(null)
-    claimed.set(false)
+    // The hand that holds a stylus stays near the glass between strokes.
+    if (!before.stylus) claimed.set(false)
+    if (isSure(before))
+      scheduleOnRN(lowerGuard, before.stylus ? PALM_GUARD_TIME : 0)
     scheduleOnRN(lift, keep)
   }
 
@@ -71,7 +103,7 @@ export const createPointers = (
     down: (contact, alone) => {
       'worklet'
       const before = owner.get()
-      if (before?.stylus || (before && !contact.stylus && claimed.get())) return
+      if (before?.stylus || (!contact.stylus && claimed.get())) return
       release(false)
       const draws = contact.stylus
         ? whoDraws.get() !== 'nobody'

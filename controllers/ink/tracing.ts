@@ -1,5 +1,5 @@
 import type { Rect } from '@/@types/geometry'
-import type { InkPoint, Line, Trace } from '@/@types/ink'
+import type { InkPoint, Line, PagePiece, Trace } from '@/@types/ink'
 import type { Scene } from '@/@types/viewport'
 import {
   EVEN_PRESSURE,
@@ -7,8 +7,8 @@ import {
   POINTS_PER_MM,
 } from '@/constants/ink'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { pageBox, pointOnPage } from '@/utils/scene.helpers'
-import { rounded } from '@/utils/stroke-geometry.helpers'
+import { pageOffset } from '@/utils/ink-place.helpers'
+import { pageBox } from '@/utils/scene.helpers'
 import { strokePath } from '@/utils/stroke-path.helpers'
 
 /** One tool from touch-down to lift. Points come in the view's pixels. */
@@ -23,16 +23,28 @@ export interface ToolRun {
 
 export type ToolStart = (pane: InkPane, scene: Scene, at: InkPoint) => ToolRun
 
-export const onPage = (scene: Scene, page: number, at: InkPoint): InkPoint =>
-  rounded({ ...pointOnPage(scene, page, at), pressure: at.pressure })
-
-export const traceOnPage = (scene: Scene, page: number, line: Line): Trace => ({
-  path: strokePath(line),
-  colorHex: line.colorHex,
-  opacity: line.tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1,
-  origin: pageBox(scene, page) as Rect,
-  zoom: scene.position.zoom,
-})
+/** The pieces of one line as one shape, in the points of the first piece's page. */
+export const traceOnPages = (
+  scene: Scene,
+  look: Omit<Line, 'points'>,
+  pieces: PagePiece[],
+): Trace | null => {
+  if (pieces.length === 0) return null
+  const paths = pieces.map(({ page, points }) => {
+    const by = pageOffset(scene, page, pieces[0].page)
+    return strokePath({
+      ...look,
+      points: points.map((at) => ({ ...at, x: at.x + by.x, y: at.y + by.y })),
+    })
+  })
+  return {
+    path: paths.join(''),
+    colorHex: look.colorHex,
+    opacity: look.tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1,
+    origin: pageBox(scene, pieces[0].page) as Rect,
+    zoom: scene.position.zoom,
+  }
+}
 
 /** An even line through points of the view, as wide at any zoom. */
 export const traceInView = (

@@ -1,4 +1,4 @@
-import { type Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 
 import { devtools } from './devtools'
 import { between, type Point } from './touch'
@@ -43,6 +43,10 @@ export const penStroke = async (page: Page, [start, ...rest]: PenPoint[]) => {
   await pen.moveThrough(rest)
   await pen.lift()
 }
+
+/** Waits until a touch no longer counts as the hand that held the pen. */
+export const handLeaves = (page: Page) =>
+  expect(page.getByTestId('reader-back')).toHaveCSS('pointer-events', 'auto')
 
 export const pressBarrelButton = async (page: Page, at: Point) => {
   await sendPen(page, 'mousePressed', at, 'right')

@@ -1,52 +1,50 @@
-import type { InkEdit, InkPoint, InkSheet, Stroke } from '@/@types/ink'
+import type {
+  InkEdit,
+  InkPoint,
+  InkSheet,
+  JournalEntry,
+  Stroke,
+} from '@/@types/ink'
+import {
+  journalEdit,
+  readJournal,
+  type WaitingEdit,
+} from '@/services/ink/ink-journal.service'
 import {
   commit,
   select,
   type Statement,
   upsert,
 } from '@/services/storage/database.service'
-import { recordTable } from '@/services/storage/key-value.service'
 import { edited } from '@/utils/ink-edit.helpers'
 
 type StrokeRow = Omit<Stroke, 'points'> & { points: string }
 
-interface Change {
-  stroke: Stroke
-  kept: boolean
-}
+let waiting: WaitingEdit[] | undefined
 
-/** SQLite answers late. A new stroke waits here meanwhile, where a kill spares it. */
-const journal = recordTable<Stroke>('new-stroke')
+/** The edits that SQLite does not have yet, the oldest first. */
+const unsaved = (): WaitingEdit[] => (waiting ??= readJournal())
 
-let changes: Map<string, Change> | undefined
-
-/** What SQLite does not have yet, by the stroke's id. */
-const unsaved = (): Map<string, Change> =>
-  (changes ??= new Map(
-    Object.values(journal.all()).map((stroke) => [
-      stroke.id,
-      { stroke, kept: true },
-    ]),
-  ))
-
-const statementFor = ({ stroke, kept }: Change): Statement =>
-  kept
-    ? upsert('strokes', { ...stroke, points: JSON.stringify(stroke.points) })
-    : ['DELETE FROM strokes WHERE id = ?', stroke.id]
+/** They are safe to repeat, since a kill can come before the journal is cleared. */
+const statementsFor = ({ removedIds, added }: JournalEntry): Statement[] => [
+  ...removedIds.map((id): Statement => [
+    'DELETE FROM strokes WHERE id = ?',
+    id,
+  ]),
+  ...added.map((stroke) =>
+    upsert('strokes', { ...stroke, points: JSON.stringify(stroke.points) }),
+  ),
+]
 
 const sendUnsaved = async (): Promise<boolean> => {
-  const sent = [...unsaved().values()]
-  if (sent.length === 0) return true
+  const count = unsaved().length
+  if (count === 0) return true
   try {
-    await commit(...sent.map(statementFor))
+    await commit(...unsaved().flatMap(statementsFor))
   } catch {
     return false
   }
-  for (const change of sent) {
-    const { id } = change.stroke
-    journal.remove(id)
-    if (unsaved().get(id) === change) unsaved().delete(id)
-  }
+  for (const edit of unsaved().splice(0, count)) edit.strikeOut()
   return true
 }
 
@@ -58,34 +56,29 @@ export const flushStrokes = (): Promise<boolean> =>
 
 /** Stores an edit, all or nothing, together with any that failed before it. */
 export const saveEdit = ({ removed, added }: InkEdit): Promise<boolean> => {
-  for (const stroke of removed)
-    unsaved().set(stroke.id, { stroke, kept: false })
-  for (const stroke of added) unsaved().set(stroke.id, { stroke, kept: true })
-  if (removed.length === 0 && added.length === 1) {
-    try {
-      journal.put(added[0].id, added[0])
-    } catch {
-      // A full journal is no failure while SQLite takes the stroke.
-    }
-  }
+  const kept = new Set(added.map(({ id }) => id))
+  const removedIds = removed.map(({ id }) => id).filter((id) => !kept.has(id))
+  unsaved().push(journalEdit({ removedIds, added }))
   return flushStrokes()
 }
 
 /** A sheet's strokes, the oldest first, with what is not saved yet. */
 export const readStrokes = async (sheet: InkSheet): Promise<Stroke[]> => {
-  if (!changes) await flushStrokes()
+  if (!waiting) await flushStrokes()
   const rows = await select<StrokeRow>(
-    'SELECT * FROM strokes WHERE ownerId = ? AND pageIndex = ?',
+    'SELECT * FROM strokes WHERE ownerId = ? AND pageIndex = ? ORDER BY createdAt, rowid',
     sheet.ownerId,
     sheet.pageIndex,
   )
-  const stored = rows.map((row) => ({
-    ...row,
-    points: JSON.parse(row.points) as InkPoint[],
-  }))
-  const waiting: InkEdit = { removed: [], added: [] }
-  for (const { stroke, kept } of unsaved().values()) {
-    waiting[kept ? 'added' : 'removed'].push(stroke)
-  }
-  return edited(sheet, stored, waiting)
+  return unsaved().reduce(
+    (strokes, { removedIds, added }) =>
+      edited(sheet, strokes, {
+        removed: removedIds.map((id) => ({ id })),
+        added,
+      }),
+    rows.map((row) => ({
+      ...row,
+      points: JSON.parse(row.points) as InkPoint[],
+    })),
+  )
 }

@@ -9,6 +9,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { nextFrame } from '@/__tests__/stand-ins/finger'
 import { inkAcross, startSkia } from '@/__tests__/stand-ins/skia'
 import { Viewport } from '@/components/viewport/viewport'
+import { PALM_GUARD_TIME } from '@/constants/ink'
 import { prefer } from '@/controllers/stores/settings.store'
 import { pickTool, useTools } from '@/controllers/stores/tools.store'
 import { createViewportControl } from '@/controllers/viewport/viewport-control'
@@ -85,11 +86,14 @@ const send = async (type, touch, numberOfTouches = 1) => {
 const pen = (x, y, pressure = 0.5) => ({ id: 1, stylus: true, x, y, pressure })
 const finger = (x, y) => ({ id: 0, stylus: false, x, y, pressure: 1 })
 
+const handLeaves = () =>
+  act(() => jest.advanceTimersByTimeAsync(PALM_GUARD_TIME + 50))
+
 const draw = async (pointer, y, pressure?) => {
   await send('down', pointer(100, y, pressure))
   for (const x of [150, 200, 250]) await send('move', pointer(x, y, pressure))
   await send('up', pointer(250, y, pressure), 0)
-  await settle()
+  await handLeaves()
 }
 
 beforeAll(startSkia)
@@ -128,8 +132,8 @@ test('pressure widens a pen, and highlighter strokes stay see-through', async ()
 test('the stylus draws past a palm, without a render, and holds the pages still', async () => {
   const { control, stored } = await openPane()
   await send('down', finger(400, 500))
-  commits = 0
   await send('down', pen(100, 100), 2)
+  commits = 0
   await send('move', finger(400, 560), 2)
   await send('cancel', finger(400, 560))
   await send('move', pen(200, 100))
@@ -141,7 +145,30 @@ test('the stylus draws past a palm, without a render, and holds the pages still'
   expect((await stored()).map((row) => JSON.parse(row.points))).toEqual([
     [100, 200].map((x) => ({ x, y: 100, pressure: 0.5 })),
   ])
+  await handLeaves()
   expect(control.rig.claimed.get()).toBe(false)
+})
+
+test('no control takes a touch, and no finger draws, until a moment after the pen', async () => {
+  const { stored } = await openPane()
+  const tapEraser = () => {
+    fireEvent.press(screen.getByLabelText('Eraser'))
+    return useTools.getState().tool
+  }
+  await send('down', pen(100, 100))
+  expect(tapEraser()).toBe('pen-1')
+  await send('up', pen(100, 100), 0)
+  await send('down', finger(400, 500))
+  await send('up', finger(400, 500), 0)
+  expect(tapEraser()).toBe('pen-1')
+
+  await send('down', pen(200, 100))
+  await handLeaves()
+  expect(tapEraser()).toBe('pen-1')
+  await send('up', pen(200, 100), 0)
+  await handLeaves()
+  expect(tapEraser()).toBe('eraser')
+  expect(await stored()).toHaveLength(2)
 })
 
 test('Stylus-only mode', async () => {

@@ -1,0 +1,69 @@
+import { type Page } from '@playwright/test'
+
+import {
+  centreOf,
+  expect,
+  handLeaves,
+  importAndOpen,
+  penDown,
+  straightLine,
+  tap,
+  test,
+  touchDown,
+  waitForRest,
+} from '@/e2e/support'
+import { storedStrokes } from '@/e2e/support/ink'
+import { smallDocument } from '@/scripts/documents/small-document'
+
+const LINE = straightLine({ x: 100, y: 260 }, { x: 200, y: 260 }, 4)
+const indicator = (page: Page) => page.getByTestId('page-indicator')
+
+test.beforeEach(async ({ page }) => {
+  const buffer = smallDocument({ pageCount: 100 })
+  await importAndOpen(page, { name: 'Manual.pdf', buffer })
+  await tap(page, await centreOf(page.getByRole('slider')))
+  await page.getByTestId('reader-annotate').tap()
+  await page.getByTestId('stylus-only').tap()
+  await waitForRest(page)
+})
+
+test('no control takes a touch during a stroke, or just after it', async ({
+  page,
+}) => {
+  const before = await indicator(page).innerText()
+  const slider = await centreOf(page.getByRole('slider'))
+  const edge = { x: page.viewportSize()!.width - 10, y: 260 }
+  const places = [{ ...slider, x: slider.x + 50 }, edge]
+  for (const id of ['history-back', 'reader-back', 'tool-eraser'])
+    places.push(await centreOf(page.getByTestId(id)))
+
+  const pen = await penDown(page, LINE[0])
+  await pen.moveThrough(LINE)
+  for (const place of places) await tap(page, place)
+  // Queued together, so that a busy machine puts no pause between them.
+  await Promise.all([pen.lift(), tap(page, edge)])
+  await storedStrokes(page, 1)
+  await handLeaves(page)
+  await expect(indicator(page)).toHaveText(before)
+  await expect(page.getByTestId('tool-pen-1')).toHaveAttribute(
+    'aria-pressed',
+    'true',
+  )
+
+  await tap(page, edge)
+  await expect(indicator(page)).not.toHaveText(before)
+})
+
+test('a stroke ends the drag of a hand that was on the slider first', async ({
+  page,
+}) => {
+  const before = await indicator(page).innerText()
+  const slider = await centreOf(page.getByRole('slider'))
+  const palm = await touchDown(page, slider)
+  const pen = await penDown(page, LINE[0])
+  await palm.moveTo({ ...slider, x: slider.x + 60 })
+  await pen.lift()
+  await palm.lift()
+  await waitForRest(page)
+  await expect(indicator(page)).toHaveText(before)
+})

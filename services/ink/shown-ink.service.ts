@@ -1,0 +1,60 @@
+import type { InkEdit, InkSheet } from '@/@types/ink'
+import {
+  showStrokes,
+  strokesOn,
+  useInkStore,
+} from '@/controllers/stores/ink.store'
+import { i18next } from '@/i18n'
+import {
+  flushStrokes,
+  readStrokes,
+  saveEdit,
+} from '@/services/ink/strokes.service'
+import { tellProblem } from '@/services/notice.service'
+import { edited, sheetKey, touches } from '@/utils/ink-edit.helpers'
+import { withoutSheet } from '@/utils/ink-history.helpers'
+
+const held = new Map<string, { sheet: InkSheet; holders: number }>()
+
+/** Keeps a sheet's strokes in the store. Returns the way to let go. */
+export const holdSheet = (sheet: InkSheet): (() => void) => {
+  const key = sheetKey(sheet)
+  const hold = held.get(key) ?? { sheet, holders: 0 }
+  held.set(key, hold)
+  if (hold.holders++ === 0) {
+    readStrokes(sheet).then(
+      (strokes) => held.get(key) === hold && showStrokes(sheet, strokes),
+      () => tellProblem(i18next.t('ink.notLoaded')),
+    )
+  }
+  return () => {
+    if (--hold.holders > 0) return
+    held.delete(key)
+    showStrokes(sheet, [])
+  }
+}
+
+const report = async (saving: Promise<boolean>): Promise<boolean> => {
+  const saved = await saving
+  useInkStore.setState({ saveFailed: !saved })
+  if (!saved) tellProblem(i18next.t('common.notSaved'))
+  return saved
+}
+
+/** Shows an edit at once, and says whether it was saved. */
+export const changeInk = (edit: InkEdit): Promise<boolean> => {
+  const saving = saveEdit(edit)
+  for (const { sheet } of held.values()) {
+    if (touches(edit, sheet))
+      showStrokes(sheet, edited(sheet, strokesOn(sheet), edit))
+  }
+  return report(saving)
+}
+
+export const saveInkAgain = (): void => void report(flushStrokes())
+
+/** Keeps Undo and Redo from moving ink onto a page that has been deleted. */
+export const forgetSheet = (sheet: InkSheet): void =>
+  useInkStore.setState(({ history }) => ({
+    history: withoutSheet(history, sheet),
+  }))
