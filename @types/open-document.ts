@@ -57,6 +57,7 @@ export interface PageSurfaceProps extends PageView {
 /** What a platform's surface can do. A patch covers what is beyond its limits. */
 export interface SurfaceTraits {
   maxWidth: number
+  maxHeight: number
   maxPixels: number
   isDrawnByEngine: boolean
 }

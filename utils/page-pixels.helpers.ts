@@ -16,6 +16,7 @@ export const surfaceScale = (size: Size, scale: number): number =>
   Math.min(
     scale,
     SURFACE.maxWidth / size.width,
+    SURFACE.maxHeight / size.height,
     scaleForPixelCount(size, SURFACE.maxPixels),
   )
 

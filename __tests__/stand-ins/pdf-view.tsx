@@ -1,19 +1,16 @@
-// Stands in for react-native-pdf's native view; the library's JavaScript runs
-// as it is. It records what each of the native view's faults would cost.
+// Stands in for the single-page view that our patch adds to react-native-pdf;
+// the library's JavaScript runs as it is. It records what the views would cost.
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
-
-const isSentToNative = ([name, value]) =>
-  name !== 'source' && name !== 'ref' && typeof value !== 'function'
 
 export const pdfViews = {
   /** The views on screen now, in the order of mounting. */
   mounted: [],
   /** The page of every view ever mounted, from 1. */
   mounts: [],
-  /** A change of any native prop opens the file again. */
+  /** Changes of a view's file, page or password, each of which draws it again. */
   reopens: 0,
-  /** Views removed while their file was still opening. */
+  /** Views removed before their page was drawn. */
   cutShort: 0,
   most: 0,
   /** Pages, from 1, that report an error. */
@@ -38,17 +35,17 @@ const openView = () => {
     opening: false,
     update(props) {
       view.props = props
-      const next = JSON.stringify(Object.entries(props).filter(isSentToNative))
+      const next = JSON.stringify([props.path, props.page, props.password])
       if (next === sent) return
       if (sent) pdfViews.reopens += 1
       sent = next
       view.opening = true
       clearTimeout(timer)
-      // The count reads 1 in `singlePage`, and no event follows the drawing.
+      // The view's one event comes once its page is drawn.
       timer = setTimeout(() => {
         view.opening = false
         const message = pdfViews.badPages.has(props.page)
-          ? 'error|Load pdf failed.'
+          ? 'error|The page could not be drawn.'
           : 'loadComplete|1|0|0|[]'
         view.props.onChange({ nativeEvent: { message } })
       }, OPENING_MS)

@@ -6,7 +6,6 @@ import type { PageSurfaceProps } from '@/@types/open-document'
 import { EngineSurface } from '@/components/page/engine-surface'
 import { NativePageView } from '@/components/page/native-page-view'
 import { phoneFile } from '@/services/files/phone-file.service'
-import { largestTiledScale } from '@/utils/native-tiles.helpers'
 import { pixelsAt, surfaceScale } from '@/utils/page-pixels.helpers'
 
 /** A native view's size in device pixels, and the zoom that it was made for. */
@@ -22,13 +21,7 @@ interface Views {
 const keyOf = ({ width, height }: Size): string => `${width}x${height}`
 
 const pixelsFor = (size: Size, zoom: number): Size =>
-  pixelsAt(
-    size,
-    Math.min(
-      surfaceScale(size, zoom * PixelRatio.get()),
-      largestTiledScale(size),
-    ),
-  )
+  pixelsAt(size, surfaceScale(size, zoom * PixelRatio.get()))
 
 /** False for a view that was laid out on a wrong estimate of the page's size. */
 const hasShapeOf = (pixels: Size, box: Size): boolean =>
@@ -63,7 +56,7 @@ const NativeSurface = ({
   const [uri] = useState(() => phoneFile(document.record.fileUri).uri)
   const [{ drawn, drawing }, setViews] = useState<Views>({})
 
-  // A view that is still opening is left to finish, even at an outdated size:
+  // A view that is still drawing is left to finish, even at an outdated size:
   // removing it would not stop its work.
   const wanted = { ...pixelsFor(size, zoom), zoom }
   const isCurrent = drawn !== undefined && keyOf(drawn) === keyOf(wanted)
@@ -80,7 +73,7 @@ const NativeSurface = ({
 
   return (
     <>
-      {/* A new view starts blank or coarse, so it draws beneath the old one. */}
+      {/* A new view starts blank, so it draws beneath the old one. */}
       {[drawing, drawn].map(
         (pixels) =>
           pixels && (
@@ -92,7 +85,7 @@ const NativeSurface = ({
                 uri={uri}
                 page={page}
                 password={document.password}
-                onDrawn={promote}
+                onDrawn={pixels === drawing ? promote : undefined}
                 onFailed={onFailed}
               />
             </View>

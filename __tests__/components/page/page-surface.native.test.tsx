@@ -2,11 +2,12 @@ import { act, render, screen } from '@testing-library/react-native'
 import { PixelRatio } from 'react-native'
 
 import { OPENING_MS, pdfViews } from '@/__tests__/stand-ins/pdf-view'
-import { DRAWING_MS } from '@/components/page/native-page-view'
 import { PageSurface } from '@/components/page/page-surface'
+import { needsPatch } from '@/utils/tiles.helpers'
 
 const LETTER = { width: 612, height: 792 }
 const document = { record: { fileUri: 'library/a b.pdf' }, password: 'secret' }
+const DRAWN = { nativeEvent: { message: 'loadComplete|1|612|792|[]' } }
 const onPainted = jest.fn()
 
 const surface = (view = {}) => (
@@ -24,10 +25,7 @@ const surface = (view = {}) => (
 )
 
 const pass = (time) => act(() => jest.advanceTimersByTimeAsync(time))
-const finishDrawing = async () => {
-  await pass(OPENING_MS)
-  await pass(DRAWING_MS)
-}
+const finishDrawing = () => pass(OPENING_MS)
 
 /** The style that places each native view, from the bottom up. */
 const placements = () =>
@@ -48,9 +46,6 @@ test('shows one page of the file, laid out at its zoom and scaled into the box',
     path: expect.stringMatching(/^\/.*\/library\/a b\.pdf$/),
     page: 42,
     password: 'secret',
-    singlePage: true,
-    fitPolicy: 0,
-    spacing: 0,
   })
   expect(placements()).toMatchObject([
     { width: 306, height: 396, transform: [{ scaleX: 2 }, { scaleY: 2 }] },
@@ -73,10 +68,10 @@ test('a new zoom is drawn beneath the old view, which then retires', async () =>
   render(surface())
   await finishDrawing()
   screen.update(surface({ zoom: 1 }))
-  await pass(OPENING_MS)
+  await pass(OPENING_MS - 1)
   expect(placements()).toMatchObject([{ width: 612 }, { width: 306 }])
   expect(onPainted).toHaveBeenLastCalledWith(0.5)
-  await pass(DRAWING_MS)
+  await pass(1)
   expect(placements()).toMatchObject([{ width: 612 }])
   expect(onPainted).toHaveBeenLastCalledWith(1)
 })
@@ -99,6 +94,32 @@ test('zooms beyond the largest view share one', async () => {
   screen.update(surface({ zoom: 8 }))
   expect(onPainted).toHaveBeenLastCalledWith(8)
   expect(pdfViews.mounts).toHaveLength(1)
+})
+
+test('a page is sharp when its view says so, however long that takes', async () => {
+  render(surface())
+  await pass(0)
+  jest.clearAllTimers()
+  await pass(60_000)
+  expect(onPainted).toHaveBeenLastCalledWith(null)
+  act(() => pdfViews.mounted[0].props.onChange(DRAWN))
+  expect(onPainted).toHaveBeenLastCalledWith(0.5)
+})
+
+test('an old view that draws again does not uncover the new one early', async () => {
+  render(surface())
+  await finishDrawing()
+  screen.update(surface({ zoom: 1 }))
+  act(() => pdfViews.mounted[0].props.onChange(DRAWN))
+  expect(placements()).toHaveLength(2)
+  expect(onPainted).toHaveBeenLastCalledWith(0.5)
+})
+
+test('a long page fits one texture, and the patch covers the rest', () => {
+  const size = { width: 400, height: 8000 }
+  render(surface({ size, zoom: 0.4 }))
+  expect(placements()).toMatchObject([{ height: 4096 / 2 }])
+  expect(needsPatch(size, 0.4 * 2)).toBe(true)
 })
 
 test('a view made for a wrongly guessed shape is never shown stretched', async () => {
