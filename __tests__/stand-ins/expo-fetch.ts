@@ -1,13 +1,19 @@
-// The native half of expo/fetch, on Node's `http`. It follows the Android
-// source: data is pushed with no back-pressure, and a body that fails before
-// streaming starts counts as complete.
+// The native half of expo/fetch, on Node's `http`. Data is pushed with no
+// back-pressure. A body that fails before streaming starts counts as complete
+// on Android, and on iOS is never heard of again.
 import { Buffer } from 'node:buffer'
 import { EventEmitter } from 'node:events'
 import http from 'node:http'
+import https from 'node:https'
 import { URL } from 'node:url'
 import { createGunzip } from 'node:zlib'
 
+import { Platform } from 'react-native'
+
 import { network } from './expo-network'
+
+/** Set it to have a reply end before JavaScript has seen its headers. */
+export const nativeFetch = { isAheadOfScript: false }
 
 class NativeResponse extends EventEmitter {
   native = { state: 'started', queued: [], head: null, url: '' }
@@ -24,6 +30,7 @@ class NativeResponse extends EventEmitter {
 
   async startStreaming() {
     const queued = new Uint8Array(Buffer.concat(this.native.queued.splice(0)))
+    if (this.native.state === 'failed') return null
     if (this.native.state === 'completed') return queued
     this.native.state = 'streaming'
     this.emit('didReceiveResponseData', queued)
@@ -33,6 +40,8 @@ class NativeResponse extends EventEmitter {
     this.native.state = 'cancelled'
   }
 }
+
+const isIos = Platform.OS === 'ios'
 
 const pump = (response, head) => {
   const { native } = response
@@ -46,7 +55,7 @@ const pump = (response, head) => {
   body.on('close', () => {
     if (native.state === 'streaming')
       response.emit(head.complete ? 'didComplete' : 'didFailWithError', 'Cut')
-    native.state = 'completed'
+    native.state = isIos && !head.complete ? 'failed' : 'completed'
     response.emit('readyForJSFinalization')
   })
 }
@@ -62,11 +71,13 @@ class NativeRequest {
         throw new Error('This stand-in has neither redirects nor cookies')
       if (!network.isConnected) throw new Error('Network is unreachable')
       const options = { method, headers: Object.fromEntries(headers) }
-      this.call = http.request(url, options, (head) => {
+      const client = url.startsWith('https:') ? https : http
+      this.call = client.request(url, options, (head) => {
         Object.assign(this.response.native, { head, url: new URL(url).href })
         head.on('end', () => (this.call = null))
         pump(this.response, head)
-        resolve()
+        if (nativeFetch.isAheadOfScript) head.on('close', resolve)
+        else resolve()
       })
       this.call.on('error', ({ message }) => reject(new Error(message)))
       this.call.end(body ? Buffer.from(body) : undefined)

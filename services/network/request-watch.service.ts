@@ -3,7 +3,10 @@ const STALL_SECONDS = 30
 export interface RequestWatch {
   /** Aborts on a cancel, on a stall, and at `end`. */
   signal: AbortSignal
-  /** Only time spent in here counts towards a stall, so a slow disk is none. */
+  /**
+   * Only time spent in here counts towards a stall, so a slow disk is none. It
+   * rejects with the signal, even where the transport never answers an abort.
+   */
   waitFor: <Value>(arrival: Promise<Value>) => Promise<Value>
   interruption: () => 'cancelled' | 'stalled' | null
   end: () => void
@@ -14,11 +17,13 @@ export const watchRequest = (cancel?: AbortSignal): RequestWatch => {
   const controller = new AbortController()
   let silentSeconds: number | null = null
   let hasStalled = false
+  let interrupt: (() => void) | undefined
 
   const end = (): void => {
     clearInterval(ticker)
     cancel?.removeEventListener('abort', end)
     controller.abort()
+    interrupt?.()
   }
   const ticker = setInterval(() => {
     if (silentSeconds === null) return
@@ -33,10 +38,13 @@ export const watchRequest = (cancel?: AbortSignal): RequestWatch => {
   return {
     signal: controller.signal,
     end,
-    waitFor: (arrival) => {
-      silentSeconds = 0
-      return arrival.finally(() => (silentSeconds = null))
-    },
+    waitFor: <Value>(arrival: Promise<Value>) =>
+      new Promise<Value>((resolve, reject) => {
+        silentSeconds = 0
+        interrupt = () => reject(new Error('The request has ended'))
+        arrival.then(resolve, reject)
+        if (controller.signal.aborted) interrupt()
+      }).finally(() => (silentSeconds = null)),
     interruption: () => {
       if (cancel?.aborted) return 'cancelled'
       return hasStalled ? 'stalled' : null

@@ -26,7 +26,7 @@ const openStream = async (request = {}, headers = {}) => {
   return { reply, response }
 }
 
-/** What holds on every transport. */
+/** What holds on every transport. Returns a way to let seconds pass. */
 export const requestCases = ({ setOnline }) => {
   let tick
   const pass = (seconds) => Array.from({ length: seconds }, () => tick())
@@ -141,4 +141,6 @@ export const requestCases = ({ setOnline }) => {
     setOnline(false)
     expect((await sendRequest({ url })).problem).toBe('offline')
   })
+
+  return pass
 }

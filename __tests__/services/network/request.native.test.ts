@@ -1,13 +1,46 @@
 import '@/__tests__/stand-ins/phone-globals'
 
+import { Platform } from 'react-native'
+
+import { nativeFetch } from '@/__tests__/stand-ins/expo-fetch'
 import { changeNetwork } from '@/__tests__/stand-ins/expo-network'
-import { sendRequest } from '@/services/network/request.service'
+import { readText, sendRequest } from '@/services/network/request.service'
 
 import { serve } from './loopback'
 import { requestCases } from './request-cases'
 
 describe("with expo/fetch and React Native's polyfills", () => {
-  requestCases({ setOnline: (isConnected) => changeNetwork({ isConnected }) })
+  const pass = requestCases({
+    setOnline: (isConnected) => changeNetwork({ isConnected }),
+  })
+
+  const cutAfterHeaders = async (signal?) => {
+    const url = await serve((_, response) =>
+      response
+        .writeHead(200, { 'Content-Length': 9 })
+        .write('a', () => response.destroy()),
+    )
+    nativeFetch.isAheadOfScript = true
+    const { value: reply } = await sendRequest({ url, signal })
+    nativeFetch.isAheadOfScript = false
+    const text = readText(reply)
+    await new Promise((resolve) => setTimeout(resolve))
+    return { text }
+  }
+  const isSilent = Platform.OS === 'ios'
+
+  test('a connection cut just after the headers ends within the limit', async () => {
+    const { text } = await cutAfterHeaders()
+    pass(30)
+    expect((await text).problem).toBe(isSilent ? 'stalled' : 'cutOff')
+  })
+
+  test('such a connection can be cancelled', async () => {
+    const controller = new AbortController()
+    const { text } = await cutAfterHeaders(controller.signal)
+    controller.abort()
+    expect((await text).problem).toBe(isSilent ? 'cancelled' : 'cutOff')
+  })
 
   test('the polyfills are in place', () => {
     expect(new Response('text').body).toBeUndefined()
