@@ -7,6 +7,9 @@ import type { Outcome } from '@/@types/outcome'
  */
 export type StoredPath = `${'library' | 'cache'}/${string}`
 
+/** Bytes as a phone's socket carries them: padded, with no line breaks. */
+export type Base64 = string
+
 export interface StoredEntry {
   path: StoredPath
   sizeBytes: number

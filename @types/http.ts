@@ -1,11 +1,14 @@
 import type { Buffer } from 'buffer'
 
-/** What react-native-tcp-socket and Node's `net` have in common. */
+import type { Base64 } from '@/@types/files'
+
+/** The part of a react-native-tcp-socket socket that the server uses. */
 export interface NetSocket {
   remoteAddress?: string
   on(event: 'data', listener: (chunk: Buffer | string) => void): unknown
   on(event: 'end' | 'close' | 'error' | 'timeout', run: () => void): unknown
   write(text: string, as: 'base64', done: (error?: unknown) => void): unknown
+  setEncoding(encoding: 'base64'): unknown
   setTimeout(milliseconds: number): unknown
   pause(): unknown
   resume(): unknown
@@ -25,7 +28,7 @@ export interface HttpRequest {
   headers: Map<string, string>
   bodyLength: number
   /** The sender waits while this is not called. Rejects if the body is cut short. */
-  readBody: ReadChunk
+  readBody: () => Promise<Base64 | null>
   /** Closes the connection, with no response. */
   drop: () => void
 }

@@ -1,8 +1,11 @@
+import { Buffer } from 'buffer'
 import { HTTPParser, type OnHeadersCompleteParser } from 'http-parser-js'
 
+import type { Base64 } from '@/@types/files'
 import type { HttpRequest } from '@/@types/http'
 import type { Outcome } from '@/@types/outcome'
 import type { SocketChannel } from '@/services/http/socket-channel.service'
+import { lengthOfBase64 } from '@/utils/base64.helpers'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
 /** The most bytes in a request's line and headers together. */
@@ -31,8 +34,9 @@ const readHead = async (
     return STOP_AFTER_HEAD
   }
   for (let room = HEAD_LIMIT; room > 0;) {
-    const chunk = await channel.read(room)
-    if (!chunk) return refuse('ended')
+    const piece = await channel.read(room)
+    if (!piece) return refuse('ended')
+    const chunk = Buffer.from(piece, 'base64')
     const used = parser.execute(chunk)
     if (typeof used !== 'number') return refuse('malformed')
     if (head) {
@@ -60,15 +64,14 @@ export const readRequest = async (
   let remaining = bodyLength
   const awaitsContinue = headers.get('expect')?.toLowerCase() === '100-continue'
 
-  const readBody = async (): Promise<Uint8Array | null> => {
+  const readBody = async (): Promise<Base64 | null> => {
     if (remaining === 0) return null
     if (awaitsContinue && remaining === bodyLength)
       await channel.write(new TextEncoder().encode(CONTINUE))
     const chunk = await channel.read(remaining)
     if (!chunk) throw new Error('The request ended before its body did')
-    remaining -= chunk.length
-    // Expo's native modules know an array by its class's name, and refuse a Buffer.
-    return new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length)
+    remaining -= lengthOfBase64(chunk)
+    return chunk
   }
 
   return succeed({

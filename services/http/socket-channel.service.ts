@@ -1,7 +1,8 @@
-import type { Buffer } from 'buffer'
+import { Buffer } from 'buffer'
 
+import type { Base64 } from '@/@types/files'
 import type { NetSocket } from '@/@types/http'
-import { toBase64 } from '@/utils/base64.helpers'
+import { lengthOfBase64, toBase64 } from '@/utils/base64.helpers'
 
 const UNREAD_LIMIT = 256 * 1024
 const BYTES_BETWEEN_RESTS = 2 * 1024 * 1024
@@ -10,8 +11,11 @@ const IDLE_MS = 120_000
 export interface SocketChannel {
   /** The other side's IP address. */
   peer: string
-  /** At most `limit` bytes, or null once the other side is done. */
-  read: (limit: number) => Promise<Buffer | null>
+  /**
+   * At most `limit` bytes, or null once the other side is done. Hermes decodes
+   * slowly, so a piece stays as it came unless the limit falls inside it.
+   */
+  read: (limit: number) => Promise<Base64 | null>
   /** Makes bytes that were read too early the next to be read. */
   putBack: (bytes: Buffer) => void
   /** Resolves when the system has taken the bytes. */
@@ -24,7 +28,7 @@ export interface SocketChannel {
  * socket after it has closed: on Android that would crash the app.
  */
 export const openChannel = (socket: NetSocket): SocketChannel => {
-  const unread: Buffer[] = []
+  const unread: Base64[] = []
   let unreadBytes = 0
   let bytesSinceRest = 0
   let isPaused = false
@@ -56,7 +60,7 @@ export const openChannel = (socket: NetSocket): SocketChannel => {
   }
 
   const putBack = (bytes: Buffer): void => {
-    if (bytes.length > 0) unread.unshift(bytes)
+    if (bytes.length > 0) unread.unshift(toBase64(bytes))
     unreadBytes += bytes.length
   }
 
@@ -68,11 +72,13 @@ export const openChannel = (socket: NetSocket): SocketChannel => {
     failWriter?.()
   }
 
+  socket.setEncoding('base64')
   socket.on('data', (chunk) => {
     if (isClosed) return
-    unread.push(chunk as Buffer)
-    unreadBytes += chunk.length
-    bytesSinceRest += chunk.length
+    const length = lengthOfBase64(chunk as Base64)
+    if (length > 0) unread.push(chunk as Base64)
+    unreadBytes += length
+    bytesSinceRest += length
     if (unreadBytes >= UNREAD_LIMIT) pause()
     wakeReader?.()
   })
@@ -98,9 +104,12 @@ export const openChannel = (socket: NetSocket): SocketChannel => {
         await new Promise<void>((resolve) => (wakeReader = resolve))
       const first = unread.shift()
       if (!first) return null
-      unreadBytes -= first.length
-      putBack(first.slice(Math.min(limit, first.length)))
-      return first.slice(0, Math.min(limit, first.length))
+      const length = lengthOfBase64(first)
+      unreadBytes -= length
+      if (length <= limit) return first
+      const bytes = Buffer.from(first, 'base64')
+      putBack(bytes.slice(limit))
+      return toBase64(bytes.slice(0, limit))
     },
     write: (bytes) =>
       new Promise((resolve, reject) => {

@@ -4,8 +4,8 @@ import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { expectArrival } from '@/controllers/stores/arrivals.store'
 import { i18next } from '@/i18n'
 import { addDocument } from '@/services/library/add-document.service'
-import { chunkSource } from '@/services/library/receive-file.service'
 import type { AccessCode } from '@/services/transfer/access-code.service'
+import { bodySource } from '@/services/transfer/upload-body.service'
 import { uploadPage } from '@/services/transfer/upload-page.service'
 import { hasPdfEnding, titleFromFileName } from '@/utils/pdf-file.helpers'
 import { parseUploadPath } from '@/utils/upload-path.helpers'
@@ -17,6 +17,7 @@ const STATUS = {
   tooLarge: 413,
   notPdf: 415,
   damaged: 422,
+  incomplete: 422,
   barred: 429,
   copyFailed: 500,
   diskFull: 507,
@@ -30,11 +31,6 @@ const answerWith = (answer: Answer): HttpResponse => ({
   body: `${i18next.t(`transfer.answer.${answer}`)}\n`,
 })
 
-async function* bodyOf({ readBody }: HttpRequest): AsyncGenerator<Uint8Array> {
-  for (let chunk = await readBody(); chunk; chunk = await readBody())
-    yield chunk
-}
-
 const receive = async (
   request: HttpRequest,
   name: string,
@@ -47,7 +43,7 @@ const receive = async (
   transfer.signal.addEventListener('abort', request.drop)
   onUpload({ arrivalId: id })
   const added = await addDocument(
-    chunkSource(bodyOf(request)),
+    bodySource(request),
     { title: titleFromFileName(name), source: 'wifi', folderId },
     transfer,
   )

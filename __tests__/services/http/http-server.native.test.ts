@@ -4,6 +4,7 @@ import http from 'node:http'
 import net from 'node:net'
 
 import { waitFor } from '@testing-library/react-native'
+import { Buffer as PhoneBuffer } from 'buffer'
 import fc from 'fast-check'
 
 import { tcp } from '@/__tests__/stand-ins/tcp-socket'
@@ -22,7 +23,7 @@ const digest = (bytes) => createHash('sha1').update(bytes).digest('hex')
 
 const describeRequest = async ({ method, target, readBody }) => {
   const hash = createHash('sha1')
-  for (let chunk; (chunk = await readBody());) hash.update(chunk)
+  for (let chunk; (chunk = await readBody());) hash.update(chunk, 'base64')
   return { status: 200, body: `<${method} ${target} ${hash.digest('hex')}>` }
 }
 
@@ -116,13 +117,23 @@ test('reads a long response no faster than it is taken', async () => {
   socket.destroy()
 })
 
-test('a body comes as plain arrays, which native modules take', async () => {
-  const port = await serve(async ({ readBody }) => ({
-    status: 200,
-    body: (await readBody()).constructor.name,
-  }))
-  const { text } = await ask(port, '/', { method: 'PUT', body: 'a' })
-  expect(text).toBe('Uint8Array')
+test('a body is not decoded in JavaScript, even across pauses', async () => {
+  const port = await serve(async (request) => {
+    await rest()
+    return describeRequest(request)
+  })
+  const body = Buffer.alloc(6 * MIB, 'a manual of odd length')
+  const pauses = tcp.pauses
+  const decoders = [PhoneBuffer, Buffer].map((one) => jest.spyOn(one, 'from'))
+  const { text } = await ask(port, '/', { method: 'PUT', body })
+  const decoded = decoders
+    .flatMap(({ mock }) => mock.calls)
+    .reduce((sum, [text, as]) => sum + (as === 'base64' ? text.length : 0), 0)
+  decoders.forEach((decoder) => decoder.mockRestore())
+  expect(text).toBe(`<PUT / ${digest(body)}>`)
+  expect(tcp.pauses).toBeGreaterThan(pauses)
+  expect(decoded).toBeGreaterThan(0)
+  expect(decoded).toBeLessThan(MIB / 10)
 })
 
 test('a body that is cut short is an error, not an end', async () => {
