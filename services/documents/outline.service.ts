@@ -9,6 +9,9 @@ import { createSharedWork } from '@/utils/shared-work.helpers'
 
 type Reading = Outcome<OutlineEntry[], CallProblem>
 
+/** Raise its number with any change to extraction, so that stored outlines are made again. */
+const SHELF = 'outline2'
+
 const outlines = new WeakMap<EngineFile, OutlineEntry[]>()
 const join = createSharedWork<Reading>()
 
@@ -16,7 +19,7 @@ const restoreOrExtract = async (
   file: EngineFile,
   urgency: Urgency,
 ): Promise<Reading> => {
-  const entry = { file: file.path, shelf: 'outline', name: 'entries.json' }
+  const entry = { file: file.path, shelf: SHELF, name: 'entries.json' }
   const stored = await documentCache
     .readText(entry)
     .then((json) => json && (JSON.parse(json) as OutlineEntry[]))

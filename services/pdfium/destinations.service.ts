@@ -1,5 +1,6 @@
 import type { Destination } from '@/@types/navigation'
 import type { Handle } from '@/services/pdfium/handle.service'
+import { createNamedDestinations } from '@/services/pdfium/named-destinations.service'
 import type { PageGeometry } from '@/services/pdfium/page-geometry.service'
 import {
   type Pointer,
@@ -13,12 +14,19 @@ export interface Destinations {
   /** Has no page slots, so that PDFium's page indexes are the true ones. */
   handle: Handle
   /** Null for a broken destination, and for one in another file. */
-  follow: (action: Pointer, direct: () => Pointer) => Destination | null
+  follow: (
+    owner: Pointer,
+    action: Pointer,
+    search: () => Pointer,
+  ) => Destination | null
+  close: () => void
 }
 
 const GO_TO = 1
-const VIEW = { fitH: 3, fitV: 4, fitR: 5, fitBH: 7, fitBV: 8 }
+const VIEW = { xyz: 1, fitH: 3, fitV: 4, fitR: 5, fitBH: 7, fitBV: 8 }
 const SCRATCH_WORDS = 6
+/** In points. Writers round a page's edge, and many give its foot for no place at all. */
+const EDGE = 1
 
 /** The left and top edges that a destination asks for, in user space. */
 const edgesOf = (
@@ -36,6 +44,9 @@ const edgesOf = (
 
     // PDFium gives 0 for an edge that the file leaves open.
     switch (runtime.FPDFDest_GetView(destination, at + 16, at)) {
+      // The call above refuses one that is cut short.
+      case VIEW.xyz:
+        return { x: float(0) || null, y: float(1) || null }
       case VIEW.fitH:
       case VIEW.fitBH:
         return { x: null, y: float(0) || null }
@@ -49,24 +60,40 @@ const edgesOf = (
     }
   })
 
+/** A coordinate past the page says nothing about it, and is left open. */
+const onPage = (value: number | null, side: number): number | null =>
+  value !== null && value < side - EDGE ? value : null
+
 export const createDestinations = (
   runtime: Runtime,
   handle: Handle,
   geometry: PageGeometry,
-): Destinations => ({
-  handle,
-  follow: (action, direct) => {
-    if (action && runtime.FPDFAction_GetType(action) > GO_TO) return null
-    const destination = direct()
-    if (!destination) return null
+): Destinations => {
+  const named = createNamedDestinations(runtime, handle.document)
+
+  const placeOf = (destination: Pointer): Destination | null => {
     const page = runtime.FPDFDest_GetDestPageIndex(handle.document, destination)
     if (page < 0 || page >= handle.pageCount) return null
     const edges = edgesOf(runtime, destination)
     const transform =
       (edges.x !== null || edges.y !== null) &&
       geometry.transformAt(handle, page)
-    return transform
-      ? { page, ...transformPlace(transform, edges) }
-      : { page, x: null, y: null }
-  },
-})
+    if (!transform) return { page, x: null, y: null }
+    const { x, y } = transformPlace(transform, edges)
+    const { width, height } = geometry.measure(handle, page)
+    return { page, x: onPage(x, width), y: onPage(y, height) }
+  }
+
+  return {
+    handle,
+    follow: (owner, action, search) => {
+      if (action && runtime.FPDFAction_GetType(action) > GO_TO) return null
+      const destination = named.find(owner, action, search)
+      return destination ? placeOf(destination) : null
+    },
+    close: () => {
+      named.close()
+      handle.close()
+    },
+  }
+}

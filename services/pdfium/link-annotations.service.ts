@@ -36,7 +36,7 @@ export const extractLinks = (
         ? readString(runtime, 'utf8', (into, size) =>
             runtime.FPDFAction_GetURIPath(document, action, into, size),
           ).trim()
-        : follow(action, () => runtime.FPDFLink_GetDest(document, link))
+        : follow(link, action, () => runtime.FPDFLink_GetDest(document, link))
     if (!target) return []
     const edges = readFloats(runtime, 4, (into) =>
       runtime.FPDFLink_GetAnnotRect(link, into),

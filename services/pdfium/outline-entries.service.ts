@@ -33,7 +33,7 @@ export const extractOutline = (
     entries.push({
       title: titleOf(runtime, item),
       depth,
-      destination: follow(runtime.FPDFBookmark_GetAction(item), () =>
+      destination: follow(item, runtime.FPDFBookmark_GetAction(item), () =>
         runtime.FPDFBookmark_GetDest(document, item),
       ),
     })

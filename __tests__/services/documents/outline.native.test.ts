@@ -11,7 +11,11 @@ jest.mock('@/services/engine/engine-host.service', () =>
 
 test('an outline is extracted once, and again if its stored copy is damaged', async () => {
   const record = storeDocument(await longDocument('bad-page'))
-  const entry = { file: record.fileUri, shelf: 'outline', name: 'entries.json' }
+  const entry = {
+    file: record.fileUri,
+    shelf: 'outline2',
+    name: 'entries.json',
+  }
   const extractions = () =>
     engineHost.requests.filter(({ name }) => name === 'outline')
   const readAfresh = async () => {
@@ -21,6 +25,8 @@ test('an outline is extracted once, and again if its stored copy is damaged', as
     return value
   }
 
+  // Where 0.1.0 kept outlines, some with dead or misplaced entries.
+  await documentCache.writeText({ ...entry, shelf: 'outline' }, '[]')
   const outline = await readAfresh()
   expect(outline.length).toBeGreaterThan(1)
   while (!documentCache.has(entry)) await new Promise(setImmediate)
