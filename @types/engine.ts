@@ -15,6 +15,12 @@ import type {
 /** A JPEG file's bytes, in base64. */
 export type Jpeg = string
 
+export interface Thumbnail {
+  jpeg: Jpeg
+  /** The picture lacks some or all of the page's content. */
+  isDamaged: boolean
+}
+
 /** A drawing without its white margins, and where in the drawing it lies. */
 export interface InkBitmap extends Point {
   bitmap: ImageBitmap
@@ -31,12 +37,13 @@ export interface EngineCalls {
   /** The whole page in about this many pixels. Null for a bad page. */
   thumbnail: (
     request: PageAddress & { pixelCount: number; size?: Size },
-  ) => Jpeg | null
+  ) => Thumbnail | null
   picture: (request: DrawRequest) => Jpeg | null
   /** A bad page has no glyphs and no links. */
   glyphs: (address: PageAddress) => PageGlyphs
   links: (address: PageAddress) => PageLink[]
   outline: (nothing: null) => OutlineEntry[]
+  title: (nothing: null) => string
   /**
    * The folded text of `page` and the pages after it, as many as fit in a short
    * turn and at least one. A bad page has none.

@@ -70,7 +70,14 @@ export interface PdfDocument {
   text: (address: PageAddress) => Outcome<string, 'badPage'>
   glyphs: (address: PageAddress) => Outcome<PageGlyphs, 'badPage'>
   links: (address: PageAddress) => Outcome<PageLink[], 'badPage'>
+  /**
+   * Whether the page is bad, or has lost some or all of its content, as far as
+   * can be told. Cheapest just after other work on the same page.
+   */
+  isDamaged: (address: PageAddress) => boolean
   outline: () => OutlineEntry[]
+  /** From the file's metadata. Empty where it has none. */
+  title: () => string
   /** Closes the source too. */
   close: () => void
 }

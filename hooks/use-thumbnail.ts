@@ -15,6 +15,7 @@ interface ThumbnailWish {
 
 interface Thumbnail {
   uri?: string
+  isDamaged?: boolean
   problem?: PageProblem
 }
 
@@ -44,7 +45,10 @@ export const useThumbnail = ({
       )
       if (outcome.ok) address = outcome.value
       if (!isWanted) return address?.release()
-      if (outcome.ok) return setFound({ key, uri: outcome.value.uri })
+      if (outcome.ok) {
+        const { uri, isDamaged } = outcome.value
+        return setFound({ key, uri, isDamaged })
+      }
       setFound({ key, problem: outcome.problem })
       if (outcome.problem === 'engineFailed')
         retryTimer = setTimeout(() => ask(retryAfter * 2), retryAfter)

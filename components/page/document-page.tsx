@@ -9,6 +9,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PageView } from '@/@types/viewport'
+import { DamageNote } from '@/components/page/damage-note'
 import { PageNote } from '@/components/page/page-note'
 import { PagePatch } from '@/components/page/page-patch'
 import { PagePreview } from '@/components/page/page-preview'
@@ -47,7 +48,7 @@ export const DocumentPage = ({
   const [hasPreview, notePreview] = useReducer(() => true, false)
   const [surfaceZoom, setSurfaceZoom] = useState<number | null>(null)
   const [patchZoom, setPatchZoom] = useState<number | null>(null)
-  const { uri, problem } = useThumbnail({
+  const { uri, isDamaged, problem } = useThumbnail({
     ...document.file,
     page,
     priority: previewPriority(view),
@@ -75,6 +76,7 @@ export const DocumentPage = ({
       {isDrawable && isPatched && (
         <PagePatch {...view} onPainted={setPatchZoom} />
       )}
+      {isDamaged && <DamageNote zoom={zoom} />}
       {children}
     </View>
   )

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 import { LRUCache } from 'lru-cache'
 
-import type { EngineFile, Jpeg, Urgency } from '@/@types/engine'
+import type { EngineFile, Thumbnail, Urgency } from '@/@types/engine'
 import type { PictureAddress, StoredPath } from '@/@types/files'
 import type { PageProblem } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
@@ -15,23 +15,28 @@ import { refuse, succeed } from '@/utils/outcome.helpers'
 import { jpegUri } from '@/utils/page-pixels.helpers'
 import { createSharedWork } from '@/utils/shared-work.helpers'
 
+export type ThumbnailAddress = PictureAddress & { isDamaged?: boolean }
+
 /** A Letter page comes out 360 pixels wide. */
 const PIXEL_COUNT = 168_000
 const PAGES_ON_A_SHELF = 64
+/** Raise it when stored thumbnails must be drawn again. */
+const THUMBNAIL_VERSION = 2
 
-const recent = new LRUCache<string, Jpeg>({ max: 48 })
-const joinDrawing = createSharedWork<Outcome<Jpeg, PageProblem>>()
+const recent = new LRUCache<string, Thumbnail>({ max: 48 })
+const joinDrawing = createSharedWork<Outcome<Thumbnail, PageProblem>>()
 
 const keyOf = (path: StoredPath, page: number): string => `${path}#${page}`
 
 const entryOf = (path: StoredPath, page: number): CacheEntry => ({
   file: path,
-  shelf: `thumbnails-${Math.floor(page / PAGES_ON_A_SHELF)}`,
+  shelf: `thumbnails${THUMBNAIL_VERSION}-${Math.floor(page / PAGES_ON_A_SHELF)}`,
   name: `${page}.jpg`,
 })
 
-const inMemory = (jpeg: Jpeg): PictureAddress => ({
+const inMemory = ({ jpeg, isDamaged }: Thumbnail): ThumbnailAddress => ({
   uri: jpegUri(jpeg),
+  isDamaged,
   release: () => {},
 })
 
@@ -39,7 +44,7 @@ const draw = async (
   file: EngineFile,
   page: number,
   urgency: Urgency,
-): Promise<Outcome<Jpeg, PageProblem>> => {
+): Promise<Outcome<Thumbnail, PageProblem>> => {
   const located = await findSurvey(file.path)?.locate(page, urgency)
   if (located?.ok === false) return located
   const size = located?.value
@@ -52,8 +57,10 @@ const draw = async (
   if (!drawn.ok) return drawn
   if (drawn.value === null) return refuse('badPage')
   recent.set(keyOf(file.path, page), drawn.value)
-  if (file.password === undefined)
-    void documentCache.write(entryOf(file.path, page), toByteArray(drawn.value))
+  const { jpeg, isDamaged } = drawn.value
+  // A stored thumbnail stands for a sound page.
+  if (file.password === undefined && !isDamaged)
+    void documentCache.write(entryOf(file.path, page), toByteArray(jpeg))
   return succeed(drawn.value)
 }
 
@@ -62,7 +69,7 @@ export const findThumbnail = async (
   file: EngineFile,
   page: number,
   urgency: Urgency,
-): Promise<Outcome<PictureAddress, PageProblem>> => {
+): Promise<Outcome<ThumbnailAddress, PageProblem>> => {
   const key = keyOf(file.path, page)
   const remembered = recent.get(key)
   if (remembered) return succeed(inMemory(remembered))

@@ -57,12 +57,14 @@ const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> =>
 const HANDLERS: CallHandlers = {
   pageCount: (document) => document.pageCount,
   measure: (document, { first, count }) => document.measure(first, count),
-  thumbnail: (document, { pixelCount, size, ...address }) => {
+  thumbnail: async (document, { pixelCount, size, ...address }) => {
     const points = size ?? document.measure(address.page, 1).at(0)
     if (!points) return null
     const pixels = pixelsAt(points, scaleForPixelCount(points, pixelCount))
     const image = drawImage(document, { ...address, pixels })
-    return image && toJpeg(image, THUMBNAIL_QUALITY)
+    if (!image) return null
+    const jpeg = await toJpeg(image, THUMBNAIL_QUALITY)
+    return { jpeg, isDamaged: document.isDamaged(address) }
   },
   picture: (document, request) => {
     const image = drawImage(document, request)
@@ -77,6 +79,7 @@ const HANDLERS: CallHandlers = {
     return read.ok ? read.value : []
   },
   outline: (document) => document.outline(),
+  title: (document) => document.title(),
   texts: (document, { page, objectNumbers }) => {
     const endsAt = performance.now() + TEXT_TURN_MS
     const texts: string[] = []

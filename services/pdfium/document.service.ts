@@ -15,6 +15,7 @@ import type { Fuse } from '@/services/pdfium/fuse.service'
 import { type Handle, openHandle } from '@/services/pdfium/handle.service'
 import { extractLinks } from '@/services/pdfium/link-annotations.service'
 import { extractOutline } from '@/services/pdfium/outline-entries.service'
+import { createDamageCheck } from '@/services/pdfium/page-damage.service'
 import { createPageGeometry } from '@/services/pdfium/page-geometry.service'
 import {
   createPagePool,
@@ -25,7 +26,8 @@ import {
   openRawObjects,
   type RawObjects,
 } from '@/services/pdfium/raw-objects.service'
-import type { Runtime } from '@/services/pdfium/runtime.service'
+import { readString, type Runtime } from '@/services/pdfium/runtime.service'
+import { watchZeros } from '@/services/pdfium/zero-watch.service'
 import { succeed } from '@/utils/outcome.helpers'
 
 /** What the documents of one engine share. */
@@ -42,13 +44,14 @@ export const openDocument = (
 ): Outcome<PdfDocument, FileProblem> => {
   const file = cacheBlocks(source)
   const objects = openRawObjects(file)
-  const opened = openHandle(runtime, file, objects, password)
+  const watched = watchZeros(file)
+  const opened = openHandle(runtime, watched, objects, password)
   if (!opened.ok) return opened
 
   const { pageCount } = opened.value
   const geometry = createPageGeometry(runtime, objects)
   const openAgain = (forSlots: RawObjects | null): Handle => {
-    const again = openHandle(runtime, file, forSlots, password)
+    const again = openHandle(runtime, watched, forSlots, password)
     if (!again.ok) throw new Error('PDFium could not open the file again')
     return again.value
   }
@@ -57,6 +60,8 @@ export const openDocument = (
   const openDestinations = (): Destinations =>
     (destinations ??= createDestinations(runtime, openAgain(null), geometry))
   const objectNumbers = new Uint32Array(pageCount)
+  const checkDamage = createDamageCheck(runtime, file, objects)
+  const metZeros = new Set<number>()
   let closed = false
 
   const whileOpen = <Result>(work: () => Result): Result => {
@@ -68,12 +73,16 @@ export const openDocument = (
     { page, objectNumber }: PageAddress,
     work: (loaded: LoadedPage) => Value,
   ): Outcome<Value, 'badPage'> =>
-    whileOpen(() =>
-      pool.withPage(
+    whileOpen(() => {
+      const sightings = watched.sightings()
+      return pool.withPage(
         { page, objectNumber: objectNumbers[page] || objectNumber },
-        work,
-      ),
-    )
+        (loaded) => {
+          if (watched.sightings() > sightings) metZeros.add(page)
+          return work(loaded)
+        },
+      )
+    })
 
   return succeed({
     pageCount,
@@ -110,14 +119,26 @@ export const openDocument = (
           geometry.transformOf(loaded, address.page),
         ),
       ),
+    isDamaged: (address) => {
+      const checked = withPage(address, (loaded) =>
+        checkDamage(loaded, metZeros.has(address.page)),
+      )
+      return !checked.ok || checked.value
+    },
     outline: () => whileOpen(() => extractOutline(runtime, openDestinations())),
+    title: () =>
+      whileOpen(() =>
+        readString(runtime, 'utf16', (into, size) =>
+          runtime.FPDF_GetMetaText(pool.handle().document, 'Title', into, size),
+        ),
+      ),
     close: () => {
       if (closed) return
       closed = true
       try {
         fuse.tidy(() => {
           pool.close()
-          destinations?.handle.close()
+          destinations?.close()
         })
       } finally {
         file.close()

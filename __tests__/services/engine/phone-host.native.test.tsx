@@ -28,7 +28,7 @@ const drawnNumber = async (path, page) => {
   const drawn = await call(path, 'thumbnail', { page, pixelCount: 60_000 })
   expect(drawn).toMatchObject({ ok: true })
   const { data, info } = await requireInNode('sharp')(
-    Buffer.from(drawn.value, 'base64'),
+    Buffer.from(drawn.value.jpeg, 'base64'),
   )
     .greyscale()
     .raw()

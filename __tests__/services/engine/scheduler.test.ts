@@ -69,7 +69,7 @@ describe('with one worker', () => {
     const outcomes = await Promise.all(calls)
     expect(drawnPages()).toEqual([3, 2, 0])
     expect(outcomes[1].problem).toBe('dropped')
-    expect(await pageNumberIn(outcomes[3].value)).toBe(4)
+    expect(await pageNumberIn(outcomes[3].value.jpeg)).toBe(4)
   })
 
   test('a file that is missing, damaged or has a bad page costs no worker', async () => {
@@ -78,7 +78,7 @@ describe('with one worker', () => {
     expect((await countPages('not-a-pdf')).problem).toBe('damaged')
     expect((await thumbnail('bad-page', ODD_PAGE - 1)).value).toBeNull()
     const next = await thumbnail('bad-page', ODD_PAGE)
-    expect(await pageNumberIn(next.value)).toBe(ODD_PAGE + 1)
+    expect(await pageNumberIn(next.value.jpeg)).toBe(ODD_PAGE + 1)
     expect(host.workers.has(worker)).toBe(true)
   })
 
@@ -94,7 +94,7 @@ describe('with one worker', () => {
     const [worker] = host.workers
     worker.thread.terminate()
     const drawn = await thumbnail('manual-3000', 2499)
-    expect(await pageNumberIn(drawn.value)).toBe(2500)
+    expect(await pageNumberIn(drawn.value.jpeg)).toBe(2500)
     expect(host.workers.has(worker)).toBe(false)
   })
 
@@ -105,7 +105,7 @@ describe('with one worker', () => {
     jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] })
     const drawn = thumbnail('manual-3000', 6)
     await jest.advanceTimersByTimeAsync(STUCK_AFTER_MS)
-    expect(await pageNumberIn((await drawn).value)).toBe(7)
+    expect(await pageNumberIn((await drawn).value.jpeg)).toBe(7)
   })
 
   test('an engine that cannot start is not blamed on the file, and can recover', async () => {
@@ -143,7 +143,7 @@ describe('with two workers', () => {
     await until(() => requestsFor('picture').length === 2)
 
     const other = await thumbnail('slow-page', 9, () => PRIORITY.thumbnail)
-    expect(await pageNumberIn(other.value)).toBe(10)
+    expect(await pageNumberIn(other.value.jpeg)).toBe(10)
     expect(ended).not.toHaveBeenCalled()
 
     priority = null
