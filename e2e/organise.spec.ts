@@ -128,6 +128,10 @@ test('the sort and the layout are kept, and a search looks in every folder', asy
   await expect(page.getByTestId('library-item')).toHaveText([
     /Café wiring.*In Zinc/,
   ])
+  const similar = page.getByRole('heading', { name: 'Similar titles' })
+  await expect(similar).toBeVisible()
+  await search.fill('wiring cafe')
+  await expect(similar).toHaveCount(0)
   await search.fill('xylophone')
   await expect(page.getByText('No matching titles')).toBeVisible()
   await button(page, 'Clear search').tap()

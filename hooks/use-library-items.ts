@@ -25,6 +25,8 @@ interface LibraryItems {
   all: LibraryItem[]
   /** In order: the open folder's items, or what a search finds in all folders. */
   shown: LibraryItem[]
+  /** The search found near misses only. */
+  areSimilar: boolean
 }
 
 /** A covered Library stands still, so that it costs the reader or a sync nothing. */
@@ -62,11 +64,14 @@ export const useLibraryItems = (
       listItems(folders, Object.values(documents), Object.values(notebooks)),
     [folders, documents, notebooks],
   )
-  const shown = useMemo(() => {
-    const found = query
+  const listing = useMemo(() => {
+    const { items, areSimilar } = query
       ? searchTitles(all, query)
-      : all.filter((item) => item.folderId === folderId)
-    return sortItems(found, sort, language)
+      : {
+          items: all.filter((item) => item.folderId === folderId),
+          areSimilar: false,
+        }
+    return { shown: sortItems(items, sort, language), areSimilar }
   }, [all, folderId, query, sort, language])
-  return { folders, folderId, all, shown }
+  return { folders, folderId, all, ...listing }
 }

@@ -11,6 +11,8 @@ import { liesWithin, nameOrder, placeOf } from '@/utils/folder-tree.helpers'
 
 /** The share of a word's letters that may be wrong. */
 const SLIPS = 0.34
+/** Fuse cuts a longer word into pieces, and is content when any one of them matches. */
+const LONGEST_PIECE = 32
 
 export const listItems = (
   folders: Folders,
@@ -83,12 +85,27 @@ export const sortItems = (
   )
 }
 
+/** Overlapping pieces that cover a word, measured as Fuse will spell it. */
+const piecesOf = (typed: string): string[] => {
+  const word = typed.toLowerCase().normalize('NFD').replaceAll('ß', 'ss')
+  const pieces = [word.slice(-LONGEST_PIECE)]
+  for (let end = LONGEST_PIECE; end < word.length; end += LONGEST_PIECE / 2)
+    pieces.push(word.slice(end - LONGEST_PIECE, end))
+  return pieces
+}
+
+export interface FoundTitles {
+  items: LibraryItem[]
+  /** The items are near misses only. */
+  areSimilar: boolean
+}
+
 /** The titles that hold every word, in any order. Near misses count only where none does. */
 export const searchTitles = (
   items: LibraryItem[],
   query: string,
-): LibraryItem[] => {
-  const words = query.trim().split(/\s+/)
+): FoundTitles => {
+  const pieces = query.trim().split(/\s+/).flatMap(piecesOf)
   const search = (threshold: number): LibraryItem[] =>
     new Fuse(items, {
       keys: ['title'],
@@ -97,8 +114,10 @@ export const searchTitles = (
       ignoreDiacritics: true,
       shouldSort: false,
     })
-      .search({ $and: words.map((title) => ({ title })) })
+      .search({ $and: pieces.map((title) => ({ title })) })
       .map(({ item }) => item)
   const exact = search(0)
-  return exact.length > 0 ? exact : search(SLIPS)
+  if (exact.length > 0) return { items: exact, areSimilar: false }
+  const similar = search(SLIPS)
+  return { items: similar, areSimilar: similar.length > 0 }
 }

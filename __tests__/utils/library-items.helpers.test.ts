@@ -40,7 +40,50 @@ test.each([
     '取扱説明書',
     '!a|b (c*)',
   )
-  expect(titlesOf(searchTitles(items, query))).toEqual(found)
+  expect(titlesOf(searchTitles(items, query).items)).toEqual(found)
+})
+
+const search = (titles, query) => {
+  const { items, areSimilar } = searchTitles(titled(...titles), query)
+  return { titles: titlesOf(items), areSimilar }
+}
+
+test.each([
+  'Boeing_737-800_Aircraft_Maintenance_Manual_Chapter_',
+  'Straßenbaumaßnahmengrößenübersicht_',
+  '항공기정비매뉴얼착륙장치점검절차서',
+  '🔧'.repeat(20),
+])('a long word such as %s27 finds its own title only', (stem) => {
+  const titles = [21, 22, 27, 32].map((chapter) => stem + chapter)
+  expect(search(titles, `${stem}27`)).toEqual({
+    titles: [`${stem}27`],
+    areSimilar: false,
+  })
+})
+
+test('near misses are marked as similar, and other long titles are not found', () => {
+  expect(search(['Report 2026'], 'Report 2025')).toEqual({
+    titles: ['Report 2026'],
+    areSimilar: true,
+  })
+  const rest = 'Aircraft_Maintenance_Manual_Chapter_27'
+  expect(search([`Boeing_737-800_${rest}`], `Airbus_A320neo_${rest}`)).toEqual({
+    titles: [],
+    areSimilar: false,
+  })
+})
+
+test('one wrong letter anywhere in a word of any length is a near miss', () => {
+  const words = fc.hexaString({ minLength: 4, maxLength: 120, size: 'max' })
+  fc.assert(
+    fc.property(words, fc.nat(), (word, pick) => {
+      const at = pick % word.length
+      const slip = `${word.slice(0, at)}z${word.slice(at + 1)}`
+      expect(search([slip, word], word).titles).toEqual([word])
+      expect(search([slip], word)).toEqual({ titles: [slip], areSimilar: true })
+    }),
+    { seed: 5 },
+  )
 })
 
 test('whichever folders are gone, walking down from the top meets every item once', () => {

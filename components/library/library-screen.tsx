@@ -14,6 +14,7 @@ import { EmptyLibrary } from '@/components/library/empty-library'
 import { ItemActions } from '@/components/library/item-actions'
 import { ItemList } from '@/components/library/item-list'
 import { LibraryTools } from '@/components/library/library-tools'
+import { SimilarHeading } from '@/components/library/similar-heading'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { useBackButton } from '@/hooks/use-back-button'
 import { useFolderName } from '@/hooks/use-folder-path'
@@ -47,7 +48,10 @@ export const LibraryScreen = ({ onRead }: LibraryScreenProps): ReactElement => {
   // Typing never waits for the results, and clearing shows none that are stale.
   const deferred = useDeferredValue(typed.trim())
   const query = typed && deferred
-  const { folders, folderId, all, shown } = useLibraryItems(openedId, query)
+  const { folders, folderId, all, shown, areSimilar } = useLibraryItems(
+    openedId,
+    query,
+  )
   const chosen = all.find(({ id }) => id === chosenId)
 
   const open = useCallback(
@@ -87,6 +91,7 @@ export const LibraryScreen = ({ onRead }: LibraryScreenProps): ReactElement => {
         </>
       }>
       {!isWide && tools}
+      {areSimilar && <SimilarHeading />}
       <ItemList
         items={shown}
         folderId={folderId}
