@@ -1,5 +1,8 @@
 import {
+  centreOf,
   closeDocument,
+  doubleTap,
+  drag,
   expect,
   goToPage,
   importAndOpen,
@@ -82,4 +85,27 @@ test('only a tablet in landscape splits, into independent panes', async ({
   await page.getByTestId('pane-left').tap()
   await split.tap()
   await expect(indicators).toHaveText(['page 5 / 30'])
+
+  await expect(page.getByTestId('reader-tab')).toHaveText(['Pumps'])
+  await button(page, 'Close Pumps').tap()
+  await openDocument(page, 'Pumps')
+  await expect(indicators).toHaveText(['page 5 / 30'])
+})
+
+test('a × closes one document, whose name is in view', async ({ page }) => {
+  test.skip(page.viewportSize().width > 600, 'The strip must scroll')
+  for (const title of 'ABCDE') {
+    await open(page, title)
+    await closeDocument(page)
+  }
+  await openDocument(page, 'C')
+  await expect(button(page, 'Close B')).toHaveCount(0)
+
+  const start = await centreOf(page.getByRole('tab', { name: 'C' }))
+  await doubleTap(page, await centreOf(button(page, 'Close C')))
+  await waitForSharp(page, 1)
+  await expect(page.getByTestId('reader-tab')).toHaveText([...'ABDE'])
+
+  await drag(page, start, { ...start, x: start.x + 220 })
+  await expect(button(page, 'Close B')).toBeVisible()
 })

@@ -26,5 +26,14 @@ export const rememberTabPosition = (tab: Tab, position: Position): void => {
   }
 }
 
+export const wasReadLast = ({ id, itemId }: Tab): boolean =>
+  JSON.stringify(table.get(id)) === JSON.stringify(table.get(itemId))
+
+/** Makes an open tab's place the one at which its item opens next. */
+export const keepForItem = (tab: Tab): void => {
+  const position = table.get(tab.id)
+  if (position) rememberTabPosition(tab, position)
+}
+
 export const forgetPosition = (tabOrItemId: string): void =>
   table.remove(tabOrItemId)

@@ -8,6 +8,46 @@ export const tabIn = ({ tabs }: TabSet, pane: PaneSide): Tab | undefined =>
 export const isSplit = (set: TabSet): boolean =>
   tabIn(set, 'right') !== undefined
 
+/**
+ * A document in both panes has two tabs, each with its own place. These twins
+ * are listed and counted as one: the active pane's.
+ */
+export const listedTabs = (set: TabSet): Tab[] => {
+  const current = tabIn(set, set.activePane)
+  const byItem = new Map<string, Tab>()
+  for (const tab of set.tabs)
+    if (!byItem.has(tab.itemId) || tab === current) byItem.set(tab.itemId, tab)
+  return [...byItem.values()]
+}
+
+/** Twins last only while both are shown. What remains has their pin and first place. */
+export const withTwinsMerged = (
+  { tabs, activePane }: TabSet,
+  wasReadLast: (tab: Tab) => boolean,
+): TabSet => ({
+  activePane,
+  tabs: tabs.flatMap((first) => {
+    const twins = tabs.filter(({ itemId }) => itemId === first.itemId)
+    if (twins.length === 1) return first
+    if (twins[0] !== first) return []
+    const shown = twins.filter(({ pane }) => pane)
+    const kept = shown.length > 0 ? shown : [twins.find(wasReadLast) ?? first]
+    const pinned = twins.some((tab) => tab.pinned)
+    return kept.map((tab) => (tab.pinned === pinned ? tab : { ...tab, pinned }))
+  }),
+})
+
+export const withPinned = (
+  set: TabSet,
+  itemId: string,
+  pinned: boolean,
+): TabSet => ({
+  ...set,
+  tabs: set.tabs.map((tab) =>
+    tab.itemId === itemId ? { ...tab, pinned } : tab,
+  ),
+})
+
 const placedIn = ({ tabs }: TabSet, id: string, pane: PaneSide): TabSet => ({
   activePane: pane,
   tabs: tabs.map((tab) => {
@@ -28,57 +68,53 @@ export const withShown = (set: TabSet, id: string): TabSet => {
 }
 
 /** A closed pane ends the split. A lone one goes on to the next tab. */
-export const without = (set: TabSet, id: string): TabSet => {
-  const index = set.tabs.findIndex((tab) => tab.id === id)
-  const rest = { ...set, tabs: set.tabs.filter((tab) => tab.id !== id) }
-  if (!set.tabs[index]?.pane) return rest
+export const without = (set: TabSet, itemId: string): TabSet => {
+  const isClosed = (tab: Tab): boolean => tab.itemId === itemId
+  const rest = { ...set, tabs: set.tabs.filter((tab) => !isClosed(tab)) }
+  if (!set.tabs.some((tab) => isClosed(tab) && tab.pane)) return rest
   const next =
-    rest.tabs.find(({ pane }) => pane) ?? rest.tabs[index] ?? rest.tabs.at(-1)
+    rest.tabs.find(({ pane }) => pane) ??
+    rest.tabs[set.tabs.findIndex(isClosed)] ??
+    rest.tabs.at(-1)
   return alone(rest, next?.id)
 }
 
-/** Null where there is no room: the other pane's tab stays, as pinned ones do. */
-const withItemIn = (
+const withFresh = (
   set: TabSet,
   pane: PaneSide,
-  itemId: string,
-  freshId: string,
-): TabSet | null => {
-  const hidden = set.tabs.find((tab) => tab.itemId === itemId && !tab.pane)
-  if (hidden) return placedIn(set, hidden.id, pane)
-
-  let { tabs } = set
-  if (tabs.length >= MOST_TABS) {
-    const oldest = tabs.find(
-      (tab) => !tab.pinned && (tab.pane ?? pane) === pane,
-    )
-    if (!oldest) return null
-    tabs = tabs.filter((tab) => tab !== oldest)
-  }
-  const fresh = { id: freshId, itemId, pinned: false, pane: null }
-  return placedIn({ ...set, tabs: [...tabs, fresh] }, freshId, pane)
+  { id, itemId }: Pick<Tab, 'id' | 'itemId'>,
+): TabSet => {
+  const fresh = { id, itemId, pinned: false, pane: null }
+  return placedIn({ ...set, tabs: [...set.tabs, fresh] }, id, pane)
 }
 
+/** Null where there is no room: the other pane's tab stays, as pinned ones do. */
 export const withOpened = (
   set: TabSet,
   itemId: string,
   freshId: string,
 ): TabSet | null => {
-  const shown = [tabIn(set, set.activePane), ...set.tabs].find(
-    (tab) => tab?.itemId === itemId && tab.pane,
-  )
-  return shown
-    ? withShown(set, shown.id)
-    : withItemIn(set, set.activePane, itemId, freshId)
+  const listed = listedTabs(set)
+  const open = listed.find((tab) => tab.itemId === itemId)
+  if (open) return withShown(set, open.id)
+
+  const { activePane } = set
+  let { tabs } = set
+  if (listed.length >= MOST_TABS) {
+    const beside = tabs.find(({ pane }) => pane && pane !== activePane)
+    const oldest = listed.find(
+      (tab) => !tab.pinned && tab.itemId !== beside?.itemId,
+    )
+    if (!oldest) return null
+    tabs = tabs.filter((tab) => tab.itemId !== oldest.itemId)
+  }
+  return withFresh({ activePane, tabs }, activePane, { id: freshId, itemId })
 }
 
-/** A split starts on the same item, and ends on the active pane's tab. */
-export const withSplitToggled = (
-  set: TabSet,
-  freshId: string,
-): TabSet | null => {
+/** A split starts with a twin of the shown tab, and ends on the active pane's. */
+export const withSplitToggled = (set: TabSet, freshId: string): TabSet => {
   const current = tabIn(set, set.activePane)
   return isSplit(set) || !current
     ? alone(set, current?.id)
-    : withItemIn(set, 'right', current.itemId, freshId)
+    : withFresh(set, 'right', { id: freshId, itemId: current.itemId })
 }

@@ -1,26 +1,29 @@
 import fc from 'fast-check'
 
 import {
+  listedTabs,
   MOST_TABS,
   tabIn,
   withOpened,
   without,
+  withPinned,
   withShown,
   withSplitToggled,
+  withTwinsMerged,
 } from '@/utils/tabs.helpers'
 
 const ACTIONS = {
   open: (set, pick, id) => withOpened(set, `item ${pick}`, id),
   split: (set, _, id) => withSplitToggled(set, id),
   show: (set, pick) => set.tabs[pick] && withShown(set, set.tabs[pick].id),
-  close: (set, pick) => without(set, set.tabs[pick]?.id),
-  pin: (set, pick) => ({
-    ...set,
-    tabs: set.tabs.map((tab, n) =>
-      n <= pick ? { ...tab, pinned: true } : tab,
-    ),
-  }),
+  close: (set, pick) => without(set, set.tabs[pick]?.itemId),
+  pin: (set, pick) =>
+    set.tabs
+      .slice(0, pick)
+      .reduce((each, { itemId }) => withPinned(each, itemId, true), set),
 }
+
+const itemsOf = (set) => listedTabs(set).map(({ itemId }) => itemId)
 
 const steps = fc.array(
   fc.tuple(
@@ -30,15 +33,21 @@ const steps = fc.array(
   { minLength: 60 },
 )
 
-test('any use leaves sound panes, at most 8 tabs, and every pinned one', () => {
+test('any use leaves sound panes, at most 8 documents, every pinned one and no hidden twin', () => {
   fc.assert(
     fc.property(steps, (actions) => {
       let set = { tabs: [], activePane: 'left' }
       actions.forEach(([name, pick], step) => {
-        const after = ACTIONS[name](set, pick, `tab ${step}`)
-        if (!after) return
+        const changed = ACTIONS[name](set, pick, `tab ${step}`)
+        if (name === 'split') expect(itemsOf(changed)).toEqual(itemsOf(set))
+        if (!changed) return
+        const after = withTwinsMerged(changed, () => false)
+        for (const { itemId } of after.tabs.filter(({ pane }) => !pane))
+          expect(
+            after.tabs.filter((tab) => tab.itemId === itemId),
+          ).toHaveLength(1)
         const panes = after.tabs.flatMap(({ pane }) => pane ?? []).sort()
-        expect(after.tabs.length).toBeLessThanOrEqual(MOST_TABS)
+        expect(itemsOf(after).length).toBeLessThanOrEqual(MOST_TABS)
         if (after.tabs.length > 0) {
           expect(['left', 'left,right']).toContain(panes.join())
           expect(panes).toContain(after.activePane)
@@ -47,8 +56,9 @@ test('any use leaves sound panes, at most 8 tabs, and every pinned one', () => {
           expect(tabIn(after, after.activePane).itemId).toBe(`item ${pick}`)
         }
         const lost = set.tabs.filter(
-          ({ id, pinned }) =>
-            pinned && !after.tabs.some((tab) => tab.id === id),
+          ({ itemId, pinned }) =>
+            pinned &&
+            !after.tabs.some((tab) => tab.itemId === itemId && tab.pinned),
         )
         if (name !== 'close') expect(lost).toEqual([])
         set = after

@@ -1,6 +1,12 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View } from 'react-native'
+import {
+  type GestureResponderEvent,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
 import { GlyphButton } from '@/components/ui/glyph-button'
@@ -8,28 +14,47 @@ import { Label } from '@/components/ui/label'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { useTabItem } from '@/hooks/use-tab-item'
 import { closeTab, showTab, togglePin } from '@/services/reading.service'
+import { listedTabs } from '@/utils/tabs.helpers'
 
 /** Every tab but the current one has this width, which places that one. */
 const TAB_WIDTH = 148
+/** Before a tab's name. */
+const INDENT = 12
+/** Another tab slides under the finger after a close, and must not take its second tap. */
+const DOUBLE_TAP_MS = 400
+
+type TabAction = (tab: Tab) => void
 
 interface TabChipProps {
   tab: Tab
   current: boolean
+  isNameInView: boolean
+  onPress: (action: TabAction, tab: Tab, event: GestureResponderEvent) => void
+  onCurrentWidth: (width: number) => void
 }
 
-const TabChip = ({ tab, current }: TabChipProps): ReactElement => {
+const TabChip = ({
+  tab,
+  current,
+  isNameInView,
+  onPress,
+  onCurrentWidth,
+}: TabChipProps): ReactElement => {
   const { t } = useTranslation()
   const { title } = useTabItem(tab)
   return (
     <View
       className={`flex-row items-center border-b-2 ${current ? 'max-w-64 border-accent' : tab.pane ? 'border-outline' : 'border-transparent'}`}
-      style={current ? undefined : { width: TAB_WIDTH }}>
+      style={current ? undefined : { width: TAB_WIDTH }}
+      onLayout={({ nativeEvent }) =>
+        current && onCurrentWidth(nativeEvent.layout.width)
+      }>
       <Pressable
         testID='reader-tab'
         role='tab'
         aria-selected={current}
         className='min-h-11 min-w-11 shrink grow justify-center pl-3 pr-1 active:opacity-50'
-        onPress={() => showTab(tab)}>
+        onPress={(event) => onPress(showTab, tab, event)}>
         <Label
           kind={current ? 'strong' : 'body'}
           tone={current ? 'content' : 'muted'}
@@ -43,15 +68,15 @@ const TabChip = ({ tab, current }: TabChipProps): ReactElement => {
           glyph={tab.pinned ? 'pin' : 'pin-outline'}
           label={t('reader.pinTab', { title })}
           selected={tab.pinned}
-          onPress={() => togglePin(tab)}
+          onPress={(event) => onPress(togglePin, tab, event)}
         />
       )}
-      {(current || !tab.pinned) && (
+      {(current || (!tab.pinned && isNameInView)) && (
         <GlyphButton
           small
           glyph='close'
           label={t('reader.closeTab', { title })}
-          onPress={() => closeTab(tab)}
+          onPress={(event) => onPress(closeTab, tab, event)}
         />
       )}
     </View>
@@ -59,9 +84,10 @@ const TabChip = ({ tab, current }: TabChipProps): ReactElement => {
 }
 
 export const TabStrip = ({ current }: { current: Tab }): ReactElement => {
-  const tabs = useReaderStore((state) => state.tabs)
+  const tabs = useReaderStore(useShallow(listedTabs))
   const strip = useRef<ScrollView>(null)
-  const x = Math.max(0, tabs.indexOf(current) * TAB_WIDTH - 44)
+  const currentIndex = tabs.findIndex(({ id }) => id === current.id)
+  const x = Math.max(0, currentIndex * TAB_WIDTH - 44)
   const scrolledTo = useRef(0)
   const reveal = (): void => strip.current?.scrollTo({ x, animated: false })
   useEffect(() => {
@@ -70,6 +96,20 @@ export const TabStrip = ({ current }: { current: Tab }): ReactElement => {
     scrolledTo.current = x
   })
 
+  const [scrolled, setScrolled] = useState(0)
+  const [currentWidth, setCurrentWidth] = useState(0)
+  const leftOf = (index: number): number =>
+    index > currentIndex
+      ? (index - 1) * TAB_WIDTH + currentWidth
+      : index * TAB_WIDTH
+
+  const closedAt = useRef(-Infinity)
+  const press: TabChipProps['onPress'] = (action, tab, { timeStamp }) => {
+    if (timeStamp - closedAt.current < DOUBLE_TAP_MS) return
+    if (action === closeTab) closedAt.current = timeStamp
+    action(tab)
+  }
+
   return (
     <ScrollView
       ref={strip}
@@ -77,9 +117,18 @@ export const TabStrip = ({ current }: { current: Tab }): ReactElement => {
       role='tablist'
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={reveal}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
+      scrollEventThrottle={16}
       className='flex-1'>
-      {tabs.map((tab) => (
-        <TabChip key={tab.id} tab={tab} current={tab === current} />
+      {tabs.map((tab, index) => (
+        <TabChip
+          key={tab.itemId}
+          tab={tab}
+          current={index === currentIndex}
+          isNameInView={leftOf(index) + INDENT >= scrolled}
+          onPress={press}
+          onCurrentWidth={setCurrentWidth}
+        />
       ))}
     </ScrollView>
   )
