@@ -118,9 +118,9 @@ template <typename Descriptor> ComponentDescriptorProvider concreteComponentDesc
 struct LayoutMetrics { CGFloat pointScaleFactor; };
 struct ViewProps {};
 struct ViewEventEmitter {};
-struct RNPDFSinglePageViewComponentDescriptor;
-struct RNPDFSinglePageViewProps : ViewProps { std::string path, password; int page; };
-struct RNPDFSinglePageViewEventEmitter : ViewEventEmitter {
+struct RNPDFPdfViewComponentDescriptor;
+struct RNPDFPdfViewProps : ViewProps { std::string path, password; int page; };
+struct RNPDFPdfViewEventEmitter : ViewEventEmitter {
   struct OnChange { std::string message; };
   void onChange(OnChange value) const;
 };

@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process'
+import { spawnSync } from 'node:child_process'
 import {
   mkdirSync,
   mkdtempSync,
@@ -12,7 +12,6 @@ import { tmpdir } from 'node:os'
 import { basename, dirname, join } from 'node:path'
 
 const LIBRARY = realpathSync('node_modules/react-native-pdf')
-const COMPONENT = 'RNPDFSinglePageView'
 const folder = mkdtempSync(join(tmpdir(), 'pdf-patch-'))
 afterAll(() => rmSync(folder, { recursive: true }))
 
@@ -71,7 +70,7 @@ test("React Native's codegen writes what the native views build on", () => {
   const load = createRequire(realpathSync('node_modules/react-native/index.js'))
   const { FlowParser } = load('@react-native/codegen/lib/parsers/flow/parser')
   const codegen = load('@react-native/codegen/lib/generators/RNCodegen')
-  const [spec] = changed('NativeComponent.js')
+  const spec = join(LIBRARY, 'fabric/RNPDFPdfNativeComponent.js')
   codegen.generate(
     {
       libraryName: 'rnpdf',
@@ -81,30 +80,33 @@ test("React Native's codegen writes what the native views build on", () => {
     { generators: ['componentsAndroid', 'componentsIOS'] },
   )
 
-  const setters = (java) => java.match(/void set\w+/g).sort()
+  const setters = (java) =>
+    [...java.matchAll(/void (set\w+)\(\w+ view, (?:@Nullable )?(\w+)/g)]
+      .map(([, name, type]) => `${name} ${type}`)
+      .sort()
   const managers = join(folder, 'java/com/facebook/react/viewmanagers')
   expect(setters(read(changed('SinglePageManager.java')[0]))).toEqual(
-    setters(read(managers, `${COMPONENT}ManagerInterface.java`)),
+    setters(read(managers, 'RNPDFPdfViewManagerInterface.java')),
   )
   const headers = join(folder, 'react/renderer/components/rnpdf')
-  expect(read(headers, 'Props.h')).toMatch(
-    /string path\{\};\s+int page\{0\};\s+std::string password\{\};/,
-  )
+  for (const field of ['string path{', 'int page{', 'string password{'])
+    expect(read(headers, 'Props.h')).toContain(field)
   expect(read(headers, 'EventEmitters.h')).toContain(
     'void onChange(OnChange value) const;',
   )
 })
 
-test('both platforms register the view', () => {
+test("both platforms put the single-page view behind the library's component", () => {
   const { codegenConfig } = JSON.parse(read(LIBRARY, 'package.json'))
-  expect(codegenConfig.ios.componentProvider[COMPONENT]).toBe(COMPONENT)
+  expect(codegenConfig.ios.componentProvider).toEqual({
+    RNPDFPdfView: 'RNPDFSinglePageView',
+  })
+  const [, podSources] = read(changed('.podspec')[0]).match(/source_files(.*)/)
+  for (const path of changed('.mm'))
+    expect(podSources).toContain(basename(path, '.mm'))
 
-  const linking = execFileSync(process.execPath, [
-    require.resolve('expo/bin/autolinking'),
-    ...['react-native-config', '--platform', 'android', '--json'],
+  expect(read(changed('Package.java')[0]).match(/new \w+Manager/g)).toEqual([
+    'new SinglePageManager',
   ])
-  const { platforms } = JSON.parse(linking).dependencies['react-native-pdf']
-  expect(platforms.android.componentDescriptors).toContain(
-    `${COMPONENT}ComponentDescriptor`,
-  )
+  expect(read(changed('SinglePageManager.java')[0])).toContain('"RNPDFPdfView"')
 })

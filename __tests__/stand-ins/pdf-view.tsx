@@ -1,4 +1,4 @@
-// Stands in for the single-page view that our patch adds to react-native-pdf;
+// Stands in for the single-page view that our patch gives react-native-pdf;
 // the library's JavaScript runs as it is. It records what the views would cost.
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'

@@ -17,7 +17,7 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
   require('./expo-file-system'),
 )
 afterAll(require('./expo-file-system').removeDisk)
-jest.mock('react-native-pdf/fabric/RNPDFSinglePageNativeComponent', () =>
+jest.mock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () =>
   require('./pdf-view'),
 )
 jest.mock('react-native-webview', () => require('./web-view'))
