@@ -6,8 +6,8 @@ import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 
 import {
+  askedPlatforms,
   type PhonePlatform,
-  PLATFORMS,
   releaseBundle,
   releaseFolder,
   resolveFrom,
@@ -79,8 +79,7 @@ const compile = (source: string): void => {
   )
 }
 
-const named = PLATFORMS.filter((platform) => process.argv.includes(platform))
-for (const platform of named.length ? named : PLATFORMS) {
+for (const platform of askedPlatforms()) {
   rmSync(releaseFolder(platform), { recursive: true, force: true })
   bundle(platform)
   compile(releaseBundle(platform))

@@ -1,7 +1,13 @@
 import { execFileSync } from 'node:child_process'
 
-export const PLATFORMS = ['android', 'ios'] as const
+const PLATFORMS = ['android', 'ios'] as const
 export type PhonePlatform = (typeof PLATFORMS)[number]
+
+/** The platforms named on the command line, or else both. */
+export const askedPlatforms = (): readonly PhonePlatform[] => {
+  const named = PLATFORMS.filter((name) => process.argv.includes(name))
+  return named.length ? named : PLATFORMS
+}
 
 /** pnpm's shims put every installed package on NODE_PATH. Gradle and Xcode use no shim. */
 export const NATIVE_BUILD_ENV = {

@@ -1,10 +1,6 @@
 import { runProgram } from './run-program'
 import { installSystemPackages } from './system-packages'
 
-// Hermes ships no compiler for Linux on Arm.
-const BYTECODE =
-  process.platform === 'linux' && process.arch !== 'x64' ? ' --no-bytecode' : ''
-
 const CHECKS: Record<string, string[]> = {
   lint: ['eslint . --max-warnings 0'],
   // `customize` writes the typed routes without starting Metro.
@@ -12,7 +8,8 @@ const CHECKS: Record<string, string[]> = {
   jest: ['jest'],
   browser: ['tsx scripts/build-web.ts', 'playwright test'],
   phones: [
-    `expo export -p ios -p android --output-dir .cache/phones${BYTECODE}`,
+    'tsx scripts/bundle-phones.ts',
+    'tsx --test-reporter=spec e2e/release/reading.check.ts',
   ],
 }
 
