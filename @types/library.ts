@@ -65,7 +65,18 @@ export type DocumentDetails = Pick<DocumentRecord, 'title' | 'source'> &
   >
 
 export type ArrivalProblem =
-  'cancelled' | 'notPdf' | 'damaged' | 'tooLarge' | 'diskFull' | 'copyFailed'
+  | 'cancelled'
+  | 'notPdf'
+  | 'incomplete'
+  | 'damaged'
+  | 'tooLarge'
+  | 'diskFull'
+  | 'copyFailed'
+
+export interface FailureReason {
+  message: string
+  hint: string
+}
 
 /** A file on its way into the Library, or one that did not get there. */
 export interface Arrival {
@@ -75,6 +86,8 @@ export interface Arrival {
   /** Null while it waits for its turn. */
   receivedBytes: number | null
   problem: Exclude<ArrivalProblem, 'cancelled'> | null
+  /** Shown for the problem, where its source knows more than the Library does. */
+  reason?: FailureReason
   /** Cancels it if it is still under way, and takes it off the list. */
   dismiss: () => void
 }

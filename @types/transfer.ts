@@ -15,6 +15,8 @@ export interface FailedLink {
   /** As it was typed. */
   address: string
   problem: Exclude<LinkProblem, 'cancelled'>
+  /** Takes its row off the Library's list, if it left one there. */
+  removeRow: () => void
 }
 
 export type WifiProblemName = 'noNetwork' | 'denied' | 'notStarted'

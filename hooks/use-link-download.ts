@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, Platform } from 'react-native'
 
+import type { FailureReason } from '@/@types/library'
 import type { FailedLink, TransferScreenProps } from '@/@types/transfer'
 import { expectArrival } from '@/controllers/stores/arrivals.store'
 import {
@@ -18,8 +19,8 @@ const WORDING = {
   notHttp: ['badAddress', 'onlyHttp'],
   badAddress: ['badAddress', 'example'],
   notPdf: ['notPdf', 'useFileLink'],
-  notFound: ['notPdf', 'notFound'],
-  needsSignIn: ['notPdf', 'needsSignIn'],
+  notFound: ['notFound', 'notFound'],
+  needsSignIn: ['needsSignIn', 'needsSignIn'],
   badRedirect: ['notPdf', 'badRedirect'],
   serverFailed: ['serverFailed', 'tryLater'],
   offline: ['offline', 'checkConnection'],
@@ -32,13 +33,14 @@ const WORDING = {
   copyFailed: ['cutOff', 'tryLater'],
   tooLong: ['tooLarge', 'limit'],
   tooLarge: ['tooLarge', 'limit'],
+  incomplete: ['incomplete', 'incomplete'],
   damaged: ['damaged', 'damaged'],
   diskFull: ['diskFull', 'freeSpace'],
 } as const satisfies Record<FailedLink['problem'], unknown>
 
 interface LinkDownload {
   address: string
-  failure: { message: string; hint: string } | null
+  failure: FailureReason | null
   /** The row that shows its progress, while a download is under way. */
   arrivalId: string | null
   change: (address: string) => void
@@ -60,15 +62,14 @@ export const useLinkDownload = ({
     return () => void (isShown.current = false)
   }, [])
 
-  const describe = ({
-    problem,
-  }: FailedLink): { message: string; hint: string } => ({
+  const describe = ({ problem }: FailedLink): FailureReason => ({
     message: t(`transfer.link.problem.${WORDING[problem][0]}`),
     hint: t(`transfer.link.hint.${WORDING[problem][1]}`),
   })
 
   const start = async (): Promise<void> => {
     if (arrivalId) return
+    if (failed?.address === address) failed.removeRow()
     setFailedLink(null)
     let row: ReturnType<typeof expectArrival> | undefined
     const removeRow = (): void => row?.settle(refuse('cancelled'))
@@ -85,15 +86,15 @@ export const useLinkDownload = ({
       if (outcome.ok && isShown.current) onLeave()
       return
     }
-    const failure = { address, problem: outcome.problem }
-    const { message } = describe(failure)
+    const failure = { address, problem: outcome.problem, removeRow }
+    const reason = describe(failure)
     setFailedLink(failure)
     if (isShown.current) {
       removeRow()
-      AccessibilityInfo.announceForAccessibility(message)
+      AccessibilityInfo.announceForAccessibility(reason.message)
     } else {
-      row?.settle(refuse('copyFailed'))
-      tellProblem(message)
+      row?.settle(refuse('copyFailed'), reason)
+      tellProblem(reason.message)
     }
   }
 

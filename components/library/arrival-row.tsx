@@ -8,22 +8,26 @@ import { GlyphButton } from '@/components/ui/glyph-button'
 import { Label } from '@/components/ui/label'
 import { useArrivalsStore } from '@/controllers/stores/arrivals.store'
 
+/** For each problem, its message and the hint under it. */
 const WORDING = {
-  notPdf: 'cannotOpen',
-  damaged: 'cannotOpen',
-  tooLarge: 'tooLarge',
-  diskFull: 'diskFull',
-  copyFailed: 'copyFailed',
+  notPdf: ['cannotOpen', 'cannotOpenHint'],
+  incomplete: ['cannotOpen', 'incompleteHint'],
+  damaged: ['cannotOpen', 'cannotOpenHint'],
+  tooLarge: ['tooLarge', 'tooLargeHint'],
+  diskFull: ['diskFull', 'diskFullHint'],
+  copyFailed: ['copyFailed', 'copyFailedHint'],
 } as const
 
-interface ProblemProps {
-  name: string
+interface ProblemProps extends Pick<Arrival, 'name' | 'reason'> {
   problem: keyof typeof WORDING
 }
 
-const Problem = ({ name, problem }: ProblemProps): ReactElement => {
+const Problem = ({ name, problem, reason }: ProblemProps): ReactElement => {
   const { t } = useTranslation()
-  const message = t(`library.arrival.${WORDING[problem]}`)
+  const { message, hint } = reason ?? {
+    message: t(`library.arrival.${WORDING[problem][0]}`),
+    hint: t(`library.arrival.${WORDING[problem][1]}`),
+  }
   // The role speaks for itself only in a browser.
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${message}: ${name}`),
@@ -38,7 +42,7 @@ const Problem = ({ name, problem }: ProblemProps): ReactElement => {
         {name}
       </Label>
       <Label kind='caption' tone='muted'>
-        {t(`library.arrival.${WORDING[problem]}Hint`)}
+        {hint}
       </Label>
     </View>
   )
@@ -84,7 +88,7 @@ const Row = ({ id }: { id: string }): ReactElement | null => {
   const { t } = useTranslation()
   const arrival = useArrivalsStore(({ arrivals }) => arrivals[id])
   if (!arrival) return null
-  const { name, problem, dismiss } = arrival
+  const { name, problem, reason, dismiss } = arrival
   return (
     <View
       testID='library-arrival'
@@ -94,7 +98,7 @@ const Row = ({ id }: { id: string }): ReactElement | null => {
         tone={problem ? 'danger' : 'muted'}
       />
       {problem ? (
-        <Problem name={name} problem={problem} />
+        <Problem name={name} problem={problem} reason={reason} />
       ) : (
         <Progress {...arrival} />
       )}

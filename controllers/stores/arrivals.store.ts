@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import type { Transfer } from '@/@types/files'
-import type { Arrival, ArrivalProblem } from '@/@types/library'
+import type { Arrival, ArrivalProblem, FailureReason } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 
 interface ArrivalsState {
@@ -14,7 +14,10 @@ interface ExpectedArrival {
   id: string
   transfer: Transfer
   /** Takes it off the list, unless there is a problem to show. */
-  settle: (outcome: Outcome<unknown, ArrivalProblem>) => void
+  settle: (
+    outcome: Outcome<unknown, ArrivalProblem>,
+    reason?: FailureReason,
+  ) => void
 }
 
 const PROGRESS_STEP_MS = 100
@@ -68,9 +71,9 @@ export const expectArrival = (
   return {
     id,
     transfer: { signal: controller.signal, onProgress },
-    settle: (outcome) =>
+    settle: (outcome, reason) =>
       outcome.ok || outcome.problem === 'cancelled'
         ? drop(id)
-        : amend(id, { problem: outcome.problem }),
+        : amend(id, { problem: outcome.problem, reason }),
   }
 }

@@ -9,6 +9,7 @@ import {
   markLoose,
 } from '@/services/library/loose-files.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
+import { isWholePdf } from '@/utils/pdf-ending.helpers'
 import { hasPdfHeader, PDF_HEADER_SPAN } from '@/utils/pdf-file.helpers'
 
 type Received = Outcome<DocumentFile, Exclude<ArrivalProblem, 'damaged'>>
@@ -38,16 +39,20 @@ const fill = async (
   fileUri: StoredPath,
   source: FileSource,
   transfer: Transfer,
+  isCopy: boolean,
 ): Promise<Received> => {
   try {
-    markLoose(fileUri)
+    await markLoose(fileUri)
     transfer.onProgress(0)
     const sizeBytes = await source(fileUri, transfer)
     if (transfer.signal.aborted) return refuse('cancelled')
     transfer.onProgress(sizeBytes)
-    return hasPdfHeader(await fileStore.readAt(fileUri, 0, PDF_HEADER_SPAN))
-      ? succeed({ fileUri, sizeBytes, pageCount: null, isProtected: false })
-      : refuse('notPdf')
+    const readAt = (offset: number, length: number): Promise<Uint8Array> =>
+      fileStore.readAt(fileUri, offset, length)
+    if (!hasPdfHeader(await readAt(0, PDF_HEADER_SPAN))) return refuse('notPdf')
+    if (!isCopy && !(await isWholePdf(readAt, sizeBytes)))
+      return refuse('incomplete')
+    return succeed({ fileUri, sizeBytes, pageCount: null, isProtected: false })
   } catch (error) {
     if (transfer.signal.aborted) return refuse('cancelled')
     return refuse(fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed')
@@ -55,16 +60,18 @@ const fill = async (
 }
 
 /**
- * Brings a PDF to a fresh path, without the engine. A refusal leaves nothing
- * behind. A received file is loose until it is recorded.
+ * Brings a whole PDF to a fresh path, without the engine. A refusal leaves
+ * nothing behind. A received file is loose until it is recorded. A copy of a
+ * document is taken as it is, so that its marks can be duplicated with it.
  */
 export const receiveFile = async (
   source: FileSource,
   transfer: Transfer,
+  { isCopy = false } = {},
 ): Promise<Received> => {
   if (transfer.signal.aborted) return refuse('cancelled')
   const path: StoredPath = `library/${randomUUID()}.pdf`
-  const received = await fill(path, source, transfer)
+  const received = await fill(path, source, transfer, isCopy)
   if (!received.ok) await discardLooseFile(path)
   return received
 }

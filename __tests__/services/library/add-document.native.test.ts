@@ -68,7 +68,7 @@ test('receiving a file asks nothing of the engine', async () => {
 test.each([
   ['an empty file', 'notPdf', Buffer.alloc(0), () => {}],
   ['a web page', 'notPdf', Buffer.from('<html></html>'), () => {}],
-  ['a file cut short', 'damaged', PDF.subarray(0, 60), () => {}],
+  ['a file cut short', 'incomplete', PDF.subarray(0, 60), () => {}],
   ['a cancel', 'cancelled', PDF, () => controller.abort()],
   ['a disk that fills', 'diskFull', PDF, () => (disk.freeBytes = 10)],
   [

@@ -74,7 +74,8 @@ test('a PDF under any content type, with a late header, joins its folder', async
 test.each([
   ['notPdf', 200, { 'Content-Type': 'application/pdf' }, '<html>'],
   ['notPdf', 200, {}, ''],
-  ['damaged', 200, {}, '%PDF-1.7 and no more'],
+  ['damaged', 200, {}, '%PDF-1.7\nnonsense\n%%EOF'],
+  ['incomplete', 200, {}, PDF.subarray(0, -40)],
   ['notFound', 404, {}, PDF],
   ['needsSignIn', 401, {}, ''],
   ['serverFailed', 503, {}, ''],
