@@ -1,3 +1,4 @@
+import type { StoredPath } from '@/@types/files'
 import type { Reply } from '@/@types/network'
 import type { Outcome } from '@/@types/outcome'
 
@@ -19,11 +20,16 @@ export type SyncProblem =
   | 'tooMany'
   | 'targetMissing'
   | 'notPdf'
+  | 'incomplete'
   | 'damaged'
+  /** The engine failed on a new version, which says nothing about the file. */
+  | 'unchecked'
   | 'tooLarge'
   | 'diskFull'
   | 'copyFailed'
   | 'cancelled'
+  /** A run is logged as this until it ends, so a killed one stays so. */
+  | 'interrupted'
 
 /** What the server form holds. */
 export interface ServerDraft {
@@ -43,7 +49,7 @@ export interface SyncServer extends Omit<ServerDraft, 'password'> {
   /** A refused sign-in holds the schedule, so that retries lock no account. */
   isPaused: boolean
   lastRunAt: number | null
-  /** That of the last finished run. A run under way is known only in memory. */
+  /** That of the last run. `idle` before the first, and after an edit that needs another. */
   status: 'idle' | 'ok' | 'error'
   lastError: SyncProblem | null
 }
@@ -100,6 +106,14 @@ export interface RemoteFile extends RemoteEntry {
   href: string
   /** The names of the folders between the remote folder and the file. */
   folders: string[]
+}
+
+/** A download that waits for the engine to open it. */
+export interface WaitingFile {
+  /** Holds the file and its description. */
+  folder: StoredPath
+  serverId: string
+  remote: RemoteFile
 }
 
 /** The version of a server's file that a document holds. */

@@ -11,6 +11,8 @@ export const SCHEDULES: Schedule[] = [
 /** How often the schedule is looked at, and how long a retry waits. */
 export const CHECK_MINUTES = 15
 
+export const BACKGROUND_TASK = 'webdav-sync'
+
 export const SYNC_LIMITS = {
   depth: 24,
   folders: 10_000,

@@ -96,6 +96,27 @@ test('Offline sync', async ({ page, context, dav }) => {
   await syncNow(page, 'cross-origin')
 })
 
+test('a run that ends with the app is logged, is no last sync, and is retried', async ({
+  page,
+  dav,
+}) => {
+  const row = page.getByTestId('sync-server')
+  await addServer(page, dav.url)
+  dav.overrides.set('/Manuals/Fans/Axial.pdf', () => {})
+  await syncNow(page, 'Downloading 3 of 3')
+  await expect.poll(() => dav.downloads()).toHaveLength(3)
+  dav.overrides.set('/Manuals/Fans/', (reply) => reply.writeHead(401).end())
+  await restartApp(page)
+  await page.getByTestId('tab-sync').tap()
+  await expect(row).toContainText('Fans/: Sign-in refused')
+  await expect(row).toContainText('Last attempt')
+  await expect(row).not.toContainText('Last sync')
+  await press(page, 'Sync log')
+  await expect(page.getByTestId('sync-run').last()).toContainText(
+    /The app closed during sync.*2 downloaded/,
+  )
+})
+
 test('the form checks, tests, edits and removes a server', async ({
   page,
   dav,
@@ -128,6 +149,7 @@ test('the form checks, tests, edits and removes a server', async ({
   await press(page, 'Edit server')
   await password.fill(ACCOUNT.password)
   await press(page, 'Save')
+  await expect(page.getByTestId('sync-server')).not.toContainText('refused')
   await syncNow(page, '3 downloaded')
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
     ACCOUNT.password,

@@ -14,9 +14,9 @@ import { useSyncWording } from '@/hooks/use-sync-wording'
 export const RunLog = ({ serverId }: { serverId: string }): ReactElement => {
   const { t } = useTranslation()
   const wording = useSyncWording()
-  const runs = useSyncStore((state) => state.runs).filter(
-    (run) => run.serverId === serverId,
-  )
+  const runs = useSyncStore((state) => state.runs)
+    .filter((run) => run.serverId === serverId)
+    .slice(0, SYNC_LIMITS.loggedRuns)
   return (
     <ScreenFrame title={t('sync.log')} onBack={leaveServerScreen}>
       <ScrollView contentContainerClassName='w-full max-w-2xl grow self-center px-4'>

@@ -16,6 +16,7 @@ import { useSyncWording } from '@/hooks/use-sync-wording'
 import { tellProblem } from '@/services/notice.service'
 import { removeServer } from '@/services/sync/servers.service'
 import { stopSync, syncServer } from '@/services/sync/sync.service'
+import { hasSucceeded } from '@/utils/sync-rules.helpers'
 import { describePlace } from '@/utils/webdav-address.helpers'
 
 const STATUS_GLYPHS = {
@@ -34,10 +35,14 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
   const lastRun = useSyncStore(({ runs }) =>
     runs.find(({ serverId }) => serverId === id),
   )
+  const lastSuccess = useSyncStore(({ runs }) =>
+    runs.find((run) => run.serverId === id && hasSucceeded(run)),
+  )
   const status = isRunning ? 'running' : server.status
   const { host, path } = describePlace(server)
   const timing = [
-    lastRun && t('sync.lastRun', { time: wording.time(lastRun.finishedAt) }),
+    lastSuccess &&
+      t('sync.lastRun', { time: wording.time(lastSuccess.finishedAt) }),
     schedule !== 'off' && t(`sync.schedule.${schedule}`),
   ].filter(Boolean)
 
@@ -70,14 +75,21 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
         {isRunning && <RunProgress serverId={id} />}
         <View aria-live='polite'>
           {!isRunning &&
-            (lastRun ? (
+            (lastRun && server.status !== 'idle' ? (
               <RunSummary testID='sync-result' run={lastRun} named={2} />
             ) : (
-              <Label testID='sync-result'>{t('sync.never')}</Label>
+              <Label testID='sync-result'>
+                {t(lastRun ? 'sync.edited' : 'sync.never')}
+              </Label>
             ))}
         </View>
         {server.isPaused && schedule !== 'off' && (
           <Label kind='caption'>{t('sync.paused')}</Label>
+        )}
+        {lastRun && lastRun !== lastSuccess && (
+          <Label kind='caption' tone='muted'>
+            {t('sync.lastAttempt', { time: wording.time(lastRun.finishedAt) })}
+          </Label>
         )}
         {timing.length > 0 && (
           <Label kind='caption' tone='muted'>

@@ -1,37 +1,14 @@
-import {
-  BackgroundFetchResult,
-  registerTaskAsync,
-  unregisterTaskAsync,
-} from 'expo-background-fetch'
-import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager'
-import { Platform } from 'react-native'
+import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-fetch'
+import { isTaskRegisteredAsync } from 'expo-task-manager'
 
 import type { BackgroundFetch } from '@/@types/sync'
-import { CHECK_MINUTES } from '@/constants/sync'
-import { syncIfDue } from '@/services/sync/next-sync.service'
-
-const TASK = 'webdav-sync'
-
-/** iOS ends an app that has not answered in 30 s. One that has is only suspended, run and all. */
-const IOS_ANSWER_MS = 25_000
-
-// The system can start the app with no screen, so the entry point imports this file.
-defineTask(TASK, async () => {
-  let timer: ReturnType<typeof setTimeout> | undefined
-  const hasNews = await new Promise<boolean>((resolve) => {
-    if (Platform.OS === 'ios')
-      timer = setTimeout(() => resolve(true), IOS_ANSWER_MS)
-    void syncIfDue().then(resolve)
-  })
-  clearTimeout(timer)
-  return hasNews ? BackgroundFetchResult.NewData : BackgroundFetchResult.NoData
-})
+import { BACKGROUND_TASK, CHECK_MINUTES } from '@/constants/sync'
 
 export const backgroundFetch: BackgroundFetch = {
   setWanted: async (isWanted) => {
-    if (isWanted === (await isTaskRegisteredAsync(TASK))) return
-    if (!isWanted) return unregisterTaskAsync(TASK)
-    await registerTaskAsync(TASK, {
+    if (isWanted === (await isTaskRegisteredAsync(BACKGROUND_TASK))) return
+    if (!isWanted) return unregisterTaskAsync(BACKGROUND_TASK)
+    await registerTaskAsync(BACKGROUND_TASK, {
       minimumInterval: CHECK_MINUTES * 60,
       stopOnTerminate: false,
       startOnBoot: true,

@@ -1,14 +1,13 @@
 import { Buffer } from 'buffer'
 
 import type { DocumentFile } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
 import { engineHost } from '@/services/engine/engine-host.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { checkFile } from '@/services/library/add-document.service'
-import { succeed } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/outcome.helpers'
 
 const PIECE_BYTES = 2 ** 20
-/** Some programs pad a file after its end mark. */
-const END_MARK_SPAN = 16 * 2 ** 10
 
 const readPiece = async (
   { fileUri }: DocumentFile,
@@ -33,30 +32,25 @@ export const haveSameBytes = async (
   return true
 }
 
-/** A file that is still being uploaded to the server has none, and PDFium may open it all the same. */
-export const hasEndMark = async (file: DocumentFile): Promise<boolean> => {
-  const end = await readPiece(file, Math.max(0, file.sizeBytes - END_MARK_SPAN))
-  return end.includes('%%EOF')
-}
+type Checked = Outcome<DocumentFile, 'damaged' | 'tooLarge' | 'engineDown'>
 
-let isEngineUp = false
+let isUp = false
 const awaitingEngine = new Set<() => void>()
 
-engineHost.watch((isUp) => {
-  isEngineUp = isUp
-  if (!isUp) awaitingEngine.forEach((pass) => pass())
+engineHost.watch((canRun) => {
+  isUp = canRun
+  if (!canRun) awaitingEngine.forEach((giveUp) => giveUp())
 })
 
-/**
- * Has the engine open a file, unless it is down or goes down, as in the
- * background. The file then passes with its pages unknown.
- */
-export const inspectIfAble: typeof checkFile = (file) =>
+export const isEngineUp = (): boolean => isUp
+
+/** Has the engine open a file, unless it is down or goes down, as in the background. */
+export const inspectIfAble = (file: DocumentFile): Promise<Checked> =>
   new Promise((resolve, reject) => {
-    const pass = (): void => resolve(succeed(file))
-    if (!isEngineUp) return pass()
-    awaitingEngine.add(pass)
+    const giveUp = (): void => resolve(refuse('engineDown'))
+    if (!isUp) return giveUp()
+    awaitingEngine.add(giveUp)
     void checkFile(file)
       .then(resolve, reject)
-      .finally(() => awaitingEngine.delete(pass))
+      .finally(() => awaitingEngine.delete(giveUp))
   })

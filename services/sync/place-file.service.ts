@@ -16,7 +16,6 @@ import {
   markLoose,
 } from '@/services/library/loose-files.service'
 import {
-  hasEndMark,
   haveSameBytes,
   inspectIfAble,
 } from '@/services/sync/file-checks.service'
@@ -33,12 +32,15 @@ interface Origin {
   targetId: string | null
 }
 
-type Placed = Outcome<DocumentRecord, SyncProblem>
+type Placed = Outcome<DocumentRecord, SyncProblem | 'engineDown'>
+
+/** A remote file's document, and the annotated copies that came before it. */
+const versionsOf = (remoteItemId: string | null): DocumentRecord[] =>
+  allDocuments().filter((document) => document.remoteItemId === remoteItemId)
 
 /** Read from the documents, which are written before the sync records and so are never behind. */
 const followedDocument = (remoteItemId: string): DocumentRecord | undefined =>
-  allDocuments()
-    .filter((document) => document.remoteItemId === remoteItemId)
+  versionsOf(remoteItemId)
     .sort(
       (a, b) =>
         Number(a.isAnnotatedCopy) - Number(b.isAnnotatedCopy) ||
@@ -67,6 +69,25 @@ const findLeftBehind = async (
   return undefined
 }
 
+/** Sets today's date in the title of an update, unless the user has removed it. */
+const renewDate = ({
+  id,
+  title,
+  modifiedAt,
+  createdAt,
+}: DocumentRecord): void => {
+  const dayOf = (time: number): string => formatDay(time, i18next.language)
+  const shown = [modifiedAt, createdAt]
+    .map(dayOf)
+    .find((day) => title.includes(day))
+  if (!shown) return
+  const at = title.lastIndexOf(shown)
+  amendDocument(id, {
+    title:
+      title.slice(0, at) + dayOf(Date.now()) + title.slice(at + shown.length),
+  })
+}
+
 /** Gives a document the new file, unless it is annotated or deleted. */
 const replaceFile = async (
   document: DocumentRecord,
@@ -75,8 +96,10 @@ const replaceFile = async (
   const { id, fileUri, sizeBytes, pageCount, isProtected, modifiedAt } =
     document
   if (document.isAnnotatedCopy || (await hasAnnotations(id))) return false
-  if (!findDocument(id)) return false
-  markLoose(fileUri)
+  await markLoose(fileUri)
+  const current = findDocument(id)
+  // Deleted meanwhile, so its file is rightly loose.
+  if (!current) return false
   amendDocument(id, { ...file, modifiedAt: Date.now() })
   // A stroke can end between the first answer and the switch.
   if (await hasAnnotations(id).catch(() => true)) {
@@ -87,10 +110,11 @@ const replaceFile = async (
       isProtected,
       modifiedAt,
     })
-    markKept(fileUri)
+    await markKept(fileUri)
     return false
   }
-  markKept(file.fileUri)
+  if (current.originalDocId) renewDate(current)
+  await markKept(file.fileUri)
   await discardLooseFile(fileUri)
   return true
 }
@@ -141,12 +165,11 @@ export const placeFile = async (
   const followed = followedDocument(remoteItemId)
   if (followed) {
     if (await haveSameBytes(followed, received)) return succeed(followed)
-    if (!(await hasEndMark(received)) && (await hasEndMark(followed)))
-      return refuse('damaged')
   } else {
     const leftBehind = await findLeftBehind(received, origin)
     if (leftBehind) {
-      amendDocument(leftBehind.id, { remoteItemId, isGoneFromServer: false })
+      for (const { id } of versionsOf(leftBehind.remoteItemId))
+        amendDocument(id, { remoteItemId, isGoneFromServer: false })
       return succeed(leftBehind)
     }
   }
@@ -154,6 +177,8 @@ export const placeFile = async (
   const checked = await inspectIfAble(received)
   if (!checked.ok) return checked
   const file = checked.value
+  if (followed && file.pageCount === null && !file.isProtected)
+    return refuse('unchecked')
   if (followed && (await replaceFile(followed, file)))
     return succeed({ ...followed, ...file })
   const annotated = followed && findDocument(followed.id)

@@ -9,7 +9,7 @@ import type {
 import { SYNC_LIMITS } from '@/constants/sync'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import { hasPdfEnding } from '@/utils/pdf-file.helpers'
-import { endsRun } from '@/utils/sync-rules.helpers'
+import { endsRun, mayAffectAll } from '@/utils/sync-rules.helpers'
 
 export interface RemoteTree {
   files: RemoteFile[]
@@ -28,6 +28,18 @@ const likenessOf = (entries: RemoteEntry[]): string =>
     .map(({ segment, sizeBytes }) => `${segment}/${sizeBytes}`)
     .sort()
     .join()
+
+/** What ends the run after an item has failed, or null if the other items may still arrive. */
+export const endingAfter = async (
+  problem: SyncProblem,
+  client: WebDavClient,
+  root: URL,
+): Promise<SyncProblem | null> => {
+  if (endsRun(problem)) return problem
+  if (!mayAffectAll(problem)) return null
+  const listed = await client.list(root.href)
+  return listed.ok ? null : listed.problem
+}
 
 /** Lists every PDF below a folder, one folder at a time. */
 export const listTree = async (
@@ -48,9 +60,9 @@ export const listTree = async (
     const listed = await client.list(url)
     if (!listed.ok) {
       const { problem } = listed
-      if (folders.length === 0 || endsRun(problem)) return problem
+      if (folders.length === 0) return problem
       unlisted.push({ href, path: `${folders.join('/')}/`, problem })
-      return null
+      return endingAfter(problem, client, root)
     }
 
     const before = { files: files.length, unlisted: unlisted.length }

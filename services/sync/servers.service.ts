@@ -9,6 +9,10 @@ import {
   readServers,
   writeServer,
 } from '@/services/sync/sync-records.service'
+import {
+  moveToTarget,
+  releaseDocuments,
+} from '@/services/sync/synced-documents.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import {
@@ -60,15 +64,16 @@ export const saveServer = async (
       before?.status === 'ok' &&
       folderUrlOf(before).href === folderUrlOf(settings).href
     const server: SyncServer = {
-      status: 'idle',
-      lastError: null,
-      ...before,
       ...settings,
       id,
       passwordRef,
       isPaused: false,
+      status: isCurrent ? 'ok' : 'idle',
+      lastError: null,
       lastRunAt: isCurrent ? before.lastRunAt : null,
     }
+    if (before && before.localFolderId !== server.localFolderId)
+      moveToTarget(before, server.localFolderId)
     await writeServer(server)
     if (before) await passwordStore.remove(before.passwordRef)
     await loadServers()
@@ -79,12 +84,13 @@ export const saveServer = async (
 }
 
 /** Its documents stay in the Library. */
-export const removeServer = async ({
-  id,
-  passwordRef,
-}: SyncServer): Promise<Outcome<null, 'notSaved'>> => {
+export const removeServer = async (
+  server: SyncServer,
+): Promise<Outcome<null, 'notSaved'>> => {
+  const { id, passwordRef } = server
   try {
     await stopSync(id)
+    releaseDocuments(server)
     await passwordStore.remove(passwordRef)
     await deleteServer(id)
     await loadServers()

@@ -3,33 +3,42 @@ import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type {
   RemoteFile,
-  RemoteItem,
   SyncProblem,
   SyncProgress,
   SyncServer,
   SyncTally,
+  VersionStamp,
   WebDavClient,
 } from '@/@types/sync'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
-import {
-  amendDocument,
-  findDocument,
-} from '@/controllers/stores/documents.store'
+import { findDocument } from '@/controllers/stores/documents.store'
 import { findFolder } from '@/controllers/stores/folders.store'
 import { discardLooseFile } from '@/services/library/loose-files.service'
 import {
   chunkSource,
   receiveFile,
 } from '@/services/library/receive-file.service'
-import { placeFile } from '@/services/sync/place-file.service'
-import { listTree, type RemoteTree } from '@/services/sync/remote-tree.service'
+import { admitWaitingFiles, keepFile } from '@/services/sync/keep-file.service'
 import {
-  deleteItems,
-  readItems,
-  writeItem,
-} from '@/services/sync/sync-records.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { endsRun, isSameVersion } from '@/utils/sync-rules.helpers'
+  endingAfter,
+  listTree,
+  type RemoteTree,
+} from '@/services/sync/remote-tree.service'
+import { deleteItems, readItems } from '@/services/sync/sync-records.service'
+import {
+  adoptDocuments,
+  flagDeletions,
+} from '@/services/sync/synced-documents.service'
+import {
+  dropWaitingFile,
+  readWaitingFiles,
+} from '@/services/sync/waiting-files.service'
+import { refuse } from '@/utils/outcome.helpers'
+import {
+  isRefusedSignIn,
+  isSameVersion,
+  pathOf,
+} from '@/utils/sync-rules.helpers'
 import { folderUrlOf } from '@/utils/webdav-address.helpers'
 
 interface SyncJob {
@@ -39,18 +48,8 @@ interface SyncJob {
   /** Filled in as the run goes, so that it holds what was done however the run ends. */
   tally: SyncTally
   onProgress: (progress: SyncProgress) => void
-}
-
-const flagDeletions = (items: RemoteItem[], tree: RemoteTree): void => {
-  const listed = new Set(tree.files.map(({ href }) => href))
-  for (const { href, localDocId } of items) {
-    if (tree.unlisted.some((folder) => href.startsWith(folder.href))) continue
-    const isGoneFromServer = !listed.has(href)
-    if (
-      isGoneFromServer !== Boolean(findDocument(localDocId)?.isGoneFromServer)
-    )
-      amendDocument(localDocId, { isGoneFromServer })
-  }
+  /** Awaited before each download, so that a killed run is logged with its counts. */
+  saveTally: () => Promise<void>
 }
 
 const download = async (
@@ -77,51 +76,36 @@ const syncFile = async (
   onProgress: Transfer['onProgress'],
 ): Promise<Outcome<'downloaded' | 'skipped', SyncProblem>> => {
   const received = await download(client, remote, { signal, onProgress })
-  if (!received.ok) return received
-  const { fileUri } = received.value
-  const { href, etag, lastModified, sizeBytes } = remote
-  const id = server.id + href
-  const placed = await placeFile(received.value, {
-    remote,
-    remoteItemId: id,
-    targetId: server.localFolderId,
-  })
-  const isNew = placed.ok && placed.value.fileUri === fileUri
-  if (!isNew) await discardLooseFile(fileUri)
-  if (!placed.ok) return placed
-  // Last, so that a run that is cut short never passes for a finished one.
-  await writeItem({
-    id,
-    serverId: server.id,
-    href,
-    etag,
-    lastModified,
-    sizeBytes,
-    localDocId: placed.value.id,
-  })
-  return succeed(isNew ? 'downloaded' : 'skipped')
+  return received.ok ? keepFile(server, remote, received.value) : received
 }
 
-/** Flags what has gone from the server, and returns what the Library lacks. */
+/** Returns what neither the Library nor a waiting file has. */
 const findWanted = async (
   server: SyncServer,
   tree: RemoteTree,
 ): Promise<RemoteFile[]> => {
   const root = folderUrlOf(server).pathname
+  await admitWaitingFiles()
   const known = await readItems(server.id)
   // Files outside an edited remote folder are no longer followed, but are not gone.
   await deleteItems(known.filter(({ href }) => !href.startsWith(root)))
-  const items = known.filter(({ href }) => href.startsWith(root))
-  flagDeletions(items, tree)
+  const held = new Map<string, VersionStamp>(
+    known
+      .filter(({ localDocId }) => findDocument(localDocId))
+      .map((item) => [item.href, item]),
+  )
 
-  const held = new Map(items.map((item) => [item.href, item]))
+  const listed = new Map(tree.files.map((remote) => [remote.href, remote]))
+  for (const waiting of await readWaitingFiles()) {
+    if (waiting.serverId !== server.id) continue
+    const remote = listed.get(waiting.remote.href)
+    if (!remote) continue
+    if (isSameVersion(waiting.remote, remote)) held.set(remote.href, remote)
+    else await dropWaitingFile(waiting)
+  }
   return tree.files.filter((remote) => {
-    const item = held.get(remote.href)
-    return !(
-      item &&
-      findDocument(item.localDocId) &&
-      isSameVersion(item, remote)
-    )
+    const version = held.get(remote.href)
+    return !(version && isSameVersion(version, remote))
   })
 }
 
@@ -134,14 +118,17 @@ export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
   if (server.localFolderId !== null && !findFolder(server.localFolderId))
     return 'targetMissing'
 
-  const tree = await listTree(client, folderUrlOf(server))
+  const root = folderUrlOf(server)
+  const tree = await listTree(client, root)
   if (!tree.ok) return tree.problem
   for (const { path, problem } of tree.value.unlisted) fail(path, problem)
+  adoptDocuments(server)
+  flagDeletions(server, tree.value)
   const wanted = await findWanted(server, tree.value)
   tally.skipped = tree.value.files.length - wanted.length
 
   for (const [index, remote] of wanted.entries()) {
-    const { name, folders, sizeBytes } = remote
+    const { name, sizeBytes } = remote
     let shown = -1
     const show = (bytes: number): void => {
       const percent = sizeBytes
@@ -152,10 +139,15 @@ export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
       job.onProgress({ name, number: index + 1, total: wanted.length, percent })
     }
     show(0)
+    await job.saveTally()
     const synced = await syncFile(job, remote, show)
-    if (synced.ok) tally[synced.value] += 1
-    else if (endsRun(synced.problem)) return synced.problem
-    else fail([...folders, name].join('/'), synced.problem)
+    if (synced.ok) {
+      tally[synced.value] += 1
+      continue
+    }
+    const ending = await endingAfter(synced.problem, client, root)
+    if (ending) return ending
+    fail(pathOf(remote), synced.problem)
   }
-  return null
+  return tally.failures.some(isRefusedSignIn) ? 'signInRefused' : null
 }

@@ -1,4 +1,9 @@
-import type { RemoteItem, SyncRun, SyncServer } from '@/@types/sync'
+import type {
+  RemoteItem,
+  SyncFailure,
+  SyncRun,
+  SyncServer,
+} from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
 import {
   commit,
@@ -6,6 +11,11 @@ import {
   type Statement,
   upsert,
 } from '@/services/storage/database.service'
+import {
+  failuresToLog,
+  serverAfter,
+  withLateFailure,
+} from '@/utils/sync-rules.helpers'
 
 /** A run's `message` holds these as JSON. */
 type RunMessage = Pick<SyncRun, 'problem' | 'failures'>
@@ -35,24 +45,39 @@ export const readRuns = async (): Promise<SyncRun[]> => {
   }))
 }
 
-export const writeRun = (
-  server: SyncServer,
-  { problem, failures, ...row }: SyncRun,
+const messageOf = ({ problem, failures }: RunMessage): string =>
+  JSON.stringify({ problem, failures: failuresToLog(failures) })
+
+const putRun = ({ problem, failures, ...row }: SyncRun): Statement =>
+  upsert('syncRuns', { ...row, message: messageOf({ problem, failures }) })
+
+/** Stores the counts of a run under way. */
+export const updateRun = (run: SyncRun): Promise<void> => commit(putRun(run))
+
+/** The last success outlives the log's limit, since "Last sync" is its time. */
+export const writeRun = (server: SyncServer, run: SyncRun): Promise<void> =>
+  commit(upsert('syncServers', serverAfter(server, run)), putRun(run), [
+    `DELETE FROM syncRuns WHERE id IN (
+       SELECT id FROM syncRuns WHERE serverId = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?)
+     AND rowid IS NOT (SELECT max(rowid) FROM syncRuns WHERE serverId = ? AND message = ?)`,
+    server.id,
+    SYNC_LIMITS.loggedRuns,
+    server.id,
+    messageOf({ problem: null, failures: [] }),
+  ])
+
+/** Turns a download into a failure, for a file that was checked after its run. */
+export const logLateFailure = async (
+  serverId: string,
+  failure: SyncFailure,
 ): Promise<void> => {
-  const message = JSON.stringify({
-    problem,
-    failures: failures.slice(0, SYNC_LIMITS.loggedFailures),
-  })
-  return commit(
-    upsert('syncServers', server),
-    upsert('syncRuns', { ...row, message }),
-    [
-      `DELETE FROM syncRuns WHERE id IN (
-       SELECT id FROM syncRuns WHERE serverId = ? ORDER BY rowid DESC LIMIT -1 OFFSET ?)`,
-      server.id,
-      SYNC_LIMITS.loggedRuns,
-    ],
-  )
+  const run = (await readRuns()).find((one) => one.serverId === serverId)
+  if (!run) return
+  await commit(putRun(withLateFailure(run, failure)), [
+    `UPDATE syncServers SET status = 'error', lastError = coalesce(lastError, ?) WHERE id = ?`,
+    failure.problem,
+    serverId,
+  ])
 }
 
 export const readItems = (serverId: string): Promise<RemoteItem[]> =>

@@ -4,28 +4,43 @@ import type { SyncProblem, SyncRun, SyncServer, SyncTally } from '@/@types/sync'
 import { showProgress, useSyncStore } from '@/controllers/stores/sync.store'
 import { fileStore } from '@/services/files/file-store.service'
 import { backgroundFetch } from '@/services/sync/background-fetch.service'
-import { noteNextSync } from '@/services/sync/next-sync.service'
+import { noteDueTime } from '@/services/sync/due-time.service'
+import { admitWaitingFiles } from '@/services/sync/keep-file.service'
 import { passwordStore } from '@/services/sync/password-store.service'
 import { syncFolder } from '@/services/sync/sync-folder.service'
 import {
   readRuns,
   readServers,
+  updateRun,
   writeRun,
 } from '@/services/sync/sync-records.service'
+import { readWaitingFiles } from '@/services/sync/waiting-files.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
-import { dueAt, serverAfter } from '@/utils/sync-rules.helpers'
+import { dueAt } from '@/utils/sync-rules.helpers'
 
 const underWay = new Map<
   string,
   { controller: AbortController; finished: Promise<SyncRun> }
 >()
+/** The log has these as interrupted, which is true only once the app has gone. */
+const liveRunIds = new Set<string>()
+
+const dueTimeOf = (server: SyncServer, runs: SyncRun[]): number =>
+  dueAt(
+    server,
+    runs.filter(({ serverId }) => serverId === server.id),
+  )
 
 /** Reads the records for the screens, and sets the schedule by them. */
 export const loadServers = async (): Promise<SyncServer[]> => {
+  const hasWaitingFiles = (await readWaitingFiles()).length > 0
   const [servers, runs] = await Promise.all([readServers(), readRuns()])
-  useSyncStore.setState({ servers, runs })
-  const next = Math.min(...servers.map(dueAt))
-  noteNextSync(next)
+  useSyncStore.setState({
+    servers,
+    runs: runs.filter(({ id }) => !liveRunIds.has(id)),
+  })
+  const next = Math.min(...servers.map((server) => dueTimeOf(server, runs)))
+  noteDueTime(hasWaitingFiles ? 0 : next)
   // Where the system refuses background work, a due run still starts on opening.
   await backgroundFetch.setWanted(next !== Infinity).catch(() => {})
   return servers
@@ -36,6 +51,7 @@ const runOnce = async (
   signal: AbortSignal,
 ): Promise<SyncRun> => {
   const { id: serverId } = server
+  const id = randomUUID()
   const startedAt = Date.now()
   const tally: SyncTally = {
     downloaded: 0,
@@ -43,8 +59,20 @@ const runOnce = async (
     failed: 0,
     failures: [],
   }
+  const endedBy = (problem: SyncProblem | null): SyncRun => ({
+    ...tally,
+    id,
+    serverId,
+    startedAt,
+    finishedAt: Date.now(),
+    problem,
+  })
+
   let problem: SyncProblem | null
+  liveRunIds.add(id)
   try {
+    await writeRun(server, endedBy('interrupted'))
+    await loadServers()
     const password = (await passwordStore.read(server.passwordRef)) ?? ''
     problem = await syncFolder({
       server,
@@ -52,19 +80,13 @@ const runOnce = async (
       signal,
       tally,
       onProgress: (progress) => showProgress(serverId, progress),
+      saveTally: () => updateRun(endedBy('interrupted')),
     })
   } catch (error) {
     problem = fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed'
   }
-  const run = {
-    ...tally,
-    id: randomUUID(),
-    serverId,
-    startedAt,
-    finishedAt: Date.now(),
-    problem,
-  }
-  await writeRun(serverAfter(server, run), run)
+  const run = endedBy(problem)
+  await writeRun(server, run).finally(() => liveRunIds.delete(id))
   await loadServers()
   return run
 }
@@ -92,9 +114,12 @@ export const stopSync = async (serverId: string): Promise<void> => {
 
 /** Side by side, so that a slow server holds up no other. Tells whether anything was downloaded. */
 export const syncDueServers = async (): Promise<boolean> => {
+  await admitWaitingFiles()
   await loadServers()
-  const { servers } = useSyncStore.getState()
-  const due = (servers ?? []).filter((server) => dueAt(server) <= Date.now())
-  const runs = await Promise.all(due.map(syncServer))
-  return runs.some(({ downloaded }) => downloaded > 0)
+  const { servers, runs } = useSyncStore.getState()
+  const due = (servers ?? []).filter(
+    (server) => dueTimeOf(server, runs) <= Date.now(),
+  )
+  const finished = await Promise.all(due.map(syncServer))
+  return finished.some(({ downloaded }) => downloaded > 0)
 }

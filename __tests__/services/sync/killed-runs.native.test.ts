@@ -8,7 +8,11 @@ import {
 import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
 import { standInClient } from '@/__tests__/stand-ins/webdav-client'
+import { useSyncStore } from '@/controllers/stores/sync.store'
 import { fileStore } from '@/services/files/file-store.service'
+import { admitWaitingFiles } from '@/services/sync/keep-file.service'
+import { syncIfDue } from '@/services/sync/next-sync.service'
+import { loadServers } from '@/services/sync/sync.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
 
 import {
@@ -17,6 +21,8 @@ import {
   counts,
   edition,
   library,
+  minutesLater,
+  server,
   startAfresh,
   sync,
   titled,
@@ -62,16 +68,20 @@ const offer = (label, ...hrefs) => {
     size: bytes.length,
   }))
   createWebDavClient.mockReturnValue(standInClient(files, step))
+  return files
 }
 
-test.each(['second', 'third'])(
-  'killed at each step in turn, a run loses nothing, and the next brings the %s edition once',
-  async (last) => {
+test.each([
+  ['second', 'foreground'],
+  ['third', 'foreground'],
+  ['third', 'background'],
+])(
+  'killed at each step in turn, a run loses nothing, and the next brings the %s edition once (%s)',
+  async (last, place) => {
     const hrefs = ['/Marked.pdf', '/Plain.pdf', '/Sub/New.pdf']
     let steps = 0
     for (let wasKilled = true; wasKilled; steps++) {
       await startAfresh()
-      engineHost.setUp(false)
       await addServer({ url: 'http://127.0.0.1' })
       offer('first', '/Marked.pdf', '/Plain.pdf', '/Gone.pdf')
       await sync()
@@ -81,7 +91,10 @@ test.each(['second', 'third'])(
 
       offer('second', ...hrefs)
       stepsLeft = steps
+      engineHost.setUp(place === 'foreground')
       await sync().catch(() => {})
+      engineHost.setUp(true)
+      await admitWaitingFiles().catch(() => {})
       wasKilled = stepsLeft < 0
       stepsLeft = Infinity
       await sweepAtNextStart()
@@ -107,3 +120,32 @@ test.each(['second', 'third'])(
     expect(steps).toBeGreaterThan(30)
   },
 )
+
+test('a killed run is logged with its counts and retried at once, and a second one later', async () => {
+  const killAtDownload = async (label, number) => {
+    const files = offer(label, '/A.pdf', '/B.pdf')
+    createWebDavClient.mockReturnValue(
+      standInClient(files, () => --number === 0 && (stepsLeft = 0)),
+    )
+    await sync().catch(() => {})
+    stepsLeft = Infinity
+    await loadServers()
+    offer(label, '/A.pdf', '/B.pdf')
+  }
+  await addServer({ url: 'http://127.0.0.1', schedule: 'monthly' })
+  offer('first', '/A.pdf', '/B.pdf')
+  await sync()
+
+  await killAtDownload('second', 2)
+  expect(server()).toMatchObject({ status: 'error', lastError: 'interrupted' })
+  expect(useSyncStore.getState().runs).toMatchObject([
+    { downloaded: 1, problem: 'interrupted' },
+    counts(2, 0),
+  ])
+  expect(await syncIfDue()).toBe(true)
+
+  await killAtDownload('third', 1)
+  await killAtDownload('third', 1)
+  expect(await syncIfDue()).toBe(false)
+  expect(await minutesLater(16, syncIfDue)).toBe(true)
+})

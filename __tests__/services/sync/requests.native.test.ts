@@ -1,17 +1,10 @@
 import './syncing-phone'
 
-import { documents } from '@/__tests__/services/library/library-fixtures'
 import { serve } from '@/__tests__/services/network/loopback'
 import { changeNetwork } from '@/__tests__/stand-ins/expo-network'
 import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
-import {
-  keychain,
-  tasks,
-  wakeInBackground,
-} from '@/__tests__/stand-ins/sync-modules'
-import { useSyncStore } from '@/controllers/stores/sync.store'
+import { keychain } from '@/__tests__/stand-ins/sync-modules'
 import { ACCOUNT, startWebDav } from '@/e2e/support/webdav-server'
-import { syncIfDue } from '@/services/sync/next-sync.service'
 import { removeServer } from '@/services/sync/servers.service'
 
 import {
@@ -19,6 +12,7 @@ import {
   counts,
   edition,
   editServer,
+  flagged,
   library,
   server,
   sync,
@@ -30,17 +24,6 @@ const answer = (path, status, body, headers) =>
   dav.overrides.set(path, (response) =>
     response.writeHead(status, headers).end(body),
   )
-const flagged = () =>
-  documents()
-    .filter((one) => one.isGoneFromServer)
-    .map(({ title }) => title)
-
-const minutesLater = async (minutes, act) => {
-  const spy = jest
-    .spyOn(Date, 'now')
-    .mockReturnValue(Date.now() + minutes * 60_000)
-  return act().finally(() => spy.mockRestore())
-}
 
 beforeEach(async () => {
   changeNetwork({ isConnected: true })
@@ -156,60 +139,4 @@ describe('the password', () => {
     for (const text of [ACCOUNT.password, secret])
       expect(stored).not.toContain(text)
   })
-})
-
-describe('the schedule', () => {
-  test('costs nothing while it is off', async () => {
-    const spy = jest.spyOn(sqlite.database, 'prepare')
-    expect(await syncIfDue()).toBe(false)
-    expect(spy).not.toHaveBeenCalled()
-    spy.mockRestore()
-    expect(tasks.registered.size).toBe(0)
-  })
-
-  test('runs by background fetch once the interval has passed', async () => {
-    await editServer({ schedule: 'hourly' })
-    expect(await wakeInBackground()).toEqual([2])
-    dav.put('/A.pdf', edition('second'))
-    expect(await minutesLater(59, wakeInBackground)).toEqual([1])
-    expect(await minutesLater(61, wakeInBackground)).toEqual([2])
-    expect(library()).toEqual(['A: second', 'Sub/B: first'])
-  })
-
-  test('pauses on a refused sign-in until the server is edited', async () => {
-    await editServer({ schedule: 'hourly', password: 'wrong' })
-    await syncIfDue()
-    expect(server()).toMatchObject({
-      status: 'error',
-      lastError: 'signInRefused',
-      isPaused: true,
-    })
-    await minutesLater(600, syncIfDue)
-    expect(dav.requests).toHaveLength(1)
-    await editServer({ password: ACCOUNT.password })
-    expect(await syncIfDue()).toBe(true)
-  })
-
-  test.each([
-    ['monthly', 0],
-    ['off', 16],
-  ])(
-    '%s, retries after a run with no connection',
-    async (schedule, minutes) => {
-      await editServer({ schedule })
-      changeNetwork({ isConnected: false })
-      await sync()
-      expect(server()).toMatchObject({ status: 'error', lastError: 'offline' })
-      changeNetwork({ isConnected: true })
-      expect(await minutesLater(minutes, syncIfDue)).toBe(true)
-      expect(server()).toMatchObject({ status: 'ok', lastError: null })
-    },
-  )
-})
-
-test('the log keeps the last 20 runs', async () => {
-  const runs = []
-  for (let count = 0; count < 22; count++) runs.unshift(await sync())
-  expect(useSyncStore.getState().runs).toEqual(runs.slice(0, 20))
-  expect(dav.downloads()).toHaveLength(2)
 })

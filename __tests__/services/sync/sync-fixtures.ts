@@ -55,6 +55,18 @@ export const counts = (downloaded, skipped, failed = 0) => ({
   problem: null,
 })
 
+export const minutesLater = async (minutes, act) => {
+  const spy = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.now() + minutes * 60_000)
+  return act().finally(() => spy.mockRestore())
+}
+
+export const flagged = () =>
+  documents()
+    .filter((one) => one.isGoneFromServer)
+    .map(({ title }) => title)
+
 export const addServer = (settings) =>
   saveServer({
     ...ACCOUNT,

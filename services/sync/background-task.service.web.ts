@@ -1,0 +1,2 @@
+// A browser does not wake a closed page, so it has no task.
+export {}

@@ -1,0 +1,108 @@
+import type { DocumentFile } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
+import type {
+  RemoteFile,
+  SyncProblem,
+  SyncServer,
+  WaitingFile,
+} from '@/@types/sync'
+import { discardLooseFile } from '@/services/library/loose-files.service'
+import { isEngineUp } from '@/services/sync/file-checks.service'
+import { placeFile } from '@/services/sync/place-file.service'
+import {
+  logLateFailure,
+  readServers,
+  writeItem,
+} from '@/services/sync/sync-records.service'
+import {
+  dropWaitingFile,
+  holdFile,
+  readWaitingFiles,
+  receiveWaitingFile,
+} from '@/services/sync/waiting-files.service'
+import { refuse, succeed } from '@/utils/outcome.helpers'
+import { pathOf } from '@/utils/sync-rules.helpers'
+import { folderUrlOf } from '@/utils/webdav-address.helpers'
+
+type Kept = 'downloaded' | 'skipped'
+
+const admit = async (
+  server: SyncServer,
+  remote: RemoteFile,
+  file: DocumentFile,
+): Promise<Outcome<Kept, SyncProblem | 'engineDown'>> => {
+  const { href, etag, lastModified, sizeBytes } = remote
+  const id = server.id + href
+  const placed = await placeFile(file, {
+    remote,
+    remoteItemId: id,
+    targetId: server.localFolderId,
+  })
+  if (!placed.ok) return placed
+  const isNew = placed.value.fileUri === file.fileUri
+  if (!isNew) await discardLooseFile(file.fileUri)
+  // Last, so that a run that is cut short never passes for a finished one.
+  await writeItem({
+    id,
+    serverId: server.id,
+    href,
+    etag,
+    lastModified,
+    sizeBytes,
+    localDocId: placed.value.id,
+  })
+  return succeed(isNew ? 'downloaded' : 'skipped')
+}
+
+/** Puts a download into the Library. While the engine is down, it waits outside. */
+export const keepFile = async (
+  server: SyncServer,
+  remote: RemoteFile,
+  file: DocumentFile,
+): Promise<Outcome<Kept, SyncProblem>> => {
+  const admitted = await admit(server, remote, file)
+  if (admitted.ok) return admitted
+  try {
+    if (admitted.problem !== 'engineDown') return refuse(admitted.problem)
+    await holdFile(server.id, remote, file)
+    return succeed('downloaded')
+  } finally {
+    await discardLooseFile(file.fileUri)
+  }
+}
+
+/** Returns what kept the file out. */
+const admitWaitingFile = async (
+  waiting: WaitingFile,
+): Promise<SyncProblem | 'engineDown' | null> => {
+  const { serverId, remote } = waiting
+  const server = (await readServers()).find(({ id }) => id === serverId)
+  if (!server || !remote.href.startsWith(folderUrlOf(server).pathname))
+    return null
+  const received = await receiveWaitingFile(waiting)
+  if (!received.ok) return received.problem
+  const admitted = await admit(server, remote, received.value)
+  if (admitted.ok) return null
+  await discardLooseFile(received.value.fileUri)
+  return admitted.problem
+}
+
+const admitAll = async (): Promise<void> => {
+  for (const waiting of await readWaitingFiles()) {
+    if (!isEngineUp()) return
+    const problem = await admitWaitingFile(waiting)
+    if (problem === 'engineDown') return
+    if (problem)
+      await logLateFailure(waiting.serverId, {
+        path: pathOf(waiting.remote),
+        problem,
+      })
+    await dropWaitingFile(waiting)
+  }
+}
+
+let lastTurn = Promise.resolve()
+
+/** Has the engine open what was downloaded in the background. It needs no network. */
+export const admitWaitingFiles = (): Promise<void> =>
+  (lastTurn = lastTurn.then(admitAll, admitAll))
