@@ -41,3 +41,15 @@ export const downloadName = (
     asked.hostname
   )
 }
+
+const STOCK_NAME = /^(download|file|document|attachment|view|get)?(\.pdf)?$/i
+const SCRIPT_NAME = /\.(php|aspx?|ashx|jsp|cgi|do)$/i
+
+/** Whether a download's name says what the file is, as `download.php` and an id do not. */
+export const isTellingName = (
+  name: string,
+  disposition: string | null,
+): boolean =>
+  !STOCK_NAME.test(name) &&
+  !SCRIPT_NAME.test(name) &&
+  (hasPdfEnding(name) || nameInHeader(disposition ?? '') !== '')

@@ -7,6 +7,7 @@ import { findSurvey, holdSurvey } from '@/services/documents/open-files.service'
 import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
 import { engine } from '@/services/engine/engine.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
+import { titleFromFileName } from '@/utils/pdf-file.helpers'
 
 export interface FileFacts {
   pageCount: number | null
@@ -42,6 +43,17 @@ export const inspectFile = async (
   if (counted.problem === 'damaged' || counted.problem === 'tooLarge')
     return refuse(counted.problem)
   return refuse('engineFailed')
+}
+
+/** The title in a file's metadata. Empty where it has none, or cannot be read. */
+export const readOwnTitle = async (path: StoredPath): Promise<string> => {
+  const read = await engine.call(
+    { path },
+    'title',
+    null,
+    () => PRIORITY.opening,
+  )
+  return read.ok ? titleFromFileName(read.value) : ''
 }
 
 /** Closes a file in the engine, so that it can be deleted, and drops all that was made from it. */

@@ -2,12 +2,17 @@ import type { Transfer } from '@/@types/files'
 import type { DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type { LinkProblem } from '@/@types/transfer'
+import {
+  amendDocument,
+  findDocument,
+} from '@/controllers/stores/documents.store'
+import { readOwnTitle } from '@/services/documents/inspect-file.service'
 import { addDocument } from '@/services/library/add-document.service'
 import { chunkSource } from '@/services/library/receive-file.service'
 import { sendRequest } from '@/services/network/request.service'
 import { cleanAddress } from '@/utils/address.helpers'
-import { downloadName } from '@/utils/download-name.helpers'
-import { refuse } from '@/utils/outcome.helpers'
+import { downloadName, isTellingName } from '@/utils/download-name.helpers'
+import { refuse, succeed } from '@/utils/outcome.helpers'
 import {
   hasPdfHeader,
   PDF_HEADER_SPAN,
@@ -41,6 +46,18 @@ async function* whilePdf(
       if (seen >= start.length && !hasPdfHeader(start)) return
     }
     yield chunk
+  }
+}
+
+const withOwnTitle = async (added: DocumentRecord): Promise<DocumentRecord> => {
+  const title = await readOwnTitle(added.fileUri)
+  if (!title || findDocument(added.id)?.title !== added.title) return added
+  try {
+    amendDocument(added.id, { title })
+    return { ...added, title }
+  } catch {
+    // A full store leaves the document under the link's name.
+    return added
   }
 }
 
@@ -79,7 +96,10 @@ export const downloadLink = async (
       { title: titleFromFileName(name), source: 'link', folderId },
       begin(name, reply.length),
     )
-    return added.ok ? added : refuse(reply.problem() ?? added.problem)
+    if (!added.ok) return refuse(reply.problem() ?? added.problem)
+    return isTellingName(name, disposition)
+      ? added
+      : succeed(await withOwnTitle(added.value))
   } finally {
     reply.close()
   }

@@ -15,6 +15,7 @@ import { serve } from '@/__tests__/services/network/loopback'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { fileStore } from '@/services/files/file-store.service'
 import { downloadLink } from '@/services/transfer/link-download.service'
+import { UNWATCHED } from '@/utils/stored-file.helpers'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
@@ -91,6 +92,38 @@ test.each([
     expect(documents()).toEqual([])
   },
 )
+
+/** The same PDF with an incremental update that gives it a title. */
+const withTitle = (title) => {
+  const text = PDF.toString('latin1')
+  const hex = Buffer.from(`\ufeff${title}`, 'utf16le').swap16().toString('hex')
+  const info = `900 0 obj<</Title<${hex}>>>endobj\n`
+  const entry = `${String(PDF.length).padStart(10, '0')} 00000 n `
+  const trailer = `${text.match(/\/Root \d+ 0 R/)[0]}/Prev ${text.match(/startxref\s(\d+)/)[1]}`
+  const update = `${info}xref\n900 1\n${entry}\ntrailer<</Size 901/Info 900 0 R${trailer}>>\nstartxref\n${PDF.length + info.length}\n%%EOF\n`
+  return Buffer.from(text + update, 'latin1')
+}
+
+test.each([
+  ['/download.php?id=7', null, ' Pump\n説明書 ', 'Pump 説明書'],
+  ['/files/7/download', null, 'Pump', 'Pump'],
+  ['/1706.03762', null, 'Pump', 'Pump'],
+  ['/7', 'download.pdf', 'Pump', 'Pump'],
+  ['/7', 'Fan', 'Pump', 'Fan'],
+  ['/Fan.pdf', null, 'Pump', 'Fan'],
+  ['/fan', null, ' ', 'fan'],
+])('%s, named %j and titled %j, becomes %j', async (path, name, own, title) => {
+  const origin = await serve((_, response) =>
+    response
+      .writeHead(
+        200,
+        name ? { 'Content-Disposition': `inline; filename=${name}` } : {},
+      )
+      .end(withTitle(own)),
+  )
+  await downloadLink(origin + path, null, () => UNWATCHED)
+  expect(documents()).toMatchObject([{ title, pageCount: 4 }])
+})
 
 test('drops a long body that is no PDF at its start', async () => {
   const answer = endless('<html>')
