@@ -26,6 +26,8 @@ export type NetworkProblem =
   | 'stalled'
   /** No reply. In a browser, also a reply that the cross-origin rule hides. */
   | 'unreachable'
+  /** The server's certificate was refused. A browser reports that as `unreachable`. */
+  | 'untrusted'
   /** Redirects go round in a circle, or lead away from http and https. */
   | 'badRedirect'
   | 'cutOff'

@@ -8,6 +8,7 @@ export type Schedule = 'off' | 'hourly' | 'daily' | 'weekly' | 'monthly'
 export type SyncProblem =
   | 'offline'
   | 'unreachable'
+  | 'untrusted'
   | 'stalled'
   | 'cutOff'
   | 'signInRefused'

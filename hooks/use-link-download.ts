@@ -28,6 +28,7 @@ const WORDING = {
     'unreachable',
     Platform.OS === 'web' ? 'crossOrigin' : 'checkAddress',
   ],
+  untrusted: ['untrusted', 'untrusted'],
   stalled: ['stalled', 'checkConnection'],
   cutOff: ['cutOff', 'checkConnection'],
   copyFailed: ['cutOff', 'tryLater'],

@@ -20,6 +20,7 @@ const UNITS = {
 const PASSING_PROBLEMS: SyncProblem[] = [
   'offline',
   'unreachable',
+  'untrusted',
   'stalled',
   'cutOff',
   'serverError',

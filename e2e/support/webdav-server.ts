@@ -5,6 +5,7 @@ import {
   type IncomingMessage,
   type ServerResponse,
 } from 'node:http'
+import { createServer as createSecureServer } from 'node:https'
 import { type AddressInfo } from 'node:net'
 
 export const ACCOUNT = { username: 'reader', password: 'pässwörd 密码:1' }
@@ -26,7 +27,7 @@ const describeFolder = (path: string) =>
   describe(path, '<d:resourcetype><d:collection/></d:resourcetype>')
 
 /** A WebDAV server on loopback that a browser may call, and that a test can make misbehave. */
-export const startWebDav = async () => {
+export const startWebDav = async (tls?: { key: string; cert: string }) => {
   const files = new Map<
     string,
     { content: Content; size: number; etag: number }
@@ -76,10 +77,12 @@ export const startWebDav = async () => {
       : response.end(file.content)
   }
 
-  const server = createServer(answer).listen(0, '127.0.0.1')
+  const server = (
+    tls ? createSecureServer(tls, answer) : createServer(answer)
+  ).listen(0, '127.0.0.1')
   await once(server, 'listening')
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `${tls ? 'https' : 'http'}://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** Answers for a path in place of the usual one. */
     overrides,
     requests,

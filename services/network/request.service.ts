@@ -11,6 +11,7 @@ import {
   watchRequest,
 } from '@/services/network/request-watch.service'
 import { transport } from '@/services/network/transport.service'
+import { blamesCertificate } from '@/utils/certificate.helpers'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
 /** Asked only after a failure: a local server can answer with no internet. */
@@ -90,8 +91,9 @@ export const sendRequest = async (
       return succeed(openReply(response, watch, request.maxBytes ?? Infinity))
     watch.end()
     return refuse('badRedirect')
-  } catch {
+  } catch (error) {
     watch.end()
+    if (blamesCertificate(String(error))) return refuse('untrusted')
     return refuse(await explainFailure(watch, 'unreachable'))
   }
 }
