@@ -9,7 +9,7 @@ import { type ReactElement, useEffect } from 'react'
 import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
 import { ResumeReading } from '@/components/resume-reading'
-import { SoleCopy } from '@/components/sole-copy'
+import { StorageGuard } from '@/components/storage-guard'
 import { useScheduledSync } from '@/hooks/use-scheduled-sync'
 import { reportUsage } from '@/services/usage/usage-events.service'
 
@@ -22,7 +22,7 @@ const RootLayout = (): ReactElement => {
   useEffect(() => reportUsage(), [])
   return (
     <AppShell>
-      <SoleCopy>
+      <StorageGuard>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name='(tabs)' />
           <Stack.Screen
@@ -32,7 +32,7 @@ const RootLayout = (): ReactElement => {
         </Stack>
         <EngineHost />
         <ResumeReading />
-      </SoleCopy>
+      </StorageGuard>
     </AppShell>
   )
 }

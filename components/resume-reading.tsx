@@ -3,6 +3,8 @@ import { useEffect, useRef } from 'react'
 import { Platform } from 'react-native'
 
 import { setResume, useReaderStore } from '@/controllers/stores/reader.store'
+import { useStartStore } from '@/controllers/stores/start.store'
+import { mergeStoredTwins } from '@/services/reading.service'
 
 /**
  * Milliseconds that a resumed document must last before it is resumed again.
@@ -16,6 +18,7 @@ export const ResumeReading = (): null => {
   const path = usePathname()
   const stage = useRef<'starting' | 'resuming' | 'running'>('starting')
 
+  useEffect(mergeStoredTwins, [])
   useEffect(() => {
     const { resume } = useReaderStore.getState()
     if (stage.current === 'starting' && resume && path === '/') {
@@ -26,6 +29,7 @@ export const ResumeReading = (): null => {
     }
     const delay = stage.current === 'resuming' ? PROBATION : 0
     stage.current = 'running'
+    useStartStore.setState({ isResuming: false })
     const timer = setTimeout(() => setResume(path === '/reader'), delay)
     return () => clearTimeout(timer)
   }, [path, router])

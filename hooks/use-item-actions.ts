@@ -9,6 +9,7 @@ import { deleteItems } from '@/services/library/delete-items.service'
 import { duplicateItem } from '@/services/library/duplicate-item.service'
 import { shareNotebook } from '@/services/notebook/share-notebook.service'
 import { tellDone, tellProblem } from '@/services/notice.service'
+import { saveIndex } from '@/services/storage/index-backup.service'
 import { fileNameFor } from '@/utils/file-name.helpers'
 
 interface ItemActions {
@@ -33,6 +34,7 @@ export const useItemActions = (
   const attempt = async (change: () => unknown): Promise<boolean> => {
     try {
       await change()
+      await saveIndex()
       return true
     } catch {
       tellProblem(t('common.notSaved'))

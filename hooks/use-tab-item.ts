@@ -2,7 +2,7 @@ import type { DocumentRecord } from '@/@types/library'
 import type { NotebookRecord } from '@/@types/notebook'
 import type { Tab } from '@/@types/pane'
 import { useDocument } from '@/controllers/stores/documents.store'
-import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
+import { useNotebook } from '@/controllers/stores/notebooks.store'
 
 interface TabItem {
   document?: DocumentRecord
@@ -12,6 +12,6 @@ interface TabItem {
 
 export const useTabItem = ({ itemId }: Tab): TabItem => {
   const document = useDocument(itemId)
-  const notebook = useNotebooksStore((notebooks) => notebooks[itemId])
+  const notebook = useNotebook(itemId)
   return { document, notebook, title: (document ?? notebook)?.title ?? '' }
 }

@@ -15,10 +15,9 @@ import { openDocument } from '@/services/documents/open-document.service'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { readStrokes } from '@/services/ink/strokes.service'
-import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { recoverLibrary } from '@/services/library/recover-library.service'
 import { readPageMarks } from '@/services/markup/marks.service'
 import { readPages } from '@/services/notebook/notebook-pages.service'
-import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
 import { tabPosition } from '@/services/positions.service'
 import { select } from '@/services/storage/database.service'
 import { syncIfDue } from '@/services/sync/next-sync.service'
@@ -41,8 +40,8 @@ const pathTo = (folderId) =>
     .map(({ name }) => name)
     .join('/')
 
-// The sweeps come first, so that every test also shows what they spare.
-beforeAll(() => Promise.all([sweepLooseFiles(), sweepNotebooks()]))
+// The recovery comes first, so that every test also shows what it spares.
+beforeAll(() => recoverLibrary())
 
 test('documents open from their folders', async () => {
   const manual = from('import')

@@ -167,8 +167,13 @@ const stopHalfway = async (documentId) => {
     void addDocument(stalling, { title: 'Half', source: 'link' }, UNWATCHED)
   })
   const unwanted = await createNotebook(DETAILS, 'kanban')
+  await new Promise((stopped) => {
+    jest
+      .spyOn(fileStore, 'remove')
+      .mockImplementationOnce(() => new Promise(() => stopped()))
+    void deleteNotebook(unwanted)
+  })
   sqlite.database.pragma('query_only = ON')
-  await deleteNotebook(unwanted)
   await draw(documentId, 2, {
     tool: 'highlighter',
     colorHex: '#facc15',

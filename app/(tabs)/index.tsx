@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react'
 
 import { LibraryScreen } from '@/components/library/library-screen'
+import { useHasBeenVisited } from '@/hooks/use-has-been-visited'
 import { useOpenItem } from '@/hooks/use-open-item'
 
-const LibraryRoute = (): ReactElement => (
-  <LibraryScreen onRead={useOpenItem()} />
-)
+/** Its work grows with the Library, so a resumed reader is spared it. */
+const LibraryRoute = (): ReactElement | null => {
+  const openItem = useOpenItem()
+  return useHasBeenVisited() ? <LibraryScreen onRead={openItem} /> : null
+}
 
 export default LibraryRoute

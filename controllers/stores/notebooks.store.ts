@@ -3,7 +3,9 @@ import { createRecordStore } from '@/controllers/stores/records.store'
 
 export const {
   useRecords: useNotebooksStore,
+  useRecord: useNotebook,
   find: findNotebook,
+  add: addNotebookRecord,
   save: saveNotebook,
   amend: amendNotebook,
   remove: removeNotebook,

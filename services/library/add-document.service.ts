@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto'
-
 import type { FileSource, Transfer } from '@/@types/files'
 import type {
   ArrivalProblem,
@@ -8,14 +6,15 @@ import type {
   DocumentRecord,
 } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
-import { saveDocument } from '@/controllers/stores/documents.store'
+import { addDocumentRecord } from '@/controllers/stores/documents.store'
 import { inspectFile } from '@/services/documents/inspect-file.service'
 import { fileStore } from '@/services/files/file-store.service'
 import {
   discardLooseFile,
-  markKept,
+  noteRemoval,
 } from '@/services/library/loose-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
+import { documentIdOf } from '@/utils/library-path.helpers'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 
 /**
@@ -31,14 +30,14 @@ export const checkFile = async (
   return refuse(facts.problem)
 }
 
-/** Makes a received file a new document, or discards it if the index is full. */
-export const recordDocument = async (
+/** Throws where there is no room for the record, and leaves the file alone. */
+export const addDocumentOf = async (
   file: DocumentFile,
   details: DocumentDetails,
-): Promise<Outcome<DocumentRecord, 'diskFull'>> => {
+): Promise<DocumentRecord> => {
   const now = Date.now()
   const record: DocumentRecord = {
-    id: randomUUID(),
+    id: documentIdOf(file.fileUri),
     folderId: null,
     remoteItemId: null,
     isAnnotatedCopy: false,
@@ -48,15 +47,22 @@ export const recordDocument = async (
     ...details,
     ...file,
   }
+  await addDocumentRecord(record, noteRemoval(file.fileUri))
+  fileStore.askToKeep()
+  return record
+}
+
+/** Makes a received file a new document, or discards it if there is no room for its record. */
+export const recordDocument = async (
+  file: DocumentFile,
+  details: DocumentDetails,
+): Promise<Outcome<DocumentRecord, 'diskFull'>> => {
   try {
-    saveDocument(record)
+    return succeed(await addDocumentOf(file, details))
   } catch {
     await discardLooseFile(file.fileUri)
     return refuse('diskFull')
   }
-  markKept(file.fileUri)
-  fileStore.askToKeep()
-  return succeed(record)
 }
 
 /** The one way into the Library: receive the file, check it, then record it. */

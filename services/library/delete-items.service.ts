@@ -24,11 +24,10 @@ export const deleteItems = async (items: LibraryItem[]): Promise<void> => {
     items.filter((item) => item.kind === kind).map(({ id }) => id)
   const documents = idsOf('document').flatMap((id) => findDocument(id) ?? [])
 
-  try {
-    for (const { id, fileUri } of documents) markLoose(fileUri, id)
-  } catch {
-    // Deleting is how a full store gets room, so it goes on without the notes.
-  }
+  // With no await in between, the notes and the removals share one transaction.
+  // Deleting is how a full disk gets room, so it goes on if that fails.
+  for (const { id, fileUri } of documents)
+    markLoose(fileUri, id).catch(() => {})
   for (const { id } of items) forgetReading(id)
   removeDocument(...idsOf('document'))
   const notebooksGone = idsOf('notebook').map((id) => deleteNotebook(id))

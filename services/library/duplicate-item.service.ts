@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto'
-
 import type { FileSource, Transfer } from '@/@types/files'
 import type {
   ArrivalProblem,
@@ -16,6 +14,7 @@ import { queueArrival } from '@/services/library/arrival-queue.service'
 import { markLoose } from '@/services/library/loose-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
 import { duplicateNotebook } from '@/services/notebook/notebooks.service'
+import { documentIdOf } from '@/utils/library-path.helpers'
 import { refuse } from '@/utils/outcome.helpers'
 
 /** The record comes last, and has none of the original's ties to a sync server. */
@@ -25,9 +24,9 @@ const duplicateDocument = async (
 ): Promise<Outcome<DocumentRecord, ArrivalProblem>> => {
   const original = findDocument(originalId)
   if (!original) return refuse('copyFailed')
-  const id = randomUUID()
   const withAnnotations: FileSource = async (path) => {
-    markLoose(path, id)
+    const id = documentIdOf(path)
+    await markLoose(path, id)
     await copyAnnotations(originalId, id)
     return fileStore.copyOf(original.fileUri)(path, transfer)
   }
@@ -36,7 +35,7 @@ const duplicateDocument = async (
   const { pageCount, isProtected } = original
   return recordDocument(
     { ...received.value, pageCount, isProtected },
-    { id, title, folderId, source: 'import' },
+    { title, folderId, source: 'import' },
   )
 }
 

@@ -7,6 +7,7 @@ import {
   amendNotebook,
   findNotebook,
 } from '@/controllers/stores/notebooks.store'
+import { forgetSheet } from '@/services/ink/shown-ink.service'
 import { flushStrokes } from '@/services/ink/strokes.service'
 import { changeTidily } from '@/services/notebook/notebook-tidying.service'
 import {
@@ -126,4 +127,5 @@ export const deletePage = (notebookId: string, pageId: string): Promise<void> =>
       ['DELETE FROM notebookPages WHERE id = ?', pageId],
       ['DELETE FROM strokes WHERE ownerId = ?', pageId],
     )
+    forgetSheet({ ownerId: pageId, pageIndex: 0 })
   })

@@ -4,12 +4,31 @@ import { findNotebook } from '@/controllers/stores/notebooks.store'
 import { fileStore } from '@/services/files/file-store.service'
 import { flushStrokes } from '@/services/ink/strokes.service'
 import { commit, select } from '@/services/storage/database.service'
+import {
+  saveIndex,
+  saveWithIndex,
+} from '@/services/storage/index-backup.service'
 import { recordTable } from '@/services/storage/key-value.service'
 
-// A notebook spans three stores: its record, its pages' rows and its photos. It
-// is noted here during a change that could leave rows or photos with no owner.
-const unsettled = recordTable<true>('unsettled-notebook')
+/** Format 1 kept these notes in MMKV. */
+const oldNotes = recordTable<true>('unsettled-notebook')
 const turns = new Map<string, Promise<unknown>>()
+
+/**
+ * A notebook spans three stores: its record, its pages' rows and its photos. It
+ * is noted during a change that could leave rows or photos with no owner.
+ */
+export const markUnsettled = (id: string): Promise<void> =>
+  saveWithIndex(`unsettled/${id}`, [
+    'INSERT OR IGNORE INTO unsettledNotebooks VALUES (?)',
+    id,
+  ])
+
+const markSettled = (id: string): Promise<void> =>
+  saveWithIndex(`unsettled/${id}`, [
+    'DELETE FROM unsettledNotebooks WHERE id = ?',
+    id,
+  ])
 
 export const photoFolder = (id: string): StoredPath => `library/notebooks/${id}`
 
@@ -38,7 +57,7 @@ const removeUnusedPhotos = async (id: string): Promise<void> => {
 const settle = async (id: string): Promise<void> => {
   try {
     await (findNotebook(id) ? removeUnusedPhotos(id) : removeRemains(id))
-    unsettled.remove(id)
+    await markSettled(id)
   } catch {
     // The note stays, so the next launch tries again.
   }
@@ -46,8 +65,15 @@ const settle = async (id: string): Promise<void> => {
 
 /** Clears up after the changes that a killed app left unfinished. */
 export const sweepNotebooks = async (): Promise<void> => {
-  for (const id of Object.keys(unsettled.all()))
-    if (!turns.has(id)) turns.set(id, settle(id))
+  await saveIndex()
+  for (const id of Object.keys(oldNotes.all())) {
+    await markUnsettled(id)
+    oldNotes.remove(id)
+  }
+  const noted = await select<{ id: string }>(
+    'SELECT id FROM unsettledNotebooks',
+  )
+  for (const { id } of noted) if (!turns.has(id)) turns.set(id, settle(id))
   await Promise.all(turns.values())
 }
 
@@ -57,10 +83,8 @@ export const changeTidily = <Value>(
   change: () => Promise<Value> | Value,
 ): Promise<Value> => {
   const turn = Promise.resolve(turns.get(id))
-    .then(() => {
-      unsettled.put(id, true)
-      return change()
-    })
+    .then(() => markUnsettled(id))
+    .then(change)
     .finally(() => settle(id))
   turns.set(
     id,

@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto'
 import type { StoredPath } from '@/@types/files'
 import type { NotebookDetails, NotebookPage, Template } from '@/@types/notebook'
 import {
+  addNotebookRecord,
   findNotebook,
   removeNotebook,
-  saveNotebook,
 } from '@/controllers/stores/notebooks.store'
 import { fileStore } from '@/services/files/file-store.service'
 import { flushStrokes } from '@/services/ink/strokes.service'
@@ -16,6 +16,7 @@ import {
 } from '@/services/notebook/notebook-pages.service'
 import {
   changeTidily,
+  markUnsettled,
   photoFolder,
 } from '@/services/notebook/notebook-tidying.service'
 import { commit, type Statement } from '@/services/storage/database.service'
@@ -30,7 +31,7 @@ export const recordNotebook = async (
 ): Promise<string> => {
   await commit(...pages.map((page, place) => pageRow(id, page, place)), ...ink)
   const now = Date.now()
-  saveNotebook({
+  await addNotebookRecord({
     ...details,
     id,
     pageCount: pages.length,
@@ -54,6 +55,8 @@ export const createNotebook = (
 
 /** Its pages, ink and photos go with its record. */
 export const deleteNotebook = (id: string): Promise<void> => {
+  // The note and the removal share one transaction.
+  markUnsettled(id).catch(() => {})
   removeNotebook(id)
   return changeTidily(id, () => undefined)
 }

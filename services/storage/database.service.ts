@@ -4,48 +4,24 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite'
 
-import { MIGRATIONS } from '@/services/storage/schema'
+import { useStorageStore } from '@/controllers/stores/storage.store'
+import { noteFormat } from '@/services/storage/key-value.service'
+import { FORMAT, MIGRATIONS } from '@/services/storage/schema'
 import { soleAccess } from '@/services/storage/sole-access.service'
 
 /** SQL with `?` for each value. Users' text is only ever a value. */
 export type Statement = [sql: string, ...values: SQLiteBindValue[]]
 
-const open = async (): Promise<SQLiteDatabase> => {
-  await soleAccess.granted
-  const database = await openDatabaseAsync('notes.db')
-  await database.execAsync('PRAGMA foreign_keys = ON')
-  const [{ user_version: version }] = await database.getAllAsync<{
-    user_version: number
-  }>('PRAGMA user_version')
-  if (version < MIGRATIONS.length) {
-    await database.withTransactionAsync(() =>
-      database.execAsync(
-        `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`,
-      ),
-    )
-  }
-  return database
+/** The database, for as long as one turn lasts. */
+export interface Connection {
+  select: <Row>(...query: Statement) => Promise<Row[]>
+  /** Makes all of the changes, or throws and makes none. */
+  commit: (...statements: Statement[]) => Promise<void>
 }
 
-let opened: SQLiteDatabase | undefined
-let lastTurn: Promise<unknown> = Promise.resolve()
-
-// One connection serves all, so work takes turns: nothing strays into another's
-// transaction, and a query sees every change that was asked for before it.
-const inTurn = <Value>(
-  work: (database: SQLiteDatabase) => Promise<Value>,
-): Promise<Value> => {
-  const turn = lastTurn.then(async () => work((opened ??= await open())))
-  lastTurn = turn.catch(() => {})
-  return turn
-}
-
-export const select = <Row>(...[sql, ...values]: Statement): Promise<Row[]> =>
-  inTurn((database) => database.getAllAsync<Row>(sql, values))
-
-/** Makes all of the changes, or throws and makes none. */
-export const commit = (...statements: Statement[]): Promise<void> =>
-  inTurn((database) => {
+const connectionTo = (database: SQLiteDatabase): Connection => ({
+  select: (sql, ...values) => database.getAllAsync(sql, values),
+  commit: (...statements) => {
     const runAll = async (): Promise<void> => {
       for (const [sql, ...values] of statements) {
         await database.runAsync(sql, values)
@@ -54,7 +30,55 @@ export const commit = (...statements: Statement[]): Promise<void> =>
     return statements.length > 1
       ? database.withTransactionAsync(runAll)
       : runAll()
-  })
+  },
+})
+
+const refuseIfNewer = (): void => {
+  if (useStorageStore.getState().isNewer)
+    throw new Error('The stores belong to a newer release')
+}
+
+const open = async (): Promise<Connection> => {
+  await soleAccess.granted
+  refuseIfNewer()
+  const database = await openDatabaseAsync('notes.db')
+  const [{ user_version: version }] = await database.getAllAsync<{
+    user_version: number
+  }>('PRAGMA user_version')
+  if (version > FORMAT) useStorageStore.setState({ isNewer: true })
+  refuseIfNewer()
+  noteFormat()
+  await database.execAsync('PRAGMA foreign_keys = ON')
+  if (version < FORMAT) {
+    await database.withTransactionAsync(() =>
+      database.execAsync(
+        `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${FORMAT}`,
+      ),
+    )
+  }
+  return connectionTo(database)
+}
+
+let opened: Connection | undefined
+let lastTurn: Promise<unknown> = Promise.resolve()
+
+/**
+ * One connection serves all, so work takes turns: nothing strays into another's
+ * transaction, and a query sees every change that was asked for before it.
+ */
+export const inTurn = <Value>(
+  work: (connection: Connection) => Promise<Value>,
+): Promise<Value> => {
+  const turn = lastTurn.then(async () => work((opened ??= await open())))
+  lastTurn = turn.catch(() => {})
+  return turn
+}
+
+export const select: Connection['select'] = (...query) =>
+  inTurn((connection) => connection.select(...query))
+
+export const commit: Connection['commit'] = (...statements) =>
+  inTurn((connection) => connection.commit(...statements))
 
 /** Inserts a row, or updates the one with its id. Its keys name the columns. */
 export const upsert = <Row extends Record<keyof Row | 'id', SQLiteBindValue>>(

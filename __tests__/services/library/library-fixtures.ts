@@ -11,7 +11,8 @@ import {
 import { useFoldersStore } from '@/controllers/stores/folders.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
 import { sweepLooseFiles } from '@/services/library/loose-files.service'
-import { recordTable } from '@/services/storage/key-value.service'
+import { commit } from '@/services/storage/database.service'
+import { saveIndex } from '@/services/storage/index-backup.service'
 
 export const PATIENTLY = { timeout: 60_000 }
 
@@ -36,9 +37,8 @@ export const emptyTheLibrary = () => {
     store.setState({}, true)
 }
 
-export const sweepAtNextStart = () => {
-  const notes = recordTable('loose-file')
-  for (const [path, note] of Object.entries(notes.all()))
-    notes.put(path, { ...note, launch: 'ended' })
+export const sweepAtNextStart = async () => {
+  await saveIndex()
+  await commit(["UPDATE looseFiles SET launch = 'ended'"])
   return sweepLooseFiles()
 }

@@ -16,7 +16,10 @@ import {
   readPages,
   templatePage,
 } from '@/services/notebook/notebook-pages.service'
-import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
+import {
+  markUnsettled,
+  sweepNotebooks,
+} from '@/services/notebook/notebook-tidying.service'
 import {
   createNotebook,
   deleteNotebook,
@@ -25,7 +28,6 @@ import {
 } from '@/services/notebook/notebooks.service'
 import { addPhotoPages } from '@/services/notebook/photo-pages.service'
 import { select } from '@/services/storage/database.service'
-import { recordTable } from '@/services/storage/key-value.service'
 import { inkSheetOf } from '@/utils/notebook-page.helpers'
 
 import {
@@ -164,7 +166,7 @@ test('the next launch finishes a deletion that was cut off', async () => {
   await drawLine(page, 0, 0)
   await fileStore.writeAll('library/notebooks/cut-off/a.jpg', new Uint8Array(9))
   removeNotebook('cut-off')
-  recordTable('unsettled-notebook').put('cut-off', true)
+  await markUnsettled('cut-off')
 
   await sweepNotebooks()
   await expectNothingStored()

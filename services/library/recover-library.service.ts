@@ -1,0 +1,37 @@
+// Its records are restored with the others, so it must have been loaded.
+import '@/controllers/stores/folders.store'
+
+import { findDocument } from '@/controllers/stores/documents.store'
+import { findNotebook } from '@/controllers/stores/notebooks.store'
+import { useReaderStore } from '@/controllers/stores/reader.store'
+import { sweepSharedCopies } from '@/services/files/share.service'
+import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { recoverStrayFiles } from '@/services/library/stray-files.service'
+import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
+import { recoverStrayPages } from '@/services/notebook/stray-pages.service'
+import { forgetReading } from '@/services/reading.service'
+import { saveIndex } from '@/services/storage/index-backup.service'
+
+const closeStrayTabs = (): void => {
+  for (const { itemId } of useReaderStore.getState().tabs)
+    if (!findDocument(itemId) && !findNotebook(itemId)) forgetReading(itemId)
+}
+
+const recover = async (): Promise<void> => {
+  await saveIndex()
+  await sweepLooseFiles()
+  await sweepNotebooks()
+  await recoverStrayFiles()
+  await recoverStrayPages()
+  closeStrayTabs()
+  await sweepSharedCopies()
+}
+
+let lastRun = Promise.resolve()
+
+/**
+ * Restores the index, ends the changes that a kill cut short, and lists what no
+ * record names. Whatever fails waits for the next start.
+ */
+export const recoverLibrary = (): Promise<void> =>
+  (lastRun = lastRun.then(recover).catch(() => {}))
