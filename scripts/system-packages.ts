@@ -18,6 +18,7 @@ const PACKAGES: Record<string, string[]> = {
   'fonts-dejavu-core': ['/usr/share/fonts/truetype/dejavu/DejaVuSerif.ttf'],
   'libnginx-mod-http-dav-ext': [NGINX_DAV],
   nginx: [NGINX],
+  openssl: ['openssl'],
   'poppler-data': ['/usr/share/poppler/cMap'],
   'poppler-utils': ['pdftoppm'],
   qpdf: ['qpdf'],
