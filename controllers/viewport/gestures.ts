@@ -10,6 +10,7 @@ import type { Point } from '@/@types/geometry'
 import type { Position } from '@/@types/viewport'
 import { fling, moveBy, moveTo } from '@/controllers/viewport/motion'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { eventTime } from '@/services/event-time.service'
 import { allowedZoom, zoomed } from '@/utils/scene-moves.helpers'
 
 const SLOP = 8
@@ -71,13 +72,13 @@ const tapHandler = (
   control: ViewportControl,
   onTap: TouchHandlers['onTap'],
 ): ((point: Point, time: number) => void) => {
-  let last = { x: 0, y: 0, time: 0 }
+  let last = { x: 0, y: 0, time: -Infinity }
   return (point, time) => {
     if (onTap(point)) return
     const isSecond =
       time - last.time < DOUBLE_TAP_TIME &&
       Math.hypot(point.x - last.x, point.y - last.y) < DOUBLE_TAP_REACH
-    last = { ...point, time: isSecond ? 0 : time }
+    last = { ...point, time: isSecond ? -Infinity : time }
     if (isSecond) control.toggleZoom(point)
   }
 }
@@ -157,7 +158,7 @@ export const viewportGesture = (
       if (!rig.oneFingerScrolls.get()) return
       const upright =
         was && Math.abs(y - start.y) > UPRIGHT_SLOPE * Math.abs(x - start.x)
-      note({ upright, movedAt: Date.now() })
+      note({ upright, movedAt: eventTime() })
       moveBy(rig, { x: upright ? 0 : -changeX, y: -changeY })
     })
     .onEnd(({ velocityX, velocityY, translationX, translationY }, lifted) => {
@@ -167,7 +168,7 @@ export const viewportGesture = (
       if (fingers === 3 && Math.abs(translationX) > reach) {
         scheduleOnRN(onSwipe, translationX > 0)
       }
-      if (fingers > 1 || Date.now() - movedAt > FLING_WITHIN) return
+      if (fingers > 1 || eventTime() - movedAt > FLING_WITHIN) return
       fling(rig, { x: upright ? 0 : -velocityX / 1000, y: -velocityY / 1000 })
     })
     .onFinalize(endPinch)
@@ -179,7 +180,7 @@ export const viewportGesture = (
     .onEnd(({ x, y }, tapped) => {
       const { fingers, caught, yielded } = touching.get()
       if (tapped && fingers <= 1 && !caught && !yielded) {
-        scheduleOnRN(onTap, { x, y }, Date.now())
+        scheduleOnRN(onTap, { x, y }, eventTime())
       }
     })
 
