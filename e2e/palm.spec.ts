@@ -6,12 +6,15 @@ import {
   handLeaves,
   importAndOpen,
   penDown,
+  penStroke,
+  readView,
   straightLine,
   tap,
   test,
   touchDown,
   waitForRest,
 } from '@/e2e/support'
+import { devtools } from '@/e2e/support/devtools'
 import { storedStrokes } from '@/e2e/support/ink'
 import { smallDocument } from '@/scripts/documents/small-document'
 
@@ -66,4 +69,33 @@ test('a stroke ends the drag of a hand that was on the slider first', async ({
   await palm.lift()
   await waitForRest(page)
   await expect(indicator(page)).toHaveText(before)
+})
+
+test('after the pen lifts, a finger scrolls while the palm still rests', async ({
+  page,
+}) => {
+  const shown = Number.parseInt(
+    (await indicator(page).innerText()).replace(/^\D*/, ''),
+  )
+  const before = await readView(page, shown)
+  const palm = await touchDown(page, { x: 300, y: 280 })
+  await penStroke(page, LINE)
+  await handLeaves(page)
+  await palm.moveTo({ x: 300, y: 240 })
+  expect(await readView(page, shown)).toEqual(before)
+
+  const session = await devtools(page)
+  for (let y = 290; y >= 210; y -= 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: y === 290 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: 300, y: 240, id: 0 },
+        { x: 120, y, id: 1 },
+      ],
+    })
+  }
+  await palm.lift()
+  const after = await readView(page, shown)
+  expect((after.offsetY - before.offsetY) * after.zoom).toBeCloseTo(80, -1)
+  expect(after.zoom).toBe(before.zoom)
 })

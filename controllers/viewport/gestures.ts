@@ -44,6 +44,10 @@ interface Touching {
   caught: boolean
   /** A layer has claimed the touch at some time since it began. */
   yielded: boolean
+  /** Fingers that landed after that claim ended, beside a hand that still rests. */
+  late: number[]
+  /** Where the one late finger last moved the pages to, or where it landed. */
+  lateAt: (Point & { dragging: boolean }) | null
   upright: boolean
   movedAt: number
   pinch: (Grip & { position: Position; jump: number }) | null
@@ -54,6 +58,8 @@ const UNTOUCHED: Touching = {
   start: { x: 0, y: 0 },
   caught: false,
   yielded: false,
+  late: [],
+  lateAt: null,
   upright: true,
   movedAt: 0,
   pinch: null,
@@ -102,8 +108,7 @@ export const viewportGesture = (
 
   const pinchTo = (grip: Grip): void => {
     'worklet'
-    const { pinch, yielded } = touching.get()
-    if (yielded) return
+    const { pinch } = touching.get()
     const scene = rig.scene.get()
     if (pinch?.jump !== scene.jump) {
       note({ pinch: { ...grip, position: scene.position, jump: scene.jump } })
@@ -122,8 +127,27 @@ export const viewportGesture = (
 
   const endPinch = (): void => {
     'worklet'
-    note({ pinch: null })
+    note({ pinch: null, lateAt: null })
     rig.pinching.set(false)
+  }
+
+  // The pan's own travel is an average with the resting hand's, so this reads the touch.
+  const dragLate = ({ x, y }: Point): void => {
+    'worklet'
+    const from = touching.get().lateAt
+    if (!from) return note({ lateAt: { x, y, dragging: false } })
+    const by = { x: from.x - x, y: from.y - y }
+    if (!from.dragging && Math.hypot(by.x, by.y) < SLOP) return
+    note({ lateAt: { x, y, dragging: true } })
+    if (rig.oneFingerScrolls.get()) moveBy(rig, by)
+  }
+
+  const follow = (allTouches: TouchData[]): void => {
+    'worklet'
+    const { yielded, late, fingers } = touching.get()
+    const free = allTouches.filter(({ id }) => !yielded || late.includes(id))
+    if (free.length === 2 && (yielded || fingers === 2)) pinchTo(gripOf(free))
+    else if (free.length === 1 && yielded) dragLate(free[0])
   }
 
   const drag = Gesture.Pan()
@@ -138,19 +162,18 @@ export const viewportGesture = (
         touching.set({ ...UNTOUCHED, start: { x, y }, caught, yielded })
         // A claim can come and go between two of this gesture's own events.
         rig.claimed.addListener(0, (claimed) => {
-          if (claimed) note({ yielded: true })
+          if (claimed) note({ yielded: true, late: [] })
         })
         rig.animation.set(0)
+      } else if (touching.get().yielded && !rig.claimed.get()) {
+        const ids = changedTouches.map(({ id }) => id)
+        note({ late: [...touching.get().late, ...ids] })
       }
       note({ fingers: Math.max(touching.get().fingers, numberOfTouches) })
       endPinch()
-      if (allTouches.length === 2) pinchTo(gripOf(allTouches))
+      follow(allTouches)
     })
-    .onTouchesMove(({ allTouches }) => {
-      if (allTouches.length === 2 && touching.get().fingers === 2) {
-        pinchTo(gripOf(allTouches))
-      }
-    })
+    .onTouchesMove(({ allTouches }) => follow(allTouches))
     .onTouchesUp(endPinch)
     .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
       const { fingers, start, yielded, upright: was } = touching.get()
