@@ -124,6 +124,14 @@ export const leftByEraser = (
   return pieces[0] === line.points ? null : pieces
 }
 
+/** Whether the sweep comes as far as the line's middle, and not only over its edge. */
+export const reachesMiddle = (
+  line: Line,
+  from: InkPoint,
+  to: InkPoint,
+  radius: number,
+): boolean => leftByEraser({ ...line, widthMm: 0 }, from, to, radius) !== null
+
 // Counting turns, and not crossings, lets a hand go round more than once.
 const encircles = (loop: Point[], { x, y }: Point): boolean => {
   let turns = 0
@@ -136,16 +144,30 @@ const encircles = (loop: Point[], { x, y }: Point): boolean => {
   return turns !== 0
 }
 
-/** The lines that have at least half of their points inside a loop. */
+/** Points of a line's length that are judged together. */
+const LASSO_STEP = 2
+
+const isMostlyInside = (loop: Point[], { points }: Line): boolean => {
+  let balance = 0
+  points.slice(1).forEach((to, index) => {
+    const length = distance(points[index], to)
+    const steps = Math.ceil(length / LASSO_STEP)
+    for (let step = 0.5; step < steps; step++) {
+      const inside = encircles(loop, partWay(points[index], to, step / steps))
+      balance += (inside ? length : -length) / steps
+    }
+  })
+  // A dot has no length.
+  return balance === 0 ? encircles(loop, points[0]) : balance > 0
+}
+
+/** The lines that have most of their length inside a loop. */
 export const caughtByLasso = <Each extends Line>(
   lines: Each[],
   loop: Point[],
 ): Each[] => {
   const box = boxAround(loop, 0)
   return lines.filter(
-    (line) =>
-      overlap(boxOf(line), box) &&
-      2 * line.points.filter((point) => encircles(loop, point)).length >=
-        line.points.length,
+    (line) => overlap(boxOf(line), box) && isMostlyInside(loop, line),
   )
 }

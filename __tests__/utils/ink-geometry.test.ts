@@ -45,6 +45,16 @@ const allAlong = (points) =>
     }),
   )
 
+const evenly = (points) =>
+  points.flatMap((to, n) => {
+    const { x, y } = points[n - 1] ?? to
+    const steps = Math.ceil(10 * distance({ x, y }, to))
+    return Array.from({ length: steps }, (_, step) => ({
+      x: x + ((to.x - x) * step) / steps,
+      y: y + ((to.y - y) * step) / steps,
+    }))
+  })
+
 test('any stroke has an outline, and it stays inside its box', () => {
   fc.assert(
     fc.property(line, (stroke) => {
@@ -88,14 +98,28 @@ test('a loop of any direction and number of turns catches what is mostly inside'
         x: hub.x + radius * Math.cos((n / 100) * Math.PI * by),
         y: hub.y + radius * Math.sin((n / 100) * Math.PI * by),
       }))
-      const depths = ink.points.map((at) => radius - distance(at, hub))
-      fc.pre(depths.every((depth) => Math.abs(depth) > 1))
-      const inside = depths.filter((depth) => depth > 0).length
-      expect(caughtByLasso([ink], loop)).toEqual(
-        inside >= depths.length / 2 ? [ink] : [],
-      )
+      const depths = (
+        ink.points.length > 1 ? evenly(ink.points) : ink.points
+      ).map((at) => radius - distance(at, hub))
+      const share = (depth) =>
+        depths.filter((each) => each > depth).length / depths.length
+      fc.pre(share(2) > 0.6 || share(-2) < 0.4)
+      expect(caughtByLasso([ink], loop)).toEqual(share(0) > 0.5 ? [ink] : [])
     }),
   )
+})
+
+test('the lasso goes by length, however slowly a part was drawn', () => {
+  const slow = Array.from({ length: 50 }, (_, n) => ({ x: n / 5, y: 0 }))
+  const ink = { widthMm: 1, points: [...slow, { x: 100, y: 0 }] }
+  const between = (left, right) => [
+    { x: left, y: -9 },
+    { x: right, y: -9 },
+    { x: right, y: 9 },
+    { x: left, y: 9 },
+  ]
+  expect(caughtByLasso([ink], between(-5, 20))).toEqual([])
+  expect(caughtByLasso([ink], between(20, 90))).toEqual([ink])
 })
 
 test('moved ink lands where it was dragged, and never leaves the pages', () => {

@@ -6,7 +6,7 @@ import { editInk, inkInReach } from '@/controllers/ink/ink-pane'
 import { type ToolStart, traceInView } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
 import { onPage } from '@/utils/ink-paper.helpers'
-import { leftByEraser } from '@/utils/stroke-geometry.helpers'
+import { leftByEraser, reachesMiddle } from '@/utils/stroke-geometry.helpers'
 
 /** Its width is in pixels, so zooming in makes it finer. */
 const TIP = { width: 20, colorHex: INK_COLORS.black, opacity: 0.15 }
@@ -35,7 +35,13 @@ export const startEraser: ToolStart = (pane, scene, start) => {
       const to = onPage(scene, each.page, next)
       each.strokes = each.strokes.flatMap((stroke) => {
         const left = leftByEraser(stroke, from, to, radius)
-        return left ? cut(stroke, left) : stroke
+        if (!left) return stroke
+        // A cut takes a line's whole width, so a graze must not start one.
+        const grazes =
+          leavesPieces &&
+          !added.has(stroke) &&
+          !reachesMiddle(stroke, from, to, radius)
+        return grazes ? stroke : cut(stroke, left)
       })
     }
     last = next

@@ -11,7 +11,12 @@ import { inkAcross, startSkia } from '@/__tests__/stand-ins/skia'
 import { Viewport } from '@/components/viewport/viewport'
 import { PALM_GUARD_TIME } from '@/constants/ink'
 import { prefer } from '@/controllers/stores/settings.store'
-import { pickTool, useTools } from '@/controllers/stores/tools.store'
+import {
+  changeNib,
+  pickEraserMode,
+  pickTool,
+  useTools,
+} from '@/controllers/stores/tools.store'
 import { createViewportControl } from '@/controllers/viewport/viewport-control'
 import { useInkLayer } from '@/hooks/use-ink-layer'
 import { commit, select } from '@/services/storage/database.service'
@@ -222,4 +227,17 @@ test('a squeeze opens the palette at the hover point', async () => {
   fireEvent.press(screen.getByTestId('palette-eraser'))
   expect(useTools.getState().tool).toBe('eraser')
   expect(screen.queryByTestId('floating-palette')).toBeNull()
+})
+
+test('the area eraser cuts a wide line only once it reaches its middle', async () => {
+  const { stored } = await openPane()
+  act(() => changeNib('pen-1', { widthMm: 10 }))
+  await draw(pen, 100)
+  const whole = await stored()
+  act(() => pickEraserMode('area'))
+  act(() => pickTool('eraser'))
+  await draw(pen, 120)
+  expect(await stored()).toEqual(whole)
+  await draw(pen, 105)
+  expect(await stored()).toEqual([])
 })
