@@ -4,6 +4,7 @@ import {
   centreOf,
   drag,
   expect,
+  handLeaves,
   importAndOpen,
   penStroke,
   type Point,
@@ -62,6 +63,33 @@ test('each pen remembers its own colour, and twelve swatches are kept', async ({
   await page.getByRole('radio', { name: '#008821' }).tap()
   await button(page, 'Remove colour').tap()
   await expect(page.getByText('Saved colours: 11 of 12')).toBeVisible()
+})
+
+test('neither a refused hex code nor a swipe that closes the sheet changes the pen', async ({
+  page,
+}) => {
+  const at = await placesOn(page)
+  await page.getByTestId('tool-nib').tap()
+  const hex = page.getByLabel('Hex code')
+  await hex.clear()
+  await hex.pressSequentially('#11223344')
+  await hex.press('Enter')
+  await expect(page.getByText('Enter a hex code such as')).toBeVisible()
+
+  const slider = page.getByRole('slider', { name: 'Thickness' })
+  const start = await centreOf(slider)
+  await drag(page, start, { x: start.x, y: page.viewportSize()!.height - 4 })
+  await expect(slider).toBeHidden()
+  await draw(page, at(100, 450), at(300, 450))
+  expect(await storedStrokes(page, 1)).toMatchObject([
+    { colorHex: '#0f172a', widthMm: 0.5 },
+  ])
+
+  await page.getByTestId('tool-nib').tap()
+  await slider.hover()
+  const middle = await centreOf(slider)
+  await drag(page, middle, { ...middle, x: page.viewportSize()!.width - 4 })
+  await expect(slider).toHaveAttribute('aria-valuetext', '10.0 mm')
 })
 
 test('text shows through many highlighter strokes, and a laser leaves nothing', async ({
@@ -175,6 +203,14 @@ test('the ruler moves, turns and straightens a shaky stroke', async ({
   for (const point of points) {
     expect(point.x - points[0].x).toBeCloseTo(point.y - points[0].y, 1)
   }
+
+  await handLeaves(page)
+  const end = arm / Math.SQRT2
+  await drag(page, { x: x + end, y: y + end }, { x, y: y + 100 })
+  await expect(ruler).toContainText('90°')
+  await drag(page, { x, y }, { x: x + 30, y })
+  expect((await centreOf(ruler)).x).toBeCloseTo(x + 30, 0)
+  await expect(ruler).toContainText('90°')
 })
 
 test("the pen's barrel button opens the palette under it", async ({ page }) => {

@@ -1,5 +1,9 @@
 import { useMemo } from 'react'
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler'
+import {
+  Gesture,
+  type PanGesture,
+  type RotationGesture,
+} from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 
 import type { Point, Size } from '@/@types/geometry'
@@ -9,11 +13,17 @@ import { clamp } from '@/utils/number.helpers'
 /** Pixels at each end of the ruler where a drag turns it. */
 const RULER_HANDLE = 48
 
+interface RulerGestures {
+  /** For a view that covers the pane: platforms disagree on places in a turned one. */
+  drag: PanGesture
+  twist: RotationGesture
+}
+
 /** Moves the ruler by its middle, and turns it by an end or with two fingers. */
 export const useRulerGesture = (
   { ruler, control }: InkPane,
   { width, height }: Size,
-): ComposedGesture => {
+): RulerGestures => {
   const { claimed } = control.rig
 
   const grip = useSharedValue({ x: 0, y: 0, fingers: 1 })
@@ -25,15 +35,19 @@ export const useRulerGesture = (
       'worklet'
       ruler.set({ ...ruler.get(), angle: ruler.get().angle + angle })
     }
+    const twist = Gesture.Rotation().onChange(({ rotationChange }) => {
+      if (!claimed.get()) turnBy(rotationChange)
+    })
     const drag = Gesture.Pan()
+      .simultaneousWithExternalGesture(twist)
       .minDistance(4)
       .averageTouches(true)
-      .onBegin(({ x, absoluteX, absoluteY }) => {
-        const { angle, length } = ruler.get()
-        const reach = x - length / 2
-        const atEnd = Math.abs(reach) > length / 2 - RULER_HANDLE
-        const end = { x: reach * Math.cos(angle), y: reach * Math.sin(angle) }
-        arm.set(atEnd ? end : null)
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+        const now = ruler.get()
+        const reach = { x: x - now.x, y: y - now.y }
+        const atEnd =
+          Math.hypot(reach.x, reach.y) > now.length / 2 - RULER_HANDLE
+        arm.set(atEnd ? reach : null)
         grip.set({ x: absoluteX, y: absoluteY, fingers: 1 })
       })
       .onUpdate(({ absoluteX, absoluteY, numberOfPointers: fingers }) => {
@@ -52,9 +66,6 @@ export const useRulerGesture = (
         const x = clamp(now.x + by.x, 0, width)
         ruler.set({ ...now, x, y: clamp(now.y + by.y, 0, height) })
       })
-    const twist = Gesture.Rotation().onChange(({ rotationChange }) => {
-      if (!claimed.get()) turnBy(rotationChange)
-    })
-    return Gesture.Simultaneous(drag, twist)
+    return { drag, twist }
   }, [ruler, claimed, grip, arm, width, height])
 }

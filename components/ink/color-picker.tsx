@@ -24,6 +24,7 @@ export const ColorPicker = ({
   const { t } = useTranslation()
   const swatches = usePreferences((settings) => settings.swatches)
   const [typed, setTyped] = useState<string | null>(null)
+  const [beforeTyping, setBeforeTyping] = useState(value)
   const [refused, setRefused] = useState(false)
 
   const choose = (colorHex: string): void => {
@@ -32,11 +33,15 @@ export const ColorPicker = ({
     if (colorHex !== value) onChange(colorHex)
   }
   const type = (text: string): void => {
+    const before = typed === null ? value : beforeTyping
+    setBeforeTyping(before)
     setTyped(text)
     setRefused(false)
     // Three digits may be the start of six, so they wait for Enter.
-    const colorHex = text.trim().length >= 6 && readHex(text)
-    if (colorHex) onChange(colorHex)
+    const whole = text.trim().length >= 6 ? readHex(text) : null
+    // Six may be the start of a mistake, which takes them back.
+    const colorHex = whole ?? before
+    if (colorHex !== value) onChange(colorHex)
   }
   const submit = (): void => {
     if (typed === null) return

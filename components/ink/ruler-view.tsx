@@ -53,7 +53,7 @@ export const RulerView = ({
   const { width, height } = view
   const length = Math.min(width - 32, LONGEST)
   const zoom = useStore(control.sight, (sight) => sight.zoom)
-  const gesture = useRulerGesture(pane, view)
+  const { drag, twist } = useRulerGesture(pane, view)
   useLayoutEffect(() => {
     ruler.set({ x: width / 2, y: height / 2, angle: 0, length })
   }, [ruler, width, height, length])
@@ -76,42 +76,49 @@ export const RulerView = ({
 
   // Only the middle band takes touches: a pen that lands on an edge draws.
   return (
-    <Animated.View
-      pointerEvents='box-none'
-      style={[BODY, { width: length }, placement]}>
-      <View pointerEvents='none' style={StyleSheet.absoluteFill}>
-        <View
-          className='absolute inset-0 rounded border border-outline opacity-80'
-          style={{ backgroundColor: sunken }}
-        />
-        <Svg
-          width={length}
-          height={RULER_WIDTH}
-          style={StyleSheet.absoluteFill}>
-          <Path d={scalePath(length, zoom)} stroke={muted} />
-        </Svg>
+    <GestureDetector gesture={drag}>
+      <View
+        collapsable={false}
+        pointerEvents='box-none'
+        style={StyleSheet.absoluteFill}>
+        <Animated.View
+          pointerEvents='box-none'
+          style={[BODY, { width: length }, placement]}>
+          <View pointerEvents='none' style={StyleSheet.absoluteFill}>
+            <View
+              className='absolute inset-0 rounded border border-outline opacity-80'
+              style={{ backgroundColor: sunken }}
+            />
+            <Svg
+              width={length}
+              height={RULER_WIDTH}
+              style={StyleSheet.absoluteFill}>
+              <Path d={scalePath(length, zoom)} stroke={muted} />
+            </Svg>
+          </View>
+          <GestureDetector gesture={twist}>
+            <View
+              accessible
+              testID='ruler'
+              role='img'
+              aria-label={t('ink.rulerHint')}
+              collapsable={false}
+              className='h-11 flex-row items-center justify-between px-3'>
+              <View className={GRIP}>
+                <Glyph name='rotate-left' />
+              </View>
+              <View className={GRIP}>
+                <Label kind='control' className='px-1.5'>
+                  {t('ink.degrees', { degrees: slope })}
+                </Label>
+              </View>
+              <View className={GRIP}>
+                <Glyph name='rotate-right' />
+              </View>
+            </View>
+          </GestureDetector>
+        </Animated.View>
       </View>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          testID='ruler'
-          role='img'
-          aria-label={t('ink.rulerHint')}
-          collapsable={false}
-          className='h-11 flex-row items-center justify-between px-3'>
-          <View className={GRIP}>
-            <Glyph name='rotate-left' />
-          </View>
-          <View className={GRIP}>
-            <Label kind='control' className='px-1.5'>
-              {t('ink.degrees', { degrees: slope })}
-            </Label>
-          </View>
-          <View className={GRIP}>
-            <Glyph name='rotate-right' />
-          </View>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+    </GestureDetector>
   )
 }

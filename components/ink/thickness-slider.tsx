@@ -13,6 +13,7 @@ import { THUMB_SIZE } from '@/hooks/use-slider-drag'
 import { allowedThickness } from '@/utils/nib.helpers'
 
 const { least, most, step } = THICKNESS_MM
+const SLOP = 8
 const THICKER = ['increment', 'ArrowRight', 'ArrowUp']
 const THINNER = ['decrement', 'ArrowLeft', 'ArrowDown']
 
@@ -35,11 +36,15 @@ export const ThicknessSlider = ({
   const gesture = useMemo(() => {
     const slideTo = ({ x }: Point): void =>
       set(least + ((x - THUMB_SIZE / 2) / track) * (most - least))
-    return Gesture.Pan()
+    // A swipe up or down is the sheet's.
+    const slide = Gesture.Pan()
       .runOnJS(true)
-      .minDistance(0)
-      .onBegin(slideTo)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
+      .onStart(slideTo)
       .onUpdate(slideTo)
+    const tap = Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(slideTo)
+    return Gesture.Race(slide, tap)
   }, [set, track])
 
   const shown = t('ink.millimetres', { mm: widthMm })

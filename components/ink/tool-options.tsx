@@ -9,7 +9,7 @@ import { Glyph } from '@/components/ui/glyph'
 import { GlyphButton } from '@/components/ui/glyph-button'
 import { Label } from '@/components/ui/label'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { deleteSelection, recolorSelection } from '@/controllers/ink/lasso'
+import { deleteSelection, startRecolor } from '@/controllers/ink/lasso'
 import {
   hasNib,
   pickEraserMode,
@@ -63,18 +63,40 @@ const EraserOptions = (): ReactElement[] => {
   ))
 }
 
+const RecolorSheet = ({
+  pane,
+  onClose,
+}: {
+  pane: InkPane
+  onClose: () => void
+}): ReactElement => {
+  const { t } = useTranslation()
+  const [recolor] = useState(() => startRecolor(pane))
+  const [given, setGiven] = useState('')
+  return (
+    <ColorSheet
+      title={t('ink.recolor')}
+      value={given}
+      onChange={(colorHex) => {
+        setGiven(colorHex)
+        recolor(colorHex)
+      }}
+      onClose={onClose}
+    />
+  )
+}
+
 const LassoOptions = ({ pane }: { pane: InkPane }): ReactElement => {
   const { t } = useTranslation()
   const empty = useStore(pane.state, (state) => !state.selection)
-  // The colour last given while the sheet is open; null while it is closed.
-  const [given, setGiven] = useState<string | null>(null)
+  const [open, setOpen] = useState(false)
   return (
     <>
       <GlyphButton
         glyph='palette-outline'
         label={t('ink.recolor')}
         disabled={empty}
-        onPress={() => setGiven('')}
+        onPress={() => setOpen(true)}
       />
       <GlyphButton
         glyph='trash-can-outline'
@@ -82,17 +104,7 @@ const LassoOptions = ({ pane }: { pane: InkPane }): ReactElement => {
         disabled={empty}
         onPress={() => deleteSelection(pane)}
       />
-      {given !== null && (
-        <ColorSheet
-          title={t('ink.recolor')}
-          value={given}
-          onChange={(colorHex) => {
-            setGiven(colorHex)
-            recolorSelection(pane, colorHex)
-          }}
-          onClose={() => setGiven(null)}
-        />
-      )}
+      {open && <RecolorSheet pane={pane} onClose={() => setOpen(false)} />}
     </>
   )
 }

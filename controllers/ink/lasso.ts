@@ -70,11 +70,20 @@ const replaceSelection = (pane: InkPane, added: Stroke[]): void => {
 export const deleteSelection = (pane: InkPane): void =>
   replaceSelection(pane, [])
 
-export const recolorSelection = (pane: InkPane, colorHex: string): void =>
-  replaceSelection(
-    pane,
-    selectedStrokes(pane).map((stroke) => ({ ...stroke, colorHex })),
+/** Returns the way to give the selection a colour or, with '', its own ones again. */
+export const startRecolor = (pane: InkPane): ((colorHex: string) => void) => {
+  const colors = new Map(
+    selectedStrokes(pane).map(({ id, colorHex }) => [id, colorHex]),
   )
+  return (colorHex) =>
+    replaceSelection(
+      pane,
+      selectedStrokes(pane).map((stroke) => ({
+        ...stroke,
+        colorHex: colorHex || (colors.get(stroke.id) ?? stroke.colorHex),
+      })),
+    )
+}
 
 /** Lets go of a selection when its page leaves the window, or the tool changes. */
 export const watchSelection = ({ state, control }: InkPane): (() => void) => {
