@@ -8,9 +8,7 @@ import { useDocumentsStore } from '@/controllers/stores/documents.store'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
 import { useLibraryView } from '@/controllers/stores/library-view.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
-import { sweepSharedCopies } from '@/services/files/share.service'
-import { sweepLooseFiles } from '@/services/library/loose-files.service'
-import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
+import { recoverLibrary } from '@/services/library/recover-library.service'
 import { placeOf } from '@/utils/folder-tree.helpers'
 import {
   listItems,
@@ -50,13 +48,7 @@ export const useLibraryItems = (
   const folders = useWhileFocused(useFoldersStore)
   const documents = useWhileFocused(useDocumentsStore)
   const notebooks = useWhileFocused(useNotebooksStore)
-  useEffect(() => {
-    // What cannot be swept now waits for the next start.
-    sweepLooseFiles()
-      .then(sweepNotebooks)
-      .then(sweepSharedCopies)
-      .catch(() => {})
-  }, [])
+  useEffect(() => void recoverLibrary(), [])
 
   const folderId = placeOf(folders, openedId)
   const all = useMemo(
