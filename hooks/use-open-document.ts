@@ -1,13 +1,18 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react'
 
 import type { DocumentRecord } from '@/@types/library'
 import type { OpenDocument, OpenProblem } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
+import { PRIORITY } from '@/constants/engine'
 import {
   openDocument,
   openKnownDocument,
 } from '@/services/documents/open-document.service'
+import { checkPageCount } from '@/services/documents/page-count.service'
 import { succeed } from '@/utils/outcome.helpers'
+
+/** Long enough for the first pages to have the engine to themselves. */
+const CHECK_AFTER_MS = 300
 
 type Opened = Outcome<OpenDocument, OpenProblem>
 
@@ -50,6 +55,30 @@ export const useOpenDocument = (
       held?.release()
     }
   }, [attempt])
+
+  const document = outcome?.ok ? outcome.value : null
+  useEffect(() => {
+    if (!document || document.password !== undefined) return
+    let priority: number | null = PRIORITY.background
+    const timer = setTimeout(
+      () => void checkPageCount(document.record, () => priority),
+      CHECK_AFTER_MS,
+    )
+    return () => {
+      priority = null
+      clearTimeout(timer)
+    }
+  }, [document])
+
+  // The document opens again once its record's count has been corrected.
+  const [seenCount, setSeenCount] = useState(record.pageCount)
+  if (seenCount !== record.pageCount) {
+    setSeenCount(record.pageCount)
+    if (seenCount !== null) {
+      setOutcome(null)
+      setAttempt({ ...attempt })
+    }
+  }
 
   return {
     ...attempt,

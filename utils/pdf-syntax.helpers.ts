@@ -60,6 +60,16 @@ export const referenceIn = (value = ''): Reference | null => {
   )
 }
 
+/** The object numbers in an array. Null unless it holds references alone. */
+export const referencesIn = (value: string): number[] | null => {
+  const objectNumbers: number[] = []
+  const rest = value.replace(/(\d+)\s+\d+\s+R/g, (_, digits: string) => {
+    objectNumbers.push(Number(digits))
+    return ''
+  })
+  return /^\[\s*\]$/.test(rest) ? objectNumbers : null
+}
+
 export const wholeNumbersIn = (value = ''): number[] =>
   value.match(/\d+/g)?.map(Number) ?? []
 

@@ -8,8 +8,6 @@ import https from 'node:https'
 import { URL } from 'node:url'
 import { createGunzip } from 'node:zlib'
 
-import { Platform } from 'react-native'
-
 import { network } from './expo-network'
 
 /** Set it to have a reply end before JavaScript has seen its headers. */
@@ -41,7 +39,7 @@ class NativeResponse extends EventEmitter {
   }
 }
 
-const isIos = Platform.OS === 'ios'
+const isIos = process.env.EXPO_OS === 'ios'
 
 const pump = (response, head) => {
   const { native } = response

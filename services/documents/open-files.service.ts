@@ -16,11 +16,15 @@ export interface SurveyHold {
 export const findSurvey = (path: StoredPath): PageSurvey | undefined =>
   openFiles.get(path)?.survey
 
-/** All who hold one file, such as two panes, share one survey. */
+/** All who hold one file, such as two panes, share one survey, until its count is corrected. */
 export const holdSurvey = (file: EngineFile, pageCount: number): SurveyHold => {
   const entry = openFiles.get(file.path) ?? {
     survey: startSurvey(file, pageCount),
     holders: 0,
+  }
+  if (entry.survey.pageCount !== pageCount) {
+    entry.survey.stop()
+    entry.survey = startSurvey(file, pageCount)
   }
   openFiles.set(file.path, entry)
   entry.holders++

@@ -5,6 +5,10 @@ import {
   amendDocument,
   findDocument,
 } from '@/controllers/stores/documents.store'
+import {
+  isKnownForTrueCounts,
+  noteTrueCounts,
+} from '@/services/cache/true-counts.service'
 import { engine } from '@/services/engine/engine.service'
 
 const noteOnRecord = (
@@ -33,4 +37,19 @@ export const countPages = async (
     // A full store must not keep a document from opening.
   }
   return outcome
+}
+
+/**
+ * Has a file's page tree checked, unless it has passed before. That corrects a
+ * count that an older release took from the file, and lets jumps follow the counts.
+ */
+export const checkPageCount = async (
+  record: DocumentRecord,
+  urgency: Urgency,
+): Promise<void> => {
+  const path = record.fileUri
+  if (record.isProtected || (await isKnownForTrueCounts(path))) return
+  if (!(await countPages(record, undefined, urgency)).ok) return
+  const checked = await engine.call({ path }, 'hasTrueCounts', null, urgency)
+  if (checked.ok && checked.value) await noteTrueCounts(path)
 }

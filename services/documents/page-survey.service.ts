@@ -11,6 +11,7 @@ import {
   findLastPlace,
   noteLastPlace,
 } from '@/services/cache/last-place.service'
+import { isKnownForTrueCounts } from '@/services/cache/true-counts.service'
 import { engine } from '@/services/engine/engine.service'
 import { refuse, succeed } from '@/utils/outcome.helpers'
 import {
@@ -22,11 +23,11 @@ import {
 import { createSharedWork } from '@/utils/shared-work.helpers'
 
 const URGENT_BATCH = 8
-const BACKGROUND_BATCH = 128
+const NEARBY_BATCH = 32
 const NOTED_EACH_SIDE = 12
 const SETTLE_MS = 300
 
-/** Learns the size of every page of one open file, and keeps it for the next time. */
+/** Learns the sizes of the pages around the reader, and keeps them for the next time. */
 export interface PageSurvey extends PageColumn, PageFinder {
   attend: (page: number) => void
   /** Stops measuring, and stores what has been learned. */
@@ -43,9 +44,10 @@ export const startSurvey = (
   const restoredBlocks = new Map<number, Promise<void>>()
   const unsavedBlocks = new Set<number>()
   const joinBatch = createSharedWork<Outcome<unknown, CallProblem>>()
+  const joinNearby = createSharedWork<Outcome<unknown, CallProblem>>()
   let focus: number | undefined
   let settleTimer: ReturnType<typeof setTimeout> | undefined
-  let isSweeping = false
+  let trustsCounts = false
   let isStopped = false
 
   const learn = (first: number, values: ArrayLike<number>): void => {
@@ -85,7 +87,9 @@ export const startSurvey = (
     const batch = runAround(page, length, pageCount)
     await restoreBlock(page)
     if (table.isMeasured(batch.first, batch.count)) return succeed(null)
-    const measured = await engine.call(file, 'measure', batch, urgency)
+    trustsCounts ||= isCached && (await isKnownForTrueCounts(file.path))
+    const range = { ...batch, trustsCounts }
+    const measured = await engine.call(file, 'measure', range, urgency)
     if (!measured.ok) return measured
     learn(batch.first, flattenMeasures(measured.value))
     if (isCached && !isStopped) {
@@ -96,26 +100,19 @@ export const startSurvey = (
     return measured
   }
 
-  const sweep = async (): Promise<void> => {
-    const starts = Array.from(
-      { length: Math.ceil(pageCount / BACKGROUND_BATCH) },
-      (_, index) => index * BACKGROUND_BATCH,
-    )
-    let sortedFor: number | undefined
-    isSweeping = true
-    while (isSweeping && !isStopped && starts.length > 0) {
-      if (sortedFor !== focus) {
-        const centre = (focus ?? 0) - BACKGROUND_BATCH / 2
-        starts.sort((a, b) => Math.abs(b - centre) - Math.abs(a - centre))
-        sortedFor = focus
-      }
-      const outcome = await measureAround(
-        starts.pop() ?? 0,
-        BACKGROUND_BATCH,
-        () => (isStopped ? null : PRIORITY.background),
+  /** A page's dictionary lies among its contents, so measuring all would read the file. */
+  const measureNearby = (centre: number): void => {
+    for (const step of [0, 1, -1]) {
+      const page = centre + step * NEARBY_BATCH
+      const { first, count } = runAround(page, NEARBY_BATCH, pageCount)
+      if (page < 0 || count <= 0) continue
+      const isNear = (): boolean =>
+        Math.abs((focus ?? 0) - page) <= 2 * NEARBY_BATCH
+      void joinNearby(
+        first,
+        () => (!isStopped && isNear() ? PRIORITY.background : null),
+        (joint) => measureAround(first, NEARBY_BATCH, joint),
       )
-      // After a failure, the reader's next move starts the sweep again.
-      isSweeping = outcome.ok
     }
   }
 
@@ -156,7 +153,7 @@ export const startSurvey = (
       settleTimer ??= setTimeout(() => {
         settleTimer = undefined
         notePlace()
-        if (!isSweeping) void sweep()
+        measureNearby(focus ?? page)
       }, SETTLE_MS)
     },
     stop: () => {

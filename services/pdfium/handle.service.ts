@@ -6,6 +6,7 @@ import {
 } from '@/services/pdfium/page-finder.service'
 import {
   type SlottedFile,
+  withFlatTree,
   withoutSlots,
   withSlots,
 } from '@/services/pdfium/page-slots.service'
@@ -67,41 +68,48 @@ const load = (
   const form =
     formInfo && runtime.PDFiumExt_InitFormFillEnvironment(document, formInfo)
 
-  return succeed({
-    document,
-    form,
-    ...createPageFinder(runtime, document, file, objects),
-    streamBytes: () => streamBytes,
-    close: () => {
-      if (form) runtime.PDFiumExt_ExitFormFillEnvironment(form)
-      if (formInfo) runtime.PDFiumExt_CloseFormFillInfo(formInfo)
-      runtime.FPDF_CloseDocument(document)
-      releaseAccess()
-    },
-  })
+  // A spread would count the pages at once.
+  return succeed(
+    Object.assign(createPageFinder(runtime, document, file, objects), {
+      document,
+      form,
+      streamBytes: () => streamBytes,
+      close: () => {
+        if (form) runtime.PDFiumExt_ExitFormFillEnvironment(form)
+        if (formInfo) runtime.PDFiumExt_CloseFormFillInfo(formInfo)
+        runtime.FPDF_CloseDocument(document)
+        releaseAccess()
+      },
+    }),
+  )
 }
 
-/** Opens with page slots where PDFium takes them as written, or else plainly. */
+/**
+ * Opens with page slots where PDFium takes them as written, or else plainly. A flat
+ * tree has no slots, so that PDFium's page indexes are the true ones.
+ */
 export const openHandle = (
   runtime: Runtime,
   source: ByteSource,
   objects: RawObjects | null,
   password: string,
+  shape: 'slots' | 'flat' = 'slots',
 ): OpenedHandle => {
-  const slotted = objects && withSlots(source, objects)
-  const opened = slotted && load(runtime, slotted, objects, password)
+  const updated =
+    objects && (shape === 'flat' ? withFlatTree : withSlots)(source, objects)
+  const opened = updated && load(runtime, updated, objects, password)
   if (opened?.ok) {
-    const { document, pageCount, close } = opened.value
+    const handle = opened.value
     // A tree whose root is mislabelled counts as one page under a new root.
     if (
-      pageCount > 1 &&
-      runtime.FPDF_DocumentHasValidCrossReferenceTable(document)
+      runtime.FPDF_DocumentHasValidCrossReferenceTable(handle.document) &&
+      (handle.statedCount > 1 || handle.pageCount > 1)
     )
       return opened
-    close()
+    handle.close()
   }
   const plain = load(runtime, withoutSlots(source), objects, password)
-  if (!plain.ok || plain.value.pageCount > 0) return plain
+  if (!plain.ok || plain.value.statedCount > 0) return plain
   plain.value.close()
   return refuse('damaged')
 }

@@ -1,5 +1,6 @@
 import type { PageAddress } from '@/@types/pdfium'
 import type { SlottedFile } from '@/services/pdfium/page-slots.service'
+import type { PageTree } from '@/services/pdfium/page-tree.service'
 import type { RawObjects } from '@/services/pdfium/raw-objects.service'
 import type { Pointer, Runtime } from '@/services/pdfium/runtime.service'
 
@@ -9,8 +10,15 @@ import type { Pointer, Runtime } from '@/services/pdfium/runtime.service'
  * indexes give the wrong pages. So the walk here only ever moves forwards.
  */
 export interface PageFinder {
-  pageCount: number
-  /** Null for a bad page. */
+  /** What the root of the tree says, which PDFium believes. */
+  statedCount: number
+  /** The true number wherever there is a `tree`. */
+  readonly pageCount: number
+  /** Null where PDFium may see other objects than the file's table names. */
+  tree: PageTree | null
+  /** PDFium finds a page's index without reading other pages. */
+  isFlat: boolean
+  /** Reads every page up to this one. Null for a bad page. */
   walkTo: (page: number) => { index: number; objectNumber: number } | null
   /** 0 for a bad page. */
   loadPage: (address: PageAddress) => Pointer
@@ -19,14 +27,18 @@ export interface PageFinder {
 export const createPageFinder = (
   runtime: Runtime,
   document: Pointer,
-  { slotCount, offer }: SlottedFile,
+  { slotCount, offer, isFlat = false }: SlottedFile,
   objects: RawObjects | null,
 ): PageFinder => {
-  const pageCount = runtime.FPDF_GetPageCount(document) - slotCount
+  const statedCount = runtime.FPDF_GetPageCount(document) - slotCount
+  const tree =
+    objects && runtime.FPDF_DocumentHasValidCrossReferenceTable(document)
+      ? objects.pageTree
+      : null
   const walked: number[] = []
 
   const walkTo: PageFinder['walkTo'] = (page) => {
-    while (walked.length <= page && page < pageCount) {
+    while (walked.length <= page && page < statedCount) {
       const index = slotCount + walked.length
       walked.push(runtime.EPDFDoc_GetPageObjectNumberByIndex(document, index))
     }
@@ -39,10 +51,24 @@ export const createPageFinder = (
     (slotCount > 0 && walked.length === 0) ||
     /\/Type\s*\/Page\b/.test(objects?.textOf(objectNumber) ?? '')
 
+  /** Offering an object that is no dictionary would move the cursor too. */
+  const lookUp = (page: number): number | null => {
+    const objectNumber = tree?.objectNumberOf(page)
+    return objectNumber && /^\s*<</.test(objects?.textOf(objectNumber) ?? '')
+      ? objectNumber
+      : null
+  }
+
   return {
-    pageCount,
+    statedCount,
+    get pageCount() {
+      return tree?.pageCount() ?? statedCount
+    },
+    tree,
+    isFlat,
     walkTo,
-    loadPage: ({ page, objectNumber }) => {
+    loadPage: ({ page, objectNumber: known }) => {
+      const objectNumber = known || lookUp(page)
       if (objectNumber && page >= walked.length && sparesCursor(objectNumber)) {
         const pointer = offer(objectNumber, () =>
           runtime.EPDFDoc_LoadPageByObjectNumber(document, objectNumber),

@@ -1,5 +1,6 @@
 import type { Matrix, PageFrame, PageMeasure } from '@/@types/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
+import { createFrameReader } from '@/services/pdfium/page-frame.service'
 import type { LoadedPage } from '@/services/pdfium/page-pool.service'
 import type { RawObjects } from '@/services/pdfium/raw-objects.service'
 import {
@@ -16,6 +17,11 @@ export interface PageGeometry {
   transformOf: (loaded: LoadedPage, page: number) => Matrix
   /** The same from the page's dictionary alone. Null for a bad page. */
   transformAt: (handle: Handle, page: number) => Matrix | null
+}
+
+/** A page as its dictionary has it, before its UserUnit. */
+interface WrittenPage extends Omit<PageFrame, 'userUnit'> {
+  objectNumber: number
 }
 
 const LETTER = { width: 612, height: 792 }
@@ -50,29 +56,59 @@ export const createPageGeometry = (
   objects: RawObjects | null,
 ): PageGeometry => {
   const userUnitOf = createUserUnitReader(runtime, objects)
+  const readFrame = objects && createFrameReader(objects)
+
+  const readDirectly = (handle: Handle, page: number): WrittenPage | null => {
+    const objectNumber = handle.tree?.objectNumberOf(page)
+    const frame = objectNumber && readFrame?.(objectNumber)
+    return frame ? { ...frame, objectNumber } : null
+  }
+
+  const readByWalking = (handle: Handle, page: number): WrittenPage | null => {
+    const found = handle.walkTo(page)
+    const box = found && boxAt(runtime, handle, found.index)
+    if (!found || !box) return null
+    const { index, objectNumber } = found
+    const turns = runtime.EPDF_GetPageRotationByIndex(handle.document, index)
+    return { box, quarterTurns: Math.max(turns, 0), objectNumber }
+  }
+
+  const measureInUnits = (handle: Handle, page: number): PageMeasure | null => {
+    const written = readDirectly(handle, page)
+    if (written) {
+      const { box, quarterTurns, objectNumber } = written
+      const sides = [box.right - box.left, box.top - box.bottom].map(
+        Math.fround,
+      )
+      const [width, height] = quarterTurns % 2 ? sides.reverse() : sides
+      return { width, height, objectNumber }
+    }
+    const found = handle.walkTo(page)
+    if (!found) return null
+    const [width, height] = readFloats(runtime, 2, (into) =>
+      runtime.FPDF_GetPageSizeByIndexF(handle.document, found.index, into),
+    )
+    return { width, height, objectNumber: found.objectNumber }
+  }
+
   return {
     measure: (handle, page) => {
-      const found = handle.walkTo(page)
-      if (!found) return { ...LETTER, objectNumber: 0 }
-      const { index, objectNumber } = found
-      const [width, height] = readFloats(runtime, 2, (into) =>
-        runtime.FPDF_GetPageSizeByIndexF(handle.document, index, into),
-      )
+      const plain = measureInUnits(handle, page)
+      if (!plain) return { ...LETTER, objectNumber: 0 }
+      const { width, height, objectNumber } = plain
       const area = width * height
       if (area === 0 || !Number.isFinite(area))
         return { ...LETTER, objectNumber }
-      const unit = userUnitOf(handle, page, { width, height, objectNumber })
+      const unit = userUnitOf(handle, page, plain)
       return { width: width * unit, height: height * unit, objectNumber }
     },
     transformAt: (handle, page) => {
-      const found = handle.walkTo(page)
-      const box = found && boxAt(runtime, handle, found.index)
-      if (!found || !box) return null
-      const { index, objectNumber } = found
-      const turns = runtime.EPDF_GetPageRotationByIndex(handle.document, index)
+      const written = readDirectly(handle, page) ?? readByWalking(handle, page)
+      if (!written) return null
+      const { box, quarterTurns, objectNumber } = written
       return pageTransform({
         box,
-        quarterTurns: Math.max(turns, 0),
+        quarterTurns,
         userUnit: userUnitOf(handle, page, {
           width: box.right - box.left,
           height: box.top - box.bottom,
@@ -91,10 +127,11 @@ export const createPageGeometry = (
         quarterTurns:
           turns >= 0
             ? turns
-            : runtime.EPDF_GetPageRotationByIndex(
+            : (readDirectly(handle, page)?.quarterTurns ??
+              runtime.EPDF_GetPageRotationByIndex(
                 handle.document,
                 handle.walkTo(page)?.index ?? -1,
-              ),
+              )),
         userUnit: userUnitOf(handle, page, {
           width: runtime.FPDF_GetPageWidthF(pointer),
           height: runtime.FPDF_GetPageHeightF(pointer),

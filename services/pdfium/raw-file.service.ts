@@ -31,7 +31,7 @@ export interface RawFile {
 
 const HEADER_WITHIN = 1028
 const LONGEST_OBJECT = 2 ** 21
-const LONGEST_STREAM = 2 ** 24
+export const LONGEST_STREAM = 2 ** 24
 
 const inflate = (bytes: Uint8Array): Uint8Array | null => {
   try {

@@ -6,29 +6,45 @@ import {
   type CrossReference,
   readCrossReference,
 } from '@/services/pdfium/cross-reference.service'
-import { openRawFile, type RawObject } from '@/services/pdfium/raw-file.service'
+import type { Decrypt } from '@/services/pdfium/decryption.service'
 import {
+  openPageTree,
+  type PageTree,
+} from '@/services/pdfium/page-tree.service'
+import {
+  LONGEST_STREAM,
+  openRawFile,
+  type RawObject,
+} from '@/services/pdfium/raw-file.service'
+import {
+  type RawDictionary,
   referenceIn,
   splitDictionary,
   wholeNumbersIn,
 } from '@/utils/pdf-syntax.helpers'
 
 /**
- * Reads the two things that PDFium has no getter for: the catalog, and a page's
- * UserUnit. It neither repairs nor decrypts, and answers null where it would have to.
+ * Reads what PDFium has no getter for, or reaches only by a long walk. It answers
+ * null where a file needs repair. Strings outside object streams stay encrypted.
  */
 export interface RawObjects {
   /** The file's length from its header on. */
   size: number
   crossReference: CrossReference
   textOf: (objectNumber: number) => string | null
+  /** A value, or else the object that it refers to. Empty where there is none. */
+  resolve: (value?: string) => string
+  pageTree: PageTree
 }
 
 type Container = RawObjects['textOf']
 
-const CONTAINERS_KEPT = 8
+const CONTAINERS_KEPT = 16
 
-export const openRawObjects = (source: ByteSource): RawObjects | null => {
+export const openRawObjects = (
+  source: ByteSource,
+  decrypt?: Decrypt,
+): RawObjects | null => {
   const file = openRawFile(source)
   const crossReference = file && readCrossReference(file)
   if (!crossReference) return null
@@ -42,16 +58,36 @@ export const openRawObjects = (source: ByteSource): RawObjects | null => {
     return object?.objectNumber === objectNumber ? object : null
   }
 
+  const { trailer } = crossReference
+
+  const resolveLoose = (value = ''): string => {
+    const indirect = referenceIn(value)
+    return indirect ? (looseObject(indirect.objectNumber)?.text ?? '') : value
+  }
+
+  const streamOf = (
+    { objectNumber, streamOffset }: RawObject,
+    entries: RawDictionary,
+  ): Uint8Array | null => {
+    const length = Number(resolveLoose(entries.get('Length')))
+    if (!trailer.has('Encrypt'))
+      return file.streamAt(streamOffset, length, entries)
+    if (!decrypt || !(length <= LONGEST_STREAM)) return null
+    return decrypt({
+      objectNumber,
+      packing: ['Filter', 'DecodeParms']
+        .map((key) => `/${key} ${entries.get(key) ?? 'null'}`)
+        .join(''),
+      data: file.textAt(streamOffset, length),
+      encrypt: resolveLoose(trailer.get('Encrypt')),
+      id: resolveLoose(trailer.get('ID')) || '[]',
+    })
+  }
+
   const unpack = (containerNumber: number): Container | null => {
-    if (crossReference.trailer.has('Encrypt')) return null
     const object = looseObject(containerNumber)
     const entries = object && splitDictionary(object.text)
-    if (!entries) return null
-    const indirect = referenceIn(entries.get('Length'))
-    const length = indirect
-      ? looseObject(indirect.objectNumber)?.text
-      : entries.get('Length')
-    const data = file.streamAt(object.streamOffset, Number(length), entries)
+    const data = entries && streamOf(object, entries)
     if (!data) return null
 
     const first = Number(entries.get('First'))
@@ -71,14 +107,20 @@ export const openRawObjects = (source: ByteSource): RawObjects | null => {
     memoMethod: (containerNumber) => unpack(containerNumber) ?? (() => null),
   })
 
-  return {
-    size: file.size,
-    crossReference,
-    textOf: (objectNumber) => {
-      const place = crossReference.locate(objectNumber)
-      return place && 'container' in place
-        ? containers.memo(place.container)(objectNumber)
-        : (looseObject(objectNumber, place)?.text ?? null)
-    },
+  const textOf: RawObjects['textOf'] = (objectNumber) => {
+    const place = crossReference.locate(objectNumber)
+    return place && 'container' in place
+      ? containers.memo(place.container)(objectNumber)
+      : (looseObject(objectNumber, place)?.text ?? null)
   }
+
+  const resolve: RawObjects['resolve'] = (value = '') => {
+    const indirect = referenceIn(value)
+    return indirect ? (textOf(indirect.objectNumber)?.trim() ?? '') : value
+  }
+
+  const catalog = splitDictionary(resolve(trailer.get('Root')))
+  const root = referenceIn(catalog?.get('Pages'))?.objectNumber ?? 0
+  const pageTree = openPageTree({ textOf, resolve }, root)
+  return { size: file.size, crossReference, textOf, resolve, pageTree }
 }

@@ -49,6 +49,36 @@ test.each(['manual-30000', 'scan-500mb'])(
   },
 )
 
+test.each([
+  ['manual-30000', 0.25 * MIB],
+  ['scan-500mb', 0.6 * MIB],
+])('%s finds and draws a first far page in few bytes', async (name, limit) => {
+  const source = sourceOf(await longDocument(name))
+  const document = valueOf(engine.open(source))
+  const opening = source.bytes
+  const page = (PAGE_COUNTS[name] * 5) / 6
+  document.trustCounts()
+  expect(document.measure(page, 8)).toHaveLength(8)
+  expect(drawnPageNumber(document, { page })).toBe(page + 1)
+  expect(source.bytes - opening).toBeLessThan(limit)
+})
+
+test('checking the counts leaves most of a file unread', async () => {
+  const source = sourceOf(await longDocument('manual-30000'))
+  const document = valueOf(engine.open(source))
+  expect(document.hasTrueCounts()).toBe(true)
+  expect(source.bytes).toBeLessThan(2.5 * MIB)
+})
+
+test('following a link to a far page reads no page in between', () => {
+  const links = [{ page: 1, line: 0, to: { page: 2900, top: 100 } }]
+  const source = sourceOf(smallDocument({ pageCount: 3000, links }))
+  const document = valueOf(engine.open(source))
+  const [{ target }] = valueOf(document.links({ page: 0 }))
+  expect(target).toMatchObject({ page: 2899, y: 100 })
+  expect(source.bytes).toBeLessThan(source.size / 3)
+})
+
 test('measuring takes few reads of a text file, and few bytes of a scan', async () => {
   expect((await measureAll('manual-3000')).source.reads).toBeLessThan(50)
   expect((await measureAll('scan-500mb')).source.bytes).toBeLessThan(12 * MIB)

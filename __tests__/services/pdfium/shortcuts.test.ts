@@ -168,7 +168,7 @@ describe('the shortcuts give the pixels of the plain way', () => {
     [
       'a mislabelled root',
       edited(DEPENDENT, '/Pages/Count 4', '/Page /Count 4'),
-      false,
+      true,
     ],
   ])('a file with %s', (_, bytes, isSlotted) => {
     expect(usesSlots(bytes)).toBe(isSlotted)
