@@ -33,7 +33,13 @@ export interface InkBitmap extends Point {
  */
 export interface EngineCalls {
   pageCount: (nothing: null) => number
-  measure: (range: { first: number; count: number }) => PageMeasure[]
+  hasTrueCounts: (nothing: null) => boolean
+  /** Set `trustsCounts` only for a file that `hasTrueCounts`. */
+  measure: (range: {
+    first: number
+    count: number
+    trustsCounts?: boolean
+  }) => PageMeasure[]
   /** The whole page in about this many pixels. Null for a bad page. */
   thumbnail: (
     request: PageAddress & { pixelCount: number; size?: Size },

@@ -60,7 +60,12 @@ export type FileProblem = 'needsPassword' | 'damaged' | 'tooLarge'
  * and that engine then throws on everything but `close`.
  */
 export interface PdfDocument {
-  pageCount: number
+  /** The true number, which takes a check of the page tree's inner nodes. */
+  readonly pageCount: number
+  /** Whether that check found every node's count to be right. */
+  hasTrueCounts: () => boolean
+  /** Spares the check, for a file that has passed it before. */
+  trustCounts: () => void
   /** Stops at the last page. A bad page measures as US Letter. */
   measure: (first: number, count: number) => PageMeasure[]
   /** From the page's user space, where its text and links lie, to page points. */

@@ -56,7 +56,11 @@ const toJpeg = async (image: ImageData, quality: number): Promise<Jpeg> =>
 
 const HANDLERS: CallHandlers = {
   pageCount: (document) => document.pageCount,
-  measure: (document, { first, count }) => document.measure(first, count),
+  hasTrueCounts: (document) => document.hasTrueCounts(),
+  measure: (document, { first, count, trustsCounts }) => {
+    if (trustsCounts) document.trustCounts()
+    return document.measure(first, count)
+  },
   thumbnail: async (document, { pixelCount, size, ...address }) => {
     const points = size ?? document.measure(address.page, 1).at(0)
     if (!points) return null

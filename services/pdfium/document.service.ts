@@ -6,6 +6,7 @@ import type {
   PdfDocument,
 } from '@/@types/pdfium'
 import { cacheBlocks } from '@/services/pdfium/block-cache.service'
+import { createDecrypt } from '@/services/pdfium/decryption.service'
 import {
   createDestinations,
   type Destinations,
@@ -22,10 +23,7 @@ import {
   type LoadedPage,
 } from '@/services/pdfium/page-pool.service'
 import { extractGlyphs, extractText } from '@/services/pdfium/page-text.service'
-import {
-  openRawObjects,
-  type RawObjects,
-} from '@/services/pdfium/raw-objects.service'
+import { openRawObjects } from '@/services/pdfium/raw-objects.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'
 import { watchZeros } from '@/services/pdfium/zero-watch.service'
 import { succeed } from '@/utils/outcome.helpers'
@@ -43,23 +41,22 @@ export const openDocument = (
   password: string,
 ): Outcome<PdfDocument, FileProblem> => {
   const file = cacheBlocks(source)
-  const objects = openRawObjects(file)
+  const objects = openRawObjects(file, createDecrypt(runtime, password))
   const watched = watchZeros(file)
   const opened = openHandle(runtime, watched, objects, password)
   if (!opened.ok) return opened
 
-  const { pageCount } = opened.value
+  const { tree } = opened.value
   const geometry = createPageGeometry(runtime, objects)
-  const openAgain = (forSlots: RawObjects | null): Handle => {
-    const again = openHandle(runtime, watched, forSlots, password)
+  const openAgain = (shape: 'slots' | 'flat'): Handle => {
+    const again = openHandle(runtime, watched, objects, password, shape)
     if (!again.ok) throw new Error('PDFium could not open the file again')
     return again.value
   }
-  const pool = createPagePool(runtime, opened.value, () => openAgain(objects))
+  const pool = createPagePool(runtime, opened.value, () => openAgain('slots'))
   let destinations: Destinations | undefined
   const openDestinations = (): Destinations =>
-    (destinations ??= createDestinations(runtime, openAgain(null), geometry))
-  const objectNumbers = new Uint32Array(pageCount)
+    (destinations ??= createDestinations(runtime, openAgain('flat'), geometry))
   const checkDamage = createDamageCheck(runtime, file, objects)
   const metZeros = new Set<number>()
   let closed = false
@@ -75,26 +72,23 @@ export const openDocument = (
   ): Outcome<Value, 'badPage'> =>
     whileOpen(() => {
       const sightings = watched.sightings()
-      return pool.withPage(
-        { page, objectNumber: objectNumbers[page] || objectNumber },
-        (loaded) => {
-          if (watched.sightings() > sightings) metZeros.add(page)
-          return work(loaded)
-        },
-      )
+      return pool.withPage({ page, objectNumber }, (loaded) => {
+        if (watched.sightings() > sightings) metZeros.add(page)
+        return work(loaded)
+      })
     })
 
   return succeed({
-    pageCount,
+    get pageCount() {
+      return whileOpen(() => pool.handle().pageCount)
+    },
+    hasTrueCounts: () => whileOpen(() => tree?.list()?.hasTrueCounts ?? false),
+    trustCounts: () => tree?.trustCounts(),
     measure: (first, count) =>
       whileOpen(() =>
         Array.from(
-          { length: Math.min(count, pageCount - first) },
-          (_, index) => {
-            const measure = geometry.measure(pool.handle(), first + index)
-            objectNumbers[first + index] = measure.objectNumber
-            return measure
-          },
+          { length: Math.min(count, pool.handle().pageCount - first) },
+          (_, index) => geometry.measure(pool.handle(), first + index),
         ),
       ),
     transformOf: (address) =>

@@ -6,6 +6,9 @@ import {
   type Runtime,
 } from '@/services/pdfium/runtime.service'
 
+/** Entries times pages, up to which a flat tree is searched faster than it is walked. */
+const MOST_COMPARISONS = 1e8
+
 const titleOf = (runtime: Runtime, item: Pointer): string =>
   readString(runtime, 'utf16', (into, size) =>
     runtime.FPDFBookmark_GetTitle(item, into, size),
@@ -20,8 +23,10 @@ export const extractOutline = (
 ): OutlineEntry[] => {
   const { document } = handle
   const first = runtime.FPDFBookmark_GetFirstChild(document, 0)
-  // PDFium would otherwise search the page tree afresh for every entry.
-  if (first) handle.walkTo(handle.pageCount - 1)
+  // Until it has walked the page tree, PDFium searches it afresh for every entry.
+  const walksAfter = handle.isFlat
+    ? Math.ceil(MOST_COMPARISONS / handle.pageCount)
+    : 0
 
   const entries: OutlineEntry[] = []
   const seen = new Set<Pointer>([0])
@@ -30,6 +35,7 @@ export const extractOutline = (
     const { item, depth } = next
     if (seen.has(item)) continue
     seen.add(item)
+    if (entries.length === walksAfter) handle.walkTo(handle.pageCount - 1)
     entries.push({
       title: titleOf(runtime, item),
       depth,
