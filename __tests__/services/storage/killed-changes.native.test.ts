@@ -1,4 +1,5 @@
 import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
+import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { installStore } from '@/__tests__/stores/store-files'
 import { UNWATCHED } from '@/utils/stored-file.helpers'
 
@@ -13,7 +14,7 @@ import {
   writeKeys,
 } from './launch'
 
-const HALF = new TextEncoder().encode('%PDF-1.7 and so on')
+const PDF = smallDocument({ pageCount: 1 })
 
 const titled = (app, start) =>
   itemsOf(app).find(({ title }) => title.startsWith(start))
@@ -22,7 +23,7 @@ const count = (from) =>
   sqlite.database.prepare(`SELECT count(*) FROM ${from}`).pluck().get()
 
 const add = async (app) => {
-  const source = app.chunkSource([HALF, HALF])
+  const source = app.chunkSource([PDF.subarray(0, 99), PDF.subarray(99)])
   const { value } = await app.receiveFile(source, UNWATCHED)
   await app.recordDocument(value, { title: 'New', source: 'link' })
 }
