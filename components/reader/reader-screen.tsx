@@ -8,7 +8,6 @@ import { MarkEditor } from '@/components/markup/mark-editor'
 import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
 import { PalmGuard } from '@/components/ui/palm-guard'
-import { isGuarding } from '@/controllers/stores/palm-guard.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { tabIn } from '@/utils/tabs.helpers'
 
@@ -39,8 +38,6 @@ export const ReaderScreen = ({
   return (
     <View
       className='flex-1 bg-ground'
-      // A stroke takes the touch away from a button that the hand reached first.
-      onMoveShouldSetResponderCapture={() => isGuarding()}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
       <PalmGuard>
         <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />

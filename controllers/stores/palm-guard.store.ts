@@ -5,10 +5,6 @@ export const usePalmGuardStore = create<{ writers: object[] }>(() => ({
   writers: [],
 }))
 
-export const isGuarding = (
-  { writers } = usePalmGuardStore.getState(),
-): boolean => writers.length > 0
-
 export const setWriting = (writer: object, writing: boolean): void =>
   usePalmGuardStore.setState(({ writers }) => {
     const others = writers.filter((each) => each !== writer)
