@@ -15,7 +15,7 @@ export const DamageNote = ({ zoom }: { zoom: number }): ReactElement => {
     <View
       testID='page-damage'
       pointerEvents='none'
-      className='absolute top-4 w-72 self-center rounded-lg border px-3 py-2'
+      className='absolute top-0.5 w-72 self-center rounded-lg border px-3 py-0.5'
       style={{
         backgroundColor: sunken,
         borderColor: danger,
