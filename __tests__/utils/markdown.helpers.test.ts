@@ -26,9 +26,12 @@ const asHtml = (text) =>
     .map((paragraph) => `<p>${paragraph.replace(/\s*\n\s*/g, '<br>\n')}</p>\n`)
     .join('')
 
-test('any title, quote and note is read back as the same plain text', () => {
+const hasListOrAddress = (text) => /^\s*([-+*]|\d+[.)])[ \t]|@|http/m.test(text)
+
+test('any title, quote and plain note is read back as the same text', () => {
   fc.assert(
     fc.property(anyText, anyText, anyText, (title, quote, note) => {
+      fc.pre(!hasListOrAddress(note))
       expect(reader.render(exported(title, [{ page: 0, quote, note }]))).toBe(
         `<h1>${escapeHtml(title.replace(/\s+/g, ' ').trim())}</h1>\n<h2>Page 1</h2>\n` +
           `<blockquote>\n${asHtml(quote)}</blockquote>\n${asHtml(note)}`,
@@ -37,6 +40,60 @@ test('any title, quote and note is read back as the same plain text', () => {
     { seed: 5, numRuns: 4000 },
   )
 })
+
+const noted = (note) =>
+  markdownBlocks('T', [{ page: 0, quote: 'q', note }], () => 'P').at(-1)
+
+test('no note makes a heading, HTML, a picture or a quote', () => {
+  const notes = fc
+    .array(
+      fc.constantFrom(
+        ...PIECES,
+        'http://a',
+        'www.',
+        'a@b',
+        '\n  ',
+        '\n- ',
+        '\n2) ',
+      ),
+      {
+        minLength: 1,
+        maxLength: 14,
+      },
+    )
+    .map((pieces) => `${pieces.join('')}`)
+    .filter((text) => text.trim() !== '')
+  fc.assert(
+    fc.property(notes, (note) => {
+      const found = {}
+      const kinds = reader
+        .parse(noted(note), found)
+        .flatMap((token) => [token, ...(token.children ?? [])])
+        .map(({ type }) => type)
+      expect(kinds.join()).not.toMatch(
+        /heading|html|image|blockquote|table|fence/,
+      )
+      expect(found.references).toBeUndefined()
+    }),
+    { seed: 5, numRuns: 6000 },
+  )
+})
+
+test.each([
+  'To do:\n- drain\n- refill\n  - with oil\n\n1. Open\n2) Close\n\n* [ ] one\n+ two',
+  'See https://example.org/~ann/_drafts_/a*b?x=1&copy;=2 or www.example.org/__a__',
+  'Ask <ann@example.org>, _bob_@example.org or <https://example.org/a_>',
+])('a note keeps its lists and addresses as typed: %j', (note) =>
+  expect(noted(note)).toBe(note),
+)
+
+test.each([
+  ['- # big\n- <b>', '- \\# big\n- \\<b>'],
+  ['a\n-', 'a  \n\\-'],
+  ['https://a.b/<img src=x>', 'https://a.b/\\<img src=x>'],
+])('the note %j is written %j', (note, markdown) =>
+  expect(noted(note)).toBe(markdown),
+)
 
 test.each([
   'Tighten to 12.5 N·m (see fig. 3-2), then stop!',
