@@ -9,8 +9,7 @@ import type {
 } from '@/@types/markup'
 import type { TextRange } from '@/@types/page-text'
 import { centreOf, distanceTo, gapTo, leastBy } from '@/utils/nearness.helpers'
-import { lineBoxes } from '@/utils/text-boxes.helpers'
-import { glyphBox, inkedIn } from '@/utils/text-lines.helpers'
+import { glyphBox, inkedIn, lineBoxes } from '@/utils/text-boxes.helpers'
 import { characterAt } from '@/utils/text-range.helpers'
 
 const TOWARDS: Record<Side, Point> = {

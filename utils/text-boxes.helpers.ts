@@ -1,11 +1,45 @@
 import type { Rect } from '@/@types/geometry'
-import type { PageGlyphs } from '@/@types/page-text'
+import type { PageGlyphs, TextRange } from '@/@types/page-text'
 import { enclose } from '@/utils/nearness.helpers'
-import { glyphBox } from '@/utils/text-lines.helpers'
 
 /** Both are shares of a line's thickness. */
 const LEAST_OVERLAP = 0.4
 const WIDEST_GAP = 2
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+
+export const isRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text)
+
+export const median = (values: number[]): number =>
+  [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)]
+
+export const glyphBox = ({ boxes }: PageGlyphs, index: number): Rect => {
+  const [x, y, width, height] = boxes.slice(index * 4, index * 4 + 4)
+  return { x, y, width, height }
+}
+
+/** Where in a range something is printed. */
+export const inkedIn = (
+  glyphs: PageGlyphs,
+  { start, end }: TextRange,
+): number[] => {
+  const inked: number[] = []
+  for (let index = start; index < end; index++) {
+    const { width, height } = glyphBox(glyphs, index)
+    if (width * height > 0 && glyphs.text[index].trim()) inked.push(index)
+  }
+  return inked
+}
+
+/** The room between two glyphs, as a share of their line's thickness. */
+export const gapShare = (one: Rect, other: Rect): number => {
+  const both = enclose(one, other)
+  const across = both.width - one.width - other.width
+  const down = both.height - one.height - other.height
+  return across > down
+    ? across / Math.max(one.height, other.height)
+    : down / Math.max(one.width, other.width)
+}
 
 /** Lines run across, or down on a turned page and in vertical writing. */
 const continues = (line: Rect, glyph: Rect): boolean => {

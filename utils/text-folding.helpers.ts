@@ -60,12 +60,13 @@ export const foldText = (text: string): string =>
   text
     .replace(
       // No `u` flag: as Babel compiles it, a lone surrogate takes its neighbour along.
-      /(?:\u00ad|[-\u2010](?= ?\n))(?=\s*(\S))|[\ud800-\udbff][\udc00-\udfff]|[^ -~]/g,
+      /(?:\u00ad|[-\u2010](?= ?\n))(?=\s*(\S))|[\ud800-\udbff][\udc00-\udfff]|[^ -~\n]/g,
       (character, afterHyphen: string | undefined, at: number) =>
         afterHyphen
           ? foldHyphen(text.charAt(at - 1), afterHyphen)
           : foldCharacter(character),
     )
+    .replaceAll('\n', ' ')
     .toLowerCase()
 
 /** Where ranges of `foldText(text)`, given in order, lie in `text`. */

@@ -17,7 +17,8 @@ import {
   handlePlace,
   quadsOf,
 } from '@/utils/selection.helpers'
-import { glyphBox, inkedIn, withLines } from '@/utils/text-lines.helpers'
+import { glyphBox, inkedIn } from '@/utils/text-boxes.helpers'
+import { withLines } from '@/utils/text-lines.helpers'
 
 const testPublic = testWith('the public test files', hasPublicFiles)
 

@@ -10,7 +10,8 @@ import { PRIORITY } from '@/constants/engine'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { centreOf, distanceTo } from '@/utils/nearness.helpers'
 import { edgeGlyph, glyphNear, glyphRange } from '@/utils/selection.helpers'
-import { glyphBox, withLines } from '@/utils/text-lines.helpers'
+import { glyphBox } from '@/utils/text-boxes.helpers'
+import { withLines } from '@/utils/text-lines.helpers'
 import { wordAt } from '@/utils/text-range.helpers'
 
 const UNMOVED = { x: 0, y: 0 }

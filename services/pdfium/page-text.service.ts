@@ -1,73 +1,200 @@
-import type { PageGlyphs } from '@/@types/page-text'
+import type { Rect } from '@/@types/geometry'
+import type { PageGlyphs, TextDraft } from '@/@types/page-text'
 import type { Matrix } from '@/@types/pdfium'
+import {
+  createLigatureReader,
+  type LigatureReader,
+} from '@/services/pdfium/ligature-names.service'
+import type { LoadedPage } from '@/services/pdfium/page-pool.service'
+import type { RawObjects } from '@/services/pdfium/raw-objects.service'
 import {
   type Pointer,
   readFloats,
+  readString,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
+import { softAmong } from '@/services/pdfium/soft-hyphens.service'
 import { transformBox } from '@/utils/page-transform.helpers'
+import { attachAccents } from '@/utils/text-accents.helpers'
+import { turnLigaturesBack } from '@/utils/text-ligatures.helpers'
+import { closeLetterSpacing } from '@/utils/text-spacing.helpers'
 
-type BareExports = Runtime['pdfium'] & {
-  _FPDFText_GetUnicode: Runtime['FPDFText_GetUnicode']
+export interface PageTextReader {
+  text: (loaded: LoadedPage, page: number) => string
+  glyphs: (loaded: LoadedPage, page: number, transform: Matrix) => PageGlyphs
 }
 
-const LINE_END_HYPHEN = 0x02
+type BareExports = Runtime['pdfium']['wasmExports'] &
+  Record<
+    'FPDFText_GetUnicode' | 'FPDFText_HasUnicodeMapError',
+    (textPage: Pointer, index: number) => number
+  >
+
+/** What PDFium puts for a hyphen at a line's end. */
+const HYPHEN = 0x02
 const CARRIAGE_RETURN = 0x0d
+const LAST_BYTE = 0xff
+const LAST_UNIT = 0xffff
 const LAST_CODE_POINT = 0x10ffff
-const NO_BOX = [0, 0, 0, 0]
-
-const characterOf = (code: number): string => {
-  if (code === LINE_END_HYPHEN) return '\u00ad'
-  if (code === CARRIAGE_RETURN) return ''
-  return code > 0 && code <= LAST_CODE_POINT
-    ? String.fromCodePoint(code)
-    : '\ufffd'
-}
+const UNKNOWN = 0xfffd
+const MOST_ARGUMENTS = 8192
+const UNMOVED: Matrix = [1, 0, 0, 1, 0, 0]
+const NO_BOX: Rect = { x: 0, y: 0, width: 0, height: 0 }
 
 /** Goes by index, since `FPDFText_GetText` leaves characters out and so shifts the boxes. */
-const readCharacters = (
+const readDraft = (
   runtime: Runtime,
-  page: Pointer,
-  visit?: (textPage: Pointer, index: number, units: number) => void,
-): string => {
-  const textPage = runtime.FPDFText_LoadPage(page)
-  const count = runtime.FPDFText_CountChars(textPage)
-  // The bare export, since the wrapper costs many times what the call does.
-  const codeAt = (runtime.pdfium as BareExports)._FPDFText_GetUnicode
-  let text = ''
-  for (let index = 0; index < count; index++) {
-    const character = characterOf(codeAt(textPage, index))
-    text += character
-    visit?.(textPage, index, character.length)
+  textPage: Pointer,
+  ligatureOf: LigatureReader,
+): TextDraft => {
+  // The bare exports, since a wrapper costs many times what these calls do.
+  const {
+    FPDFText_GetUnicode: codeAt,
+    FPDFText_HasUnicodeMapError: lacksUnicode,
+  } = runtime.pdfium.wasmExports as BareExports
+  const fontNames = new Map<Pointer, string>()
+  const fontAt = (index: number): string => {
+    const object = runtime.FPDFText_GetTextObject(textPage, index)
+    const font = runtime.FPDFTextObj_GetFont(object)
+    const name =
+      fontNames.get(font) ??
+      readString(runtime, 'utf8', (into, size) =>
+        runtime.FPDFFont_GetBaseFontName(font, into, size),
+      )
+    fontNames.set(font, name)
+    return name
   }
-  runtime.FPDFText_ClosePage(textPage)
-  return text
+
+  const edits = new Map<number, string>()
+  const codes = new Uint16Array(runtime.FPDFText_CountChars(textPage))
+  for (let index = 0; index < codes.length; index++) {
+    const code = codeAt(textPage, index)
+    const ligature =
+      code <= LAST_BYTE &&
+      (code === 0 || lacksUnicode(textPage, index) === 1) &&
+      ligatureOf(fontAt(index), code)
+    codes[index] = code > 0 && code <= LAST_UNIT ? code : UNKNOWN
+    if (ligature) {
+      edits.set(index, ligature)
+      codes[index] = ligature.charCodeAt(0)
+    } else if (code === CARRIAGE_RETURN) edits.set(index, '')
+    else if (code > LAST_UNIT && code <= LAST_CODE_POINT)
+      edits.set(index, String.fromCodePoint(code))
+    else if (
+      code === HYPHEN &&
+      runtime.FPDFText_IsHyphen(textPage, index) === 1
+    )
+      edits.set(index, '-\n')
+  }
+  let units = ''
+  for (let at = 0; at < codes.length; at += MOST_ARGUMENTS)
+    units += Reflect.apply(
+      String.fromCharCode,
+      null,
+      codes.subarray(at, at + MOST_ARGUMENTS),
+    )
+
+  /** Two doubles, whose halves are only ever compared. */
+  const originAt = (index: number): string =>
+    readFloats(runtime, 4, (into) =>
+      runtime.FPDFText_GetCharOrigin(textPage, index, into, into + 8),
+    ).join()
+  return {
+    units,
+    edits,
+    isOneGlyph: (one, other) => originAt(one) === originAt(other),
+    boxAt: (index) =>
+      runtime.FPDFText_IsGenerated(textPage, index) === 1
+        ? null
+        : transformBox(
+            UNMOVED,
+            readFloats(runtime, 4, (into) =>
+              runtime.FPDFText_GetLooseCharBox(textPage, index, into),
+            ),
+          ),
+  }
 }
 
-export const extractText = (runtime: Runtime, page: Pointer): string =>
-  readCharacters(runtime, page)
+/** Some fonts call every hyphen soft. One that is printed inside a line gives them away. */
+const hardenPrintedHyphens = ({ units, edits, boxAt }: TextDraft): boolean => {
+  const printed = [...units.matchAll(/\u00ad(?=[^\s])/g)].filter(
+    ({ index }) => {
+      const { width, height } = boxAt(index) ?? NO_BOX
+      return width * height > 0
+    },
+  )
+  for (const { index } of printed) edits.set(index, '-')
+  return printed.length > 0
+}
 
-export const extractGlyphs = (
-  runtime: Runtime,
-  page: Pointer,
-  transform: Matrix,
-): PageGlyphs => {
-  const boxOf = (textPage: Pointer, index: number): number[] => {
-    if (runtime.FPDFText_IsGenerated(textPage, index) === 1) return NO_BOX
-    const { x, y, width, height } = transformBox(
-      transform,
-      readFloats(runtime, 4, (into) =>
-        runtime.FPDFText_GetLooseCharBox(textPage, index, into),
-      ),
-    )
+const textOf = ({ units, edits }: TextDraft): string => {
+  let text = ''
+  let reached = 0
+  for (const index of Uint32Array.from(edits.keys()).sort()) {
+    text += units.slice(reached, index) + edits.get(index)
+    reached = index + 1
+  }
+  return text + units.slice(reached)
+}
+
+const boxesOf = (draft: TextDraft, transform: Matrix): number[] => {
+  const boxes: number[] = []
+  for (let index = 0; index < draft.units.length; index++) {
+    const box = draft.boxAt(index)
+    const { x, y, width, height } = box
+      ? transformBox(transform, [
+          box.x,
+          box.y,
+          box.x + box.width,
+          box.y + box.height,
+        ])
+      : NO_BOX
     // Short numbers keep the JSON that crosses from a phone's WebView small.
-    return [x, y, width, height].map((side) => Math.round(side * 100) / 100)
+    const sides = [x, y, width, height].map(
+      (side) => Math.round(side * 100) / 100,
+    )
+    for (const unit of (draft.edits.get(index) ?? draft.units[index]).split(''))
+      boxes.push(...(unit === '\n' ? [0, 0, 0, 0] : sides))
+  }
+  return boxes
+}
+
+/** Gives a page's words as they are read, where PDFium gives the glyphs as they are set. */
+export const createPageTextReader = (
+  runtime: Runtime,
+  objects: RawObjects | null,
+): PageTextReader => {
+  const ligaturesOn = createLigatureReader(runtime, objects)
+
+  const read = <Result>(
+    loaded: LoadedPage,
+    page: number,
+    finish: (draft: TextDraft, findSoftHyphens: () => number[]) => Result,
+  ): Result => {
+    const textPage = runtime.FPDFText_LoadPage(loaded.pointer)
+    const draft = readDraft(runtime, textPage, ligaturesOn(loaded, page))
+    turnLigaturesBack(draft)
+    attachAccents(draft)
+    closeLetterSpacing(draft)
+    const areAllSoft = hardenPrintedHyphens(draft)
+    const result = finish(draft, () => {
+      const hyphens = [...draft.edits].flatMap(([index, text]) =>
+        text === '-\n' && !areAllSoft ? index : [],
+      )
+      return softAmong(runtime, loaded.pointer, textPage, hyphens)
+    })
+    runtime.FPDFText_ClosePage(textPage)
+    return result
   }
 
-  const boxes: number[] = []
-  const text = readCharacters(runtime, page, (textPage, index, units) => {
-    for (let unit = 0; unit < units; unit++)
-      boxes.push(...boxOf(textPage, index))
-  })
-  return { text, boxes }
+  return {
+    // A search treats both kinds of hyphen alike, and is spared telling them apart.
+    text: (loaded, page) => read(loaded, page, textOf),
+    glyphs: (loaded, page, transform) =>
+      read(loaded, page, (draft, findSoftHyphens) => {
+        for (const index of findSoftHyphens())
+          draft.edits.set(index, '\u00ad\n')
+        return { text: textOf(draft), boxes: boxesOf(draft, transform) }
+      }),
+  }
 }
