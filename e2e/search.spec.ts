@@ -139,3 +139,16 @@ test('search says why it has no count: a short query, a failing engine, no text'
     page.getByText('This document has no searchable text'),
   ).toBeVisible()
 })
+
+test('a count that misses damaged pages says so, each time', async ({
+  page,
+}) => {
+  await importAndOpen(page, await longDocument('bad-page'))
+  await page.getByTestId('reader-search').tap()
+  for (const query of ['the', 'no such words']) {
+    await searchFor(page, query)
+    await expect(page.getByTestId('search-incomplete')).toHaveText(
+      'Count incomplete. Damaged pages: 1',
+    )
+  }
+})

@@ -18,7 +18,9 @@ export const SearchStatus = ({
   search: SearchControl
 }): ReactElement => {
   const { t } = useTranslation()
-  const { phase, number, total, percentRead } = useStore(search.state)
+  const { phase, number, total, percentRead, damagedPages } = useStore(
+    search.state,
+  )
 
   if (phase === 'failed') {
     return (
@@ -53,6 +55,15 @@ export const SearchStatus = ({
                 : t('search.total', { total })}
             </Label>
           </View>
+        )}
+        {damagedPages > 0 && (
+          <Label
+            testID='search-incomplete'
+            kind='caption'
+            tone='danger'
+            numberOfLines={2}>
+            {t('search.incomplete', { pages: damagedPages })}
+          </Label>
         )}
         {phase !== 'done' && (
           <Label kind='caption' tone='muted' numberOfLines={2}>

@@ -25,6 +25,8 @@ export interface SearchState {
   counts: Int32Array
   total: number
   percentRead: number
+  /** Known at the end. Any such page makes the total incomplete. */
+  damagedPages: number
   current: SearchHit | null
   /** The current hit's number, from 1. */
   number: number
@@ -46,6 +48,7 @@ const IDLE: SearchState = {
   counts: new Int32Array(0),
   total: 0,
   percentRead: 0,
+  damagedPages: 0,
   current: null,
   number: 0,
 }
@@ -98,7 +101,7 @@ export const createSearchControl = (
     const { signal } = (run = new AbortController())
     const counts = new Int32Array(document.pageCount).fill(UNREAD)
     const fromPage = viewport.sight.getState().currentPage
-    const tally = { total: 0, percentRead: 0 }
+    const tally = { total: 0, percentRead: 0, damagedPages: 0 }
     let pagesRead = 0
     let reportedAt = 0
     wanted = { from: { page: fromPage, onPage: -1 }, direction: 1 }
@@ -127,7 +130,11 @@ export const createSearchControl = (
       },
     })
     if (signal.aborted) return
-    if (outcome.ok) return report(outcome.value.hasText ? 'done' : 'noText')
+    if (outcome.ok) {
+      const { hasText, damagedPages } = outcome.value
+      tally.damagedPages = damagedPages
+      return report(hasText || damagedPages > 0 ? 'done' : 'noText')
+    }
     run = undefined
     state.setState({ ...IDLE, phase: 'failed', pattern })
   }

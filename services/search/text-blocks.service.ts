@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache'
 
-import type { CallProblem, Urgency } from '@/@types/engine'
+import type { CallProblem, PageText, Urgency } from '@/@types/engine'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { documentCache } from '@/services/cache/document-cache.service'
@@ -13,16 +13,18 @@ export const PAGES_IN_A_BLOCK = 64
 const PAGES_ON_A_SHELF = 1024
 const CHARACTERS_IN_MEMORY = 8_000_000
 /** Raise it with any change to extraction or folding, so that stored text is made again. */
-const TEXT_VERSION = 1
+const TEXT_VERSION = 2
+/** Starts the stored line of a damaged page. Folded text has no control characters. */
+const DAMAGED = '\u0001'
 
-type Texts = Outcome<string[], CallProblem>
+type Texts = Outcome<PageText[], CallProblem>
 
 const memoryOf = perOwner(() => ({
   join: createSharedWork<Texts>(),
-  blocks: new LRUCache<number, string[]>({
+  blocks: new LRUCache<number, PageText[]>({
     maxSize: CHARACTERS_IN_MEMORY,
     sizeCalculation: (texts) =>
-      texts.reduce((sum, text) => sum + text.length, texts.length),
+      texts.reduce((sum, { text }) => sum + text.length, texts.length),
   }),
 }))
 
@@ -40,7 +42,7 @@ const extract = async (
     objectNumbers.push(located.value.objectNumber)
   }
 
-  const texts: string[] = []
+  const texts: PageText[] = []
   while (texts.length < count) {
     const rest = {
       page: first + texts.length,
@@ -51,6 +53,14 @@ const extract = async (
     texts.push(...read.value)
   }
   return succeed(texts)
+}
+
+const toLine = ({ text, isDamaged }: PageText): string =>
+  `${isDamaged ? DAMAGED : ''}${text}\n`
+
+const fromLine = (line: string): PageText => {
+  const isDamaged = line.startsWith(DAMAGED)
+  return { text: isDamaged ? line.slice(1) : line, isDamaged }
 }
 
 /** A stored block has a line for each page. */
@@ -67,11 +77,11 @@ const restoreOrExtract = async (
     name: String(first),
   }
   const stored = (await documentCache.readText(entry))?.split('\n').slice(0, -1)
-  if (stored?.length === count) return succeed(stored)
+  if (stored?.length === count) return succeed(stored.map(fromLine))
 
   const texts = await extract(document, first, count, urgency)
   if (texts.ok && file.password === undefined)
-    void documentCache.writeText(entry, `${texts.value.join('\n')}\n`)
+    void documentCache.writeText(entry, texts.value.map(toLine).join(''))
   return texts
 }
 

@@ -76,7 +76,10 @@ test('a later opening extracts nothing, unless the stored text is damaged', asyn
     return found
   }
   const first = await searchAfresh()
-  expect(first.outcome).toEqual({ ok: true, value: { hasText: true } })
+  expect(first.outcome).toEqual({
+    ok: true,
+    value: { hasText: true, damagedPages: 1 },
+  })
   expect(first.counts.filter(Boolean)).toHaveLength(39)
   const [{ path }] = await storedTexts()
   extractions()
