@@ -34,10 +34,13 @@ export interface Mark {
   pageIndex: number
   kind: MarkKind
   quads: Quad[]
+  /** Orders a page's marks. The quads say what is marked, since a later release may count otherwise. */
   textStart: number
   textEnd: number
   /** Null in a protected document, whose text is never stored. */
   quotedText: string | null
+  /** False until an export has checked the quote against the document. */
+  isQuoteFinal: boolean
   noteText: string | null
   colorHex: string
   createdAt: number

@@ -251,3 +251,35 @@ test("a protected document's quote is exported, but never stored", async ({
   })
   expect(stored).toEqual(['Placeholder words'])
 })
+
+test('a drag keeps to its column, and its words take a highlight and an underline', async ({
+  page,
+}) => {
+  const path = '../shared/pdfs/faults/columns.pdf'
+  test.skip(!existsSync(path), 'Needs the public test files')
+  await importAndOpen(page, { name: 'Columns.pdf', buffer: readFileSync(path) })
+  const box = await page.getByTestId('page-1').boundingBox()
+  const at = (x, y) => ({
+    x: box.x + (x * box.width) / 612,
+    y: box.y + ((792 - y) * box.width) / 612,
+  })
+  for (const kind of ['Highlight', 'Underline']) {
+    await select(page, at(70, 704), at(155, 656))
+    await button(page, kind).tap()
+    await expect(page.getByTestId(`mark-${kind.toLowerCase()}`)).toHaveCount(4)
+  }
+  await expect(page.getByTestId('mark-highlight')).toHaveCount(4)
+  for (const note of ['- one\n- two', 'https://example.org/~ann']) {
+    await tap(page, at(100, 688))
+    await expect(page.getByTestId('note-input')).toHaveValue('')
+    await saveNote(page, note)
+  }
+
+  await previewNotes(page)
+  const { buffer } = await downloadFrom(page, 'Share notes')
+  expect(buffer.toString().trim().split('\n\n').slice(2)).toEqual([
+    '> North valve opens first and feeds the upper tank until the float has risen to the painted line',
+    '- one\n- two',
+    'https://example.org/~ann',
+  ])
+})

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
 
 import type { MarkKind, TextSelection } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
@@ -57,6 +57,7 @@ export const useMarkupLayer = ({
     [documentId, selector],
   )
 
+  const lastTapped = useRef<string>(undefined)
   const touchable = useMemo((): PaneLayer => {
     const { rig } = control
     const mark = async (
@@ -78,9 +79,16 @@ export const useMarkupLayer = ({
         selector.clear()
         if (hadSelection || !selecting) return hadSelection
         const reach = TAP_REACH / control.scene().position.zoom
-        const tapped = markAt(marksOn(documentId, at.page), at, reach)
-        if (tapped) void reopenMark(document, tapped)
-        return tapped !== undefined
+        const tapped = markAt(
+          marksOn(documentId, at.page),
+          at,
+          reach,
+          lastTapped.current,
+        )
+        if (!tapped) return false
+        lastTapped.current = tapped.id
+        void reopenMark(document, tapped)
+        return true
       },
     }
   }, [control, document, documentId, selecting, selector])

@@ -11,6 +11,9 @@ import { pageBox } from '@/utils/scene.helpers'
 const UNDERLINE = 0.09
 const BADGE = 0.6
 
+/** In page points. */
+const SAME_PLACE = 0.5
+
 /** Pixels that the menu keeps from the view's edge, the handles and the page slider. */
 const MENU_MARGIN = 6
 const HANDLE_ROOM = 26
@@ -49,11 +52,23 @@ export const badgeOf = (quad: Quad): Rect => {
   }
 }
 
-/** The nearest mark within reach. Of two that overlap it is the shorter, so both can be tapped. */
+export const coverTheSame = (one: Quad[], other: Quad[]): boolean =>
+  one.length === other.length &&
+  one.every((quad, at) =>
+    (['x', 'y', 'width', 'height'] as const).every(
+      (side) => Math.abs(quad[side] - other[at][side]) < SAME_PLACE,
+    ),
+  )
+
+/**
+ * The nearest mark within reach. So that all can be tapped, it is the shorter of
+ * two that overlap, and marks on the same words take turns after `lastId`.
+ */
 export const markAt = (
   marks: Mark[],
   point: Point,
   reach: number,
+  lastId?: string,
 ): Mark | undefined => {
   const distanceOf = ({ quads }: Mark): number =>
     Math.min(...quads.map((quad) => distanceTo(quad, point)))
@@ -61,7 +76,12 @@ export const markAt = (
   const near = marks
     .filter((mark) => distanceOf(mark) <= reach)
     .sort((one, other) => lengthOf(one) - lengthOf(other))
-  return leastBy(near, distanceOf)
+  if (near.length === 0) return undefined
+  const { quads } = leastBy(near, distanceOf)
+  const twins = near
+    .filter((mark) => coverTheSame(mark.quads, quads))
+    .sort((one, other) => one.createdAt - other.createdAt)
+  return twins[(twins.findIndex(({ id }) => id === lastId) + 1) % twins.length]
 }
 
 /** A box of a page in the view's pixels, or null while none of it shows. */

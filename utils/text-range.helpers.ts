@@ -7,14 +7,14 @@ const HAN =
   '[\\u2f00-\\u2fdf\\u3005\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}]'
 const HIRAGANA = '[\\u3041-\\u309f]'
 const KATAKANA = '[\\u30a1-\\u30fa\\u30fc-\\u30ff\\uff66-\\uff9f]'
-const UNSPACED = `(?:${HAN}|[\\u3000-\\u30ff\\uff00-\\uff0f\\uff1a-\\uff1f\\uff61-\\uff9f])`
+export const UNSPACED = `(?:${HAN}|[\\u3000-\\u30ff\\uff00-\\uff0f\\uff1a-\\uff1f\\uff61-\\uff9f])`
 const LETTERS = `(?:(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}_])+`
 const CHARACTER = '\\S\\p{M}*'
 
 // Hermes has no Intl.Segmenter. Japanese words mostly end where the script
 // changes; a long run of Han is a Chinese clause, which goes by characters.
 const WORD = [
-  `${LETTERS}(?:(?:['’\\u00ad]|(?<=\\d)[.,](?=\\d))${LETTERS})*`,
+  `${LETTERS}(?:(?:['’\\u00ad]|[-\\u2010\\u00ad]\\n|(?<=\\d)[.,](?=\\d))${LETTERS})*`,
   `(?<!${HAN})${HAN}{2,4}(?!${HAN})`,
   `${HIRAGANA}+`,
   `${KATAKANA}+`,
@@ -43,17 +43,3 @@ export const wordAt = matchAround(WORD)
 
 /** A whole character, with its accents and both halves of a surrogate pair. */
 export const characterAt = matchAround(CHARACTER)
-
-/** Running text: lines joined, broken words mended, ligatures spelled out. */
-export const quoteOf = (text: string, { start, end }: TextRange): string =>
-  text
-    .slice(start, end)
-    .replace(/\u00ad\s*(.?)/g, (_, next: string) =>
-      next === next.toUpperCase() ? `-${next}` : next,
-    )
-    .replace(new RegExp(`(?<=${UNSPACED})\\n(?=${UNSPACED})`, 'gu'), '')
-    .replace(/[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g, (form) =>
-      form.normalize('NFKC'),
-    )
-    .replace(/[\s\u0000-\u001f]+/g, ' ')
-    .trim()

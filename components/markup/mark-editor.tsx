@@ -9,12 +9,8 @@ import { Label } from '@/components/ui/label'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { TextField } from '@/components/ui/text-field'
 import { LONGEST_NOTE } from '@/constants/markup'
-import {
-  closeMark,
-  deleteMark,
-  saveMark,
-  useOpenMark,
-} from '@/controllers/stores/marks.store'
+import { closeMark, useOpenMark } from '@/controllers/stores/marks.store'
+import { deleteMark, saveMark } from '@/services/markup/marks.service'
 
 type Question = 'discard' | 'delete'
 

@@ -2,8 +2,9 @@ import { memo, type ReactElement, useEffect, useState } from 'react'
 import { View, type ViewStyle } from 'react-native'
 
 import type { Mark, MarkKind, Quad } from '@/@types/markup'
-import { holdMarks, useMarksOn } from '@/controllers/stores/marks.store'
+import { useMarksOn } from '@/controllers/stores/marks.store'
 import { i18next } from '@/i18n'
+import { holdMarks } from '@/services/markup/marks.service'
 import { tellProblem } from '@/services/notice.service'
 import { badgeOf, placedAt, underlineOf } from '@/utils/mark.helpers'
 

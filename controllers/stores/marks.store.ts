@@ -1,11 +1,6 @@
 import { create } from 'zustand'
 
 import type { Mark, OpenMark } from '@/@types/markup'
-import {
-  eraseMark,
-  readPageMarks,
-  writeMark,
-} from '@/services/markup/marks.service'
 
 const NONE: Mark[] = []
 
@@ -22,20 +17,21 @@ export const marksOn = (documentId: string, page: number): Mark[] =>
 export const useMarksOn = (documentId: string, page: number): Mark[] =>
   useShownMarks(() => marksOn(documentId, page))
 
-const show = (key: string, marks: Mark[]): void => {
+/** Does nothing for a page that no pane shows. */
+export const showMarks = (
+  documentId: string,
+  page: number,
+  marks: Mark[],
+): void => {
+  const key = keyOf(documentId, page)
   if (holders.has(key))
     useShownMarks.setState({ [key]: marks.length > 0 ? marks : NONE })
 }
 
-/** Loads a page's marks and keeps them current. Returns the way to stop. */
-export const holdMarks = (
-  documentId: string,
-  page: number,
-  onFailed: () => void,
-): (() => void) => {
+/** Keeps a page's marks in memory. Returns the way to stop. */
+export const keepMarks = (documentId: string, page: number): (() => void) => {
   const key = keyOf(documentId, page)
   holders.set(key, (holders.get(key) ?? 0) + 1)
-  readPageMarks(documentId, page).then((marks) => show(key, marks), onFailed)
   return () => {
     const left = (holders.get(key) ?? 1) - 1
     if (left > 0) return void holders.set(key, left)
@@ -43,30 +39,6 @@ export const holdMarks = (
     useShownMarks.setState(({ [key]: _, ...others }) => others, true)
   }
 }
-
-/** Pages show a change only once it is stored. */
-const showOnceStored = (
-  change: Promise<void>,
-  { id, documentId, pageIndex }: Mark,
-  replacement: Mark[],
-): Promise<boolean> =>
-  change.then(
-    () => {
-      const others = marksOn(documentId, pageIndex).filter(
-        (other) => other.id !== id,
-      )
-      show(keyOf(documentId, pageIndex), [...others, ...replacement])
-      return true
-    },
-    () => false,
-  )
-
-/** Resolves to whether it was stored. So does `deleteMark`. */
-export const saveMark = (mark: Mark): Promise<boolean> =>
-  showOnceStored(writeMark(mark), mark, [mark])
-
-export const deleteMark = (mark: Mark): Promise<boolean> =>
-  showOnceStored(eraseMark(mark), mark, [])
 
 /** Kept outside the panes, since turning a tablet can close one in mid-sentence. */
 export const useOpenMark = create<{ open: OpenMark | null }>(() => ({

@@ -2,47 +2,45 @@ import type { Urgency } from '@/@types/engine'
 import type { Mark, QuotedNote } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
-import { readGlyphs } from '@/services/documents/page-glyphs.service'
-import { select } from '@/services/storage/database.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { withLines } from '@/utils/text-lines.helpers'
-import { quoteOf } from '@/utils/text-range.helpers'
+import {
+  readDocumentMarks,
+  writeFinalQuotes,
+} from '@/services/markup/marks.service'
+import { mendQuotes } from '@/services/markup/quotes.service'
+import { succeed } from '@/utils/outcome.helpers'
 
-type NoteRow = Pick<
-  Mark,
-  'pageIndex' | 'textStart' | 'textEnd' | 'quotedText' | 'noteText'
->
+const byPlace = (one: Mark, other: Mark): number =>
+  one.pageIndex - other.pageIndex ||
+  one.textStart - other.textStart ||
+  one.textEnd - other.textEnd
 
-type Notes = Outcome<QuotedNote[], 'unreadable'>
-
-/** Takes each quote that is not stored from the open document. */
-export const withQuotes = async (
-  document: OpenDocument,
-  rows: NoteRow[],
-  urgency: Urgency,
-): Promise<Notes> => {
+/** Words that are both highlighted and underlined are quoted once, with the notes of both. */
+const notesOf = (marks: Mark[]): QuotedNote[] => {
   const notes: QuotedNote[] = []
-  let read = { page: -1, text: '' }
-  for (const row of rows) {
-    const { pageIndex: page, textStart: start, textEnd: end } = row
-    if (row.quotedText === null && read.page !== page) {
-      const glyphs = await readGlyphs(document, page, urgency)
-      if (!glyphs.ok) return refuse('unreadable')
-      read = { page, text: withLines(glyphs.value).text }
-    }
-    const quote = row.quotedText ?? quoteOf(read.text, { start, end })
-    notes.push({ page, quote, note: row.noteText })
-  }
-  return succeed(notes)
+  marks.forEach((mark, place) => {
+    const quote = mark.quotedText ?? ''
+    const last = notes.at(-1)
+    if (last?.quote === quote && byPlace(marks[place - 1], mark) === 0)
+      last.note =
+        [last.note, mark.noteText].filter(Boolean).join('\n\n') || null
+    else notes.push({ page: mark.pageIndex, quote, note: mark.noteText })
+  })
+  return notes
 }
 
 /** All of a document's marks, in reading order. */
-export const readNotes = (
+export const readNotes = async (
   document: OpenDocument,
   urgency: Urgency,
-): Promise<Notes> =>
-  select<NoteRow>(
-    `SELECT pageIndex, textStart, textEnd, quotedText, noteText FROM markups
-     WHERE documentId = ? ORDER BY pageIndex, textStart, createdAt`,
-    document.record.id,
-  ).then((rows) => withQuotes(document, rows, urgency))
+): Promise<Outcome<QuotedNote[], 'unreadable'>> => {
+  const stored = await readDocumentMarks(document.record.id)
+  const mended = await mendQuotes(document, stored, urgency)
+  if (!mended.ok) return mended
+  const settled = mended.value.filter(
+    (mark, place) => mark.isQuoteFinal && !stored[place].isQuoteFinal,
+  )
+  // A protected document's text is never stored. After a failed save, the next export mends again.
+  if (document.password === undefined)
+    await writeFinalQuotes(settled).catch(() => {})
+  return succeed(notesOf(mended.value.sort(byPlace)))
+}
