@@ -21,6 +21,12 @@ export interface Thumbnail {
   isDamaged: boolean
 }
 
+/** A damaged page may still have some of its text. */
+export interface PageText {
+  text: string
+  isDamaged: boolean
+}
+
 /** A drawing without its white margins, and where in the drawing it lies. */
 export interface InkBitmap extends Point {
   bitmap: ImageBitmap
@@ -54,7 +60,7 @@ export interface EngineCalls {
    * The folded text of `page` and the pages after it, as many as fit in a short
    * turn and at least one. A bad page has none.
    */
-  texts: (run: { page: number; objectNumbers: number[] }) => string[]
+  texts: (run: { page: number; objectNumbers: number[] }) => PageText[]
   bitmap: (request: DrawRequest) => InkBitmap | null
   /** An `InkBitmap` as a file: x and y in 32 bits each, then a PNG. */
   encode: (request: DrawRequest) => Uint8Array | null

@@ -6,6 +6,7 @@ import type {
   DocumentCallName,
   InkBitmap,
   Jpeg,
+  PageText,
 } from '@/@types/engine'
 import type { Rect } from '@/@types/geometry'
 import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
@@ -86,10 +87,12 @@ const HANDLERS: CallHandlers = {
   title: (document) => document.title(),
   texts: (document, { page, objectNumbers }) => {
     const endsAt = performance.now() + TEXT_TURN_MS
-    const texts: string[] = []
+    const texts: PageText[] = []
     for (const objectNumber of objectNumbers) {
-      const read = document.text({ page: page + texts.length, objectNumber })
-      texts.push(read.ok ? foldText(read.value) : '')
+      const address = { page: page + texts.length, objectNumber }
+      const read = document.text(address)
+      const text = read.ok ? foldText(read.value) : ''
+      texts.push({ text, isDamaged: document.isDamaged(address) })
       if (performance.now() > endsAt) break
     }
     return texts

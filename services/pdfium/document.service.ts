@@ -22,7 +22,7 @@ import {
   createPagePool,
   type LoadedPage,
 } from '@/services/pdfium/page-pool.service'
-import { extractGlyphs, extractText } from '@/services/pdfium/page-text.service'
+import { createPageTextReader } from '@/services/pdfium/page-text.service'
 import { openRawObjects } from '@/services/pdfium/raw-objects.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'
 import { watchZeros } from '@/services/pdfium/zero-watch.service'
@@ -48,6 +48,7 @@ export const openDocument = (
 
   const { tree } = opened.value
   const geometry = createPageGeometry(runtime, objects)
+  const pageText = createPageTextReader(runtime, objects)
   const openAgain = (shape: 'slots' | 'flat'): Handle => {
     const again = openHandle(runtime, watched, objects, password, shape)
     if (!again.ok) throw new Error('PDFium could not open the file again')
@@ -95,12 +96,12 @@ export const openDocument = (
       withPage(address, (loaded) => geometry.transformOf(loaded, address.page)),
     draw: (request) => withPage(request, (loaded) => paint(loaded, request)),
     text: (address) =>
-      withPage(address, ({ pointer }) => extractText(runtime, pointer)),
+      withPage(address, (loaded) => pageText.text(loaded, address.page)),
     glyphs: (address) =>
       withPage(address, (loaded) =>
-        extractGlyphs(
-          runtime,
-          loaded.pointer,
+        pageText.glyphs(
+          loaded,
+          address.page,
           geometry.transformOf(loaded, address.page),
         ),
       ),
