@@ -22,9 +22,28 @@ const LANDMARKS = new RegExp(
 /** A linearized file has an ending for its first page, which points nowhere. */
 const FIRST_PAGE_ENDING = /startxref\s+0+\s[\s\0%EOF\d]*$/
 
+/** A tool may trim a linearized file's metadata and leave its stated length. */
+const LENGTH_SLACK = 1024
+
+const isSectionFinished = ([last, before = '']: string[]): boolean => {
+  const isInObject = /\sobj$/.test(before)
+  return last.startsWith('startxref') || (BARE_ENDING.test(last) && !isInObject)
+}
+
+/** A linearized file states its length, which holds while its ending points at its start. */
+const isShorterThanStated = (
+  head: string,
+  [last, before = '']: string[],
+  size: number,
+): boolean => {
+  const stated = Number(/\/Linearized\b[^>]*\/L\s+(\d+)/.exec(head)?.[1] ?? 0)
+  const offset = Number(/startxref\s+(\d+)/.exec(last + before)?.[1] ?? 0)
+  return offset < head.length && stated > size + LENGTH_SLACK
+}
+
 /**
- * Whether a PDF's last section is finished. PDFium cannot tell: it opens the
- * start of a linearized file, and falls back on the version before a cut update.
+ * Whether a PDF has all of its bytes, going by its two ends. PDFium cannot tell: it
+ * opens the start of a linearized file, and falls back on the version before a cut update.
  */
 export const isWholePdf = async (
   readAt: ReadAt,
@@ -33,17 +52,17 @@ export const isWholePdf = async (
   const readText = async (offset: number, length: number): Promise<string> =>
     strFromU8(await readAt(offset, length), true)
 
+  const head = await readText(0, 2 * PDF_HEADER_SPAN)
   for (const span of TAIL_SPANS) {
     const tail = await readText(Math.max(0, size - span), span)
-    const [last, before = ''] = tail.match(LANDMARKS)?.reverse() ?? []
-    if (last === undefined && span < size) continue
-    if (last === undefined) return false
-    if (FIRST_PAGE_ENDING.test(tail))
-      return !(await readText(0, 2 * PDF_HEADER_SPAN)).includes('/Linearized')
-    const isInObject = /\sobj$/.test(before)
-    return (
-      last.startsWith('startxref') || (BARE_ENDING.test(last) && !isInObject)
-    )
+    const landmarks = tail.match(LANDMARKS)?.reverse()
+    if (landmarks)
+      return (
+        isSectionFinished(landmarks) &&
+        !isShorterThanStated(head, landmarks, size) &&
+        !(head.includes('/Linearized') && FIRST_PAGE_ENDING.test(tail))
+      )
+    if (span >= size) break
   }
   return false
 }

@@ -100,6 +100,14 @@ test('a careless ending passes', async () => {
     )
 })
 
+test('a linearized file is held to its length, unless it has been rewritten', async () => {
+  const pdf = rewrittenByQpdf(smallDocument({ pageCount: 40 }), '--linearize')
+  const half = pdf.subarray(0, pdf.indexOf('endobj\n', pdf.length >> 1) + 7)
+  expect(await isWhole(join(half, '%%EOF\n'))).toBe(false)
+  expect(await isWhole(join(half, pdf.subarray(-900)))).toBe(false)
+  expect(await isWhole(join(half, updateWith('null')))).toBe(true)
+})
+
 test('a file cut after an attached PDF is incomplete', async () => {
   expect(
     await isWhole(join('%PDF-1.7\n1 0 obj<<>>stream\n', PLAIN, '\nendstream')),
