@@ -7,6 +7,7 @@ import type {
   WaitingFile,
 } from '@/@types/sync'
 import { discardLooseFile } from '@/services/library/loose-files.service'
+import { saveIndex } from '@/services/storage/index-backup.service'
 import { isEngineUp } from '@/services/sync/file-checks.service'
 import { placeFile } from '@/services/sync/place-file.service'
 import {
@@ -42,6 +43,7 @@ const admit = async (
   const isNew = placed.value.fileUri === file.fileUri
   if (!isNew) await discardLooseFile(file.fileUri)
   // Last, so that a run that is cut short never passes for a finished one.
+  await saveIndex()
   await writeItem({
     id,
     serverId: server.id,

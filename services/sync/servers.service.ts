@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 
 import type { Outcome } from '@/@types/outcome'
 import type { ServerDraft, SyncProblem, SyncServer } from '@/@types/sync'
+import { saveIndex } from '@/services/storage/index-backup.service'
 import { passwordStore } from '@/services/sync/password-store.service'
 import { loadServers, stopSync } from '@/services/sync/sync.service'
 import {
@@ -74,6 +75,7 @@ export const saveServer = async (
     }
     if (before && before.localFolderId !== server.localFolderId)
       moveToTarget(before, server.localFolderId)
+    await saveIndex()
     await writeServer(server)
     if (before) await passwordStore.remove(before.passwordRef)
     await loadServers()
@@ -91,6 +93,7 @@ export const removeServer = async (
   try {
     await stopSync(id)
     releaseDocuments(server)
+    await saveIndex()
     await passwordStore.remove(passwordRef)
     await deleteServer(id)
     await loadServers()

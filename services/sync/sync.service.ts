@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import type { SyncProblem, SyncRun, SyncServer, SyncTally } from '@/@types/sync'
 import { showProgress, useSyncStore } from '@/controllers/stores/sync.store'
 import { fileStore } from '@/services/files/file-store.service'
+import { saveIndex } from '@/services/storage/index-backup.service'
 import { backgroundFetch } from '@/services/sync/background-fetch.service'
 import { noteDueTime } from '@/services/sync/due-time.service'
 import { admitWaitingFiles } from '@/services/sync/keep-file.service'
@@ -73,6 +74,8 @@ const runOnce = async (
   try {
     await writeRun(server, endedBy('interrupted'))
     await loadServers()
+    // It restores a lost index, without which every file would be fetched again.
+    await saveIndex()
     const password = (await passwordStore.read(server.passwordRef)) ?? ''
     problem = await syncFolder({
       server,

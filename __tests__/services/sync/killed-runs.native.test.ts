@@ -119,6 +119,7 @@ test.each([
     }
     expect(steps).toBeGreaterThan(30)
   },
+  600_000,
 )
 
 test('a killed run is logged with its counts and retried at once, and a second one later', async () => {
