@@ -13,6 +13,7 @@ import {
   test as base,
   waitForSharp,
 } from '@/e2e/support'
+import { makeCertificate } from '@/e2e/support/certificate'
 import { drawnStrokes } from '@/e2e/support/ink'
 import { addServer, fillServerForm, syncNow } from '@/e2e/support/sync'
 import { ACCOUNT, startWebDav, type WebDav } from '@/e2e/support/webdav-server'
@@ -115,6 +116,16 @@ test('a run that ends with the app is logged, is no last sync, and is retried', 
   await expect(page.getByTestId('sync-run').last()).toContainText(
     /The app closed during sync.*2 downloaded/,
   )
+})
+
+test('a self-signed certificate is named among the causes', async ({
+  page,
+}) => {
+  const secure = await startWebDav(makeCertificate())
+  await addServer(page, secure.url)
+  await syncNow(page, 'certificate may not be trusted')
+  secure.close()
+  expect(secure.requests).toEqual([])
 })
 
 test('the form checks, tests, edits and removes a server', async ({
