@@ -1,4 +1,4 @@
-import { rawPdf } from '@/__tests__/services/pdfium/support'
+import { createPdfWriter, ref } from '@/scripts/documents/pdf-writer'
 
 export const fontOf = (entries = '', name = 'Times-Roman') =>
   `<</Type/Font/Subtype/Type1/BaseFont/${name}${entries}>>`
@@ -28,14 +28,28 @@ export const unicodeMap = (texts) => {
 export const typeset = (
   pages,
   { font = fontOf(), objects = [], rotate = 0 } = {},
-) =>
-  rawPdf({
-    objects,
-    tree: `/MediaBox[0 0 612 792]/Rotate ${rotate}/Resources<</Font<</F${font}/C${fontOf('', 'Courier')}>>>>`,
-    pages: [pages].flat().map((operators) => ({
-      contents: `BT /F 12 Tf 16 TL 60 700 Td ${operators} ET`,
-    })),
+) => {
+  const parts = []
+  const pdf = createPdfWriter((bytes) => parts.push(bytes))
+  objects.forEach((body) => pdf.object(body))
+  const root = pdf.reserve()
+  const kids = [pages].flat().map((operators) => {
+    const contents = pdf.object(
+      streamOf(`BT /F 12 Tf 16 TL 60 700 Td ${operators} ET`),
+    )
+    return ref(
+      pdf.object(
+        `<</Type/Page/Parent ${ref(root)}/Contents ${ref(contents)}>>`,
+      ),
+    )
   })
+  pdf.object(
+    `<</Type/Pages/Count ${kids.length}/Kids[${kids.join(' ')}]/MediaBox[0 0 612 792]/Rotate ${rotate}/Resources<</Font<</F${font}/C${fontOf('', 'Courier')}>>>>>>`,
+    root,
+  )
+  pdf.finish(pdf.object(`<</Type/Catalog/Pages ${ref(root)}>>`))
+  return Buffer.concat(parts)
+}
 
 export const asLines = (...lines) =>
   lines.map((line) => `(${line}) '`).join(' ')
