@@ -85,7 +85,7 @@ test.each(withSpecs)("Android's codegen writes the specs of %s", (name) => {
   expect(fs.readdirSync(join(output, library, 'jni'))).toContain(`${library}.h`)
 })
 
-test("iOS's codegen registers the PDF view", () => {
+test("iOS's codegen registers the patch's single-page view", () => {
   const pods = join(output, 'ios')
   const generated = join(pods, 'build/generated')
   // CocoaPods leaves the list of libraries here for codegen.
@@ -100,7 +100,7 @@ test("iOS's codegen registers the PDF view", () => {
   ])
   const provider = 'ios/ReactCodegen/RCTThirdPartyComponentsProvider.mm'
   expect(fs.readFileSync(join(generated, provider), 'utf8')).toContain(
-    'RNPDFPdfView',
+    '@"RNPDFPdfView": NSClassFromString(@"RNPDFSinglePageView")',
   )
 })
 
