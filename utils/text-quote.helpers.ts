@@ -7,7 +7,8 @@ import {
 import { UNSPACED } from '@/utils/text-range.helpers'
 
 const LONGEST_WORD = 64
-const LINE_END_HYPHEN = /(?<=[^\s<-])[-\u2010] ?\n|\u00ad ?\n?/g
+/** A soft hyphen may also lie unseen in a line. */
+const HYPHEN = /\u00ad(?: ?\n)?|(?<=[^\s<-])[-\u2010] ?\n/g
 /** As in "pre- and post-flight". */
 const AFTER_OPEN_HYPHEN = /^(?:and|or|und|oder|bzw\.)\s/
 const JOINT = `[${BREAK}${BREAK_BEFORE_CAPITAL}]`
@@ -52,7 +53,7 @@ export const quoteOf = (
 ): string =>
   text
     .slice(start, end)
-    .replace(LINE_END_HYPHEN, (hyphen, offset: number) => {
+    .replace(HYPHEN, (hyphen, offset: number) => {
       if (hyphen[0] === BREAK) return ''
       const next = start + offset + hyphen.length
       const halves = halvesAt(text, start + offset, next)

@@ -8,6 +8,7 @@ test.each([
   ['検知\n機構', '', '検知機構'],
   ['eﬃcient at 5 m²', '', 'efficient at 5 m²'],
   ['com\u00ad\npiler', '', 'compiler'],
+  ['ex\u00adtra\u00ad\nor\u00addinary', '', 'extraordinary'],
   ['com-\npiler', 'A Compiler-based tool', 'compiler'],
   ['com-\npiler', 'another com-\npiler', 'com-piler'],
   ['--with-\nblas', 'with BLAS', '--with-blas'],

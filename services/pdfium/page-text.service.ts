@@ -13,7 +13,10 @@ import {
   readString,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
-import { softAmong } from '@/services/pdfium/soft-hyphens.service'
+import {
+  settleSoftHyphens,
+  softAmong,
+} from '@/services/pdfium/soft-hyphens.service'
 import { transformBox } from '@/utils/page-transform.helpers'
 import { attachAccents } from '@/utils/text-accents.helpers'
 import { turnLigaturesBack } from '@/utils/text-ligatures.helpers'
@@ -115,18 +118,6 @@ const readDraft = (
   }
 }
 
-/** Some fonts call every hyphen soft. One that is printed inside a line gives them away. */
-const hardenPrintedHyphens = ({ units, edits, boxAt }: TextDraft): boolean => {
-  const printed = [...units.matchAll(/\u00ad(?=[^\s])/g)].filter(
-    ({ index }) => {
-      const { width, height } = boxAt(index) ?? NO_BOX
-      return width * height > 0
-    },
-  )
-  for (const { index } of printed) edits.set(index, '-')
-  return printed.length > 0
-}
-
 const textOf = ({ units, edits }: TextDraft): string => {
   let text = ''
   let reached = 0
@@ -176,7 +167,7 @@ export const createPageTextReader = (
     turnLigaturesBack(draft)
     attachAccents(draft)
     closeLetterSpacing(draft)
-    const areAllSoft = hardenPrintedHyphens(draft)
+    const areAllSoft = settleSoftHyphens(draft)
     const result = finish(draft, () => {
       const hyphens = [...draft.edits].flatMap(([index, text]) =>
         text === '-\n' && !areAllSoft ? index : [],

@@ -1,8 +1,30 @@
+import type { TextDraft } from '@/@types/page-text'
 import {
   type Pointer,
   readString,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
+
+/**
+ * A browser prints a hyphen of its own after a soft one, and the two become one.
+ * Some fonts call every hyphen soft, which one printed inside a line gives away.
+ * Returns whether the page has such a font.
+ */
+export const settleSoftHyphens = (draft: TextDraft): boolean => {
+  const { units, edits, boxAt } = draft
+  let areAllSoft = false
+  for (const { 1: printedAfter, index } of units.matchAll(
+    /\u00ad(?:([-\u2010])(?= ?\r)|(?=\S))/g,
+  )) {
+    const box = boxAt(index)
+    if (printedAfter) edits.set(index, '').set(index + 1, '\u00ad')
+    else if (box && box.width * box.height > 0) {
+      edits.set(index, '-')
+      areAllSoft = true
+    }
+  }
+  return areAllSoft
+}
 
 /**
  * Which of these line-end hyphens the file wrote as soft ones. PDFium gives both

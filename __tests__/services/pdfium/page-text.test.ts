@@ -180,6 +180,11 @@ describe('hyphens at the end of a line', () => {
     expect(draw()).toBe(before)
   })
 
+  test('a soft one and the hyphen printed for it are one', () =>
+    expect(textOf(typeset(asLines('a com=-', 'piler'), options))).toBe(
+      'a com\u00ad\npiler',
+    ))
+
   test('none is soft in a font that calls them all so', () =>
     expect(textOf(typeset(asLines('a built=in re=', 'sign'), options))).toBe(
       'a built-in re-\nsign',
