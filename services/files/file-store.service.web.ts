@@ -17,10 +17,15 @@ import {
 import { writeWhole } from '@/services/files/write-whole.service'
 import { childPath } from '@/utils/stored-file.helpers'
 
-const remove = async (path: StoredPath): Promise<void> => {
-  await locate(path)
+const removeEntry = (path: StoredPath): Promise<unknown> =>
+  locate(path)
     .then(({ parent, name }) => parent.removeEntry(name, { recursive: true }))
     .catch(nullIfMissing)
+
+// Chromium writes to a swap file beside the real one, and a kill leaves that behind.
+const remove = async (path: StoredPath): Promise<void> => {
+  await removeEntry(path)
+  await removeEntry(`${path}.crswap`)
 }
 
 const openWriter = async (path: StoredPath): Promise<FileWriter> => {
