@@ -9,8 +9,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on a retry is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
+  globalSetup: './e2e/support/serve-app.ts',
   workers: '50%',
   reporter: 'list',
   timeout: 180_000,

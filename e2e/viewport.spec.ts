@@ -38,18 +38,27 @@ test.describe('in a long manual', () => {
     expect(offsetY * zoom).toBeGreaterThan(120)
     expect(offsetY * zoom).toBeLessThan(151)
 
-    await expect(async () => {
-      const before = await indicatedPage(page)
-      await fling(page, from, { x: 200, y: 250 }, 9000)
-      await waitForRest(page)
-      expect(await indicatedPage(page)).toBeGreaterThan(before + 2)
-    }).toPass()
+    const before = await indicatedPage(page)
+    await fling(page, from, { x: 200, y: 250 }, 9000)
+    await waitForRest(page)
+    expect(await indicatedPage(page)).toBeGreaterThan(before + 2)
     await waitForSharp(page)
     await expect
       .poll(async () =>
         (await mountedPages(page)).map(({ visible }) => +visible).join(''),
       )
       .toMatch(/^01+0$/)
+  })
+
+  test('a fling glides on after a slow frame', async ({ page }) => {
+    await page.evaluate(() =>
+      addEventListener('pointermove', ({ clientY }) => {
+        const until = performance.now() + (clientY < 251 ? 200 : 0)
+        while (performance.now() < until);
+      }),
+    )
+    await fling(page, { x: 200, y: 650 }, { x: 200, y: 250 }, 9000)
+    await expect.poll(() => indicatedPage(page)).toBeGreaterThan(1502)
   })
 
   test('a pinch zooms about the fingers, up to 800%', async ({ page }) => {

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react'
 import type { ColorName } from '@/constants/theme'
 import { usePalette } from '@/hooks/use-palette'
 
+// An icon that has to load the font itself leaves a slow load's timeout uncaught.
+MaterialCommunityIcons.loadFont().catch(console.warn)
+
 export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap
 
 interface GlyphProps {

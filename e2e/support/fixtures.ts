@@ -4,8 +4,6 @@ import { join } from 'node:path'
 
 import { expect, test as base } from '@playwright/test'
 
-import { serveFolder } from '@/scripts/static-server'
-
 import { LOOPBACK_HOSTS } from './browser'
 
 const leavesTheDevice = (address: string) => {
@@ -18,15 +16,7 @@ const leavesTheDevice = (address: string) => {
  * error, and on a request to any host but loopback.
  */
 export const test = base.extend<{ faults: string[] }, { appUrl: string }>({
-  appUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-    async ({}, provide, { project }) => {
-      const server = await serveFolder(join(project.testDir, '..', 'dist'))
-      await provide(server.url)
-      await server.close()
-    },
-    { scope: 'worker' },
-  ],
+  appUrl: [process.env.APP_URL!, { scope: 'worker' }],
 
   baseURL: ({ appUrl }, provide) => provide(appUrl),
 
