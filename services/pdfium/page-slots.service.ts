@@ -115,7 +115,9 @@ export const withFlatTree = (
       0,
       () => `<</Type/Pages/Count ${pages.length}/Kids[${listOf(pages)}]>>`,
     )
-  return update ? { ...withoutSlots(appended(source, update)), isFlat: true } : null
+  return update
+    ? { ...withoutSlots(appended(source, update)), isFlat: true }
+    : null
 }
 
 /** Null where the catalog cannot be read or the update cannot be linked. */
