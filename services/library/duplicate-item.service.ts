@@ -30,7 +30,9 @@ const duplicateDocument = async (
     await copyAnnotations(originalId, id)
     return fileStore.copyOf(original.fileUri)(path, transfer)
   }
-  const received = await receiveFile(withAnnotations, transfer, { isCopy: true })
+  const received = await receiveFile(withAnnotations, transfer, {
+    isCopy: true,
+  })
   if (!received.ok) return received
   const { pageCount, isProtected } = original
   return recordDocument(
