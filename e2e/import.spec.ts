@@ -14,7 +14,7 @@ import { pdf, storedFiles } from '@/e2e/support/library'
 import { longDocument } from '@/scripts/documents/long-documents'
 
 const PROTECTED = '../shared/pdfs/libreoffice-writer-password.pdf'
-const ENGINE = '**/*.wasm'
+const ENGINE = '**/pdfium.*.wasm'
 
 test('the empty Library imports a file, which outlasts a restart byte for byte', async ({
   page,

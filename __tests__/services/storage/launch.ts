@@ -12,12 +12,18 @@ export const mmkv = mmkvPackage.createMMKV()
 
 /** The stores themselves, and packages that hold none of the app's state. */
 const LASTING = [
+  'expo',
+  'expo-crypto',
   'expo-file-system',
   'expo-sqlite',
+  'fuse.js',
+  'lru-cache',
   'react',
   'react-native',
   'react-native-toast-message',
   'valibot',
+  'zustand',
+  'zustand/middleware',
   '@/i18n',
   '@/services/files/share.service',
 ].map((name) => [name, require(name)])
