@@ -28,7 +28,7 @@ export interface PageText {
 }
 
 /** A drawing without its white margins, and where in the drawing it lies. */
-export interface InkBitmap extends Point {
+export interface CroppedBitmap extends Point {
   bitmap: ImageBitmap
 }
 
@@ -61,11 +61,11 @@ export interface EngineCalls {
    * turn and at least one. A bad page has none.
    */
   texts: (run: { page: number; objectNumbers: number[] }) => PageText[]
-  bitmap: (request: DrawRequest) => InkBitmap | null
-  /** An `InkBitmap` as a file: x and y in 32 bits each, then a PNG. */
+  bitmap: (request: DrawRequest) => CroppedBitmap | null
+  /** An `CroppedBitmap` as a file: x and y in 32 bits each, then a PNG. */
   encode: (request: DrawRequest) => Uint8Array | null
   /** The one call whose file is no PDF, but a stored picture. Null for a broken one. */
-  decode: (nothing: null) => InkBitmap | null
+  decode: (nothing: null) => CroppedBitmap | null
 }
 
 export type CallName = keyof EngineCalls
@@ -147,7 +147,7 @@ export interface EngineFile {
 }
 
 /** Asked whenever a worker is free: a value of `PRIORITY`, or null to drop the work. */
-export type Urgency = () => number | null
+export type GetPriority = () => number | null
 
 export type CallProblem = SourceProblem | 'engineFailed' | 'dropped'
 
@@ -156,7 +156,7 @@ export interface Engine {
     file: EngineFile,
     name: Name,
     input: CallInput<Name>,
-    urgency: Urgency,
+    getPriority: GetPriority,
   ) => Promise<Outcome<CallOutput<Name>, CallProblem>>
   /** Drops a file's calls, and resolves once no worker holds it. */
   close: (path: StoredPath) => Promise<void>

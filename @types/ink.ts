@@ -14,13 +14,13 @@ export interface InkPoint extends Point {
   pressure: number
 }
 
-export interface Nib {
+export interface PenStyle {
   colorHex: string
   widthMm: number
 }
 
 /** All that decides how a stroke looks. */
-export interface Line extends Nib {
+export interface Line extends PenStyle {
   tool: 'pen' | 'highlighter'
   /** In page points. They may lie outside the page. */
   points: InkPoint[]
@@ -55,8 +55,8 @@ export interface PagePiece {
   points: InkPoint[]
 }
 
-export type NibTool = 'pen-1' | 'pen-2' | 'pen-3' | 'highlighter'
-export type Tool = NibTool | 'eraser' | 'lasso' | 'laser'
+export type PenTool = 'pen-1' | 'pen-2' | 'pen-3' | 'highlighter'
+export type Tool = PenTool | 'eraser' | 'lasso' | 'laser'
 export type EraserMode = 'stroke' | 'area'
 
 /** A page near the view, with its ink. */

@@ -64,7 +64,7 @@ export type DocumentDetails = Pick<DocumentRecord, 'title' | 'source'> &
     Pick<DocumentRecord, 'id' | 'folderId' | 'remoteItemId' | 'originalDocId'>
   >
 
-export type ArrivalProblem =
+export type ImportProblem =
   | 'cancelled'
   | 'notPdf'
   | 'incomplete'
@@ -79,13 +79,13 @@ export interface FailureReason {
 }
 
 /** A file on its way into the Library, or one that did not get there. */
-export interface Arrival {
+export interface ImportJob {
   name: string
   /** Null where the source does not say. */
   totalBytes: number | null
   /** Null while it waits for its turn. */
   receivedBytes: number | null
-  problem: Exclude<ArrivalProblem, 'cancelled'> | null
+  problem: Exclude<ImportProblem, 'cancelled'> | null
   /** Shown for the problem, where its source knows more than the Library does. */
   reason?: FailureReason
   /** Cancels it if it is still under way, and takes it off the list. */

@@ -1,9 +1,9 @@
 import type {
   CallProblem,
+  CroppedBitmap,
   EngineFile,
-  InkBitmap,
+  GetPriority,
   Jpeg,
-  Urgency,
 } from '@/@types/engine'
 import type { Rect, Size } from '@/@types/geometry'
 import type { DocumentRecord } from '@/@types/library'
@@ -22,25 +22,25 @@ export interface OpenOptions {
 export type PageProblem = CallProblem | 'badPage'
 
 /** What it takes to ask the engine about a page. */
-export interface PageFinder {
+export interface PageSource {
   file: EngineFile
   /** What is in memory, for work that should start without a pause. */
   measureOf: (page: number) => PageMeasure | undefined
   /** A page's exact size and its object number: known, stored or measured now. */
   locate: (
     page: number,
-    urgency: Urgency,
+    getPriority: GetPriority,
   ) => Promise<Outcome<PageMeasure, CallProblem>>
 }
 
 /** One holder's use of a document. Holders of the same file share its state. */
-export interface OpenDocument extends PageColumn, PageFinder {
+export interface OpenDocument extends PageColumn, PageSource {
   record: DocumentRecord
   password?: string
   /** Says where the reader is. Measuring spreads from there, and a reopen starts there. */
-  attend: (page: number) => void
+  setCurrentPage: (page: number) => void
   /** Starts on the pages that a view of this height would show, ahead of a jump. */
-  prepare: (page: number, zoom: number, viewHeight: number) => void
+  prefetch: (page: number, zoom: number, viewHeight: number) => void
   release: () => void
 }
 
@@ -72,7 +72,7 @@ export interface Tile {
 }
 
 /** A bitmap in the browser, a JPEG on a phone. */
-export type TileImage = InkBitmap | Jpeg
+export type TileImage = CroppedBitmap | Jpeg
 
 export interface DrawnTile extends Tile {
   key: string

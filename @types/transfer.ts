@@ -1,12 +1,12 @@
-import type { ArrivalProblem } from '@/@types/library'
+import type { ImportProblem } from '@/@types/library'
 import type { NetworkProblem } from '@/@types/network'
 import type { Outcome } from '@/@types/outcome'
-import type { AddressProblem } from '@/utils/address.helpers'
+import type { AddressProblem } from '@/utils/network/address.helpers'
 
 export type LinkProblem =
   | AddressProblem
   | NetworkProblem
-  | ArrivalProblem
+  | ImportProblem
   | 'notFound'
   | 'needsSignIn'
   | 'serverFailed'

@@ -37,7 +37,7 @@ export interface PageView {
    * Start nothing but previews: true in a fast fling, a slider drag or a pinch,
    * and for a neighbour while the visible pages start.
    */
-  hurried: boolean
+  previewOnly: boolean
   /**
    * In page points, the part that is on screen plus a margin; null for a
    * neighbour. It is renewed before the view can leave it, unless hurried.
@@ -49,7 +49,7 @@ export interface PageView {
  * The pages near the reader, laid out. Offsets count from the strip's own first
  * page, so they stay small and exact however long the document is.
  */
-export interface Strip {
+export interface PageLayout {
   first: number
   /** Each page's top in points, and one more entry for the page after them. */
   tops: number[]
@@ -60,7 +60,7 @@ export interface Strip {
 /** All that places pages on the screen, as one value that changes at once. */
 export interface Scene {
   position: Position
-  strip: Strip
+  layout: PageLayout
   view: Size
   /** Pixels of desk that can be scrolled into view above the first page. */
   headroom: number

@@ -10,7 +10,7 @@ import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
 import { ResumeReading } from '@/components/resume-reading'
 import { StorageGuard } from '@/components/storage-guard'
-import { useScheduledSync } from '@/hooks/use-scheduled-sync'
+import { useScheduledSync } from '@/hooks/sync/use-scheduled-sync'
 import { reportUsage } from '@/services/usage/usage-events.service'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash-screen'

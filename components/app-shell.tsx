@@ -8,10 +8,10 @@ import { Platform, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
-import { Notices } from '@/components/ui/notices'
+import { Toasts } from '@/components/ui/toasts'
 import { PAPER_THEMES } from '@/constants/paper-theme'
 import { FONTS, PALETTES } from '@/constants/theme'
-import { useScheme } from '@/hooks/use-palette'
+import { useScheme } from '@/hooks/ui/use-palette'
 
 const COLOR_VARIABLES = {
   light: vars(PALETTES.light),
@@ -34,7 +34,7 @@ export const AppShell = ({
     <GestureHandlerRootView>
       <View className='flex-1 bg-ground' style={COLOR_VARIABLES[scheme]}>
         <PaperProvider theme={PAPER_THEMES[scheme]}>{children}</PaperProvider>
-        <Notices />
+        <Toasts />
         <StatusBar style='auto' />
       </View>
     </GestureHandlerRootView>

@@ -11,7 +11,7 @@ export const CrashScreen = ({ retry }: ErrorBoundaryProps): ReactElement => {
   return (
     <AppShell>
       <StateMessage
-        glyph='alert-circle-outline'
+        icon='alert-circle-outline'
         title={t('common.crashTitle')}
         hint={t('common.crashHint')}>
         <ActionButton label={t('common.retry')} onPress={retry} />

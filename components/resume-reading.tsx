@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 
 import { setResume, useReaderStore } from '@/controllers/stores/reader.store'
 import { useStartStore } from '@/controllers/stores/start.store'
-import { mergeStoredTwins } from '@/services/reading.service'
+import { mergeStoredTwins } from '@/services/reader/reading.service'
 
 /**
  * Milliseconds that a resumed document must last before it is resumed again.

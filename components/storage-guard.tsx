@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { StateMessage } from '@/components/ui/state-message'
 import { useStorageStore } from '@/controllers/stores/storage.store'
 import { saveIndex } from '@/services/storage/index-backup.service'
-import { soleAccess } from '@/services/storage/sole-access.service'
+import { storageLock } from '@/services/storage/storage-lock.service'
 
 /** Lets a resumed document draw before the index is checked against its backup. */
 const HEAD_START_MS = 1500
@@ -19,7 +19,7 @@ export const StorageGuard = ({ children }: PropsWithChildren): ReactNode => {
   const { t } = useTranslation()
   const isNewer = useStorageStore((storage) => storage.isNewer)
   const [waiting, setWaiting] = useState(false)
-  useEffect(() => soleAccess.onWaiting(() => setWaiting(true)), [])
+  useEffect(() => storageLock.onWaiting(() => setWaiting(true)), [])
   useEffect(() => {
     const timer = setTimeout(() => saveIndex().catch(() => {}), HEAD_START_MS)
     return () => clearTimeout(timer)
@@ -28,7 +28,7 @@ export const StorageGuard = ({ children }: PropsWithChildren): ReactNode => {
   if (isNewer)
     return (
       <StateMessage
-        glyph='update'
+        icon='update'
         title={t('common.newerStoreTitle')}
         hint={t('common.newerStoreHint')}
       />
@@ -36,7 +36,7 @@ export const StorageGuard = ({ children }: PropsWithChildren): ReactNode => {
   if (!waiting) return children
   return (
     <StateMessage
-      glyph='tab'
+      icon='tab'
       title={t('common.otherTabTitle')}
       hint={t('common.otherTabHint')}
     />

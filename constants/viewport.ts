@@ -16,4 +16,4 @@ export const MAX_ZOOM = 8
 export const NEIGHBOURS = 2
 
 /** Pages laid out on each side of the reader. No more than these are ever visible. */
-export const STRIP_REACH = 64
+export const LAYOUT_REACH = 64

@@ -8,8 +8,8 @@ import { initReactI18next } from 'react-i18next'
 import { usePreferences } from '@/controllers/stores/settings.store'
 import { LANGUAGE_PACKS } from '@/i18n/language-packs'
 import * as en from '@/i18n/locales/en'
-import { deviceLanguage } from '@/services/device-language.service'
-import { firstSpoken } from '@/utils/language.helpers'
+import { deviceLanguage } from '@/services/settings/device-language.service'
+import { firstSpoken } from '@/utils/settings/language.helpers'
 
 const applyLanguage = (): void => {
   const chosen = usePreferences.getState().language

@@ -12,13 +12,13 @@ const start = (tags, stored = null) => {
   mockTags = tags
   const { AppState } = require('react-native')
   const listen = jest.spyOn(AppState, 'addEventListener')
-  const { prefer } = require('@/controllers/stores/settings.store')
-  prefer({ language: stored })
+  const { updatePreferences } = require('@/controllers/stores/settings.store')
+  updatePreferences({ language: stored })
   const { i18next } = require('@/i18n')
-  const { formatDay } = require('@/utils/date.helpers')
+  const { formatDay } = require('@/utils/common/date.helpers')
   return {
     i18next,
-    prefer,
+    updatePreferences,
     day: () => formatDay(new Date(2027, 9, 7).getTime(), i18next.language),
     changeDevice: (...changed) => {
       mockTags = changed
@@ -41,13 +41,13 @@ test.each([
 )
 
 test("follows the device's language until one is chosen", () => {
-  const { i18next, prefer, changeDevice } = start(['en-GB'])
+  const { i18next, updatePreferences, changeDevice } = start(['en-GB'])
   changeDevice('ja-JP')
   expect(i18next.t('common.tabs.settings')).toBe('設定')
-  prefer({ language: 'nl' })
+  updatePreferences({ language: 'nl' })
   changeDevice('it-IT')
   expect(i18next.t('common.tabs.settings')).toBe('Instellingen')
-  prefer({ language: null })
+  updatePreferences({ language: null })
   expect(i18next.t('common.tabs.settings')).toBe('Impostazioni')
 })
 

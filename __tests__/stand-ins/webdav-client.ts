@@ -1,4 +1,4 @@
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 const NO_STAMP = { etag: null, lastModified: null, sizeBytes: null }
 

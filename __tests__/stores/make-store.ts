@@ -19,13 +19,15 @@ import app from '@/app.json'
 import { createFolder } from '@/controllers/stores/folders.store'
 import { viewLibrary } from '@/controllers/stores/library-view.store'
 import { setResume } from '@/controllers/stores/reader.store'
-import { prefer } from '@/controllers/stores/settings.store'
-import { changeNib, pickEraserMode } from '@/controllers/stores/tools.store'
-import { addBookmark } from '@/services/bookmarks.service'
+import { updatePreferences } from '@/controllers/stores/settings.store'
+import {
+  changePenStyle,
+  pickEraserMode,
+} from '@/controllers/stores/tools.store'
+import { addBookmark } from '@/services/bookmarks/bookmarks.service'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { findLastPlace } from '@/services/cache/last-place.service'
 import { openDocument } from '@/services/documents/open-document.service'
-import { findThumbnail } from '@/services/documents/thumbnail.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { saveEdit } from '@/services/ink/strokes.service'
 import { addDocument } from '@/services/library/add-document.service'
@@ -36,12 +38,13 @@ import {
   deleteNotebook,
 } from '@/services/notebook/notebooks.service'
 import { addPhotoPages } from '@/services/notebook/photo-pages.service'
-import { rememberTabPosition } from '@/services/positions.service'
-import { openTab, togglePin } from '@/services/reading.service'
+import { findThumbnail } from '@/services/page/thumbnail.service'
+import { rememberTabPosition } from '@/services/reader/positions.service'
+import { openTab, togglePin } from '@/services/reader/reading.service'
 import { saveServer } from '@/services/sync/servers.service'
 import { syncServer } from '@/services/sync/sync.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 import { saveStore } from './store-files'
 
@@ -80,7 +83,7 @@ const readManual = async (folderId) => {
   )
   const { id, fileUri: file } = record
   const { value: document } = await openDocument(record, { page: 1 })
-  document.attend(1)
+  document.setCurrentPage(1)
   await findThumbnail(document.file, 1, () => 0)
   await waitFor(
     () =>
@@ -188,9 +191,9 @@ test(`makes the store of ${app.expo.version}`, async () => {
   await syncOnce(work)
   setResume(true)
   viewLibrary({ layout: 'list', sort: 'name' })
-  changeNib('pen-2', { colorHex: '#12ab34', widthMm: 0.7 })
+  changePenStyle('pen-2', { colorHex: '#12ab34', widthMm: 0.7 })
   pickEraserMode('area')
-  prefer({
+  updatePreferences({
     language: 'de',
     edgeTap: false,
     stylusOnly: true,

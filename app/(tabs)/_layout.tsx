@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { FONTS } from '@/constants/theme'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 const TABS = [
-  { route: 'index', name: 'library', glyph: 'bookshelf' },
-  { route: 'sync', name: 'sync', glyph: 'cloud-sync-outline' },
-  { route: 'settings', name: 'settings', glyph: 'cog-outline' },
+  { route: 'index', name: 'library', icon: 'bookshelf' },
+  { route: 'sync', name: 'sync', icon: 'cloud-sync-outline' },
+  { route: 'settings', name: 'settings', icon: 'cog-outline' },
 ] as const
 
 /** A browser only stacks the tabs, which leaves those behind in a keyboard's reach. */
@@ -45,7 +45,7 @@ const TabsLayout = (): ReactElement => {
           borderColor: palette.line,
         },
       }}>
-      {TABS.map(({ route, name, glyph }) => (
+      {TABS.map(({ route, name, icon }) => (
         <Tabs.Screen
           key={route}
           name={route}
@@ -54,7 +54,7 @@ const TabsLayout = (): ReactElement => {
             tabBarAccessibilityLabel: t(`common.tabs.${name}`),
             tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused }) => (
-              <Glyph name={glyph} tone={focused ? 'accent' : 'muted'} />
+              <Icon name={icon} tone={focused ? 'accent' : 'muted'} />
             ),
           }}
         />

@@ -5,10 +5,10 @@ import { ScrollView } from 'react-native'
 
 import { ServerRow } from '@/components/sync/server-row'
 import { ActionButton } from '@/components/ui/action-button'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
-import { useSyncServers } from '@/hooks/use-sync-servers'
+import { useSyncServers } from '@/hooks/sync/use-sync-servers'
 
 const SyncRoute = (): ReactElement => {
   const { t } = useTranslation()
@@ -23,7 +23,7 @@ const SyncRoute = (): ReactElement => {
     <ScreenFrame
       title={t('common.tabs.sync')}
       actions={
-        servers && !isEmpty && <GlyphButton filled glyph='plus' {...add} />
+        servers && !isEmpty && <IconButton filled icon='plus' {...add} />
       }>
       <ScrollView contentContainerClassName='w-full max-w-2xl grow self-center px-4'>
         {servers ? (
@@ -33,10 +33,10 @@ const SyncRoute = (): ReactElement => {
         )}
         {isEmpty && (
           <StateMessage
-            glyph='cloud-sync-outline'
+            icon='cloud-sync-outline'
             title={t('sync.emptyTitle')}
             hint={t('sync.emptyHint')}>
-            <ActionButton glyph='plus' {...add} />
+            <ActionButton icon='plus' {...add} />
           </StateMessage>
         )}
       </ScrollView>

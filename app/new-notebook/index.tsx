@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { NewNotebookForm } from '@/components/notebook/new-notebook-form'
-import { useOpenItem } from '@/hooks/use-open-item'
+import { useOpenItem } from '@/hooks/library/use-open-item'
 
 const NewNotebookRoute = (): ReactElement => {
   const router = useRouter()

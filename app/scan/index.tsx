@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { ScanScreen } from '@/components/notebook/scan-screen'
-import { useOpenItem } from '@/hooks/use-open-item'
+import { useOpenItem } from '@/hooks/library/use-open-item'
 
 const ScanRoute = (): ReactElement => {
   const router = useRouter()

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
-import type { Bookmark } from '@/services/bookmarks.service'
+import type { Bookmark } from '@/services/bookmarks/bookmarks.service'
 
 interface BookmarkRowProps {
   bookmark: Bookmark
@@ -35,13 +35,13 @@ export const BookmarkRow = ({
           })}
         </Label>
       </Pressable>
-      <GlyphButton
-        glyph='pencil-outline'
+      <IconButton
+        icon='pencil-outline'
         label={t('reader.bookmarks.rename', { name })}
         onPress={onRename}
       />
-      <GlyphButton
-        glyph='trash-can-outline'
+      <IconButton
+        icon='trash-can-outline'
         label={t('reader.bookmarks.delete', { name })}
         onPress={onDelete}
       />

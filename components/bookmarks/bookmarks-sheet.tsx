@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { BookmarkRow } from '@/components/bookmarks/bookmark-row'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { NameDialog } from '@/components/ui/name-dialog'
 import { QuestionDialog } from '@/components/ui/question-dialog'
@@ -12,8 +12,8 @@ import { Sheet } from '@/components/ui/sheet'
 import { SheetInput } from '@/components/ui/sheet-input'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useBookmarks } from '@/hooks/use-bookmarks'
-import { useNameForm } from '@/hooks/use-name-form'
+import { useBookmarks } from '@/hooks/bookmarks/use-bookmarks'
+import { useNameForm } from '@/hooks/ui/use-name-form'
 import {
   addBookmark,
   type Bookmark,
@@ -21,8 +21,8 @@ import {
   LONGEST_BOOKMARK_NAME,
   positionOf,
   renameBookmark,
-} from '@/services/bookmarks.service'
-import { fromCurrentPage } from '@/utils/scene-moves.helpers'
+} from '@/services/bookmarks/bookmarks.service'
+import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
 
 interface BookmarksSheetProps {
   documentId: string
@@ -57,9 +57,9 @@ export const BookmarksSheet = ({
           onSubmitEditing={form.submit}
           style={{ flex: 1 }}
         />
-        <GlyphButton
+        <IconButton
           filled
-          glyph='plus'
+          icon='plus'
           label={t('reader.bookmarks.add')}
           onPress={form.submit}
         />
@@ -86,7 +86,7 @@ export const BookmarksSheet = ({
           )}
           ListEmptyComponent={
             <StateMessage
-              glyph='bookmark-outline'
+              icon='bookmark-outline'
               title={t('reader.bookmarks.emptyTitle')}
               hint={t('reader.bookmarks.emptyHint')}
             />

@@ -8,10 +8,10 @@ import { Sheet } from '@/components/ui/sheet'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useLoaded } from '@/hooks/use-loaded'
-import { readOutline } from '@/services/documents/outline.service'
-import { DESTINATION_MARGIN, positionFor } from '@/utils/links.helpers'
-import { fromCurrentPage } from '@/utils/scene-moves.helpers'
+import { useLoaded } from '@/hooks/ui/use-loaded'
+import { readOutline } from '@/services/contents/outline.service'
+import { DESTINATION_MARGIN, positionFor } from '@/utils/links/links.helpers'
+import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
 
 interface ContentsSheetProps {
   document: OpenDocument
@@ -56,7 +56,7 @@ export const ContentsSheet = ({
         place && <OutlineTree outline={outline} place={place} onOpen={open} />
       ) : (
         <StateMessage
-          glyph='format-list-bulleted'
+          icon='format-list-bulleted'
           title={t('reader.contents.empty')}
           hint={t('reader.contents.emptyHint')}
         />

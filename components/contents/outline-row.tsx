@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import type { Destination, OutlineEntry } from '@/@types/navigation'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 
 export const ROW_HEIGHT = 48
@@ -41,8 +41,8 @@ export const OutlineRow = memo(function OutlineRow({
       }}>
       <View className='w-11'>
         {expanded !== null && (
-          <GlyphButton
-            glyph={expanded ? 'chevron-down' : 'chevron-right'}
+          <IconButton
+            icon={expanded ? 'chevron-down' : 'chevron-right'}
             label={t(`reader.contents.${action}`, { title })}
             aria-expanded={expanded}
             onPress={() => onToggle(index)}

@@ -9,7 +9,7 @@ import {
   hasChildren,
   sectionAt,
   shownEntries,
-} from '@/utils/outline.helpers'
+} from '@/utils/contents/outline.helpers'
 
 /** Rows that show above the current section as the tree opens. */
 const ROWS_ABOVE = 3

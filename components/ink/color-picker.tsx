@@ -7,8 +7,11 @@ import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { SheetInput } from '@/components/ui/sheet-input'
 import { MOST_SWATCHES } from '@/constants/ink'
-import { prefer, usePreferences } from '@/controllers/stores/settings.store'
-import { readHex } from '@/utils/nib.helpers'
+import {
+  updatePreferences,
+  usePreferences,
+} from '@/controllers/stores/settings.store'
+import { readHex } from '@/utils/ink/pen-style.helpers'
 
 export interface ColorPickerProps {
   /** `#rrggbb`, or empty for none. */
@@ -55,7 +58,8 @@ export const ColorPicker = ({
   const toggleSaved = (): void => {
     submit()
     const others = swatches.filter((each) => each !== shown)
-    if (shown) prefer({ swatches: saved ? others : [...others, shown] })
+    if (shown)
+      updatePreferences({ swatches: saved ? others : [...others, shown] })
   }
 
   return (

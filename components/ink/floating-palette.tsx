@@ -6,9 +6,13 @@ import { Swatches } from '@/components/ink/swatches'
 import { ToolButtons } from '@/components/ink/tool-buttons'
 import { PalmGuard } from '@/components/ui/palm-guard'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { changeNib, hasNib, useTools } from '@/controllers/stores/tools.store'
-import { useBackButton } from '@/hooks/use-back-button'
-import { clamp } from '@/utils/number.helpers'
+import {
+  changePenStyle,
+  hasPenStyle,
+  useTools,
+} from '@/controllers/stores/tools.store'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { clamp } from '@/utils/common/number.helpers'
 
 /** Two rows of seven buttons, with the padding and border. */
 const SIZE: Size = { width: 318, height: 98 }
@@ -40,11 +44,11 @@ export const FloatingPalette = ({
         top: clamp(at.y - SIZE.height / 2, 0, view.height - SIZE.height),
       }}>
       <ToolButtons testID='palette' onPicked={close} />
-      {hasNib(tool) && (
+      {hasPenStyle(tool) && (
         <Swatches
           value={nibs[tool].colorHex}
           onChange={(colorHex) => {
-            changeNib(tool, { colorHex })
+            changePenStyle(tool, { colorHex })
             close()
           }}
         />

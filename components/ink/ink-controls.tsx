@@ -30,7 +30,7 @@ export const InkControls = ({ pane }: { pane: InkPane }): ReactElement => {
       {selection && (
         <SelectionFrame
           key={selection.id}
-          scene={pane.control.rig.scene}
+          scene={pane.control.motion.scene}
           selection={selection}
         />
       )}

@@ -20,10 +20,10 @@ import {
   type Batch,
   sameBatch,
   useStrokeBatches,
-} from '@/hooks/use-stroke-batches'
-import { inkTransform } from '@/utils/ink-place.helpers'
-import { onceForLine } from '@/utils/stroke-geometry.helpers'
-import { strokePath } from '@/utils/stroke-path.helpers'
+} from '@/hooks/ink/use-stroke-batches'
+import { inkTransform } from '@/utils/ink/ink-transform.helpers'
+import { onceForLine } from '@/utils/ink/stroke-geometry.helpers'
+import { strokePath } from '@/utils/ink/stroke-path.helpers'
 
 /** The browser keeps such a layer's pixels, at the scale at which it first drew them. */
 const LAYER = {
@@ -58,8 +58,8 @@ const GroupInk = ({
   shift,
 }: InkGroup & Pick<InkSurfaceProps, 'control'>): ReactElement => {
   const { pen, highlighter } = useStrokeBatches(strokes, Boolean(shift))
-  const zoom = useStore(control.sight, (sight) => sight.zoom)
-  const { scene } = control.rig
+  const zoom = useStore(control.viewState, (viewState) => viewState.zoom)
+  const { scene } = control.motion
   const density = PixelRatio.get()
   const placement = useAnimatedStyle(() => ({
     transform: inkTransform(scene.get(), page, density, shift?.get()),

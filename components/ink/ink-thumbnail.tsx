@@ -6,7 +6,7 @@ import type { Size } from '@/@types/geometry'
 import type { InkSheet, Line } from '@/@types/ink'
 import { HIGHLIGHTER_OPACITY, POINTS_PER_MM } from '@/constants/ink'
 import { strokesOn, useInkStore } from '@/controllers/stores/ink.store'
-import { useHeldSheet } from '@/hooks/use-held-sheet'
+import { usePageStrokes } from '@/hooks/ink/use-page-strokes'
 
 // At this size a centre line will do, and all lines of one look share a path.
 const sketch = (lines: Line[]): ReactElement[] => {
@@ -50,7 +50,7 @@ export const InkThumbnail = ({
   sheet,
   size,
 }: InkThumbnailProps): ReactElement => {
-  useHeldSheet(sheet)
+  usePageStrokes(sheet)
   const strokes = useInkStore((ink) => strokesOn(sheet, ink))
   const paths = useMemo(() => sketch(strokes), [strokes])
   return (

@@ -7,12 +7,15 @@ import type { UndoWay } from '@/@types/ink'
 import { ToolButtons } from '@/components/ink/tool-buttons'
 import { ToolOptions } from '@/components/ink/tool-options'
 import { ActionButton } from '@/components/ui/action-button'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Pill } from '@/components/ui/pill'
 import { canTakeStep, type InkPane, takeStep } from '@/controllers/ink/ink-pane'
 import { useInkStore } from '@/controllers/stores/ink.store'
-import { prefer, usePreferences } from '@/controllers/stores/settings.store'
+import {
+  updatePreferences,
+  usePreferences,
+} from '@/controllers/stores/settings.store'
 import { saveInkAgain } from '@/services/ink/shown-ink.service'
 
 const StepButton = ({
@@ -26,10 +29,10 @@ const StepButton = ({
   // Both an edit and a scroll can change the answer.
   const possible = (): boolean => canTakeStep(pane, way)
   useInkStore(possible)
-  const enabled = useStore(pane.control.sight, possible)
+  const enabled = useStore(pane.control.viewState, possible)
   return (
-    <GlyphButton
-      glyph={way}
+    <IconButton
+      icon={way}
       label={t(`ink.${way}`)}
       disabled={!enabled}
       onPress={() => takeStep(pane, way)}
@@ -50,8 +53,8 @@ export const InkToolbar = memo(function InkToolbar({
   if (folded && !saveFailed) {
     return (
       <Pill className='m-2 self-end'>
-        <GlyphButton
-          glyph='chevron-double-down'
+        <IconButton
+          icon='chevron-double-down'
           label={t('ink.unfold')}
           onPress={() => setFolded(false)}
         />
@@ -69,24 +72,24 @@ export const InkToolbar = memo(function InkToolbar({
       </Pill>
       <Pill className='max-w-full'>
         <ToolOptions pane={pane} />
-        <GlyphButton
+        <IconButton
           testID='tool-ruler'
-          glyph='ruler'
+          icon='ruler'
           label={t('ink.ruler')}
           selected={rulerShown}
           onPress={() => pane.state.setState({ rulerShown: !rulerShown })}
         />
-        <GlyphButton
+        <IconButton
           testID='stylus-only'
-          glyph='hand-back-right-off-outline'
+          icon='hand-back-right-off-outline'
           label={t('ink.stylusOnly')}
           selected={stylusOnly}
-          onPress={() => prefer({ stylusOnly: !stylusOnly })}
+          onPress={() => updatePreferences({ stylusOnly: !stylusOnly })}
         />
         <StepButton pane={pane} way='undo' />
         <StepButton pane={pane} way='redo' />
-        <GlyphButton
-          glyph='chevron-double-up'
+        <IconButton
+          icon='chevron-double-up'
           label={t('ink.fold')}
           onPress={() => setFolded(true)}
         />

@@ -7,12 +7,12 @@ import { InkSurface } from '@/components/ink/ink-surface'
 import type { InkGroup } from '@/components/ink/ink-surface.types'
 import { type InkPane, pagesWithInk } from '@/controllers/ink/ink-pane'
 import { useInkStore } from '@/controllers/stores/ink.store'
-import { useHeldSheet } from '@/hooks/use-held-sheet'
-import { edited, sheetKey } from '@/utils/ink-edit.helpers'
-import { overhangOf } from '@/utils/ink-paper.helpers'
+import { usePageStrokes } from '@/hooks/ink/use-page-strokes'
+import { edited, sheetKey } from '@/utils/ink/ink-edit.helpers'
+import { overhangOf } from '@/utils/ink/ink-paper.helpers'
 
-const HeldSheet = ({ sheet }: { sheet: InkSheet }): null => {
-  useHeldSheet(sheet)
+const PageStrokes = ({ sheet }: { sheet: InkSheet }): null => {
+  usePageStrokes(sheet)
   return null
 }
 
@@ -28,9 +28,9 @@ export const PaneInk = ({
   sheetOf,
   annotating,
 }: PaneInkProps): ReactElement => {
-  const { sight, column, setOverhang } = pane.control
+  const { viewState, column, setOverhang } = pane.control
   const pages = useStore(
-    sight,
+    viewState,
     useShallow((seen) => pagesWithInk(seen, column.pageCount)),
   )
   const sheets = useInkStore((ink) => ink.sheets)
@@ -63,7 +63,7 @@ export const PaneInk = ({
   return (
     <>
       {pages.map(sheetOf).map((sheet) => (
-        <HeldSheet key={sheetKey(sheet)} sheet={sheet} />
+        <PageStrokes key={sheetKey(sheet)} sheet={sheet} />
       ))}
       {(annotating || groups.length > 0) && (
         <InkSurface

@@ -11,13 +11,13 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { useStore } from 'zustand'
 
 import type { Size } from '@/@types/geometry'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { POINTS_PER_MM, RULER_WIDTH } from '@/constants/ink'
 import { PALETTES } from '@/constants/theme'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { useRulerGesture } from '@/hooks/use-ruler-gesture'
-import { rulerDegrees } from '@/utils/ruler.helpers'
+import { useRulerGesture } from '@/hooks/ink/use-ruler-gesture'
+import { rulerDegrees } from '@/utils/ink/ruler.helpers'
 
 const LONGEST = 640
 const BODY: ViewStyle = {
@@ -52,7 +52,7 @@ export const RulerView = ({
   const { ruler, control } = pane
   const { width, height } = view
   const length = Math.min(width - 32, LONGEST)
-  const zoom = useStore(control.sight, (sight) => sight.zoom)
+  const zoom = useStore(control.viewState, (viewState) => viewState.zoom)
   const { drag, twist } = useRulerGesture(pane, view)
   useLayoutEffect(() => {
     ruler.set({ x: width / 2, y: height / 2, angle: 0, length })
@@ -105,7 +105,7 @@ export const RulerView = ({
               collapsable={false}
               className='h-11 flex-row items-center justify-between px-3'>
               <View className={GRIP}>
-                <Glyph name='rotate-left' />
+                <Icon name='rotate-left' />
               </View>
               <View className={GRIP}>
                 <Label kind='control' className='px-1.5'>
@@ -113,7 +113,7 @@ export const RulerView = ({
                 </Label>
               </View>
               <View className={GRIP}>
-                <Glyph name='rotate-right' />
+                <Icon name='rotate-right' />
               </View>
             </View>
           </GestureDetector>

@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { INK_COLORS } from '@/constants/ink'
 import type { Selection } from '@/controllers/ink/ink-pane'
-import type { Rig } from '@/controllers/viewport/motion'
-import { inkTransform } from '@/utils/ink-place.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { inkTransform } from '@/utils/ink/ink-transform.helpers'
 
 const MARGIN = 8
 const FRAME: ViewStyle = {
@@ -20,7 +20,7 @@ const FRAME: ViewStyle = {
 export const SelectionFrame = ({
   scene,
   selection: { page, box, shift },
-}: Pick<Rig, 'scene'> & { selection: Selection }): ReactElement => {
+}: Pick<MotionValues, 'scene'> & { selection: Selection }): ReactElement => {
   const placement = useAnimatedStyle(() => {
     const [{ translateX }, { translateY }, { scale }] = inkTransform(
       scene.get(),

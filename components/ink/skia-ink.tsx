@@ -19,15 +19,15 @@ import type {
 } from '@/components/ink/ink-surface.types'
 import { HIGHLIGHTER_OPACITY } from '@/constants/ink'
 import type { TraceStore } from '@/controllers/ink/ink-pane'
-import type { Rig } from '@/controllers/viewport/motion'
+import type { MotionValues } from '@/controllers/viewport/motion'
 import {
   type Batch,
   sameBatch,
   useStrokeBatches,
-} from '@/hooks/use-stroke-batches'
-import { inkTransform } from '@/utils/ink-place.helpers'
-import { boxOfLines, onceForLine } from '@/utils/stroke-geometry.helpers'
-import { strokePath } from '@/utils/stroke-path.helpers'
+} from '@/hooks/ink/use-stroke-batches'
+import { inkTransform } from '@/utils/ink/ink-transform.helpers'
+import { boxOfLines, onceForLine } from '@/utils/ink/stroke-geometry.helpers'
+import { strokePath } from '@/utils/ink/stroke-path.helpers'
 
 /** Milliseconds that a finished trace stays, while React brings in its stroke. */
 const HANDOVER = 32
@@ -66,7 +66,7 @@ const GroupInk = ({
   page,
   strokes,
   shift,
-}: InkGroup & Pick<Rig, 'scene'>): ReactElement => {
+}: InkGroup & Pick<MotionValues, 'scene'>): ReactElement => {
   const { pen, highlighter } = useStrokeBatches(strokes, Boolean(shift))
   const density = PixelRatio.get()
   const transform = useDerivedValue(() =>
@@ -115,7 +115,7 @@ export const SkiaCanvas = ({
   <View pointerEvents='none' style={StyleSheet.absoluteFill}>
     <Canvas testID='ink-surface' style={StyleSheet.absoluteFill}>
       {groups.map((group) => (
-        <GroupInk key={group.id} scene={control.rig.scene} {...group} />
+        <GroupInk key={group.id} scene={control.motion.scene} {...group} />
       ))}
       {traces.map(({ id, trace }) => (
         <TraceInk key={id} trace={trace} />

@@ -4,13 +4,13 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Point } from '@/@types/geometry'
-import type { Nib } from '@/@types/ink'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { PenStyle } from '@/@types/ink'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { POINTS_PER_MM, THICKNESS_MM } from '@/constants/ink'
-import { useLatestCall } from '@/hooks/use-latest-call'
-import { THUMB_SIZE } from '@/hooks/use-slider-drag'
-import { allowedThickness } from '@/utils/nib.helpers'
+import { THUMB_SIZE } from '@/hooks/reader/use-slider-drag'
+import { useLatestCall } from '@/hooks/ui/use-latest-call'
+import { allowedThickness } from '@/utils/ink/pen-style.helpers'
 
 const { least, most, step } = THICKNESS_MM
 const SLOP = 8
@@ -18,12 +18,12 @@ const THICKER = ['increment', 'ArrowRight', 'ArrowUp']
 const THINNER = ['decrement', 'ArrowLeft', 'ArrowDown']
 
 interface ThicknessSliderProps {
-  nib: Nib
+  penStyle: PenStyle
   onChange: (widthMm: number) => void
 }
 
 export const ThicknessSlider = ({
-  nib: { widthMm, colorHex },
+  penStyle: { widthMm, colorHex },
   onChange,
 }: ThicknessSliderProps): ReactElement => {
   const { t } = useTranslation()
@@ -69,8 +69,8 @@ export const ThicknessSlider = ({
         </View>
       </View>
       <View className='flex-row items-center'>
-        <GlyphButton
-          glyph='minus'
+        <IconButton
+          icon='minus'
           label={t('ink.thinner')}
           disabled={widthMm <= least}
           onPress={() => act('decrement')}
@@ -107,8 +107,8 @@ export const ThicknessSlider = ({
             />
           </View>
         </GestureDetector>
-        <GlyphButton
-          glyph='plus'
+        <IconButton
+          icon='plus'
           label={t('ink.thicker')}
           disabled={widthMm >= most}
           onPress={() => act('increment')}

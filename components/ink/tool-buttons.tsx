@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Tool } from '@/@types/ink'
-import type { GlyphName } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
-import { hasNib, pickTool, useTools } from '@/controllers/stores/tools.store'
+import type { IconName } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
+import {
+  hasPenStyle,
+  pickTool,
+  useTools,
+} from '@/controllers/stores/tools.store'
 
-const GLYPHS: Record<Tool, GlyphName> = {
+const ICONS: Record<Tool, IconName> = {
   'pen-1': 'pen',
   'pen-2': 'pen',
   'pen-3': 'pen',
@@ -31,11 +35,11 @@ export const ToolButtons = ({
   const { tool: chosen, nibs } = useTools()
   return (
     <View className='flex-row'>
-      {(Object.keys(GLYPHS) as Tool[]).map((tool) => (
+      {(Object.keys(ICONS) as Tool[]).map((tool) => (
         <View key={tool} className='items-center'>
-          <GlyphButton
+          <IconButton
             testID={`${testID}-${tool}`}
-            glyph={GLYPHS[tool]}
+            icon={ICONS[tool]}
             label={t(`ink.tools.${tool}`)}
             selected={tool === chosen}
             onPress={() => {
@@ -43,7 +47,7 @@ export const ToolButtons = ({
               onPicked?.()
             }}
           />
-          {hasNib(tool) && (
+          {hasPenStyle(tool) && (
             <View
               pointerEvents='none'
               className='absolute bottom-1.5 right-1.5 size-3 rounded-full border border-outline'

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import type { NibTool } from '@/@types/ink'
-import { ColorSheet, NibSheet } from '@/components/ink/nib-sheet'
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { PenTool } from '@/@types/ink'
+import { ColorSheet, PenStyleSheet } from '@/components/ink/pen-style-sheet'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import type { InkPane } from '@/controllers/ink/ink-pane'
 import { deleteSelection, startRecolor } from '@/controllers/ink/lasso'
 import {
-  hasNib,
+  hasPenStyle,
   pickEraserMode,
   useTools,
 } from '@/controllers/stores/tools.store'
 
-const NibOptions = ({ tool }: { tool: NibTool }): ReactElement => {
+const NibOptions = ({ tool }: { tool: PenTool }): ReactElement => {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
   const { colorHex, widthMm } = useTools((tools) => tools.nibs[tool])
@@ -36,9 +36,9 @@ const NibOptions = ({ tool }: { tool: NibTool }): ReactElement => {
         <Label kind='control' numberOfLines={1} className='shrink'>
           {thickness}
         </Label>
-        <Glyph name='chevron-down' size={18} />
+        <Icon name='chevron-down' size={18} />
       </Pressable>
-      {open && <NibSheet tool={tool} onClose={() => setOpen(false)} />}
+      {open && <PenStyleSheet tool={tool} onClose={() => setOpen(false)} />}
     </>
   )
 }
@@ -92,14 +92,14 @@ const LassoOptions = ({ pane }: { pane: InkPane }): ReactElement => {
   const [open, setOpen] = useState(false)
   return (
     <>
-      <GlyphButton
-        glyph='palette-outline'
+      <IconButton
+        icon='palette-outline'
         label={t('ink.recolor')}
         disabled={empty}
         onPress={() => setOpen(true)}
       />
-      <GlyphButton
-        glyph='trash-can-outline'
+      <IconButton
+        icon='trash-can-outline'
         label={t('common.delete')}
         disabled={empty}
         onPress={() => deleteSelection(pane)}
@@ -115,7 +115,7 @@ export const ToolOptions = ({ pane }: { pane: InkPane }): ReactElement => {
   const tool = useTools((tools) => tools.tool)
   return (
     <View className='w-[132px] shrink flex-row items-center justify-evenly'>
-      {hasNib(tool) && <NibOptions tool={tool} />}
+      {hasPenStyle(tool) && <NibOptions tool={tool} />}
       {tool === 'eraser' && <EraserOptions />}
       {tool === 'lasso' && <LassoOptions pane={pane} />}
       {tool === 'laser' && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { MenuButton } from '@/components/library/menu-button'
 import { NewFolderDialog } from '@/components/library/new-folder-dialog'
 import type { Choice } from '@/components/ui/choice-row'
-import { useAddActions } from '@/hooks/use-add-actions'
+import { useAddActions } from '@/hooks/library/use-add-actions'
 
 interface AddMenuProps {
   folderId: string | null
@@ -18,7 +18,7 @@ export const AddMenu = ({ folderId, onAdd }: AddMenuProps): ReactElement => {
     ...useAddActions(folderId),
     {
       id: 'folder',
-      glyph: 'folder-plus-outline',
+      icon: 'folder-plus-outline',
       label: t('library.newFolder'),
       run: () => setNaming(true),
     },
@@ -28,7 +28,7 @@ export const AddMenu = ({ folderId, onAdd }: AddMenuProps): ReactElement => {
       <MenuButton
         filled
         name='add'
-        glyph='plus'
+        icon='plus'
         label={t('library.add')}
         choices={choices.map((choice) => ({
           ...choice,

@@ -4,9 +4,9 @@ import { ScrollView } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { StateMessage } from '@/components/ui/state-message'
-import { useAddActions } from '@/hooks/use-add-actions'
+import { useAddActions } from '@/hooks/library/use-add-actions'
 
-const GLYPHS = {
+const ICONS = {
   empty: 'bookshelf',
   emptyFolder: 'folder-open-outline',
   noMatch: 'magnify',
@@ -30,17 +30,17 @@ export const EmptyLibrary = ({
       className='flex-1'
       contentContainerClassName={isSearching ? '' : 'grow'}>
       <StateMessage
-        glyph={GLYPHS[reason]}
+        icon={ICONS[reason]}
         title={t(`library.${reason}Title`)}
         hint={t(`library.${reason}Hint`)}>
         {!isSearching &&
           actions.map(
-            ({ id, glyph, emptyLabel, run }, index) =>
+            ({ id, icon, emptyLabel, run }, index) =>
               emptyLabel && (
                 <ActionButton
                   key={id}
                   kind={index === 0 ? 'primary' : 'secondary'}
-                  glyph={glyph}
+                  icon={icon}
                   label={emptyLabel}
                   onPress={run}
                 />

@@ -6,12 +6,12 @@ import { Pressable, View } from 'react-native'
 import type { FolderRecord } from '@/@types/library'
 import { NewFolderDialog } from '@/components/library/new-folder-dialog'
 import { ActionButton } from '@/components/ui/action-button'
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
-import { nameOrder, placeOf } from '@/utils/folder-tree.helpers'
+import { nameOrder, placeOf } from '@/utils/library/folder-tree.helpers'
 
 interface FolderPickerProps {
   title: string
@@ -54,19 +54,19 @@ export const FolderPicker = ({
       testID='folder-choice'
       className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
       onPress={() => goTo(item.id)}>
-      <Glyph name='folder-outline' tone='accent' />
+      <Icon name='folder-outline' tone='accent' />
       <Label numberOfLines={2} className='flex-1'>
         {item.name}
       </Label>
-      <Glyph name='chevron-right' />
+      <Icon name='chevron-right' />
     </Pressable>
   )
   return (
     <>
       <Sheet title={title} onClose={onClose}>
         <View className='flex-row items-center gap-1 border-b border-line pl-1 pr-2'>
-          <GlyphButton
-            glyph='arrow-up'
+          <IconButton
+            icon='arrow-up'
             label={t('library.up')}
             disabled={!here}
             onPress={() => goTo(here?.parentId ?? null)}
@@ -74,8 +74,8 @@ export const FolderPicker = ({
           <Label kind='strong' numberOfLines={1} className='flex-1'>
             {here?.name ?? t('common.tabs.library')}
           </Label>
-          <GlyphButton
-            glyph='folder-plus-outline'
+          <IconButton
+            icon='folder-plus-outline'
             label={t('library.newFolder')}
             onPress={() => setNaming(true)}
           />

@@ -9,7 +9,7 @@ import { NameDialog } from '@/components/ui/name-dialog'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { Sheet } from '@/components/ui/sheet'
 import { LONGEST_TITLE } from '@/constants/library'
-import { useItemActions } from '@/hooks/use-item-actions'
+import { useItemActions } from '@/hooks/library/use-item-actions'
 
 const HEADER_HEIGHT = 72
 const CHOICE_HEIGHT = 48
@@ -70,7 +70,7 @@ export const ItemActions = ({
 
   const share: Choice = {
     id: 'item-share',
-    glyph: 'share-variant-outline',
+    icon: 'share-variant-outline',
     label: t('common.share'),
     busy: actions.isSharing,
     run: actions.share,
@@ -78,26 +78,26 @@ export const ItemActions = ({
   const choices: Choice[] = [
     {
       id: 'item-rename',
-      glyph: 'pencil-outline',
+      icon: 'pencil-outline',
       label: t('common.rename'),
       run: () => ask('rename'),
     },
     {
       id: 'item-move',
-      glyph: 'folder-move-outline',
+      icon: 'folder-move-outline',
       label: t('library.move'),
       run: () => ask('move'),
     },
     {
       id: 'item-duplicate',
-      glyph: 'content-copy',
+      icon: 'content-copy',
       label: t('library.duplicate'),
       run: actions.duplicate,
     },
     ...(kind === 'folder' ? [] : [share]),
     {
       id: 'item-delete',
-      glyph: 'trash-can-outline',
+      icon: 'trash-can-outline',
       label: t('common.delete'),
       destructive: true,
       run: () => ask('delete'),

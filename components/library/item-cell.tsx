@@ -6,12 +6,12 @@ import { shallow } from 'zustand/shallow'
 
 import type { LibraryItem } from '@/@types/library'
 import { ItemCover } from '@/components/library/item-cover'
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
-import { useFolderName } from '@/hooks/use-folder-path'
-import type { ListShape } from '@/hooks/use-list-shape'
-import { formatDay } from '@/utils/date.helpers'
+import { useFolderName } from '@/hooks/library/use-folder-path'
+import type { ListShape } from '@/hooks/library/use-list-shape'
+import { formatDay } from '@/utils/common/date.helpers'
 
 export interface CellOptions extends Omit<ListShape, 'rowHeight'> {
   /** Search results say where they are, in place of their date. */
@@ -39,7 +39,7 @@ const extentOf = (item: LibraryItem, t: TFunction): string | null => {
 
 const GoneBadge = ({ text }: { text: string }): ReactElement => (
   <View className='max-w-full flex-row items-center gap-1 self-start rounded bg-content px-1.5'>
-    <Glyph name='cloud-off-outline' size={14} tone='inverse' />
+    <Icon name='cloud-off-outline' size={14} tone='inverse' />
     <Label kind='caption' tone='inverse' className='shrink py-0.5 text-xs'>
       {text}
     </Label>
@@ -111,8 +111,8 @@ const Cell = ({
             : 'absolute -right-1 bottom-4'
         }
         style={{ height: textHeight }}>
-        <GlyphButton
-          glyph='dots-vertical'
+        <IconButton
+          icon='dots-vertical'
           label={t('library.actionsFor', { title })}
           testID='library-item-actions'
           onPress={() => onChoose(item)}

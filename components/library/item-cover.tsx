@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import type { DocumentRecord, LibraryItem } from '@/@types/library'
 import { NotebookCover } from '@/components/notebook/notebook-cover'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { COVER_ROOM } from '@/constants/library'
 
 const percent = (share: number): `${number}%` =>
@@ -25,7 +25,7 @@ const FirstPage = ({ record, isSmall }: FirstPageProps): ReactElement => {
         height: percent(COVER_ROOM / shape),
       }}>
       {record.isProtected && (
-        <Glyph name='lock-outline' size={isSmall ? 22 : 36} />
+        <Icon name='lock-outline' size={isSmall ? 22 : 36} />
       )}
       <PageThumbnail
         record={record}
@@ -61,7 +61,7 @@ export const ItemCover = ({
     )}
     {item.kind === 'folder' && (
       <View className='flex-1 items-center justify-center rounded bg-tint'>
-        <Glyph name='folder' tone='accent' size={isSmall ? 28 : 72} />
+        <Icon name='folder' tone='accent' size={isSmall ? 28 : 72} />
       </View>
     )}
     {badge && <View className='absolute inset-x-1 bottom-1'>{badge}</View>}

@@ -12,10 +12,10 @@ import type { LibraryItem } from '@/@types/library'
 import { type CellOptions, ItemCell } from '@/components/library/item-cell'
 import {
   isAnyUnderWay,
-  useArrivalsStore,
-} from '@/controllers/stores/arrivals.store'
+  useImportsStore,
+} from '@/controllers/stores/imports.store'
 import { useLibraryView } from '@/controllers/stores/library-view.store'
-import { type ListShape, useListShape } from '@/hooks/use-list-shape'
+import { type ListShape, useListShape } from '@/hooks/library/use-list-shape'
 
 interface ItemListProps extends Pick<CellOptions, 'onOpen' | 'onChoose'> {
   items: LibraryItem[]
@@ -76,7 +76,7 @@ const Rows = ({
   )
 
   // By date, new documents come first, so that is where to wait for them.
-  const isAwaiting = useArrivalsStore(isAnyUnderWay) && sort === 'date'
+  const isAwaiting = useImportsStore(isAnyUnderWay) && sort === 'date'
   const shownOrder = useRef(order)
   useEffect(() => {
     if (isAwaiting || shownOrder.current !== order)

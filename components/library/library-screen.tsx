@@ -9,17 +9,17 @@ import { Keyboard, useWindowDimensions } from 'react-native'
 
 import type { LibraryItem } from '@/@types/library'
 import { AddMenu } from '@/components/library/add-menu'
-import { ArrivalList } from '@/components/library/arrival-list'
 import { EmptyLibrary } from '@/components/library/empty-library'
+import { ImportList } from '@/components/library/import-list'
 import { ItemActions } from '@/components/library/item-actions'
 import { ItemList } from '@/components/library/item-list'
 import { LibraryTools } from '@/components/library/library-tools'
 import { SimilarHeading } from '@/components/library/similar-heading'
 import { ScreenFrame } from '@/components/ui/screen-frame'
-import { useBackButton } from '@/hooks/use-back-button'
-import { useFolderName } from '@/hooks/use-folder-path'
-import { useLibraryItems } from '@/hooks/use-library-items'
-import { itemsWithin } from '@/utils/library-items.helpers'
+import { useFolderName } from '@/hooks/library/use-folder-path'
+import { useLibraryItems } from '@/hooks/library/use-library-items'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { itemsWithin } from '@/utils/library/library-items.helpers'
 
 /** From this width on, the tools fit beside the title. */
 const WIDE = 600
@@ -102,7 +102,7 @@ export const LibraryScreen = ({ onRead }: LibraryScreenProps): ReactElement => {
       {shown.length === 0 && (
         <EmptyLibrary folderId={folderId} isSearching={query !== ''} />
       )}
-      <ArrivalList />
+      <ImportList />
       {(folderId !== null || typed !== '') && (
         <OnBackWhileFocused run={goBack} />
       )}

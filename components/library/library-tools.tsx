@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 
 import { MenuButton } from '@/components/library/menu-button'
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { LONGEST_TITLE } from '@/constants/library'
 import {
   useLibraryView,
   viewLibrary,
 } from '@/controllers/stores/library-view.store'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 const SORTS = [
-  { id: 'name', glyph: 'sort-alphabetical-variant' },
-  { id: 'date', glyph: 'calendar-outline' },
+  { id: 'name', icon: 'sort-alphabetical-variant' },
+  { id: 'date', icon: 'calendar-outline' },
 ] as const
 
 const LAYOUT_GLYPHS = {
@@ -57,11 +57,11 @@ export const LibraryTools = ({
           style={{ outlineColor: palette.accent }}
         />
         <View pointerEvents='none' className='absolute left-3'>
-          <Glyph name='magnify' />
+          <Icon name='magnify' />
         </View>
         {typed !== '' && (
-          <GlyphButton
-            glyph='close'
+          <IconButton
+            icon='close'
             label={t('library.clearSearch')}
             className='absolute right-0'
             onPress={() => onType('')}
@@ -70,18 +70,18 @@ export const LibraryTools = ({
       </View>
       <MenuButton
         name='sort'
-        glyph='swap-vertical'
+        icon='swap-vertical'
         label={t('library.sort')}
-        choices={SORTS.map(({ id, glyph }) => ({
+        choices={SORTS.map(({ id, icon }) => ({
           id,
-          glyph,
+          icon,
           label: t(`library.sortBy.${id}`),
           checked: id === sort,
           run: () => viewLibrary({ sort: id }),
         }))}
       />
-      <GlyphButton
-        glyph={LAYOUT_GLYPHS[otherLayout]}
+      <IconButton
+        icon={LAYOUT_GLYPHS[otherLayout]}
         label={t(`library.showAs.${otherLayout}`)}
         testID='library-layout'
         onPress={() => viewLibrary({ layout: otherLayout })}

@@ -2,11 +2,11 @@ import { type ReactElement, useCallback, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 
 import { ChoiceMenu, type ChoiceMenuProps } from '@/components/ui/choice-menu'
-import type { GlyphName } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { IconName } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 
 interface MenuButtonProps extends Omit<ChoiceMenuProps, 'onClose'> {
-  glyph: GlyphName
+  icon: IconName
   label: string
   filled?: boolean
 }
@@ -21,7 +21,7 @@ export const MenuButton = ({
   const close = useCallback(() => setOpen(false), [])
   return (
     <View>
-      <GlyphButton
+      <IconButton
         {...button}
         aria-expanded={isOpen}
         testID={`library-${name}`}

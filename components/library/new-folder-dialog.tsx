@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { NameDialog } from '@/components/ui/name-dialog'
 import { LONGEST_TITLE } from '@/constants/library'
 import { createFolder } from '@/controllers/stores/folders.store'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 interface NewFolderDialogProps {
   parentId: string | null
@@ -22,7 +22,7 @@ export const NewFolderDialog = ({
       onClose(createFolder(name, parentId).id)
       return true
     } catch {
-      tellProblem(t('common.notSaved'))
+      showErrorToast(t('common.notSaved'))
       return false
     }
   }

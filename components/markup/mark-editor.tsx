@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native'
 
 import type { OpenMark } from '@/@types/markup'
 import { MarkStylePicker } from '@/components/markup/mark-style-picker'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { TextField } from '@/components/ui/text-field'
@@ -79,8 +79,8 @@ const MarkForm = ({ mark, quote, isNew }: OpenMark): ReactElement => {
           </Label>
           <MarkStylePicker mark={styled} onChange={setStyled}>
             {!isNew && (
-              <GlyphButton
-                glyph='trash-can-outline'
+              <IconButton
+                icon='trash-can-outline'
                 label={t('common.delete')}
                 className='ml-auto'
                 onPress={() =>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import type { Mark, MarkKind } from '@/@types/markup'
-import type { GlyphName } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { IconName } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { MARK_COLORS, MARK_KINDS } from '@/constants/markup'
 
-const GLYPHS: Record<MarkKind, GlyphName> = {
+const ICONS: Record<MarkKind, IconName> = {
   highlight: 'marker',
   underline: 'format-underline',
   note: 'message-outline',
@@ -33,9 +33,9 @@ export const MarkStylePicker = ({
     <View>
       <View className='flex-row'>
         {MARK_KINDS.map((kind) => (
-          <GlyphButton
+          <IconButton
             key={kind}
-            glyph={GLYPHS[kind]}
+            icon={ICONS[kind]}
             label={t(`markup.kinds.${kind}`)}
             selected={kind === mark.kind}
             onPress={() => onChange({ ...mark, kind })}

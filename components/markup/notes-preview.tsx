@@ -7,10 +7,10 @@ import type { OpenDocument } from '@/@types/open-document'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
-import { useNotesMarkdown } from '@/hooks/use-notes-markdown'
-import { useSharing } from '@/hooks/use-sharing'
+import { useNotesMarkdown } from '@/hooks/markup/use-notes-markdown'
+import { useSharing } from '@/hooks/ui/use-sharing'
 import { shareBytes } from '@/services/files/share.service'
-import { fileNameFor } from '@/utils/file-name.helpers'
+import { fileNameFor } from '@/utils/files/file-name.helpers'
 
 const renderBlock = ({ item }: { item: string }): ReactElement => (
   <Label
@@ -49,7 +49,7 @@ const Markdown = ({
         />
       </View>
       <ActionButton
-        glyph='share-variant-outline'
+        icon='share-variant-outline'
         label={t('markup.shareNotes')}
         busy={isBusy}
         className='mx-4 my-3'
@@ -71,7 +71,7 @@ export const NotesPreview = ({
   if (blocks.length === 0) {
     return (
       <StateMessage
-        glyph='marker'
+        icon='marker'
         title={t('markup.noNotesTitle')}
         hint={t('markup.noNotesHint')}
       />

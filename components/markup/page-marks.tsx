@@ -5,8 +5,8 @@ import type { Mark, MarkKind, Quad } from '@/@types/markup'
 import { useMarksOn } from '@/controllers/stores/marks.store'
 import { i18next } from '@/i18n'
 import { holdMarks } from '@/services/markup/marks.service'
-import { tellProblem } from '@/services/notice.service'
-import { badgeOf, placedAt, underlineOf } from '@/utils/mark.helpers'
+import { showErrorToast } from '@/services/ui/toast.service'
+import { badgeOf, placedAt, underlineOf } from '@/utils/markup/mark.helpers'
 
 // Fills are mostly clear, so that the text shows through them.
 const LOOKS: Record<MarkKind, (quad: Quad, color: string) => ViewStyle> = {
@@ -72,7 +72,7 @@ export const PageMarks = memo(function PageMarks({
   useEffect(() => {
     if (!isWanted) return
     return holdMarks(documentId, page, () =>
-      tellProblem(i18next.t('markup.problems.notLoaded')),
+      showErrorToast(i18next.t('markup.problems.notLoaded')),
     )
   }, [documentId, page, isWanted])
 

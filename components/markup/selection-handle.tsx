@@ -9,9 +9,9 @@ import type { TextRange } from '@/@types/page-text'
 import { OUT_OF_VIEW, SELECTION_COLOR } from '@/constants/markup'
 import { handleGesture } from '@/controllers/markup/selection-gestures'
 import type { Selector } from '@/controllers/markup/selector'
-import type { Rig } from '@/controllers/viewport/motion'
-import { boxInView } from '@/utils/mark.helpers'
-import { handlePlace } from '@/utils/selection.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { boxInView } from '@/utils/markup/mark.helpers'
+import { handlePlace } from '@/utils/markup/selection.helpers'
 
 const TARGET = 44
 const DROP = 18
@@ -31,24 +31,24 @@ const styles = StyleSheet.create({
 })
 
 interface SelectionHandleProps {
-  rig: Rig
+  motion: MotionValues
   selector: Selector
   selection: TextSelection
   edge: keyof TextRange
 }
 
 export const SelectionHandle = ({
-  rig,
+  motion,
   selector,
   selection,
   edge,
 }: SelectionHandleProps): ReactElement => {
   const { t } = useTranslation()
   const gesture = useMemo(
-    () => handleGesture(rig, selector, edge),
-    [rig, selector, edge],
+    () => handleGesture(motion, selector, edge),
+    [motion, selector, edge],
   )
-  const { scene } = rig
+  const { scene } = motion
   const { page } = selection
   const { x, y, away } = handlePlace(selection, edge)
   const shiftX = away.x > 0 ? INSET : TARGET - INSET

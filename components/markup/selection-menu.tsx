@@ -10,14 +10,14 @@ import type { MarkKind, TextSelection } from '@/@types/markup'
 import { ActionButton } from '@/components/ui/action-button'
 import { Pill } from '@/components/ui/pill'
 import { MARK_KINDS, OUT_OF_VIEW } from '@/constants/markup'
-import type { Rig } from '@/controllers/viewport/motion'
-import { useBackButton } from '@/hooks/use-back-button'
-import { boxInView, menuPlace } from '@/utils/mark.helpers'
-import { boundsOf } from '@/utils/nearness.helpers'
-import { quadsOf } from '@/utils/selection.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { boundsOf } from '@/utils/common/rect.helpers'
+import { boxInView, menuPlace } from '@/utils/markup/mark.helpers'
+import { quadsOf } from '@/utils/markup/selection.helpers'
 
 interface SelectionMenuProps {
-  scene: Rig['scene']
+  scene: MotionValues['scene']
   selection: TextSelection
   onChoose: (kind: MarkKind) => void
   onDismiss: () => void

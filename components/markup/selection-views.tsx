@@ -7,9 +7,9 @@ import { SelectionHandle } from '@/components/markup/selection-handle'
 import { SelectionMenu } from '@/components/markup/selection-menu'
 import { SELECTION_COLOR } from '@/constants/markup'
 import type { Selector } from '@/controllers/markup/selector'
-import type { Rig } from '@/controllers/viewport/motion'
-import { placedAt } from '@/utils/mark.helpers'
-import { quadsOf } from '@/utils/selection.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { placedAt } from '@/utils/markup/mark.helpers'
+import { quadsOf } from '@/utils/markup/selection.helpers'
 
 const styles = StyleSheet.create({
   tint: { backgroundColor: `${SELECTION_COLOR}40` },
@@ -46,7 +46,7 @@ export const SelectionTint = ({
 }
 
 interface SelectionControlsProps {
-  rig: Rig
+  motion: MotionValues
   selector: Selector
   onMark: (selection: TextSelection, kind: MarkKind) => void
 }
@@ -64,7 +64,7 @@ export const SelectionControls = ({
       <SelectionHandle {...pane} selection={selection} edge='end' />
       {!dragging && (
         <SelectionMenu
-          scene={pane.rig.scene}
+          scene={pane.motion.scene}
           selection={selection}
           onChoose={(kind) => onMark(selection, kind)}
           onDismiss={pane.selector.clear}

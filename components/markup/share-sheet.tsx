@@ -10,18 +10,18 @@ import {
 
 import type { OpenDocument } from '@/@types/open-document'
 import { NotesPreview } from '@/components/markup/notes-preview'
-import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Icon, type IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
-import { usePalette } from '@/hooks/use-palette'
-import { useSharing } from '@/hooks/use-sharing'
+import { usePalette } from '@/hooks/ui/use-palette'
+import { useSharing } from '@/hooks/ui/use-sharing'
 import { shareStoredFile } from '@/services/files/share.service'
-import { fileNameFor } from '@/utils/file-name.helpers'
+import { fileNameFor } from '@/utils/files/file-name.helpers'
 
 const CHOICES_HEIGHT = 236
 
 interface ChoiceProps {
-  glyph: GlyphName
+  icon: IconName
   label: string
   hint: string
   busy?: boolean
@@ -29,7 +29,7 @@ interface ChoiceProps {
 }
 
 const Choice = ({
-  glyph,
+  icon,
   label,
   hint,
   busy,
@@ -43,7 +43,7 @@ const Choice = ({
       disabled={busy}
       className='min-h-[72px] flex-row items-center gap-4 border-t border-line px-4 py-2 active:bg-sunken'
       onPress={onPress}>
-      <Glyph name={glyph} size={26} tone='accent' />
+      <Icon name={icon} size={26} tone='accent' />
       <View className='flex-1'>
         <Label kind='strong'>{label}</Label>
         <Label kind='caption' tone='muted'>
@@ -84,14 +84,14 @@ export const ShareSheet = ({
       onClose={onClose}>
       <BottomSheetScrollView>
         <Choice
-          glyph='file-outline'
+          icon='file-outline'
           label={t('markup.original')}
           hint={t('markup.originalHint')}
           busy={original.isBusy}
           onPress={original.share}
         />
         <Choice
-          glyph='language-markdown-outline'
+          icon='language-markdown-outline'
           label={t('markup.notes')}
           hint={t('markup.notesHint')}
           onPress={() => setShowsNotes(true)}

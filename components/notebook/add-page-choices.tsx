@@ -16,7 +16,7 @@ import {
   pickPhotos,
   takePhotosIn,
 } from '@/services/notebook/take-photos.service'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 const CONTENT = { gap: 12, padding: 16, paddingTop: 4 }
 
@@ -37,7 +37,7 @@ export const AddPageChoices = ({
   const addTemplate = (template: Template): void =>
     whileAdding(() =>
       insertPages(id, [templatePage(template, paperSize)]).then(onAdded, () =>
-        tellProblem(t('common.notSaved')),
+        showErrorToast(t('common.notSaved')),
       ),
     )
   const addPhotos = async (): Promise<void> => {
@@ -51,7 +51,7 @@ export const AddPageChoices = ({
       <View className='flex-row gap-3'>
         <ActionButton
           kind='secondary'
-          glyph='camera-outline'
+          icon='camera-outline'
           label={t('notebook.scan')}
           className='flex-1'
           onPress={() =>
@@ -60,7 +60,7 @@ export const AddPageChoices = ({
         />
         <ActionButton
           kind='secondary'
-          glyph='image-outline'
+          icon='image-outline'
           label={t('notebook.photo')}
           className='flex-1'
           onPress={() => whileAdding(addPhotos)}

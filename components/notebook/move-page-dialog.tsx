@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { TextField } from '@/components/ui/text-field'
-import { typedPage } from '@/utils/page-slider.helpers'
+import { typedPage } from '@/utils/reader/page-slider.helpers'
 
 interface MovePageDialogProps {
   page: number

@@ -13,9 +13,9 @@ import { ScreenFrame } from '@/components/ui/screen-frame'
 import { TextField } from '@/components/ui/text-field'
 import { LONGEST_TITLE } from '@/constants/library'
 import { COVERS, PAPERS } from '@/constants/notebook'
-import { useNameForm } from '@/hooks/use-name-form'
+import { useNameForm } from '@/hooks/ui/use-name-form'
 import { createNotebook } from '@/services/notebook/notebooks.service'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 interface NewNotebookFormProps {
   folderId: string | null
@@ -44,7 +44,7 @@ export const NewNotebookForm = ({
         const details = { title, folderId, coverId, paperSize, kind } as const
         onCreated(await createNotebook(details, template))
       } catch {
-        tellProblem(t('common.notSaved'))
+        showErrorToast(t('common.notSaved'))
         setCreating(false)
       }
       return false

@@ -9,9 +9,9 @@ import { PagesSheet } from '@/components/notebook/pages-sheet'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import { useNotebookPagesStore } from '@/controllers/stores/notebook-pages.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useLoaded } from '@/hooks/use-loaded'
-import { usePaneMode } from '@/hooks/use-pane-mode'
-import { clearStart } from '@/hooks/use-viewport-control'
+import { usePaneMode } from '@/hooks/reader/use-pane-mode'
+import { useLoaded } from '@/hooks/ui/use-loaded'
+import { clearStart } from '@/hooks/viewport/use-viewport-control'
 import { loadPages } from '@/services/notebook/notebook-pages.service'
 import { shareNotebook } from '@/services/notebook/share-notebook.service'
 
@@ -50,14 +50,14 @@ export const NotebookPane = ({
           {...pane}
         />
       ) : (
-        <StateMessage glyph='notebook-outline' title={t('notebook.noPages')} />
+        <StateMessage icon='notebook-outline' title={t('notebook.noPages')} />
       )}
       {panel === 'pages' &&
         (paperSize === 'infinite' ? (
           <OneActionSheet
             title={t('notebook.pages')}
             hint={t('notebook.whiteboardHint')}
-            glyph='crosshairs'
+            icon='crosshairs'
             label={t('notebook.backToStart')}
             onAct={goToStart}
             onClose={closePanel}
@@ -67,7 +67,7 @@ export const NotebookPane = ({
             record={record}
             pages={list.pages}
             pageInView={() =>
-              control.current?.sight.getState().currentPage ?? 0
+              control.current?.viewState.getState().currentPage ?? 0
             }
             onOpenPage={goToPage}
             onClose={closePanel}
@@ -77,7 +77,7 @@ export const NotebookPane = ({
         <OneActionSheet
           title={t('common.share')}
           hint={t('notebook.shareHint')}
-          glyph='file-pdf-box'
+          icon='file-pdf-box'
           label={t('notebook.sharePdf')}
           onAct={() => shareNotebook(id)}
           onClose={closePanel}

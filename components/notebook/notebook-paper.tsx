@@ -6,7 +6,7 @@ import type { NotebookPage } from '@/@types/notebook'
 import type { PageView } from '@/@types/viewport'
 import { PagePhoto } from '@/components/notebook/page-photo'
 import { TemplateDrawing } from '@/components/notebook/template-drawing'
-import { wholeOf } from '@/utils/notebook-page.helpers'
+import { wholeOf } from '@/utils/notebook/notebook-page.helpers'
 
 type NotebookPaperProps = PropsWithChildren<{
   view: PageView

@@ -11,21 +11,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { NotebookPage, NotebookRecord } from '@/@types/notebook'
 import type { PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
+import { useInkLayer } from '@/components/ink/use-ink-layer'
 import { NotebookPaper } from '@/components/notebook/notebook-paper'
 import { PageMiniature } from '@/components/notebook/page-miniature'
 import { PaneView } from '@/components/reader/pane-view'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Pill } from '@/components/ui/pill'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useInkLayer } from '@/hooks/use-ink-layer'
-import { useNotebookViewport } from '@/hooks/use-notebook-viewport'
+import { useNotebookViewport } from '@/hooks/notebook/use-notebook-viewport'
 import {
   insertPages,
   markModified,
   templatePage,
 } from '@/services/notebook/notebook-pages.service'
-import { tellProblem } from '@/services/notice.service'
-import { inkSheetOf } from '@/utils/notebook-page.helpers'
+import { showErrorToast } from '@/services/ui/toast.service'
+import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
 
 /** The room in the slider's bubble. */
 const BUBBLE = { width: 128, height: 160 }
@@ -67,16 +67,16 @@ export const NotebookView = ({
   )
 
   const addNextPage = (): void => {
-    const { currentPage } = control.sight.getState()
+    const { currentPage } = control.viewState.getState()
     const page = templatePage(pages[currentPage].template, paperSize)
     insertPages(id, [page], currentPage + 1).catch(() =>
-      tellProblem(t('common.notSaved')),
+      showErrorToast(t('common.notSaved')),
     )
   }
   const overlay = !endless && (
     <Pill className='absolute right-3' style={{ bottom: bottom + 66 }}>
-      <GlyphButton
-        glyph='file-plus-outline'
+      <IconButton
+        icon='file-plus-outline'
         label={t('notebook.addNextPage')}
         onPress={addNextPage}
       />

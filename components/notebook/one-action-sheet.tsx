@@ -3,7 +3,7 @@ import { type ReactElement, useTransition } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
-import type { GlyphName } from '@/components/ui/glyph'
+import type { IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 
@@ -13,7 +13,7 @@ const CONTENT = { gap: 16, padding: 16, paddingTop: 0 }
 interface OneActionSheetProps {
   title: string
   hint: string
-  glyph: GlyphName
+  icon: IconName
   label: string
   onAct: () => Promise<void> | void
   onClose: () => void

@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native'
 
 import type { NotebookPage } from '@/@types/notebook'
 import { type PageAction, PageRow } from '@/components/notebook/page-row'
-import { useLatestCall } from '@/hooks/use-latest-call'
+import { useLatestCall } from '@/hooks/ui/use-latest-call'
 
 const ROW_HEIGHT = 92
 

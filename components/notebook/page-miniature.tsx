@@ -6,7 +6,7 @@ import type { NotebookPage, Template } from '@/@types/notebook'
 import { InkThumbnail } from '@/components/ink/ink-thumbnail'
 import { PagePhoto } from '@/components/notebook/page-photo'
 import { TemplateDrawing } from '@/components/notebook/template-drawing'
-import { inkSheetOf, wholeOf } from '@/utils/notebook-page.helpers'
+import { inkSheetOf, wholeOf } from '@/utils/notebook/notebook-page.helpers'
 
 type TemplateMiniatureProps = PropsWithChildren<{
   template: Template

@@ -3,8 +3,8 @@ import { View } from 'react-native'
 
 import type { StoredPath } from '@/@types/files'
 import { ThumbnailImage } from '@/components/page/thumbnail-image'
-import { Glyph } from '@/components/ui/glyph'
-import { useStoredPicture } from '@/hooks/use-stored-picture'
+import { Icon } from '@/components/ui/icon'
+import { useStoredPicture } from '@/hooks/notebook/use-stored-picture'
 
 interface PagePhotoProps {
   path: StoredPath
@@ -20,7 +20,7 @@ export const PagePhoto = ({
   if (uri === undefined) return null
   return uri === null ? (
     <View className='flex-1 items-center justify-center bg-sunken'>
-      <Glyph name='image-broken-variant' size={40} />
+      <Icon name='image-broken-variant' size={40} />
     </View>
   ) : (
     <ThumbnailImage uri={uri} contentFit='fill' onLoad={onShown} />

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 
 import type { NotebookPage } from '@/@types/notebook'
 import { PageMiniature } from '@/components/notebook/page-miniature'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 
 const ROOM = { width: 60, height: 76 }
@@ -66,10 +66,10 @@ export const PageRow = memo(function PageRow({
           </Label>
         </View>
       </Pressable>
-      {BUTTONS.map(([action, glyph]) => (
-        <GlyphButton
+      {BUTTONS.map(([action, icon]) => (
+        <IconButton
           key={action}
-          glyph={glyph}
+          icon={icon}
           label={t(`notebook.${action}`, number)}
           disabled={disabled[action]}
           onPress={() => onAction(action, index)}

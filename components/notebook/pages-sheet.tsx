@@ -14,7 +14,7 @@ import {
   deletePage,
   movePage,
 } from '@/services/notebook/notebook-pages.service'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 interface PagesSheetProps {
   record: NotebookRecord
@@ -46,7 +46,7 @@ export const PagesSheet = ({
   const dismiss = (): void => setQuestion(null)
   const report = (change: Promise<void>): void => {
     dismiss()
-    change.catch(() => tellProblem(t('common.notSaved')))
+    change.catch(() => showErrorToast(t('common.notSaved')))
   }
   const move = (pageId: string, place: number): void =>
     report(movePage(record.id, pageId, place))
@@ -78,7 +78,7 @@ export const PagesSheet = ({
         )}
         <ActionButton
           kind={adding ? 'plain' : 'primary'}
-          glyph={adding ? undefined : 'plus'}
+          icon={adding ? undefined : 'plus'}
           label={t(adding ? 'common.cancel' : 'notebook.addPage')}
           className='mx-4 my-3'
           onPress={() => setAdding(!adding)}

@@ -6,7 +6,7 @@ import { Linking, Platform, StyleSheet, View } from 'react-native'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { StateMessage, Waiting } from '@/components/ui/state-message'
-import { useCameraAccess } from '@/hooks/use-camera-access'
+import { useCameraAccess } from '@/hooks/notebook/use-camera-access'
 
 interface ScanCameraProps {
   pageCount: number
@@ -21,7 +21,7 @@ const CameraRefused = ({ onRetry }: { onRetry: () => void }): ReactElement => {
   const hasSettings = Platform.OS !== 'web'
   return (
     <StateMessage
-      glyph='camera-off-outline'
+      icon='camera-off-outline'
       title={t('notebook.camera.refused')}
       hint={t(
         `notebook.camera.${hasSettings ? 'refusedHint' : 'refusedInBrowser'}`,
@@ -60,7 +60,7 @@ export const ScanCamera = ({
   if (failed) {
     return (
       <StateMessage
-        glyph='camera-off-outline'
+        icon='camera-off-outline'
         title={t('notebook.camera.unavailable')}
         hint={t('notebook.camera.unavailableHint')}>
         <ActionButton label={t('common.retry')} onPress={restart} />
@@ -87,7 +87,7 @@ export const ScanCamera = ({
           {pageCount > 0 && t('notebook.camera.added', { count: pageCount })}
         </Label>
         <ActionButton
-          glyph='camera-outline'
+          icon='camera-outline'
           label={t('notebook.camera.shoot')}
           className='min-h-14 px-8'
           busy={busy}

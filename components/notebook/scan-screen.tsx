@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/action-button'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { datedNotebook } from '@/services/notebook/dated-notebook.service'
 import { takePhotosIn } from '@/services/notebook/take-photos.service'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 interface ScanScreenProps {
   /** Without one, the first photo starts a notebook in the folder. */
@@ -33,7 +33,7 @@ export const ScanScreen = ({
     const id = await takePhotosIn(target, [uri])
     if (id) setScanned({ id, count: count + 1 })
   }
-  const missed = (): void => tellProblem(t('notebook.camera.shotFailed'))
+  const missed = (): void => showErrorToast(t('notebook.camera.shotFailed'))
 
   return (
     <ScreenFrame

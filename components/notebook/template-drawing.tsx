@@ -6,7 +6,7 @@ import type { Rect, Size } from '@/@types/geometry'
 import type { Template } from '@/@types/notebook'
 import { TEMPLATE_LABEL } from '@/constants/notebook'
 import { FONTS } from '@/constants/theme'
-import { templateArt } from '@/utils/template-art.helpers'
+import { templateArt } from '@/utils/notebook/template-art.helpers'
 
 interface TemplateDrawingProps extends Rect {
   template: Template

@@ -6,7 +6,7 @@ import { ChoiceTile } from '@/components/notebook/choice-tile'
 import { TemplateMiniature } from '@/components/notebook/page-miniature'
 import { Label } from '@/components/ui/label'
 import { PAPERS, TEMPLATES } from '@/constants/notebook'
-import { isRuling } from '@/utils/template-marks.helpers'
+import { isRuling } from '@/utils/notebook/template-marks.helpers'
 
 const ROOM = { width: 80, height: 104 }
 

@@ -16,8 +16,8 @@ import { PagePreview } from '@/components/page/page-preview'
 import { PageSurface } from '@/components/page/page-surface'
 import { PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
-import { useThumbnail } from '@/hooks/use-thumbnail'
-import { needsPatch } from '@/utils/tiles.helpers'
+import { useThumbnail } from '@/hooks/page/use-thumbnail'
+import { needsPatch } from '@/utils/page/tiles.helpers'
 
 type DocumentPageProps = PropsWithChildren<
   PageView & { document: OpenDocument; onSharp: () => void }
@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
 })
 
 /** Where the engine is about to draw the page sharp, a preview would only delay it. */
-const previewPriority = ({ visible, hurried }: PageView): number =>
-  visible && (hurried || !SURFACE.isDrawnByEngine)
+const previewPriority = ({ visible, previewOnly }: PageView): number =>
+  visible && (previewOnly || !SURFACE.isDrawnByEngine)
     ? PRIORITY.visiblePreview
     : PRIORITY.neighbourPreview
 
@@ -54,7 +54,7 @@ export const DocumentPage = ({
     priority: previewPriority(view),
   })
   useEffect(() => {
-    if (visible) document.attend(page)
+    if (visible) document.setCurrentPage(page)
   }, [document, page, visible])
 
   const isDrawable = problem === undefined || problem === 'engineFailed'

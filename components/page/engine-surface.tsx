@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native'
 import type { PageSurfaceProps, Tile } from '@/@types/open-document'
 import { TileLayer } from '@/components/page/tile-layer'
 import { PRIORITY } from '@/constants/engine'
-import { needsPatch, surfaceTiles, touches } from '@/utils/tiles.helpers'
+import { needsPatch, surfaceTiles, touches } from '@/utils/page/tiles.helpers'
 
 /** A whole page from the engine: the browser's surface, and a phone's where its own view fails. */
 export const EngineSurface = ({
@@ -13,7 +13,7 @@ export const EngineSurface = ({
   size,
   zoom,
   visible,
-  hurried,
+  previewOnly,
   area,
   onPainted,
 }: PageSurfaceProps): ReactElement => {
@@ -23,7 +23,7 @@ export const EngineSurface = ({
     [page, size, scale],
   )
   const priorityOf = (tile: Tile): number | null => {
-    if (hurried) return null
+    if (previewOnly) return null
     return area && touches(tile, area) && !needsPatch(size, scale)
       ? PRIORITY.visiblePage
       : PRIORITY.neighbourPage
@@ -31,7 +31,7 @@ export const EngineSurface = ({
 
   return (
     <TileLayer
-      finder={document}
+      pageSource={document}
       tiles={tiles}
       priorityOf={priorityOf}
       zoom={zoom}

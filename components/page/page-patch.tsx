@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native'
 import type { PageSurfaceProps } from '@/@types/open-document'
 import { TileLayer } from '@/components/page/tile-layer'
 import { PRIORITY } from '@/constants/engine'
-import { patchTiles, remoteness } from '@/utils/tiles.helpers'
+import { patchTiles, remoteness } from '@/utils/page/tiles.helpers'
 
 /** Sharp pixels for just the part on screen, where the whole page is too large to draw. */
 export const PagePatch = ({
@@ -12,7 +12,7 @@ export const PagePatch = ({
   page,
   size,
   zoom,
-  hurried,
+  previewOnly,
   area,
   onPainted,
 }: PageSurfaceProps): ReactElement => {
@@ -23,10 +23,12 @@ export const PagePatch = ({
   )
   return (
     <TileLayer
-      finder={document}
+      pageSource={document}
       tiles={tiles}
       priorityOf={(tile) =>
-        hurried || !area ? null : PRIORITY.visiblePage + remoteness(tile, area)
+        previewOnly || !area
+          ? null
+          : PRIORITY.visiblePage + remoteness(tile, area)
       }
       zoom={zoom}
       onPainted={onPainted}

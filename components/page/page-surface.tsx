@@ -6,7 +6,7 @@ import type { PageSurfaceProps } from '@/@types/open-document'
 import { EngineSurface } from '@/components/page/engine-surface'
 import { NativePageView } from '@/components/page/native-page-view'
 import { phoneFile } from '@/services/files/phone-file.service'
-import { pixelsAt, surfaceScale } from '@/utils/page-pixels.helpers'
+import { pixelsAt, surfaceScale } from '@/utils/page/page-pixels.helpers'
 
 /** A native view's size in device pixels, and the zoom that it was made for. */
 interface ViewPlan extends Size {
@@ -49,7 +49,7 @@ const NativeSurface = ({
   page,
   size,
   zoom,
-  hurried,
+  previewOnly,
   onPainted,
   onFailed,
 }: PageSurfaceProps & { onFailed: () => void }): ReactElement => {
@@ -60,7 +60,8 @@ const NativeSurface = ({
   // removing it would not stop its work.
   const wanted = { ...pixelsFor(size, zoom), zoom }
   const isCurrent = drawn !== undefined && keyOf(drawn) === keyOf(wanted)
-  if (!hurried && !drawing && !isCurrent) setViews({ drawn, drawing: wanted })
+  if (!previewOnly && !drawing && !isCurrent)
+    setViews({ drawn, drawing: wanted })
 
   const promote = useCallback(
     () => setViews((views) => ({ drawn: views.drawing ?? views.drawn })),

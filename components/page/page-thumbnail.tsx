@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react'
 import type { DocumentRecord } from '@/@types/library'
 import { ThumbnailImage } from '@/components/page/thumbnail-image'
 import { PRIORITY } from '@/constants/engine'
-import { useThumbnail } from '@/hooks/use-thumbnail'
+import { useThumbnail } from '@/hooks/page/use-thumbnail'
 import { countPages } from '@/services/documents/page-count.service'
 
 interface PageThumbnailProps extends Pick<ImageProps, 'onLoad'> {

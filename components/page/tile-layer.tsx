@@ -2,7 +2,7 @@ import { memo, type ReactElement, useLayoutEffect } from 'react'
 
 import type { PageSurfaceProps } from '@/@types/open-document'
 import { TileView } from '@/components/page/tile-view'
-import { type TileWish, useTiles } from '@/hooks/use-tiles'
+import { type TileWish, useTiles } from '@/hooks/page/use-tiles'
 
 const StillTile = memo(TileView)
 

@@ -4,7 +4,7 @@ import { PixelRatio } from 'react-native'
 
 import type { Jpeg } from '@/@types/engine'
 import type { TileViewProps } from '@/@types/open-document'
-import { jpegUri } from '@/utils/page-pixels.helpers'
+import { jpegUri } from '@/utils/page/page-pixels.helpers'
 
 /** Laid out at its size on screen, then shrunk into page points, which the viewport undoes. */
 export const TileView = ({ tile, onShown }: TileViewProps): ReactElement => {

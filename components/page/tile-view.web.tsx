@@ -1,6 +1,6 @@
 import { type ReactElement, useLayoutEffect } from 'react'
 
-import type { InkBitmap } from '@/@types/engine'
+import type { CroppedBitmap } from '@/@types/engine'
 import type { TileViewProps } from '@/@types/open-document'
 import { BitmapCanvas } from '@/components/page/bitmap-canvas'
 
@@ -10,7 +10,7 @@ import { BitmapCanvas } from '@/components/page/bitmap-canvas'
  */
 export const TileView = ({ tile, onShown }: TileViewProps): ReactElement => {
   const { key, image, clip, scale } = tile
-  const { bitmap, x, y } = image as InkBitmap
+  const { bitmap, x, y } = image as CroppedBitmap
   useLayoutEffect(() => onShown(key), [key, onShown])
 
   return (

@@ -8,8 +8,8 @@ import { PasswordPrompt } from '@/components/reader/password-prompt'
 import { ActionButton } from '@/components/ui/action-button'
 import { StateMessage, Waiting } from '@/components/ui/state-message'
 import { closePanel } from '@/controllers/stores/pane-mode.store'
-import { useOpenDocument } from '@/hooks/use-open-document'
-import { tabPosition } from '@/services/positions.service'
+import { useOpenDocument } from '@/hooks/reader/use-open-document'
+import { tabPosition } from '@/services/reader/positions.service'
 
 interface DocumentPaneProps extends PaneProps {
   record: DocumentRecord
@@ -51,7 +51,7 @@ export const DocumentPane = ({
   }
   return (
     <StateMessage
-      glyph='file-alert-outline'
+      icon='file-alert-outline'
       title={t(`reader.problems.${outcome.problem}.title`)}
       hint={t(`reader.problems.${outcome.problem}.hint`)}>
       <ActionButton

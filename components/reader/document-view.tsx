@@ -5,17 +5,17 @@ import type { PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
 import { BookmarksSheet } from '@/components/bookmarks/bookmarks-sheet'
 import { ContentsSheet } from '@/components/contents/contents-sheet'
+import { useInkLayer } from '@/components/ink/use-ink-layer'
+import { useLinkLayer } from '@/components/links/use-link-layer'
 import { ShareSheet } from '@/components/markup/share-sheet'
+import { useMarkupLayer } from '@/components/markup/use-markup-layer'
 import { DocumentPage } from '@/components/page/document-page'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { PaneView } from '@/components/reader/pane-view'
-import { useFirstPaint } from '@/hooks/use-first-paint'
-import { useInkLayer } from '@/hooks/use-ink-layer'
-import { useLinkLayer } from '@/hooks/use-link-layer'
-import { useMarkupLayer } from '@/hooks/use-markup-layer'
-import { usePaneMode } from '@/hooks/use-pane-mode'
-import { useSearchLayer } from '@/hooks/use-search-layer'
-import { useViewportControl } from '@/hooks/use-viewport-control'
+import { useSearchLayer } from '@/components/search/use-search-layer'
+import { useFirstPaint } from '@/hooks/reader/use-first-paint'
+import { usePaneMode } from '@/hooks/reader/use-pane-mode'
+import { useViewportControl } from '@/hooks/viewport/use-viewport-control'
 
 /** An open document in its pane, with each feature's layer and sheet. */
 export const DocumentView = ({
@@ -51,10 +51,10 @@ export const DocumentView = ({
     ),
     [document, ready, reportSharp],
   )
-  const prepare = useCallback(
+  const prefetch = useCallback(
     (page: number) => {
       const { position, view } = control.scene()
-      document.prepare(page, position.zoom, view.height)
+      document.prefetch(page, position.zoom, view.height)
     },
     [control, document],
   )
@@ -67,7 +67,7 @@ export const DocumentView = ({
         label={record.title}
         layers={layers}
         renderPage={renderPage}
-        onLinger={prepare}
+        onPrefetch={prefetch}
         renderThumbnail={(page) => (
           <PageThumbnail record={record} page={page} password={password} />
         )}

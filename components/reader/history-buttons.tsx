@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { Pill } from '@/components/ui/pill'
 import {
   type HistoryWay,
@@ -11,7 +11,7 @@ import {
 } from '@/controllers/stores/history.store'
 
 // Curved arrows would pass for the drawing tools' Undo and Redo.
-const GLYPHS = { back: 'chevron-left', forward: 'chevron-right' } as const
+const ICONS = { back: 'chevron-left', forward: 'chevron-right' } as const
 
 interface HistoryButtonsProps {
   tabId: string
@@ -28,9 +28,9 @@ export const HistoryButtons = ({
   const trail = useHistoryStore((trails) => trails[tabId])
   if (!trail) return null
   const step = (way: HistoryWay): ReactElement => (
-    <GlyphButton
+    <IconButton
       testID={`history-${way}`}
-      glyph={GLYPHS[way]}
+      icon={ICONS[way]}
       label={t(`reader.history.${way}`)}
       disabled={trail[way].length === 0}
       onPress={() => onStep(way)}
@@ -39,7 +39,7 @@ export const HistoryButtons = ({
   return (
     <Pill className='absolute left-3' style={{ bottom: bottom + 66 }}>
       {step('back')}
-      <Glyph name='history' size={18} />
+      <Icon name='history' size={18} />
       {step('forward')}
     </Pill>
   )

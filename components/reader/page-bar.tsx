@@ -26,7 +26,8 @@ const PageIndicator = ({
   onPress,
 }: PageIndicatorProps): ReactElement => {
   const { t } = useTranslation()
-  const page = useStore(control.sight, (sight) => sight.currentPage) + 1
+  const page =
+    useStore(control.viewState, (viewState) => viewState.currentPage) + 1
   const total = control.column.pageCount
   // Room for the digits to come keeps the track still under a dragging finger.
   const spare = (`${total}`.length - `${page}`.length) * DIGIT_WIDTH
@@ -65,7 +66,7 @@ export const PageBar = (props: PageSliderProps): ReactElement => {
         <PageJump
           pageCount={pageCount}
           onJump={control.goToPage}
-          onTyped={props.onLinger}
+          onTyped={props.onPrefetch}
           onClose={() => setTyping(false)}
         />
       )}

@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Pill } from '@/components/ui/pill'
-import { useBackButton } from '@/hooks/use-back-button'
-import { usePalette } from '@/hooks/use-palette'
-import { typedPage } from '@/utils/page-slider.helpers'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { usePalette } from '@/hooks/ui/use-palette'
+import { typedPage } from '@/utils/reader/page-slider.helpers'
 
 interface PageJumpProps {
   pageCount: number
@@ -47,11 +47,7 @@ export const PageJump = ({
   return (
     <View className='absolute top-3 w-80 max-w-full gap-2 self-center'>
       <Pill className='p-1'>
-        <GlyphButton
-          glyph='close'
-          label={t('common.cancel')}
-          onPress={onClose}
-        />
+        <IconButton icon='close' label={t('common.cancel')} onPress={onClose} />
         <TextInput
           autoFocus
           testID='page-input'
@@ -67,9 +63,9 @@ export const PageJump = ({
           onSubmitEditing={submit}
           className='min-h-11 min-w-0 flex-1 px-2 font-body text-[16px] text-content web:outline-none'
         />
-        <GlyphButton
+        <IconButton
           filled
-          glyph='arrow-right'
+          icon='arrow-right'
           label={t('reader.go')}
           onPress={submit}
         />

@@ -7,8 +7,12 @@ import { useStore } from 'zustand'
 
 import { Label } from '@/components/ui/label'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { THUMB_SIZE, useLinger, useSliderDrag } from '@/hooks/use-slider-drag'
-import { currentPage } from '@/utils/page-window.helpers'
+import {
+  THUMB_SIZE,
+  usePrefetchOnPause,
+  useSliderDrag,
+} from '@/hooks/reader/use-slider-drag'
+import { currentPage } from '@/utils/viewport/page-window.helpers'
 
 const THUMB: ViewStyle = {
   position: 'absolute',
@@ -28,22 +32,22 @@ export interface PageSliderProps {
   control: ViewportControl
   renderThumbnail: (page: number) => ReactNode
   /** The drag has paused on a page, so it may well end there. */
-  onLinger?: (page: number) => void
+  onPrefetch?: (page: number) => void
 }
 
 export const PageSlider = ({
   control,
   renderThumbnail,
-  onLinger,
+  onPrefetch,
 }: PageSliderProps): ReactElement => {
   const { t } = useTranslation()
   const [trackWidth, setTrackWidth] = useState(0)
-  const page = useStore(control.sight, (sight) => sight.currentPage)
+  const page = useStore(control.viewState, (viewState) => viewState.currentPage)
   const { gesture, dragging, held } = useSliderDrag(control, trackWidth)
-  useLinger(dragging ? page : null, onLinger)
+  usePrefetchOnPause(dragging ? page : null, onPrefetch)
 
   const { pageCount } = control.column
-  const { scene } = control.rig
+  const { scene } = control.motion
   const thumbPlace = useAnimatedStyle(() => {
     const at = held.get() ?? currentPage(scene.get())
     const share = at / Math.max(pageCount - 1, 1)

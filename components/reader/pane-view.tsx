@@ -14,10 +14,10 @@ import {
   stepHistory,
 } from '@/controllers/stores/history.store'
 import { usePreferences } from '@/controllers/stores/settings.store'
-import { useStableList } from '@/hooks/use-stable-list'
-import { currentPage } from '@/utils/page-window.helpers'
-import { pointUnder } from '@/utils/scene.helpers'
-import { topOfPage } from '@/utils/scene-moves.helpers'
+import { useStableList } from '@/hooks/ui/use-stable-list'
+import { currentPage } from '@/utils/viewport/page-window.helpers'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
+import { topOfPage } from '@/utils/viewport/scene-moves.helpers'
 
 /** The share of the width, at each side, in which a tap turns the page. */
 const EDGE = 0.12

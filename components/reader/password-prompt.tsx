@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { TextField } from '@/components/ui/text-field'
 
@@ -25,7 +25,7 @@ export const PasswordPrompt = ({
       keyboardShouldPersistTaps='handled'>
       <View className='w-full max-w-sm gap-3 self-center p-6'>
         <View className='flex-row items-center gap-2'>
-          <Glyph name='lock-outline' />
+          <Icon name='lock-outline' />
           <Label kind='heading' role='heading' className='shrink'>
             {t('reader.protected')}
           </Label>

@@ -9,7 +9,7 @@ import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
 import { PalmGuard } from '@/components/ui/palm-guard'
 import { useReaderStore } from '@/controllers/stores/reader.store'
-import { tabIn } from '@/utils/tabs.helpers'
+import { tabIn } from '@/utils/reader/tabs.helpers'
 
 /** A screen whose shorter side reaches this is a tablet's. */
 const TABLET_SIDE = 600

@@ -4,8 +4,8 @@ import { View } from 'react-native'
 import type { PaneProps } from '@/@types/pane'
 import { NotebookPane } from '@/components/notebook/notebook-pane'
 import { DocumentPane } from '@/components/reader/document-pane'
-import { useTabItem } from '@/hooks/use-tab-item'
-import { closeTab, showTab } from '@/services/reading.service'
+import { useTabItem } from '@/hooks/reader/use-tab-item'
+import { closeTab, showTab } from '@/services/reader/reading.service'
 
 interface TabPaneProps extends PaneProps {
   /** Shows which half of a split is the active one. */

@@ -9,12 +9,12 @@ import {
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { useReaderStore } from '@/controllers/stores/reader.store'
-import { useTabItem } from '@/hooks/use-tab-item'
-import { closeTab, showTab, togglePin } from '@/services/reading.service'
-import { listedTabs } from '@/utils/tabs.helpers'
+import { useTabItem } from '@/hooks/reader/use-tab-item'
+import { closeTab, showTab, togglePin } from '@/services/reader/reading.service'
+import { listedTabs } from '@/utils/reader/tabs.helpers'
 
 /** Every tab but the current one has this width, which places that one. */
 const TAB_WIDTH = 148
@@ -63,18 +63,18 @@ const TabChip = ({
         </Label>
       </Pressable>
       {(current || tab.pinned) && (
-        <GlyphButton
+        <IconButton
           small
-          glyph={tab.pinned ? 'pin' : 'pin-outline'}
+          icon={tab.pinned ? 'pin' : 'pin-outline'}
           label={t('reader.pinTab', { title })}
           selected={tab.pinned}
           onPress={(event) => onPress(togglePin, tab, event)}
         />
       )}
       {(current || (!tab.pinned && isNameInView)) && (
-        <GlyphButton
+        <IconButton
           small
-          glyph='close'
+          icon='close'
           label={t('reader.closeTab', { title })}
           onPress={(event) => onPress(closeTab, tab, event)}
         />

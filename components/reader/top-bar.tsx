@@ -4,22 +4,22 @@ import { useWindowDimensions, View } from 'react-native'
 
 import type { Panel, Tab } from '@/@types/pane'
 import { TabStrip } from '@/components/reader/tab-strip'
-import type { GlyphName } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import type { IconName } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import {
   openPanel,
   setAnnotating,
   useAnnotating,
 } from '@/controllers/stores/pane-mode.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
-import { useTabItem } from '@/hooks/use-tab-item'
-import { toggleSplit } from '@/services/reading.service'
-import { isSplit } from '@/utils/tabs.helpers'
+import { useTabItem } from '@/hooks/reader/use-tab-item'
+import { toggleSplit } from '@/services/reader/reading.service'
+import { isSplit } from '@/utils/reader/tabs.helpers'
 
 /** Below this width the buttons get a row of their own. */
 const ONE_ROW_FROM = 600
 
-const PANEL_GLYPHS: Record<Panel, GlyphName> = {
+const PANEL_ICONS: Record<Panel, IconName> = {
   contents: 'format-list-bulleted',
   search: 'magnify',
   bookmarks: 'bookmark-outline',
@@ -47,10 +47,10 @@ export const TopBar = ({
     : ['contents', 'search', 'bookmarks']
 
   const panelButton = (panel: Panel): ReactElement => (
-    <GlyphButton
+    <IconButton
       key={panel}
       testID={`reader-${panel}`}
-      glyph={PANEL_GLYPHS[panel]}
+      icon={PANEL_ICONS[panel]}
       label={t(`reader.panels.${panel}`)}
       onPress={() => openPanel(panel)}
     />
@@ -59,9 +59,9 @@ export const TopBar = ({
   return (
     <View className={`border-b border-line px-1 ${oneRow ? 'flex-row' : ''}`}>
       <View className='shrink grow flex-row items-center'>
-        <GlyphButton
+        <IconButton
           testID='reader-back'
-          glyph='arrow-left'
+          icon='arrow-left'
           label={t('reader.backToLibrary')}
           onPress={onBack}
         />
@@ -69,18 +69,18 @@ export const TopBar = ({
       </View>
       <View className='flex-row items-center justify-around'>
         {canSplit && (
-          <GlyphButton
+          <IconButton
             testID='reader-split'
-            glyph='book-open-outline'
+            icon='book-open-outline'
             label={t('reader.split')}
             selected={split}
             onPress={toggleSplit}
           />
         )}
         {panels.map(panelButton)}
-        <GlyphButton
+        <IconButton
           testID='reader-annotate'
-          glyph='draw'
+          icon='draw'
           label={t('reader.annotate')}
           selected={annotating}
           onPress={() => setAnnotating(tab, !annotating)}

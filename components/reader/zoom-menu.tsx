@@ -17,7 +17,7 @@ export const ZoomMenu = ({
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
   const close = useCallback(() => setOpen(false), [])
-  const zoom = useStore(control.sight, (sight) => sight.zoom)
+  const zoom = useStore(control.viewState, (viewState) => viewState.zoom)
   const percent = (share: number): string =>
     t('reader.percent', { percent: Math.round(share * 100) })
 

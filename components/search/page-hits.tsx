@@ -8,8 +8,8 @@ import type { PageView } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import type { SearchControl } from '@/controllers/search/search-control'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
-import { hitBoxes } from '@/utils/search-hits.helpers'
-import { overlap } from '@/utils/stroke-geometry.helpers'
+import { overlap } from '@/utils/ink/stroke-geometry.helpers'
+import { hitBoxes } from '@/utils/search/search-hits.helpers'
 
 // Paper is white in both themes, so these colours are the same in both.
 const HIT: ViewStyle = {
@@ -35,7 +35,7 @@ interface PageHitsProps {
 export const PageHits = ({
   document,
   search,
-  view: { page, hurried, visible, area },
+  view: { page, previewOnly, visible, area },
 }: PageHitsProps): ReactNode => {
   const pattern = useStore(search.state, (state) =>
     state.counts[page] > 0 ? state.pattern : null,
@@ -44,7 +44,7 @@ export const PageHits = ({
     state.current?.page === page ? state.current.onPage : null,
   )
   const [glyphs, setGlyphs] = useState<PageGlyphs>()
-  const needsGlyphs = pattern !== null && !glyphs && !hurried
+  const needsGlyphs = pattern !== null && !glyphs && !previewOnly
 
   useEffect(() => {
     if (!needsGlyphs) return

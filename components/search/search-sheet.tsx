@@ -5,7 +5,7 @@ import { SearchStatus } from '@/components/search/search-status'
 import { Sheet } from '@/components/ui/sheet'
 import { SheetInput } from '@/components/ui/sheet-input'
 import type { SearchControl } from '@/controllers/search/search-control'
-import { LONGEST_QUERY } from '@/utils/search-pattern.helpers'
+import { LONGEST_QUERY } from '@/utils/search/search-pattern.helpers'
 
 interface SearchSheetProps {
   search: SearchControl

@@ -4,10 +4,10 @@ import { Keyboard, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { ActionButton } from '@/components/ui/action-button'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import type { SearchControl } from '@/controllers/search/search-control'
-import { SHORTEST_QUERY } from '@/utils/search-pattern.helpers'
+import { SHORTEST_QUERY } from '@/utils/search/search-pattern.helpers'
 
 const ROW = 'flex-1 flex-row items-center gap-1 pb-1 pl-5 pr-2'
 
@@ -76,16 +76,16 @@ export const SearchStatus = ({
       </View>
       {phase !== 'noText' && (
         <>
-          <GlyphButton
+          <IconButton
             testID='search-previous'
-            glyph='chevron-up'
+            icon='chevron-up'
             label={t('search.previous')}
             disabled={number === 0}
             onPress={() => step(-1)}
           />
-          <GlyphButton
+          <IconButton
             testID='search-next'
-            glyph='chevron-down'
+            icon='chevron-down'
             label={t('search.next')}
             disabled={number === 0}
             onPress={() => step(1)}

@@ -7,12 +7,12 @@ import { FlatList, Pressable, View } from 'react-native'
 
 import type { Credit } from '@/@types/settings'
 import { ROW } from '@/components/settings/setting-row'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { NotLoaded } from '@/components/ui/state-message'
-import { useLoaded } from '@/hooks/use-loaded'
-import { readCredits } from '@/services/credits.service'
+import { useLoaded } from '@/hooks/ui/use-loaded'
+import { readCredits } from '@/services/settings/credits.service'
 
 const Introduction = (): ReactElement => {
   const { t } = useTranslation()
@@ -64,7 +64,7 @@ export const AboutPage = (): ReactElement => {
                 {item.licence}
               </Label>
             </View>
-            <Glyph name='chevron-right' />
+            <Icon name='chevron-right' />
           </Pressable>
         )}
       />

@@ -3,11 +3,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages'
-import { prefer, usePreferences } from '@/controllers/stores/settings.store'
+import {
+  updatePreferences,
+  usePreferences,
+} from '@/controllers/stores/settings.store'
 
 /** Shows all twelve choices at once, on a screen that has the room. */
 const HEIGHT = 600
@@ -33,7 +36,7 @@ export const LanguageSheet = ({
               className='min-h-11 flex-row items-center gap-3 px-4 active:bg-sunken'
               onPress={() => {
                 onClose()
-                prefer({ language })
+                updatePreferences({ language })
               }}>
               <Label
                 tone={language === chosen ? 'accent' : 'content'}
@@ -42,7 +45,7 @@ export const LanguageSheet = ({
                   ? LANGUAGE_NAMES[language]
                   : t('settings.deviceLanguage')}
               </Label>
-              {language === chosen && <Glyph name='check' tone='accent' />}
+              {language === chosen && <Icon name='check' tone='accent' />}
             </Pressable>
           ))}
         </View>

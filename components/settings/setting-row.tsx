@@ -2,16 +2,16 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 
-import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Icon, type IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 export const ROW =
   'min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2'
 
 export type Setting = {
   id: string
-  glyph: GlyphName
+  icon: IconName
   title: string
   hint?: string
   value?: string
@@ -25,12 +25,12 @@ export type Setting = {
 )
 
 export const SettingRow = ({ setting }: { setting: Setting }): ReactElement => {
-  const { id, glyph, title, hint, value, colorHex, busy, kind } = setting
+  const { id, icon, title, hint, value, colorHex, busy, kind } = setting
   const palette = usePalette()
   const tone = kind === 'action' ? 'accent' : undefined
   const content = (
     <>
-      <Glyph name={glyph} tone={tone} />
+      <Icon name={icon} tone={tone} />
       <View className='flex-1'>
         <Label tone={tone}>{title}</Label>
         {hint !== undefined && (
@@ -51,7 +51,7 @@ export const SettingRow = ({ setting }: { setting: Setting }): ReactElement => {
         />
       )}
       {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
-      {kind === 'link' && <Glyph name='chevron-right' />}
+      {kind === 'link' && <Icon name='chevron-right' />}
       {kind === 'switch' && (
         // The whole row is the control, and this only shows its state.
         <View aria-hidden pointerEvents='none'>

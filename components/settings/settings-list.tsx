@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { NibSheet } from '@/components/ink/nib-sheet'
+import { PenStyleSheet } from '@/components/ink/pen-style-sheet'
 import { LanguageSheet } from '@/components/settings/language-sheet'
 import { SettingRow } from '@/components/settings/setting-row'
 import { Label } from '@/components/ui/label'
 import {
   type SettingsSheet,
   useSettingGroups,
-} from '@/hooks/use-setting-groups'
+} from '@/hooks/settings/use-setting-groups'
 
 export const SettingsList = (): ReactElement => {
   const [sheet, setSheet] = useState<SettingsSheet | null>(null)
@@ -31,7 +31,7 @@ export const SettingsList = (): ReactElement => {
       {sheet === 'language' ? (
         <LanguageSheet onClose={close} />
       ) : (
-        sheet && <NibSheet tool={sheet} onClose={close} />
+        sheet && <PenStyleSheet tool={sheet} onClose={close} />
       )}
     </>
   )

@@ -5,8 +5,11 @@ import { View } from 'react-native'
 import type { SyncServer } from '@/@types/sync'
 import { Label } from '@/components/ui/label'
 import { TextField } from '@/components/ui/text-field'
-import type { ServerFormState } from '@/hooks/use-server-form'
-import { keepsPassword, parseServerUrl } from '@/utils/webdav-address.helpers'
+import type { ServerFormState } from '@/hooks/sync/use-server-form'
+import {
+  keepsPassword,
+  parseServerUrl,
+} from '@/utils/sync/webdav-address.helpers'
 
 interface AccountFieldProps extends ComponentProps<typeof TextField> {
   form: ServerFormState

@@ -4,8 +4,8 @@ import { Keyboard, View } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
-import type { ConnectionTest } from '@/hooks/use-server-form'
-import { useSyncWording } from '@/hooks/use-sync-wording'
+import type { ConnectionTest } from '@/hooks/sync/use-server-form'
+import { useSyncWording } from '@/hooks/sync/use-sync-wording'
 
 interface ConnectionCheckProps {
   tested?: ConnectionTest
@@ -28,7 +28,7 @@ export const ConnectionCheck = ({
     <View className='items-start gap-2 border-b border-line pb-4'>
       <ActionButton
         kind='secondary'
-        glyph='lan-connect'
+        icon='lan-connect'
         testID='server-test'
         label={t('sync.form.test')}
         busy={tested === 'running'}

@@ -9,7 +9,7 @@ import { ScreenFrame } from '@/components/ui/screen-frame'
 import { StateMessage } from '@/components/ui/state-message'
 import { SYNC_LIMITS } from '@/constants/sync'
 import { useSyncStore } from '@/controllers/stores/sync.store'
-import { useSyncWording } from '@/hooks/use-sync-wording'
+import { useSyncWording } from '@/hooks/sync/use-sync-wording'
 
 export const RunLog = ({ serverId }: { serverId: string }): ReactElement => {
   const { t } = useTranslation()
@@ -22,7 +22,7 @@ export const RunLog = ({ serverId }: { serverId: string }): ReactElement => {
       <ScrollView contentContainerClassName='w-full max-w-2xl grow self-center px-4'>
         {runs.length === 0 && (
           <StateMessage
-            glyph='history'
+            icon='history'
             title={t('sync.logEmpty')}
             hint={t('sync.logEmptyHint', { limit: SYNC_LIMITS.loggedRuns })}
           />

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import type { SyncRun } from '@/@types/sync'
 import { Label } from '@/components/ui/label'
-import { useSyncWording } from '@/hooks/use-sync-wording'
+import { useSyncWording } from '@/hooks/sync/use-sync-wording'
 
 interface RunSummaryProps {
   run: SyncRun

@@ -12,7 +12,7 @@ import { ChoiceChips } from '@/components/ui/choice-group'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { SCHEDULES } from '@/constants/sync'
-import { useServerForm } from '@/hooks/use-server-form'
+import { useServerForm } from '@/hooks/sync/use-server-form'
 
 export const ServerForm = ({ saved }: { saved?: SyncServer }): ReactElement => {
   const { t } = useTranslation()

@@ -7,17 +7,17 @@ import type { SyncServer } from '@/@types/sync'
 import { RunProgress } from '@/components/sync/run-progress'
 import { RunSummary } from '@/components/sync/run-summary'
 import { ActionButton } from '@/components/ui/action-button'
-import { Glyph } from '@/components/ui/glyph'
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { useSyncStore } from '@/controllers/stores/sync.store'
-import { useSyncWording } from '@/hooks/use-sync-wording'
-import { tellProblem } from '@/services/notice.service'
+import { useSyncWording } from '@/hooks/sync/use-sync-wording'
 import { removeServer } from '@/services/sync/servers.service'
 import { stopSync, syncServer } from '@/services/sync/sync.service'
-import { hasSucceeded } from '@/utils/sync-rules.helpers'
-import { describePlace } from '@/utils/webdav-address.helpers'
+import { showErrorToast } from '@/services/ui/toast.service'
+import { hasSucceeded } from '@/utils/sync/sync-rules.helpers'
+import { describePlace } from '@/utils/sync/webdav-address.helpers'
 
 const STATUS_GLYPHS = {
   idle: { name: 'cloud-outline', tone: 'muted' },
@@ -46,7 +46,7 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
     schedule !== 'off' && t(`sync.schedule.${schedule}`),
   ].filter(Boolean)
 
-  const tellNotSaved = (): void => tellProblem(t('common.notSaved'))
+  const tellNotSaved = (): void => showErrorToast(t('common.notSaved'))
   const remove = async (): Promise<void> => {
     setRemoving(false)
     if (!(await removeServer(server)).ok) tellNotSaved()
@@ -60,7 +60,7 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
           role='img'
           aria-label={t(`sync.status.${status}`)}
           className='size-11 items-center justify-center rounded-full bg-sunken'>
-          <Glyph {...STATUS_GLYPHS[status]} />
+          <Icon {...STATUS_GLYPHS[status]} />
         </View>
         <View className='flex-1'>
           <Label kind='strong' role='heading' numberOfLines={1}>
@@ -100,7 +100,7 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
       <View className='flex-row flex-wrap items-center gap-1'>
         <ActionButton
           kind='secondary'
-          glyph='sync'
+          icon='sync'
           testID='sync-now'
           label={t('sync.now')}
           busy={isRunning}
@@ -108,29 +108,29 @@ export const ServerRow = ({ server }: { server: SyncServer }): ReactElement => {
         />
         <View className='-mr-2 grow flex-row justify-end'>
           {isRunning && (
-            <GlyphButton
-              glyph='stop-circle-outline'
+            <IconButton
+              icon='stop-circle-outline'
               label={t('sync.stop')}
               className='mr-auto'
               onPress={() => void stopSync(id)}
             />
           )}
-          <GlyphButton
-            glyph='history'
+          <IconButton
+            icon='history'
             label={t('sync.log')}
             onPress={() =>
               router.navigate({ pathname: '/sync-server/log', params: { id } })
             }
           />
-          <GlyphButton
-            glyph='pencil-outline'
+          <IconButton
+            icon='pencil-outline'
             label={t('sync.edit')}
             onPress={() =>
               router.navigate({ pathname: '/sync-server/edit', params: { id } })
             }
           />
-          <GlyphButton
-            glyph='trash-can-outline'
+          <IconButton
+            icon='trash-can-outline'
             label={t('sync.remove')}
             onPress={() => setRemoving(true)}
           />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import type { SyncServer } from '@/@types/sync'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { NotLoaded } from '@/components/ui/state-message'
-import { useSyncServers } from '@/hooks/use-sync-servers'
+import { useSyncServers } from '@/hooks/sync/use-sync-servers'
 
 export const leaveServerScreen = (): void => router.dismissTo('/sync')
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
 
 import { FolderPicker } from '@/components/library/folder-picker'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
-import { useFolderPath } from '@/hooks/use-folder-path'
+import { useFolderPath } from '@/hooks/library/use-folder-path'
 
 interface TargetFieldProps {
   folderId: string | null
@@ -39,14 +39,14 @@ export const TargetField = ({
           Keyboard.dismiss()
           setPicking(true)
         }}>
-        <Glyph name='folder-outline' />
+        <Icon name='folder-outline' />
         <Label
           tone={isMissing ? 'danger' : 'content'}
           numberOfLines={2}
           className='flex-1'>
           {value}
         </Label>
-        <Glyph name='chevron-right' />
+        <Icon name='chevron-right' />
       </Pressable>
       {isPicking && (
         <FolderPicker

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
 import type { TransferScreenProps } from '@/@types/transfer'
-import { ArrivalRow } from '@/components/library/arrival-row'
+import { ImportRow } from '@/components/library/import-row'
 import { StayAwake } from '@/components/transfer/stay-awake'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { ScreenFrame } from '@/components/ui/screen-frame'
 import { TextField } from '@/components/ui/text-field'
-import { useLinkDownload } from '@/hooks/use-link-download'
+import { useLinkDownload } from '@/hooks/transfer/use-link-download'
 
 export const LinkScreen = (props: TransferScreenProps): ReactElement => {
   const { t } = useTranslation()
@@ -41,13 +41,13 @@ export const LinkScreen = (props: TransferScreenProps): ReactElement => {
         </View>
         {arrivalId ? (
           <View className='rounded-xl border border-line'>
-            <ArrivalRow id={arrivalId} />
+            <ImportRow id={arrivalId} />
             <StayAwake />
           </View>
         ) : (
           <ActionButton
             testID='link-start'
-            glyph='download'
+            icon='download'
             label={t('transfer.link.start')}
             className='self-end'
             onPress={start}

@@ -37,7 +37,7 @@ export const WifiProblem = ({
   const { t } = useTranslation()
   return (
     <StateMessage
-      glyph={problem === 'noNetwork' ? 'wifi-off' : 'wifi-alert'}
+      icon={problem === 'noNetwork' ? 'wifi-off' : 'wifi-alert'}
       title={t(`transfer.wifi.${problem}`)}
       hint={t(`transfer.wifi.${HINTS[problem]}`)}>
       {problem === 'denied' && <SettingsButton />}

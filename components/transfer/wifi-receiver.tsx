@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 
 import type { TransferScreenProps, Upload } from '@/@types/transfer'
-import { ArrivalRow } from '@/components/library/arrival-row'
+import { ImportRow } from '@/components/library/import-row'
 import { StayAwake } from '@/components/transfer/stay-awake'
 import { WifiAddress } from '@/components/transfer/wifi-address'
 import { WifiHelp, WifiProblem } from '@/components/transfer/wifi-help'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Waiting } from '@/components/ui/state-message'
-import { useWifiTransfer } from '@/hooks/use-wifi-transfer'
+import { useWifiTransfer } from '@/hooks/transfer/use-wifi-transfer'
 
 const UploadRow = ({ arrivalId, title }: Upload): ReactElement => {
   const { t } = useTranslation()
-  if (title === undefined) return <ArrivalRow id={arrivalId} />
+  if (title === undefined) return <ImportRow id={arrivalId} />
   return (
     <View accessible className='min-h-14 flex-row items-center gap-3 px-4'>
-      <Glyph name='check-circle-outline' tone='success' />
+      <Icon name='check-circle-outline' tone='success' />
       <Label kind='control' numberOfLines={2} className='flex-1'>
         {title}
       </Label>

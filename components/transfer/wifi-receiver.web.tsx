@@ -9,7 +9,7 @@ export const WifiReceiver = (_: TransferScreenProps): ReactElement => {
   const { t } = useTranslation()
   return (
     <StateMessage
-      glyph='cellphone-wireless'
+      icon='cellphone-wireless'
       title={t('transfer.wifi.needsApp')}
       hint={t('transfer.wifi.needsAppHint')}
     />

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native'
 import { tv } from 'tailwind-variants'
 
-import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Icon, type IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 const TONES = {
   primary: 'inverse',
@@ -29,7 +29,7 @@ const button = tv({
 interface ActionButtonProps extends Omit<PressableProps, 'children'> {
   label: string
   kind?: keyof typeof TONES
-  glyph?: GlyphName
+  icon?: IconName
   busy?: boolean
   disabled?: boolean
 }
@@ -37,7 +37,7 @@ interface ActionButtonProps extends Omit<PressableProps, 'children'> {
 export const ActionButton = ({
   label,
   kind = 'primary',
-  glyph,
+  icon,
   busy,
   disabled,
   className,
@@ -54,7 +54,7 @@ export const ActionButton = ({
       className={button({ kind, disabled, className })}
       {...props}>
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
-      {glyph && !busy && <Glyph name={glyph} size={20} tone={tone} />}
+      {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       <Label kind='strong' tone={tone} className='shrink text-center'>
         {label}
       </Label>

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Menu } from 'react-native-paper'
 
 import { type Choice, ChoiceRow } from '@/components/ui/choice-row'
-import { useBackButton } from '@/hooks/use-back-button'
+import { useBackButton } from '@/hooks/ui/use-back-button'
 
 export interface ChoiceMenuProps {
   /** Starts each choice's test id. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
 
-import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Icon, type IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 export interface Choice {
   id: string
-  glyph?: GlyphName
+  icon?: IconName
   label: string
   /** Given where exactly one of the choices holds. */
   checked?: boolean
@@ -19,7 +19,7 @@ export interface Choice {
 /** A line of a menu or a sheet. Unlike Paper's, it wraps a long label. */
 export const ChoiceRow = ({
   id,
-  glyph,
+  icon,
   label,
   checked,
   destructive,
@@ -37,11 +37,11 @@ export const ChoiceRow = ({
       testID={id}
       className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
       onPress={run}>
-      {glyph && <Glyph name={glyph} tone={destructive ? 'danger' : 'muted'} />}
+      {icon && <Icon name={icon} tone={destructive ? 'danger' : 'muted'} />}
       <Label tone={destructive ? 'danger' : 'content'} className='shrink grow'>
         {label}
       </Label>
-      {checked && <Glyph name='check' tone='accent' />}
+      {checked && <Icon name='check' tone='accent' />}
       {busy && <ActivityIndicator aria-hidden color={palette.accent} />}
     </Pressable>
   )

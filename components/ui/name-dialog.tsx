@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { TextField } from '@/components/ui/text-field'
-import { type NameRules, useNameForm } from '@/hooks/use-name-form'
+import { type NameRules, useNameForm } from '@/hooks/ui/use-name-form'
 
 interface NameDialogProps extends NameRules {
   title: string

@@ -5,8 +5,8 @@ import { Modal, Portal, ThemeProvider, useTheme } from 'react-native-paper'
 
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
-import { useBackButton } from '@/hooks/use-back-button'
-import { usePalette } from '@/hooks/use-palette'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 interface QuestionDialogProps {
   title: string

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 
 interface ScreenFrameProps {
@@ -35,8 +35,8 @@ export const ScreenFrame = ({
       }}>
       <View className='min-h-16 flex-row items-center gap-1 px-4'>
         {onBack && (
-          <GlyphButton
-            glyph='arrow-left'
+          <IconButton
+            icon='arrow-left'
             label={t('common.back')}
             className='-ml-3'
             onPress={onBack}

@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native'
 
 import { ON_ENTER } from '@/constants/fields'
 import { FONTS } from '@/constants/theme'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 // The sheet's own input lifts it above a phone's keyboard, but throws in a browser.
 const Input = Platform.OS === 'web' ? TextInput : BottomSheetTextInput

@@ -14,11 +14,11 @@ import {
 import { Portal, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { GlyphButton } from '@/components/ui/glyph-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { PalmGuard } from '@/components/ui/palm-guard'
-import { useBackButton } from '@/hooks/use-back-button'
-import { usePalette } from '@/hooks/use-palette'
+import { useBackButton } from '@/hooks/ui/use-back-button'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 const WIDEST = 672
 const SLIDE = { duration: 180 }
@@ -125,9 +125,9 @@ export const Sheet = ({
                 {title}
               </Label>
             )}
-            <GlyphButton
+            <IconButton
               testID='sheet-close'
-              glyph='close'
+              icon='close'
               label={t('common.close')}
               onPress={onClose}
             />

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
 
 import { ActionButton } from '@/components/ui/action-button'
-import { Glyph, type GlyphName } from '@/components/ui/glyph'
+import { Icon, type IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
-import { usePalette } from '@/hooks/use-palette'
+import { usePalette } from '@/hooks/ui/use-palette'
 
 /** On a lower screen the icon would push the buttons out of view. */
 const ROOM_FOR_GLYPH = 480
 
 interface StateMessageProps {
-  glyph: GlyphName
+  icon: IconName
   title: string
   hint?: string
   /** The buttons for what to do next. */
@@ -20,7 +20,7 @@ interface StateMessageProps {
 
 /** Fills the place of content that is empty or could not be had. */
 export const StateMessage = ({
-  glyph,
+  icon,
   title,
   hint,
   children,
@@ -28,7 +28,7 @@ export const StateMessage = ({
   <View className='grow items-center justify-center gap-2 p-6'>
     {useWindowDimensions().height >= ROOM_FOR_GLYPH && (
       <View className='mb-2 size-16 items-center justify-center rounded-full bg-sunken'>
-        <Glyph name={glyph} size={32} />
+        <Icon name={icon} size={32} />
       </View>
     )}
     <Label kind='heading' role='heading' className='text-center'>
@@ -69,7 +69,7 @@ export const NotLoaded = ({
   const { t } = useTranslation()
   if (!failed) return <Waiting />
   return (
-    <StateMessage glyph='alert-circle-outline' title={t('common.notLoaded')}>
+    <StateMessage icon='alert-circle-outline' title={t('common.notLoaded')}>
       <ActionButton label={t('common.retry')} onPress={onRetry} />
     </StateMessage>
   )

@@ -9,14 +9,14 @@ import {
 import { useStore } from 'zustand'
 
 import type { PageView } from '@/@types/viewport'
-import { PageSlot } from '@/components/viewport/page-slot'
+import { PositionedPage } from '@/components/viewport/positioned-page'
 import {
   type TouchHandlers,
   viewportGesture,
 } from '@/controllers/viewport/gestures'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useDesktopInput } from '@/hooks/use-desktop-input'
-import { useLatestCall } from '@/hooks/use-latest-call'
+import { useLatestCall } from '@/hooks/ui/use-latest-call'
+import { useDesktopInput } from '@/hooks/viewport/use-desktop-input'
 
 interface ViewportProps extends TouchHandlers {
   control: ViewportControl
@@ -39,7 +39,7 @@ export const Viewport = ({
   onSwipe,
 }: ViewportProps): ReactElement => {
   const { element } = control
-  const pages = useStore(control.sight, (sight) => sight.pages)
+  const pages = useStore(control.viewState, (viewState) => viewState.pages)
   useDesktopInput(element, control, takesKeys)
 
   const tap = useLatestCall(onTap)
@@ -67,9 +67,9 @@ export const Viewport = ({
           control.resize({ width: layout.width, height: layout.height })
         }>
         {pages.map((view) => (
-          <PageSlot
+          <PositionedPage
             key={view.page}
-            scene={control.rig.scene}
+            scene={control.motion.scene}
             view={view}
             renderPage={renderPage}
           />

@@ -5,8 +5,11 @@ import { INK_COLORS } from '@/constants/ink'
 import { editInk, inkInReach } from '@/controllers/ink/ink-pane'
 import { type ToolStart, traceInView } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
-import { onPage } from '@/utils/ink-paper.helpers'
-import { leftByEraser, reachesMiddle } from '@/utils/stroke-geometry.helpers'
+import { onPage } from '@/utils/ink/ink-paper.helpers'
+import {
+  leftByEraser,
+  reachesMiddle,
+} from '@/utils/ink/stroke-geometry.helpers'
 
 /** Its width is in pixels, so zooming in makes it finer. */
 const TIP = { width: 20, colorHex: INK_COLORS.black, opacity: 0.15 }

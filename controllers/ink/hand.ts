@@ -5,8 +5,8 @@ import { startLaser } from '@/controllers/ink/laser'
 import { startLasso } from '@/controllers/ink/lasso'
 import { startPen } from '@/controllers/ink/pen'
 import type { ToolRun, ToolStart } from '@/controllers/ink/tracing'
-import { hasNib, useTools } from '@/controllers/stores/tools.store'
-import { distance } from '@/utils/stroke-geometry.helpers'
+import { hasPenStyle, useTools } from '@/controllers/stores/tools.store'
+import { distance } from '@/utils/ink/stroke-geometry.helpers'
 
 /** Pixels of movement below which a sample is only the sensor's tremor. */
 const TREMOR = 1
@@ -20,7 +20,7 @@ export interface Hand {
 }
 
 const startOf = (tool: Tool): ToolStart =>
-  hasNib(tool)
+  hasPenStyle(tool)
     ? startPen(tool)
     : { eraser: startEraser, lasso: startLasso, laser: startLaser }[tool]
 

@@ -12,11 +12,11 @@ import type {
   UndoWay,
 } from '@/@types/ink'
 import { strokesOn, useInkStore } from '@/controllers/stores/ink.store'
-import type { Sight } from '@/controllers/viewport/sight.store'
+import type { ViewState } from '@/controllers/viewport/view-state.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { changeInk } from '@/services/ink/shown-ink.service'
-import { canStep, nextStep, withEdit } from '@/utils/ink-history.helpers'
-import { holds } from '@/utils/page-strip.helpers'
+import { canStep, nextStep, withEdit } from '@/utils/ink/ink-history.helpers'
+import { includesPage } from '@/utils/viewport/page-layout.helpers'
 
 /** What the lasso holds. Each edit of it makes a new one. */
 export interface Selection {
@@ -73,7 +73,10 @@ export const createInkPane = (setup: InkPaneSetup): InkPane => ({
 })
 
 /** The visible pages and one on each side, whose ink may reach over the edge. */
-export const pagesWithInk = ({ pages }: Sight, pageCount: number): number[] => {
+export const pagesWithInk = (
+  { pages }: ViewState,
+  pageCount: number,
+): number[] => {
   const near = pages.flatMap(({ page, visible }) =>
     visible ? [page - 1, page, page + 1] : [],
   )
@@ -81,9 +84,9 @@ export const pagesWithInk = ({ pages }: Sight, pageCount: number): number[] => {
 }
 
 export const inkInReach = ({ control, sheetOf }: InkPane): InkPage[] => {
-  const { strip } = control.scene()
-  return pagesWithInk(control.sight.getState(), control.column.pageCount)
-    .filter((page) => holds(strip, page))
+  const { layout } = control.scene()
+  return pagesWithInk(control.viewState.getState(), control.column.pageCount)
+    .filter((page) => includesPage(layout, page))
     .map((page) => {
       const sheet = sheetOf(page)
       return { page, sheet, strokes: strokesOn(sheet) }
@@ -102,7 +105,7 @@ export const editInk = (pane: InkPane, edit: InkEdit): void => {
 }
 
 const sheetsInView = ({ control, sheetOf }: InkPane): InkSheet[] =>
-  control.sight
+  control.viewState
     .getState()
     .pages.flatMap(({ page, visible }) => (visible ? sheetOf(page) : []))
 

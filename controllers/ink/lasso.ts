@@ -17,16 +17,20 @@ import {
   traceInView,
 } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
-import { onPage } from '@/utils/ink-paper.helpers'
-import { moved, moveLimiter, pageOffset } from '@/utils/ink-place.helpers'
-import { holds } from '@/utils/page-strip.helpers'
+import { onPage } from '@/utils/ink/ink-paper.helpers'
+import {
+  moved,
+  moveLimiter,
+  pageOffset,
+} from '@/utils/ink/ink-transform.helpers'
 import {
   boxAround,
   boxOfLines,
   caughtByLasso,
   cornersOf,
   overlap,
-} from '@/utils/stroke-geometry.helpers'
+} from '@/utils/ink/stroke-geometry.helpers'
+import { includesPage } from '@/utils/viewport/page-layout.helpers'
 
 const ROPE = { width: 1.5, colorHex: INK_COLORS.blue, opacity: 1 }
 /** Pixels around a selection in which a touch still takes hold of it. */
@@ -89,14 +93,14 @@ export const startRecolor = (pane: InkPane): ((colorHex: string) => void) => {
 export const watchSelection = ({ state, control }: InkPane): (() => void) => {
   const drop = (): void => state.setState({ selection: null })
   const stopTools = useTools.subscribe(drop)
-  const stopSight = control.sight.subscribe((sight) => {
+  const stopViewState = control.viewState.subscribe((viewState) => {
     const { selection } = state.getState()
-    const near = pagesWithInk(sight, control.column.pageCount)
+    const near = pagesWithInk(viewState, control.column.pageCount)
     if (selection && !near.includes(selection.page)) drop()
   })
   return () => {
     stopTools()
-    stopSight()
+    stopViewState()
     drop()
   }
 }
@@ -139,7 +143,7 @@ const startLoop: ToolStart = (pane, scene, start) => {
       select(
         pane,
         inkInReach(pane).flatMap(({ page, strokes }) =>
-          holds(scene.strip, page)
+          includesPage(scene.layout, page)
             ? caughtByLasso(
                 strokes,
                 loop.map((point) => onPage(scene, page, point)),
@@ -153,7 +157,7 @@ const startLoop: ToolStart = (pane, scene, start) => {
 /** Drags the selection from a touch on it, and draws a new loop from elsewhere. */
 export const startLasso: ToolStart = (pane, scene, start) => {
   const { selection } = pane.state.getState()
-  if (selection && holds(scene.strip, selection.page)) {
+  if (selection && includesPage(scene.layout, selection.page)) {
     const at = onPage(scene, selection.page, start)
     const hand = boxAround([at], GRASP / scene.position.zoom)
     if (overlap(hand, selection.box)) {

@@ -1,22 +1,22 @@
 import { randomUUID } from 'expo-crypto'
 
-import type { InkPoint, Line, NibTool } from '@/@types/ink'
+import type { InkPoint, Line, PenTool } from '@/@types/ink'
 import { editInk } from '@/controllers/ink/ink-pane'
 import { type ToolStart, traceOnPages } from '@/controllers/ink/tracing'
 import { useTools } from '@/controllers/stores/tools.store'
-import { piecesOnPaper } from '@/utils/ink-paper.helpers'
-import { straightener } from '@/utils/ruler.helpers'
-import { halfWidth } from '@/utils/stroke-geometry.helpers'
+import { piecesOnPaper } from '@/utils/ink/ink-paper.helpers'
+import { straightener } from '@/utils/ink/ruler.helpers'
+import { halfWidth } from '@/utils/ink/stroke-geometry.helpers'
 
 export const startPen =
-  (tool: NibTool): ToolStart =>
+  (tool: PenTool): ToolStart =>
   (pane, scene, start) => {
-    const nib = useTools.getState().nibs[tool]
+    const penStyle = useTools.getState().nibs[tool]
     const look: Omit<Line, 'points'> = {
-      ...nib,
+      ...penStyle,
       tool: tool === 'highlighter' ? tool : 'pen',
     }
-    const clearance = halfWidth(nib) * scene.position.zoom
+    const clearance = halfWidth(penStyle) * scene.position.zoom
     const straighten = pane.state.getState().rulerShown
       ? straightener(pane.ruler.get(), start, clearance)
       : null

@@ -5,8 +5,8 @@ import type { InkPoint } from '@/@types/ink'
 import { EVEN_PRESSURE, PALM_GUARD_TIME } from '@/constants/ink'
 import type { Hand } from '@/controllers/ink/hand'
 import { setWriting } from '@/controllers/stores/palm-guard.store'
-import type { Rig } from '@/controllers/viewport/motion'
-import { distance } from '@/utils/stroke-geometry.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { distance } from '@/utils/ink/stroke-geometry.helpers'
 
 /**
  * Pixels that a finger draws before its stroke is sure. Until then a second
@@ -53,7 +53,7 @@ const pointOf = ({ x, y, pressure, stylus }: Contact): InkPoint => {
 }
 
 export const createPointers = (
-  { claimed }: Rig,
+  { claimed }: MotionValues,
   { press, move, lift }: Hand,
 ): Pointers => {
   const whoDraws = makeMutable<WhoDraws>('nobody')

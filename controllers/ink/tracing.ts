@@ -7,9 +7,9 @@ import {
   POINTS_PER_MM,
 } from '@/constants/ink'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { pageOffset } from '@/utils/ink-place.helpers'
-import { pageBox } from '@/utils/scene.helpers'
-import { strokePath } from '@/utils/stroke-path.helpers'
+import { pageOffset } from '@/utils/ink/ink-transform.helpers'
+import { strokePath } from '@/utils/ink/stroke-path.helpers'
+import { pageBox } from '@/utils/viewport/scene.helpers'
 
 /** One tool from touch-down to lift. Points come in the view's pixels. */
 export interface ToolRun {

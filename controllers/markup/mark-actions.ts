@@ -7,9 +7,9 @@ import { FIRST_COLORS } from '@/constants/markup'
 import { marksOn, openMark } from '@/controllers/stores/marks.store'
 import { saveMark } from '@/services/markup/marks.service'
 import { readQuote } from '@/services/markup/quotes.service'
-import { coverTheSame } from '@/utils/mark.helpers'
-import { quadsOf } from '@/utils/selection.helpers'
-import { quoteOnPage } from '@/utils/text-quote.helpers'
+import { coverTheSame } from '@/utils/markup/mark.helpers'
+import { quadsOf } from '@/utils/markup/selection.helpers'
+import { quoteOnPage } from '@/utils/text/text-quote.helpers'
 
 /**
  * Saves a highlight or an underline, or opens the editor for a note. A passage

@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets'
 import type { Point } from '@/@types/geometry'
 import type { TextRange } from '@/@types/page-text'
 import type { Selector } from '@/controllers/markup/selector'
-import type { Rig } from '@/controllers/viewport/motion'
-import { pointUnder } from '@/utils/scene.helpers'
+import type { MotionValues } from '@/controllers/viewport/motion'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
 
 /** Milliseconds. Longer than the viewport's longest tap. */
 const HOLD_TIME = 450
@@ -17,7 +17,7 @@ const OUT_OF_REACH = 1000
 
 /** A one-finger drag that keeps the pages still, and tells the selector how far it has come. */
 const selectingDrag = (
-  { scene, claimed, pinching }: Rig,
+  { scene, claimed, pinching }: MotionValues,
   { dragBy, drop }: Selector,
   onStart: (at: Point) => void,
 ): PanGesture => {
@@ -49,10 +49,13 @@ const selectingDrag = (
 }
 
 /** A long press selects a word, and dragging on adds words. */
-export const pressGesture = (rig: Rig, selector: Selector): PanGesture => {
-  const { scene } = rig
+export const pressGesture = (
+  motion: MotionValues,
+  selector: Selector,
+): PanGesture => {
+  const { scene } = motion
   const { press } = selector
-  return selectingDrag(rig, selector, (at) => {
+  return selectingDrag(motion, selector, (at) => {
     'worklet'
     const now = scene.get()
     scheduleOnRN(press, pointUnder(now, at), PRESS_REACH / now.position.zoom)
@@ -63,12 +66,12 @@ export const pressGesture = (rig: Rig, selector: Selector): PanGesture => {
 }
 
 export const handleGesture = (
-  rig: Rig,
+  motion: MotionValues,
   selector: Selector,
   edge: keyof TextRange,
 ): PanGesture => {
   const { grab } = selector
-  return selectingDrag(rig, selector, () => {
+  return selectingDrag(motion, selector, () => {
     'worklet'
     scheduleOnRN(grab, edge)
   })

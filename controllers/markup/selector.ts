@@ -8,11 +8,15 @@ import type { TextRange } from '@/@types/page-text'
 import type { PagePoint } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
-import { centreOf, distanceTo } from '@/utils/nearness.helpers'
-import { edgeGlyph, glyphNear, glyphRange } from '@/utils/selection.helpers'
-import { glyphBox } from '@/utils/text-boxes.helpers'
-import { withLines } from '@/utils/text-lines.helpers'
-import { wordAt } from '@/utils/text-range.helpers'
+import { centreOf, distanceTo } from '@/utils/common/rect.helpers'
+import {
+  edgeGlyph,
+  glyphNear,
+  glyphRange,
+} from '@/utils/markup/selection.helpers'
+import { glyphBox } from '@/utils/text/text-boxes.helpers'
+import { withLines } from '@/utils/text/text-lines.helpers'
+import { wordAt } from '@/utils/text/text-range.helpers'
 
 const UNMOVED = { x: 0, y: 0 }
 

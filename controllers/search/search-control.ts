@@ -12,8 +12,8 @@ import {
   numberOfHit,
   positionShowing,
   UNREAD,
-} from '@/utils/search-hits.helpers'
-import { patternFor } from '@/utils/search-pattern.helpers'
+} from '@/utils/search/search-hits.helpers'
+import { patternFor } from '@/utils/search/search-pattern.helpers'
 
 const TYPING_PAUSE_MS = 200
 const REPORT_EVERY_MS = 200
@@ -100,7 +100,7 @@ export const createSearchControl = (
     clearTimeout(typingTimer)
     const { signal } = (run = new AbortController())
     const counts = new Int32Array(document.pageCount).fill(UNREAD)
-    const fromPage = viewport.sight.getState().currentPage
+    const fromPage = viewport.viewState.getState().currentPage
     const tally = { total: 0, percentRead: 0, damagedPages: 0 }
     let pagesRead = 0
     let reportedAt = 0

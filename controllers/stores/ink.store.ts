@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 
 import type { InkHistory, InkSheet, Stroke } from '@/@types/ink'
-import { sheetKey } from '@/utils/ink-edit.helpers'
+import { sheetKey } from '@/utils/ink/ink-edit.helpers'
 
 interface Ink {
   /** The strokes of the sheets that are shown somewhere, by `sheetKey`. */

@@ -3,7 +3,7 @@ import { persist } from 'zustand/middleware'
 
 import type { Tab, TabSet } from '@/@types/pane'
 import { storeBacking } from '@/services/storage/key-value.service'
-import { tabIn } from '@/utils/tabs.helpers'
+import { tabIn } from '@/utils/reader/tabs.helpers'
 
 interface ReaderState extends TabSet {
   /** The reader is on screen, so the next start returns to it. */

@@ -30,6 +30,6 @@ export const usePreferences = create<Preferences>()(
   }),
 )
 
-export const prefer = (change: Partial<Preferences>): void => {
+export const updatePreferences = (change: Partial<Preferences>): void => {
   usePreferences.setState(change)
 }

@@ -1,13 +1,13 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import type { EraserMode, Nib, NibTool, Tool } from '@/@types/ink'
+import type { EraserMode, PenStyle, PenTool, Tool } from '@/@types/ink'
 import { INK_COLORS } from '@/constants/ink'
 import { storeBacking } from '@/services/storage/key-value.service'
 
 interface Tools {
   tool: Tool
-  nibs: Record<NibTool, Nib>
+  nibs: Record<PenTool, PenStyle>
   eraserMode: EraserMode
 }
 
@@ -32,7 +32,8 @@ export const useTools = create<Tools>()(
   }),
 )
 
-export const hasNib = (tool: Tool): tool is NibTool => tool in DEFAULTS.nibs
+export const hasPenStyle = (tool: Tool): tool is PenTool =>
+  tool in DEFAULTS.nibs
 
 export const pickTool = (tool: Tool): void => {
   useTools.setState({ tool })
@@ -42,7 +43,10 @@ export const pickEraserMode = (eraserMode: EraserMode): void => {
   useTools.setState({ eraserMode })
 }
 
-export const changeNib = (tool: NibTool, change: Partial<Nib>): void => {
+export const changePenStyle = (
+  tool: PenTool,
+  change: Partial<PenStyle>,
+): void => {
   useTools.setState(({ nibs }) => ({
     nibs: { ...nibs, [tool]: { ...nibs[tool], ...change } },
   }))

@@ -10,8 +10,8 @@ import type { Point } from '@/@types/geometry'
 import type { Position } from '@/@types/viewport'
 import { fling, moveBy, moveTo } from '@/controllers/viewport/motion'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { eventTime } from '@/services/event-time.service'
-import { allowedZoom, zoomed } from '@/utils/scene-moves.helpers'
+import { eventTime } from '@/services/ui/event-time.service'
+import { allowedZoom, zoomed } from '@/utils/viewport/scene-moves.helpers'
 
 const SLOP = 8
 /** Two fingers that spread by less than this share only scroll. */
@@ -97,7 +97,7 @@ export const viewportGesture = (
   control: ViewportControl,
   handlers: TouchHandlers,
 ): ComposedGesture => {
-  const { rig } = control
+  const { motion } = control
   const { onSwipe } = handlers
   const onTap = tapHandler(control, handlers.onTap)
   const touching = makeMutable(UNTOUCHED)
@@ -109,10 +109,10 @@ export const viewportGesture = (
   const pinchTo = (grip: Grip): void => {
     'worklet'
     const { pinch } = touching.get()
-    const scene = rig.scene.get()
+    const scene = motion.scene.get()
     if (pinch?.jump !== scene.jump) {
       note({ pinch: { ...grip, position: scene.position, jump: scene.jump } })
-      rig.pinching.set(true)
+      motion.pinching.set(true)
       return
     }
     const from = { ...scene, position: pinch.position }
@@ -122,13 +122,13 @@ export const viewportGesture = (
       Math.abs(ratio - 1) < PINCH_SLACK
         ? pinch.position
         : { zoom, fitWidth: null }
-    moveTo(rig, zoomed(from, scale, pinch.middle, grip.middle).position)
+    moveTo(motion, zoomed(from, scale, pinch.middle, grip.middle).position)
   }
 
   const endPinch = (): void => {
     'worklet'
     note({ pinch: null, lateAt: null })
-    rig.pinching.set(false)
+    motion.pinching.set(false)
   }
 
   // The pan's own travel is an average with the resting hand's, so this reads the touch.
@@ -139,7 +139,7 @@ export const viewportGesture = (
     const by = { x: from.x - x, y: from.y - y }
     if (!from.dragging && Math.hypot(by.x, by.y) < SLOP) return
     note({ lateAt: { x, y, dragging: true } })
-    if (rig.oneFingerScrolls.get()) moveBy(rig, by)
+    if (motion.oneFingerScrolls.get()) moveBy(motion, by)
   }
 
   const follow = (allTouches: TouchData[]): void => {
@@ -157,15 +157,15 @@ export const viewportGesture = (
     .onTouchesDown(({ numberOfTouches, changedTouches, allTouches }) => {
       if (numberOfTouches === changedTouches.length) {
         const { x, y } = changedTouches[0]
-        const caught = rig.animation.get() !== 0
-        const yielded = rig.claimed.get()
+        const caught = motion.animation.get() !== 0
+        const yielded = motion.claimed.get()
         touching.set({ ...UNTOUCHED, start: { x, y }, caught, yielded })
         // A claim can come and go between two of this gesture's own events.
-        rig.claimed.addListener(0, (claimed) => {
+        motion.claimed.addListener(0, (claimed) => {
           if (claimed) note({ yielded: true, late: [] })
         })
-        rig.animation.set(0)
-      } else if (touching.get().yielded && !rig.claimed.get()) {
+        motion.animation.set(0)
+      } else if (touching.get().yielded && !motion.claimed.get()) {
         const ids = changedTouches.map(({ id }) => id)
         note({ late: [...touching.get().late, ...ids] })
       }
@@ -178,11 +178,11 @@ export const viewportGesture = (
     .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
       const { fingers, start, yielded, upright: was } = touching.get()
       if (yielded || numberOfPointers > 1 || fingers > 2) return
-      if (!rig.oneFingerScrolls.get()) return
+      if (!motion.oneFingerScrolls.get()) return
       const upright =
         was && Math.abs(y - start.y) > UPRIGHT_SLOPE * Math.abs(x - start.x)
       note({ upright, movedAt: eventTime() })
-      moveBy(rig, { x: upright ? 0 : -changeX, y: -changeY })
+      moveBy(motion, { x: upright ? 0 : -changeX, y: -changeY })
     })
     .onEnd(({ velocityX, velocityY, translationX, translationY }, lifted) => {
       const { fingers, yielded, upright, movedAt } = touching.get()
@@ -192,7 +192,10 @@ export const viewportGesture = (
         scheduleOnRN(onSwipe, translationX > 0)
       }
       if (fingers > 1 || eventTime() - movedAt > FLING_WITHIN) return
-      fling(rig, { x: upright ? 0 : -velocityX / 1000, y: -velocityY / 1000 })
+      fling(motion, {
+        x: upright ? 0 : -velocityX / 1000,
+        y: -velocityY / 1000,
+      })
     })
     .onFinalize(endPinch)
 

@@ -3,15 +3,15 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
 import type { Position, Scene } from '@/@types/viewport'
-import { clamp } from '@/utils/number.helpers'
-import { holds } from '@/utils/page-strip.helpers'
-import { sightKey } from '@/utils/page-window.helpers'
-import { viewTop } from '@/utils/scene.helpers'
-import { scrolled, zoomed } from '@/utils/scene-moves.helpers'
+import { clamp } from '@/utils/common/number.helpers'
+import { includesPage } from '@/utils/viewport/page-layout.helpers'
+import { visibleRangeKey } from '@/utils/viewport/page-window.helpers'
+import { viewTop } from '@/utils/viewport/scene.helpers'
+import { scrolled, zoomed } from '@/utils/viewport/scene-moves.helpers'
 
 // Speeds are pixels a millisecond, and times milliseconds.
-const HURRY_ABOVE = 2.4
-const CALM_BELOW = 1.6
+const PREVIEW_ONLY_ABOVE = 2.4
+const SHARP_BELOW = 1.6
 const SPEED_SMOOTHING = 100
 const FLING_DECAY = 450
 const FLING_TOP_SPEED = 12
@@ -27,7 +27,7 @@ export interface LiveScene extends Scene {
 }
 
 /** What the UI thread needs to move one viewport. */
-export interface Rig {
+export interface MotionValues {
   scene: SharedValue<LiveScene>
   /** The running fling or zoom. Changing it ends that animation; 0 is none. */
   animation: SharedValue<number>
@@ -37,13 +37,14 @@ export interface Rig {
   claimed: SharedValue<boolean>
   /** False while one finger draws, and only two scroll. */
   oneFingerScrolls: SharedValue<boolean>
-  report: (position: Position, hurried: boolean, jump: number) => void
+  report: (position: Position, previewOnly: boolean, jump: number) => void
 }
 
 const travelled = (before: LiveScene, after: LiveScene): number => {
   'worklet'
   const { position } = before
-  if (before.jump !== after.jump || !holds(after.strip, position.page)) return 0
+  if (before.jump !== after.jump || !includesPage(after.layout, position.page))
+    return 0
   return (viewTop(after) - viewTop({ ...after, position })) * position.zoom
 }
 
@@ -51,9 +52,9 @@ const travelled = (before: LiveScene, after: LiveScene): number => {
  * Follows the scene frame by frame until it rests. It speaks to React only when
  * the window or the pace changes, and often enough to save the position.
  */
-const watch = (rig: Rig, from: LiveScene): void => {
+const watch = (motion: MotionValues, from: LiveScene): void => {
   'worklet'
-  rig.watching.set(true)
+  motion.watching.set(true)
   let before = from
   let lastFrame: number | null = null
   let stillFor = 0
@@ -66,75 +67,81 @@ const watch = (rig: Rig, from: LiveScene): void => {
   const frame = (now: number): void => {
     const elapsed = lastFrame === null ? 16 : Math.max(now - lastFrame, 1)
     lastFrame = now
-    const scene = rig.scene.get()
+    const scene = motion.scene.get()
     const distance = travelled(before, scene)
     if (scene.jump !== before.jump) stillFor = AT_REST_AFTER
     else stillFor = scene.position === before.position ? stillFor + elapsed : 0
     const still = stillFor >= STILL_AFTER
-    const atRest = stillFor >= AT_REST_AFTER && !rig.pinching.get()
+    const atRest = stillFor >= AT_REST_AFTER && !motion.pinching.get()
 
     const kept = Math.exp(-elapsed / SPEED_SMOOTHING)
     speed = still ? 0 : speed * kept + (distance / elapsed) * (1 - kept)
-    fast = Math.abs(speed) > (fast ? CALM_BELOW : HURRY_ABOVE)
-    if (still) zooming = zooming && rig.pinching.get()
+    fast = Math.abs(speed) > (fast ? SHARP_BELOW : PREVIEW_ONLY_ABOVE)
+    if (still) zooming = zooming && motion.pinching.get()
     else if (scene.position.zoom !== before.position.zoom) zooming = true
     before = scene
 
-    const hurried = fast || zooming
-    const sight = sightKey(scene, !hurried || scene.strip.endless)
-    const news = `${hurried} ${still} ${sight}`
+    const previewOnly = fast || zooming
+    const viewState = visibleRangeKey(
+      scene,
+      !previewOnly || scene.layout.endless,
+    )
+    const news = `${previewOnly} ${still} ${viewState}`
     silentFor += elapsed
     if (news !== told || (silentFor >= REPORT_EVERY && !still)) {
       told = news
       silentFor = 0
-      scheduleOnRN(rig.report, scene.position, hurried, scene.jump)
+      scheduleOnRN(motion.report, scene.position, previewOnly, scene.jump)
     }
-    if (atRest) rig.watching.set(false)
+    if (atRest) motion.watching.set(false)
     else requestAnimationFrame(frame)
   }
   requestAnimationFrame(frame)
 }
 
-export const moveTo = (rig: Rig, position: Position): void => {
+export const moveTo = (motion: MotionValues, position: Position): void => {
   'worklet'
-  const before = rig.scene.get()
-  rig.scene.set({ ...before, position })
-  if (!rig.watching.get()) watch(rig, before)
+  const before = motion.scene.get()
+  motion.scene.set({ ...before, position })
+  if (!motion.watching.get()) watch(motion, before)
 }
 
-export const moveBy = (rig: Rig, by: Point): void => {
+export const moveBy = (motion: MotionValues, by: Point): void => {
   'worklet'
-  moveTo(rig, scrolled(rig.scene.get(), by).position)
+  moveTo(motion, scrolled(motion.scene.get(), by).position)
 }
 
 /** Calls `step` each frame with the time since the start, until it says false. */
-const animate = (rig: Rig, step: (time: number) => boolean): void => {
+const animate = (
+  motion: MotionValues,
+  step: (time: number) => boolean,
+): void => {
   'worklet'
   const id = Math.random() + 1
-  rig.animation.set(id)
+  motion.animation.set(id)
   let start: number | null = null
   const frame = (now: number): void => {
-    if (rig.animation.get() !== id) return
+    if (motion.animation.get() !== id) return
     start = start ?? now - 16
     if (step(now - start)) requestAnimationFrame(frame)
-    else rig.animation.set(0)
+    else motion.animation.set(0)
   }
   requestAnimationFrame(frame)
 }
 
 /** Glides on from a finger's velocity, slowing as a native list does. */
-export const fling = (rig: Rig, velocity: Point): void => {
+export const fling = (motion: MotionValues, velocity: Point): void => {
   'worklet'
   const x = clamp(velocity.x, -FLING_TOP_SPEED, FLING_TOP_SPEED)
   const y = clamp(velocity.y, -FLING_TOP_SPEED, FLING_TOP_SPEED)
   let left = 1
-  animate(rig, (time) => {
-    const before = rig.scene.get()
+  animate(motion, (time) => {
+    const before = motion.scene.get()
     const remaining = Math.exp(-time / FLING_DECAY)
     const reach = (left - remaining) * FLING_DECAY
     left = remaining
-    moveBy(rig, { x: x * reach, y: y * reach })
-    const after = rig.scene.get()
+    moveBy(motion, { x: x * reach, y: y * reach })
+    const after = motion.scene.get()
     const blocked =
       reach > 0 &&
       travelled(before, after) === 0 &&
@@ -144,19 +151,19 @@ export const fling = (rig: Rig, velocity: Point): void => {
 }
 
 export const glideToZoom = (
-  rig: Rig,
+  motion: MotionValues,
   scale: Pick<Position, 'zoom' | 'fitWidth'>,
   focus: Point,
 ): void => {
   'worklet'
-  const { position } = rig.scene.get()
-  animate(rig, (time) => {
+  const { position } = motion.scene.get()
+  animate(motion, (time) => {
     const done = time >= ZOOM_TIME
     const eased = 1 - (1 - time / ZOOM_TIME) ** 3
     const zoom = position.zoom * (scale.zoom / position.zoom) ** eased
-    const from = { ...rig.scene.get(), position }
+    const from = { ...motion.scene.get(), position }
     const reached = done ? scale : { zoom, fitWidth: null }
-    moveTo(rig, zoomed(from, reached, focus, focus).position)
+    moveTo(motion, zoomed(from, reached, focus, focus).position)
     return !done
   })
 }

@@ -10,32 +10,32 @@ import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import {
   glideToZoom,
   type LiveScene,
-  type Rig,
+  type MotionValues,
 } from '@/controllers/viewport/motion'
 import {
-  createSightStore,
-  type Sight,
-  sightOf,
-} from '@/controllers/viewport/sight.store'
-import { stripAround } from '@/utils/page-strip.helpers'
-import { currentPage } from '@/utils/page-window.helpers'
-import { pointUnder } from '@/utils/scene.helpers'
+  createViewStateStore,
+  type ViewState,
+  viewStateOf,
+} from '@/controllers/viewport/view-state.store'
+import { layoutAround } from '@/utils/viewport/page-layout.helpers'
+import { currentPage } from '@/utils/viewport/page-window.helpers'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
 import {
   allowedZoom,
   fittedZoom,
   openingPosition,
-  relaid,
   sceneAt,
   scrolled,
   topOfPage,
+  withLayout,
   zoomed,
-} from '@/utils/scene-moves.helpers'
+} from '@/utils/viewport/scene-moves.helpers'
 
 /** Pages that the reader may stray from the strip's middle before it follows. */
-const STRIP_DRIFT = 12
+const LAYOUT_DRIFT = 12
 const DOUBLE_TAP_FACTOR = 2
 /** Milliseconds between the jumps of a slider drag: time for a preview to show. */
-const SKIM_EVERY = 100
+const SCRUB_EVERY = 100
 /** Milliseconds by which visible pages start before their neighbours. */
 const NEIGHBOUR_DELAY = 50
 
@@ -51,19 +51,19 @@ export interface ViewportSetup {
   onLeave: (position: Position) => void
 }
 
-/** React's side of one viewport. Gestures move it through `rig`. */
+/** React's side of one viewport. Gestures move it through `motion`. */
 export interface ViewportControl {
   column: PageColumn
   element: RefObject<View | null>
-  rig: Rig
-  sight: StoreApi<Sight>
+  motion: MotionValues
+  viewState: StoreApi<ViewState>
   scene: () => Scene
   goTo: (position: Position) => void
   /** Goes there, and adds the place left to the history. So does `goToPage`. */
   jumpTo: (position: Position) => void
   goToPage: (page: number) => void
   /** Passes over a page in a slider drag, which `goToPage` ends. */
-  skim: (page: number) => void
+  scrub: (page: number) => void
   scrollBy: (by: Point) => void
   /** Sets a zoom, or fits the current page, and stays on that page. */
   zoomTo: (zoom: number | 'fit') => void
@@ -86,30 +86,30 @@ export const createViewportControl = ({
 }: ViewportSetup): ViewportControl => {
   // On a phone the UI thread's scene and this copy are each briefly behind.
   let known: LiveScene = { ...sceneAt(column, start, view, headroom), jump: 0 }
-  let hurried = false
-  let stripMiddle = known.position.page
+  let previewOnly = false
+  let layoutMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
   let target: Position | null = start
-  let skimmed: number | null = null
-  let skimTimer: ReturnType<typeof setTimeout> | undefined
-  let skimStart: Position | null = null
+  let scrubbed: number | null = null
+  let scrubTimer: ReturnType<typeof setTimeout> | undefined
+  let scrubStart: Position | null = null
   let neighbourTimer: ReturnType<typeof setTimeout> | undefined
   let connected = true
-  const sight = createSightStore(column, known)
+  const viewState = createViewStateStore(column, known)
   const live = makeMutable(known)
 
   const releaseNeighboursSoon = (): void => {
-    if (!sight.getState().neighboursWait) return
+    if (!viewState.getState().neighboursWait) return
     neighbourTimer ??= setTimeout(() => {
       neighbourTimer = undefined
-      sight.setState({ neighboursWait: false })
+      viewState.setState({ neighboursWait: false })
       publish()
     }, NEIGHBOUR_DELAY)
   }
 
   const publish = (): void => {
-    const seen = sightOf(column, known, hurried, sight.getState())
-    sight.setState({ ...seen, currentPage: skimmed ?? seen.currentPage })
+    const seen = viewStateOf(column, known, previewOnly, viewState.getState())
+    viewState.setState({ ...seen, currentPage: scrubbed ?? seen.currentPage })
     releaseNeighboursSoon()
     onPosition(known.position)
   }
@@ -120,58 +120,62 @@ export const createViewportControl = ({
   }
 
   const layOutAgain = (): boolean => {
-    stripMiddle = known.position.page
-    const strip = stripAround(column, stripMiddle)
-    const { first, tops, widths } = known.strip
+    layoutMiddle = known.position.page
+    const layout = layoutAround(column, layoutMiddle)
+    const { first, tops, widths } = known.layout
     const same =
-      first === strip.first &&
-      shallow(tops, strip.tops) &&
-      shallow(widths, strip.widths)
+      first === layout.first &&
+      shallow(tops, layout.tops) &&
+      shallow(widths, layout.widths)
     if (same) return false
-    known = { ...known, ...relaid(known, strip) }
+    known = { ...known, ...withLayout(known, layout) }
     live.modify((value) => {
       'worklet'
-      return { ...value, ...relaid(value, strip) }
+      return { ...value, ...withLayout(value, layout) }
     })
     return true
   }
 
-  const rig: Rig = {
+  const motion: MotionValues = {
     scene: live,
     animation: makeMutable(0),
     pinching: makeMutable(false),
     watching: makeMutable(false),
     claimed: makeMutable(false),
     oneFingerScrolls: makeMutable(true),
-    report: (position, isHurried, jump) => {
+    report: (position, isPreviewOnly, jump) => {
       if (!connected || jump !== known.jump) return
       if (target && shallow(position, known.position)) return
       target = null
       known = { ...known, position }
-      hurried = isHurried
-      if (Math.abs(position.page - stripMiddle) > STRIP_DRIFT) layOutAgain()
+      previewOnly = isPreviewOnly
+      if (Math.abs(position.page - layoutMiddle) > LAYOUT_DRIFT) layOutAgain()
       publish()
     },
   }
 
-  const show = (position: Position, isHurried: boolean, size: Size): void => {
-    clearTimeout(skimTimer)
-    skimmed = null
+  const show = (
+    position: Position,
+    isPreviewOnly: boolean,
+    size: Size,
+  ): void => {
+    clearTimeout(scrubTimer)
+    scrubbed = null
     target = position
     known = {
       ...sceneAt(column, position, size, known.headroom, known.overhang),
       jump: known.jump + 1,
     }
-    stripMiddle = known.position.page
-    hurried = isHurried
-    rig.animation.set(0)
+    layoutMiddle = known.position.page
+    previewOnly = isPreviewOnly
+    motion.animation.set(0)
     live.set(known)
     publish()
   }
   const goTo = (position: Position): void => show(position, false, known.view)
   const jumpTo = (position: Position): void => {
-    const left = skimStart ?? scene().position
-    skimStart = null
+    const left = scrubStart ?? scene().position
+    scrubStart = null
     goTo(position)
     if (!shallow(left, known.position)) onLeave(left)
   }
@@ -184,21 +188,21 @@ export const createViewportControl = ({
   return {
     column,
     element: createRef(),
-    rig,
-    sight,
+    motion,
+    viewState,
     scene,
     goTo,
     jumpTo,
     goToPage: (page) => jumpTo(topOfPage(scene().position, page)),
-    skim: (page) => {
-      skimStart ??= scene().position
-      if (skimmed === null) {
-        skimTimer = setTimeout(() => {
-          show(topOfPage(known.position, skimmed ?? page), true, known.view)
-        }, SKIM_EVERY)
+    scrub: (page) => {
+      scrubStart ??= scene().position
+      if (scrubbed === null) {
+        scrubTimer = setTimeout(() => {
+          show(topOfPage(known.position, scrubbed ?? page), true, known.view)
+        }, SCRUB_EVERY)
       }
-      skimmed = page
-      sight.setState({ currentPage: page })
+      scrubbed = page
+      viewState.setState({ currentPage: page })
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
     zoomTo: (zoom) => {
@@ -221,7 +225,7 @@ export const createViewportControl = ({
       const zoom = allowedZoom(now, fit.zoom * DOUBLE_TAP_FACTOR)
       const isFitted = Math.abs(now.position.zoom / fit.zoom - 1) < 0.05
       const scale = isFitted ? { zoom, fitWidth: null } : fit
-      scheduleOnUI(glideToZoom, rig, scale, focus)
+      scheduleOnUI(glideToZoom, motion, scale, focus)
     },
     resize: (size) => {
       // A screen that is covered measures nothing in the browser.
@@ -252,10 +256,10 @@ export const createViewportControl = ({
         stop()
         clearTimeout(neighbourTimer)
         neighbourTimer = undefined
-        clearTimeout(skimTimer)
+        clearTimeout(scrubTimer)
         onPosition(scene().position)
-        rig.animation.set(0)
-        rig.pinching.set(false)
+        motion.animation.set(0)
+        motion.pinching.set(false)
         connected = false
       }
     },

@@ -3,11 +3,14 @@ import type { Outcome } from '@/@types/outcome'
 import { PRIORITY } from '@/constants/engine'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { forgetLastPlace } from '@/services/cache/last-place.service'
-import { findSurvey, holdSurvey } from '@/services/documents/open-files.service'
-import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
+import {
+  acquirePageMeasurer,
+  findPageMeasurer,
+} from '@/services/documents/open-files.service'
 import { engine } from '@/services/engine/engine.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { titleFromFileName } from '@/utils/pdf-file.helpers'
+import { forgetRecentThumbnails } from '@/services/page/thumbnail.service'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { titleFromFileName } from '@/utils/files/pdf-file.helpers'
 
 export interface FileFacts {
   pageCount: number | null
@@ -19,9 +22,9 @@ const storeFirstSizes = async (
   path: StoredPath,
   pageCount: number,
 ): Promise<void> => {
-  const { survey, letGo } = holdSurvey({ path }, pageCount)
-  await survey.locate(0, () => PRIORITY.opening)
-  survey.attend(0)
+  const { measurer, letGo } = acquirePageMeasurer({ path }, pageCount)
+  await measurer.locate(0, () => PRIORITY.opening)
+  measurer.setCurrentPage(0)
   letGo()
 }
 
@@ -58,7 +61,7 @@ export const readOwnTitle = async (path: StoredPath): Promise<string> => {
 
 /** Closes a file in the engine, so that it can be deleted, and drops all that was made from it. */
 export const forgetFile = async (path: StoredPath): Promise<void> => {
-  findSurvey(path)?.stop()
+  findPageMeasurer(path)?.stop()
   await engine.close(path)
   forgetRecentThumbnails(path)
   forgetLastPlace(path)

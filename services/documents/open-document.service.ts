@@ -7,16 +7,16 @@ import type {
 } from '@/@types/open-document'
 import type { Outcome, Refusal } from '@/@types/outcome'
 import { PRIORITY } from '@/constants/engine'
-import { keepLastView } from '@/services/documents/last-view.service'
-import { createLookAhead } from '@/services/documents/look-ahead.service'
 import {
-  holdSurvey,
-  type SurveyHold,
+  acquirePageMeasurer,
+  type PageMeasurerLease,
 } from '@/services/documents/open-files.service'
 import { countPages } from '@/services/documents/page-count.service'
-import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
 import { engine } from '@/services/engine/engine.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { keepLastView } from '@/services/page/last-view.service'
+import { createPagePrefetcher } from '@/services/page/page-prefetch.service'
+import { forgetRecentThumbnails } from '@/services/page/thumbnail.service'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 const atOnce = (): number => PRIORITY.opening
 
@@ -25,16 +25,16 @@ const explain = (problem: CallProblem): Refusal<OpenProblem> =>
 
 const toDocument = (
   record: DocumentRecord,
-  { survey, letGo }: SurveyHold,
+  { measurer, letGo }: PageMeasurerLease,
 ): OpenDocument => {
-  const { file } = survey
-  const { prepare, cancel } = createLookAhead(survey)
+  const { file } = measurer
+  const { prefetch, cancel } = createPagePrefetcher(measurer)
   let isHeld = true
   const document: OpenDocument = {
-    ...survey,
+    ...measurer,
     record,
     password: file.password,
-    prepare,
+    prefetch,
     release: () => {
       if (!isHeld) return
       isHeld = false
@@ -54,8 +54,8 @@ export const openKnownDocument = (
   page: number,
 ): OpenDocument | null => {
   if (record.isProtected || record.pageCount === null) return null
-  const hold = holdSurvey({ path: record.fileUri }, record.pageCount)
-  if (hold.survey.measureOf(Math.min(page, record.pageCount - 1)))
+  const hold = acquirePageMeasurer({ path: record.fileUri }, record.pageCount)
+  if (hold.measurer.measureOf(Math.min(page, record.pageCount - 1)))
     return toDocument(record, hold)
   hold.letGo()
   return null
@@ -72,7 +72,10 @@ export const openDocument = async (
       : succeed(record.pageCount)
   if (!counted.ok) return explain(counted.problem)
 
-  const hold = holdSurvey({ path: record.fileUri, password }, counted.value)
+  const hold = acquirePageMeasurer(
+    { path: record.fileUri, password },
+    counted.value,
+  )
   const document = toDocument(record, hold)
   const located = await document.locate(
     Math.min(page, counted.value - 1),

@@ -1,38 +1,44 @@
 import type { EngineFile } from '@/@types/engine'
 import type { StoredPath } from '@/@types/files'
 import {
-  type PageSurvey,
-  startSurvey,
-} from '@/services/documents/page-survey.service'
+  type PageMeasurer,
+  startPageMeasurer,
+} from '@/services/documents/page-measurer.service'
 
-const openFiles = new Map<StoredPath, { survey: PageSurvey; holders: number }>()
+const openFiles = new Map<
+  StoredPath,
+  { measurer: PageMeasurer; holders: number }
+>()
 
-export interface SurveyHold {
-  survey: PageSurvey
+export interface PageMeasurerLease {
+  measurer: PageMeasurer
   /** Call once. Tells whether this was the file's last holder. */
   letGo: () => boolean
 }
 
-export const findSurvey = (path: StoredPath): PageSurvey | undefined =>
-  openFiles.get(path)?.survey
+export const findPageMeasurer = (path: StoredPath): PageMeasurer | undefined =>
+  openFiles.get(path)?.measurer
 
 /** All who hold one file, such as two panes, share one survey, until its count is corrected. */
-export const holdSurvey = (file: EngineFile, pageCount: number): SurveyHold => {
+export const acquirePageMeasurer = (
+  file: EngineFile,
+  pageCount: number,
+): PageMeasurerLease => {
   const entry = openFiles.get(file.path) ?? {
-    survey: startSurvey(file, pageCount),
+    measurer: startPageMeasurer(file, pageCount),
     holders: 0,
   }
-  if (entry.survey.pageCount !== pageCount) {
-    entry.survey.stop()
-    entry.survey = startSurvey(file, pageCount)
+  if (entry.measurer.pageCount !== pageCount) {
+    entry.measurer.stop()
+    entry.measurer = startPageMeasurer(file, pageCount)
   }
   openFiles.set(file.path, entry)
   entry.holders++
   return {
-    survey: entry.survey,
+    measurer: entry.measurer,
     letGo: () => {
       if (--entry.holders > 0) return false
-      entry.survey.stop()
+      entry.measurer.stop()
       openFiles.delete(file.path)
       return true
     },

@@ -1,4 +1,4 @@
-import type { CallProblem, Urgency } from '@/@types/engine'
+import type { CallProblem, GetPriority } from '@/@types/engine'
 import type { DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import {
@@ -27,10 +27,10 @@ const noteOnRecord = (
 export const countPages = async (
   record: DocumentRecord,
   password: string | undefined,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Outcome<number, CallProblem>> => {
   const file = { path: record.fileUri, password }
-  const outcome = await engine.call(file, 'pageCount', null, urgency)
+  const outcome = await engine.call(file, 'pageCount', null, getPriority)
   try {
     noteOnRecord(record, outcome)
   } catch {
@@ -45,11 +45,16 @@ export const countPages = async (
  */
 export const checkPageCount = async (
   record: DocumentRecord,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<void> => {
   const path = record.fileUri
   if (record.isProtected || (await isKnownForTrueCounts(path))) return
-  if (!(await countPages(record, undefined, urgency)).ok) return
-  const checked = await engine.call({ path }, 'hasTrueCounts', null, urgency)
+  if (!(await countPages(record, undefined, getPriority)).ok) return
+  const checked = await engine.call(
+    { path },
+    'hasTrueCounts',
+    null,
+    getPriority,
+  )
   if (checked.ok && checked.value) await noteTrueCounts(path)
 }

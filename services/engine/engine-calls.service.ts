@@ -3,16 +3,16 @@ import { fromByteArray } from 'base64-js'
 import type {
   CallInput,
   CallOutput,
+  CroppedBitmap,
   DocumentCallName,
-  InkBitmap,
   Jpeg,
   PageText,
 } from '@/@types/engine'
 import type { Rect } from '@/@types/geometry'
 import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
-import { inkBox } from '@/utils/ink-box.helpers'
-import { pixelsAt, scaleForPixelCount } from '@/utils/page-pixels.helpers'
-import { foldText } from '@/utils/text-folding.helpers'
+import { contentBounds } from '@/utils/engine/content-bounds.helpers'
+import { pixelsAt, scaleForPixelCount } from '@/utils/page/page-pixels.helpers'
+import { foldText } from '@/utils/text/text-folding.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
 const CORNER_BYTES = 8
@@ -100,13 +100,13 @@ const HANDLERS: CallHandlers = {
   bitmap: async (document, request) => {
     const image = drawImage(document, request)
     if (!image) return null
-    const { x, y, width, height } = inkBox(image)
+    const { x, y, width, height } = contentBounds(image)
     return { x, y, bitmap: await createImageBitmap(image, x, y, width, height) }
   },
   encode: async (document, request) => {
     const image = drawImage(document, request)
     if (!image) return null
-    const box = inkBox(image)
+    const box = contentBounds(image)
     const png = await encode(image, { type: 'image/png' }, box)
     const file = new Uint8Array(CORNER_BYTES + png.length)
     new Uint32Array(file.buffer, 0, 2).set([box.x, box.y])
@@ -124,7 +124,7 @@ export const answerCall = async <Name extends DocumentCallName>(
 
 export const decodePicture = async (
   file: ByteSource,
-): Promise<InkBitmap | null> => {
+): Promise<CroppedBitmap | null> => {
   const bytes = new Uint8Array(file.size)
   file.read(0, bytes)
   file.close()

@@ -1,5 +1,5 @@
 import type { EngineHost, EngineReply } from '@/@types/engine'
-import { clamp } from '@/utils/number.helpers'
+import { clamp } from '@/utils/common/number.helpers'
 
 export const engineHost: EngineHost = {
   // With two, a slow page starves nothing. A third costs 40 MB and gains little.

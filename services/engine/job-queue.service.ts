@@ -3,11 +3,11 @@ import type {
   CallName,
   CallProblem,
   EngineFile,
-  Urgency,
+  GetPriority,
 } from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
 import { isOnScreen, PRIORITY } from '@/constants/engine'
-import { refuse } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/common/outcome.helpers'
 
 const ATTEMPTS = 2
 const PAINT_MS = 35
@@ -16,7 +16,7 @@ export interface Job {
   file: EngineFile
   name: CallName
   input: CallInput<CallName>
-  urgency: Urgency
+  getPriority: GetPriority
 }
 
 type JobOutcome = Outcome<unknown, CallProblem>
@@ -50,7 +50,8 @@ export const createJobQueue = (onChange: () => void): JobQueue => {
   }
 
   const finish = (job: Job, outcome: JobOutcome): void => {
-    if (outcome.ok && job.urgency() === PRIORITY.visiblePage) makeWayForPaint()
+    if (outcome.ok && job.getPriority() === PRIORITY.visiblePage)
+      makeWayForPaint()
     jobs.get(job)?.resolve(outcome)
     jobs.delete(job)
   }
@@ -69,7 +70,7 @@ export const createJobQueue = (onChange: () => void): JobQueue => {
       const ranked: [Job, number][] = []
       for (const job of jobs.keys()) {
         if (running.includes(job)) continue
-        const priority = job.urgency()
+        const priority = job.getPriority()
         if (priority === null) finish(job, refuse('dropped'))
         else if (!paintTimer || isOnScreen(priority))
           ranked.push([job, priority])

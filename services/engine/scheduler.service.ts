@@ -11,10 +11,10 @@ import type { Outcome } from '@/@types/outcome'
 import { isOnScreen, SPARES_STAY_MS } from '@/constants/engine'
 import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
 import {
-  startSlot,
-  type WorkerSlot,
-} from '@/services/engine/worker-slot.service'
-import { refuse } from '@/utils/outcome.helpers'
+  type PooledWorker,
+  startPooledWorker,
+} from '@/services/engine/pooled-worker.service'
+import { refuse } from '@/utils/common/outcome.helpers'
 
 /**
  * Where one worker has a file already, another opens it as a task of its own,
@@ -24,7 +24,7 @@ type Task =
   | { kind: 'open' | 'call'; source: string; job: Job }
   | { kind: 'close'; source: string; job?: undefined }
 
-type Slot = WorkerSlot<Task>
+type TaskWorker = PooledWorker<Task>
 
 interface SharedFile {
   source: string
@@ -33,15 +33,15 @@ interface SharedFile {
 
 const OPEN_CALL = { name: 'pageCount', input: null } as const
 
-const runningJob = ({ task }: Slot): Job | undefined =>
+const runningJob = ({ task }: TaskWorker): Job | undefined =>
   task?.kind === 'call' ? task.job : undefined
 
 /** Not while it opens its file: a new worker would only have to start that again. */
-const isEvictable = ({ task, isSlow, openSources }: Slot): boolean =>
+const isEvictable = ({ task, isSlow, openSources }: TaskWorker): boolean =>
   isSlow && task?.kind === 'call' && openSources.includes(task.source)
 
 const isSpread = (job: Job): boolean =>
-  job.name === 'texts' || isOnScreen(job.urgency())
+  job.name === 'texts' || isOnScreen(job.getPriority())
 
 const subjectOf = ({ file, name, input }: Job): string =>
   `${file.path}#${input && 'page' in input ? input.page : name}`
@@ -51,31 +51,31 @@ export const createScheduler = (host: EngineHost): Engine => {
   const queue = createJobQueue(() => planSoon())
   const files = new Map<StoredPath, SharedFile>()
   const slowSubjects = new LRUCache<string, true>({ max: 64 })
-  const lastServers = new LRUCache<string, Slot>({ max: 64 })
-  let slots: Slot[] = []
+  const lastServers = new LRUCache<string, TaskWorker>({ max: 64 })
+  let workers: TaskWorker[] = []
   let isUp = false
   let isPlanned = false
   let limit = host.workerLimit
   let spareTimer: ReturnType<typeof setTimeout> | undefined
 
-  const retire = (slot: Slot): void => {
-    slot.kill()
-    slots = slots.filter((other) => other !== slot)
+  const retire = (worker: TaskWorker): void => {
+    worker.kill()
+    workers = workers.filter((other) => other !== worker)
   }
 
   const grow = (count: number): void => {
-    while (isUp && slots.length < Math.min(count, limit)) {
-      slots.push(
-        startSlot<Task>(host, {
+    while (isUp && workers.length < Math.min(count, limit)) {
+      workers.push(
+        startPooledWorker<Task>(host, {
           onChange: planSoon,
           onDone: ({ kind, job }, outcome) => {
             if (job && (kind === 'call' || !outcome.ok))
               queue.finish(job, outcome)
           },
-          onLost: (slot) => {
-            retire(slot)
-            if (slot.task?.job) queue.charge(slot.task.job)
-            if (!slot.isReady && !slots.some(({ isReady }) => isReady))
+          onLost: (worker) => {
+            retire(worker)
+            if (worker.task?.job) queue.charge(worker.task.job)
+            if (!worker.isReady && !workers.some(({ isReady }) => isReady))
               queue.all().forEach(queue.charge)
           },
         }),
@@ -102,8 +102,8 @@ export const createScheduler = (host: EngineHost): Engine => {
     return file
   }
 
-  const holdersOf = (source: string): Slot[] =>
-    slots.filter(
+  const holdersOf = (source: string): TaskWorker[] =>
+    workers.filter(
       ({ openSources, task }) =>
         openSources.includes(source) || task?.source === source,
     )
@@ -117,7 +117,7 @@ export const createScheduler = (host: EngineHost): Engine => {
         awaitingClose.forEach((resolve) => resolve())
       } else if (awaitingClose.length > 0) {
         const close = { kind: 'close', source } as const
-        for (const slot of holders) if (!slot.task) slot.run(close, close)
+        for (const worker of holders) if (!worker.task) worker.run(close, close)
       }
     }
   }
@@ -127,13 +127,14 @@ export const createScheduler = (host: EngineHost): Engine => {
 
   /** PDFium cannot be interrupted, so a slow call ends with its worker. */
   const evictSlowCalls = (waiting: Job[]): void => {
-    for (const slot of slots) {
-      const job = runningJob(slot)
-      if (!job || !isEvictable(slot)) continue
+    for (const worker of workers) {
+      const job = runningJob(worker)
+      if (!job || !isEvictable(worker)) continue
       slowSubjects.set(subjectOf(job), true)
-      if (job.urgency() === null || !queue.all().includes(job)) retire(slot)
+      if (job.getPriority() === null || !queue.all().includes(job))
+        retire(worker)
     }
-    const blocked = slots.filter((slot) => slot.isSlow)
+    const blocked = workers.filter((worker) => worker.isSlow)
     const isStarving =
       blocked.length >= Math.max(2, limit) &&
       waiting.some((job) => !isSlow(job))
@@ -145,39 +146,41 @@ export const createScheduler = (host: EngineHost): Engine => {
    * Walking a file's page tree and decoding a page's pictures cost each worker
    * the same again. So only a page on screen and a search are spread over several.
    */
-  const tieOf = (job: Job): Slot | undefined => {
+  const tieOf = (job: Job): TaskWorker | undefined => {
     if (isSpread(job) && job.name !== 'measure') return undefined
     const last = lastServers.get(subjectOf(job))
-    return slots.find((slot) => slot === last && !slot.isSlow)
+    return workers.find((worker) => worker === last && !worker.isSlow)
   }
 
   /** Starts a job, or a step towards it. False where it lacks only a worker. */
-  const advance = (job: Job, unclaimedOpenings: Set<Slot>): boolean => {
+  const advance = (job: Job, unclaimedOpenings: Set<TaskWorker>): boolean => {
     const file = share(job.file.path)
     const { source } = file
-    const slowCount = slots.map(runningJob).filter(isSlow).length
+    const slowCount = workers.map(runningJob).filter(isSlow).length
     if (file.awaitingClose.length > 0) return true
     if (isSlow(job) && slowCount >= Math.max(1, host.workerLimit - 1))
       return true
 
     const tiedTo = tieOf(job)
-    const free = (tiedTo ? [tiedTo] : slots).filter(
+    const free = (tiedTo ? [tiedTo] : workers).filter(
       ({ isReady, task }) => isReady && !task,
     )
     const head = { kind: 'call', source, password: job.file.password } as const
-    const hasFile = (slot: Slot): boolean => slot.openSources.includes(source)
+    const hasFile = (worker: TaskWorker): boolean =>
+      worker.openSources.includes(source)
     const mayOpen =
-      isSpread(job) || holdersOf(source).every((slot) => slot.isSlow)
+      isSpread(job) || holdersOf(source).every((worker) => worker.isSlow)
     const holder =
-      mayOpen && !slots.some(hasFile) ? free.at(0) : free.find(hasFile)
+      mayOpen && !workers.some(hasFile) ? free.at(0) : free.find(hasFile)
     if (holder) {
       lastServers.set(subjectOf(job), holder)
       const { name, input } = job
       holder.run({ kind: 'call', source, job }, { ...head, name, input })
       return true
     }
-    for (const slot of unclaimedOpenings)
-      if (slot.task?.source === source) return unclaimedOpenings.delete(slot)
+    for (const worker of unclaimedOpenings)
+      if (worker.task?.source === source)
+        return unclaimedOpenings.delete(worker)
     if (!mayOpen) return true
     free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
     return free.length > 0 || tiedTo !== undefined
@@ -185,14 +188,16 @@ export const createScheduler = (host: EngineHost): Engine => {
 
   const plan = (): void => {
     isPlanned = false
-    for (const spare of slots.slice(limit)) if (!spare.task) retire(spare)
-    evictSlowCalls(queue.waiting(slots.map(runningJob)))
+    for (const spare of workers.slice(limit)) if (!spare.task) retire(spare)
+    evictSlowCalls(queue.waiting(workers.map(runningJob)))
     releaseFiles()
-    const waiting = queue.waiting(slots.map(runningJob))
+    const waiting = queue.waiting(workers.map(runningJob))
     if (!isUp) return
-    const openings = new Set(slots.filter(({ task }) => task?.kind === 'open'))
+    const openings = new Set(
+      workers.filter(({ task }) => task?.kind === 'open'),
+    )
     const unserved = waiting.filter((job) => !advance(job, openings))
-    grow(slots.filter(({ isReady }) => isReady).length + unserved.length)
+    grow(workers.filter(({ isReady }) => isReady).length + unserved.length)
   }
 
   /** Waits for the caller's other calls, so that they are ranked together. */
@@ -203,16 +208,16 @@ export const createScheduler = (host: EngineHost): Engine => {
 
   host.watch((canRun) => {
     isUp = canRun
-    if (!isUp) slots.forEach(retire)
+    if (!isUp) workers.forEach(retire)
     planSoon()
   })
 
   return {
     warmUp: () => grow(host.workerLimit),
-    call: (file, name, input, urgency) => {
+    call: (file, name, input, getPriority) => {
       if (name === 'texts') allowSpares()
       planSoon()
-      return queue.add({ file, name, input, urgency }) as Promise<
+      return queue.add({ file, name, input, getPriority }) as Promise<
         Outcome<CallOutput<typeof name>, CallProblem>
       >
     },

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache'
 
 import type {
+  CroppedBitmap,
   EngineRequest,
-  InkBitmap,
   SourceProblem,
   WorkerSetup,
 } from '@/@types/engine'
@@ -13,7 +13,7 @@ import {
   decodePicture,
 } from '@/services/engine/engine-calls.service'
 import { startPdfium } from '@/services/pdfium/pdfium.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 const OPEN_DOCUMENT_LIMIT = 3
 const PROGRESS_EVERY_MS = 200
@@ -99,7 +99,7 @@ export const serveEngine = ({
     try {
       const outcome = await answer(request)
       const bitmap =
-        outcome.ok && (outcome.value as Partial<InkBitmap> | null)?.bitmap
+        outcome.ok && (outcome.value as Partial<CroppedBitmap> | null)?.bitmap
       const transfer = bitmap ? [bitmap] : []
       const openSources = [...opened.keys()]
       port.postMessage({ kind: 'done', outcome, openSources }, { transfer })

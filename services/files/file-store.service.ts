@@ -8,7 +8,7 @@ import type {
 } from '@/@types/files'
 import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
 import { writeWhole } from '@/services/files/write-whole.service'
-import { childPath } from '@/utils/stored-file.helpers'
+import { childPath } from '@/utils/files/stored-file.helpers'
 
 const NEARLY_FULL_BYTES = 64 * 2 ** 20
 

@@ -15,7 +15,7 @@ import {
   writtenFile,
 } from '@/services/files/opfs.service'
 import { writeWhole } from '@/services/files/write-whole.service'
-import { childPath } from '@/utils/stored-file.helpers'
+import { childPath } from '@/utils/files/stored-file.helpers'
 
 const removeEntry = (path: StoredPath): Promise<unknown> =>
   locate(path)

@@ -3,8 +3,8 @@ import { shareAsync } from 'expo-sharing'
 import type { Share, Shared, StoredPath } from '@/@types/files'
 import { fileStore } from '@/services/files/file-store.service'
 import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 /** Holds a folder for each share, named after its time. */
 const COPIES = 'cache/shared'

@@ -1,6 +1,6 @@
 import type { Share, Shared, StoredPath } from '@/@types/files'
 import { writtenFile } from '@/services/files/opfs.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 /** A browser that asks where to save may read the address only after the answer. */
 const KEPT_FOR_MS = 10 * 60_000

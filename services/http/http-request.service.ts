@@ -5,8 +5,8 @@ import type { Base64 } from '@/@types/files'
 import type { HttpRequest } from '@/@types/http'
 import type { Outcome } from '@/@types/outcome'
 import type { SocketChannel } from '@/services/http/socket-channel.service'
-import { lengthOfBase64 } from '@/utils/base64.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { lengthOfBase64 } from '@/utils/http/base64.helpers'
 
 /** The most bytes in a request's line and headers together. */
 export const HEAD_LIMIT = 8192

@@ -2,7 +2,7 @@ import { Buffer } from 'buffer'
 
 import type { Base64 } from '@/@types/files'
 import type { NetSocket } from '@/@types/http'
-import { lengthOfBase64, toBase64 } from '@/utils/base64.helpers'
+import { lengthOfBase64, toBase64 } from '@/utils/http/base64.helpers'
 
 const UNREAD_LIMIT = 256 * 1024
 const BYTES_BETWEEN_RESTS = 2 * 1024 * 1024

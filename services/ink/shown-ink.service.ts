@@ -10,9 +10,9 @@ import {
   readStrokes,
   saveEdit,
 } from '@/services/ink/strokes.service'
-import { tellProblem } from '@/services/notice.service'
-import { edited, sheetKey, touches } from '@/utils/ink-edit.helpers'
-import { withoutSheet } from '@/utils/ink-history.helpers'
+import { showErrorToast } from '@/services/ui/toast.service'
+import { edited, sheetKey, touches } from '@/utils/ink/ink-edit.helpers'
+import { withoutSheet } from '@/utils/ink/ink-history.helpers'
 
 const held = new Map<string, { sheet: InkSheet; holders: number }>()
 
@@ -24,7 +24,7 @@ export const holdSheet = (sheet: InkSheet): (() => void) => {
   if (hold.holders++ === 0) {
     readStrokes(sheet).then(
       (strokes) => held.get(key) === hold && showStrokes(sheet, strokes),
-      () => tellProblem(i18next.t('ink.notLoaded')),
+      () => showErrorToast(i18next.t('ink.notLoaded')),
     )
   }
   return () => {
@@ -37,7 +37,7 @@ export const holdSheet = (sheet: InkSheet): (() => void) => {
 const report = async (saving: Promise<boolean>): Promise<boolean> => {
   const saved = await saving
   useInkStore.setState({ saveFailed: !saved })
-  if (!saved) tellProblem(i18next.t('common.notSaved'))
+  if (!saved) showErrorToast(i18next.t('common.notSaved'))
   return saved
 }
 

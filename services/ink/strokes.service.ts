@@ -16,7 +16,7 @@ import {
   type Statement,
   upsert,
 } from '@/services/storage/database.service'
-import { edited } from '@/utils/ink-edit.helpers'
+import { edited } from '@/utils/ink/ink-edit.helpers'
 
 type StrokeRow = Omit<Stroke, 'points'> & { points: string }
 

@@ -1,21 +1,21 @@
 import type { FileSource, Transfer } from '@/@types/files'
 import type {
-  ArrivalProblem,
   DocumentDetails,
   DocumentFile,
   DocumentRecord,
+  ImportProblem,
 } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { addDocumentRecord } from '@/controllers/stores/documents.store'
 import { inspectFile } from '@/services/documents/inspect-file.service'
 import { fileStore } from '@/services/files/file-store.service'
 import {
-  discardLooseFile,
+  discardOrphanFile,
   noteRemoval,
-} from '@/services/library/loose-files.service'
+} from '@/services/library/orphan-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
-import { documentIdOf } from '@/utils/library-path.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { documentIdOf } from '@/utils/library/library-path.helpers'
 
 /**
  * Has the engine open a received file. A failure of the engine says nothing
@@ -60,7 +60,7 @@ export const recordDocument = async (
   try {
     return succeed(await addDocumentOf(file, details))
   } catch {
-    await discardLooseFile(file.fileUri)
+    await discardOrphanFile(file.fileUri)
     return refuse('diskFull')
   }
 }
@@ -70,12 +70,12 @@ export const addDocument = async (
   source: FileSource,
   details: DocumentDetails,
   transfer: Transfer,
-): Promise<Outcome<DocumentRecord, ArrivalProblem>> => {
+): Promise<Outcome<DocumentRecord, ImportProblem>> => {
   const received = await receiveFile(source, transfer)
   if (!received.ok) return received
   const checked = await checkFile(received.value)
   if (checked.ok && !transfer.signal.aborted)
     return recordDocument(checked.value, details)
-  await discardLooseFile(received.value.fileUri)
+  await discardOrphanFile(received.value.fileUri)
   return checked.ok ? refuse('cancelled') : checked
 }

@@ -5,7 +5,7 @@ import {
   useFoldersStore,
 } from '@/controllers/stores/folders.store'
 import { amendNotebook } from '@/controllers/stores/notebooks.store'
-import { liesWithin } from '@/utils/folder-tree.helpers'
+import { liesWithin } from '@/utils/library/folder-tree.helpers'
 
 const AMEND = { document: amendDocument, notebook: amendNotebook }
 

@@ -5,14 +5,14 @@ import {
 } from '@/controllers/stores/documents.store'
 import { removeFolder } from '@/controllers/stores/folders.store'
 import {
-  discardLooseFile,
-  markLoose,
-} from '@/services/library/loose-files.service'
+  discardOrphanFile,
+  markOrphan,
+} from '@/services/library/orphan-files.service'
 import { deleteNotebook } from '@/services/notebook/notebooks.service'
-import { forgetReading } from '@/services/reading.service'
+import { forgetReading } from '@/services/reader/reading.service'
 
 const discardFiles = async (documents: DocumentRecord[]): Promise<void> => {
-  for (const { id, fileUri } of documents) await discardLooseFile(fileUri, id)
+  for (const { id, fileUri } of documents) await discardOrphanFile(fileUri, id)
 }
 
 /**
@@ -27,7 +27,7 @@ export const deleteItems = async (items: LibraryItem[]): Promise<void> => {
   // With no await in between, the notes and the removals share one transaction.
   // Deleting is how a full disk gets room, so it goes on if that fails.
   for (const { id, fileUri } of documents)
-    markLoose(fileUri, id).catch(() => {})
+    markOrphan(fileUri, id).catch(() => {})
   for (const { id } of items) forgetReading(id)
   removeDocument(...idsOf('document'))
   const notebooksGone = idsOf('notebook').map((id) => deleteNotebook(id))

@@ -1,7 +1,7 @@
 import type { FileSource, Transfer } from '@/@types/files'
 import type {
-  ArrivalProblem,
   DocumentRecord,
+  ImportProblem,
   LibraryItem,
 } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
@@ -10,23 +10,23 @@ import { createFolder } from '@/controllers/stores/folders.store'
 import { fileStore } from '@/services/files/file-store.service'
 import { recordDocument } from '@/services/library/add-document.service'
 import { copyAnnotations } from '@/services/library/annotations.service'
-import { queueArrival } from '@/services/library/arrival-queue.service'
-import { markLoose } from '@/services/library/loose-files.service'
+import { queueImport } from '@/services/library/import-queue.service'
+import { markOrphan } from '@/services/library/orphan-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
 import { duplicateNotebook } from '@/services/notebook/notebooks.service'
-import { documentIdOf } from '@/utils/library-path.helpers'
-import { refuse } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/common/outcome.helpers'
+import { documentIdOf } from '@/utils/library/library-path.helpers'
 
 /** The record comes last, and has none of the original's ties to a sync server. */
 const duplicateDocument = async (
   { id: originalId, title, folderId }: LibraryItem,
   transfer: Transfer,
-): Promise<Outcome<DocumentRecord, ArrivalProblem>> => {
+): Promise<Outcome<DocumentRecord, ImportProblem>> => {
   const original = findDocument(originalId)
   if (!original) return refuse('copyFailed')
   const withAnnotations: FileSource = async (path) => {
     const id = documentIdOf(path)
-    await markLoose(path, id)
+    await markOrphan(path, id)
     await copyAnnotations(originalId, id)
     return fileStore.copyOf(original.fileUri)(path, transfer)
   }
@@ -52,7 +52,7 @@ export const duplicateItem = async (
 ): Promise<boolean> => {
   const { id, title, folderId } = item
   if (item.kind === 'document')
-    return queueArrival(title, item.record.sizeBytes, (transfer) =>
+    return queueImport(title, item.record.sizeBytes, (transfer) =>
       duplicateDocument(item, transfer),
     )
   if (item.kind === 'notebook')

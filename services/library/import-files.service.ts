@@ -7,12 +7,12 @@ import type { Outcome } from '@/@types/outcome'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { pickedFiles } from '@/services/files/picked-files.service'
 import { addDocument } from '@/services/library/add-document.service'
-import { queueArrival } from '@/services/library/arrival-queue.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { titleFromFileName } from '@/utils/pdf-file.helpers'
+import { queueImport } from '@/services/library/import-queue.service'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { titleFromFileName } from '@/utils/files/pdf-file.helpers'
 
 const enqueue = (asset: DocumentPickerAsset, folderId: string | null): void =>
-  void queueArrival(asset.name, asset.size ?? null, async (transfer) => {
+  void queueImport(asset.name, asset.size ?? null, async (transfer) => {
     const title = titleFromFileName(asset.name)
     const source = pickedFiles.sourceOf(asset)
     const outcome =

@@ -1,18 +1,18 @@
 import { randomUUID } from 'expo-crypto'
 
 import type { FileSource, StoredPath, Transfer } from '@/@types/files'
-import type { ArrivalProblem, DocumentFile } from '@/@types/library'
+import type { DocumentFile, ImportProblem } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { fileStore } from '@/services/files/file-store.service'
 import {
-  discardLooseFile,
-  markLoose,
-} from '@/services/library/loose-files.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { isWholePdf } from '@/utils/pdf-ending.helpers'
-import { hasPdfHeader, PDF_HEADER_SPAN } from '@/utils/pdf-file.helpers'
+  discardOrphanFile,
+  markOrphan,
+} from '@/services/library/orphan-files.service'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { isWholePdf } from '@/utils/files/pdf-ending.helpers'
+import { hasPdfHeader, PDF_HEADER_SPAN } from '@/utils/files/pdf-file.helpers'
 
-type Received = Outcome<DocumentFile, Exclude<ArrivalProblem, 'damaged'>>
+type Received = Outcome<DocumentFile, Exclude<ImportProblem, 'damaged'>>
 
 /** A source for bytes that arrive as a stream. It holds one chunk at a time. */
 export const chunkSource =
@@ -42,7 +42,7 @@ const fill = async (
   isCopy: boolean,
 ): Promise<Received> => {
   try {
-    await markLoose(fileUri)
+    await markOrphan(fileUri)
     transfer.onProgress(0)
     const sizeBytes = await source(fileUri, transfer)
     if (transfer.signal.aborted) return refuse('cancelled')
@@ -72,6 +72,6 @@ export const receiveFile = async (
   if (transfer.signal.aborted) return refuse('cancelled')
   const path: StoredPath = `library/${randomUUID()}.pdf`
   const received = await fill(path, source, transfer, isCopy)
-  if (!received.ok) await discardLooseFile(path)
+  if (!received.ok) await discardOrphanFile(path)
   return received
 }

@@ -5,11 +5,11 @@ import { findDocument } from '@/controllers/stores/documents.store'
 import { findNotebook } from '@/controllers/stores/notebooks.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { sweepSharedCopies } from '@/services/files/share.service'
-import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { sweepOrphanFiles } from '@/services/library/orphan-files.service'
 import { recoverStrayFiles } from '@/services/library/stray-files.service'
-import { sweepNotebooks } from '@/services/notebook/notebook-tidying.service'
+import { sweepNotebooks } from '@/services/notebook/notebook-cleanup.service'
 import { recoverStrayPages } from '@/services/notebook/stray-pages.service'
-import { forgetReading } from '@/services/reading.service'
+import { forgetReading } from '@/services/reader/reading.service'
 import { saveIndex } from '@/services/storage/index-backup.service'
 
 const closeStrayTabs = (): void => {
@@ -19,7 +19,7 @@ const closeStrayTabs = (): void => {
 
 const recover = async (): Promise<void> => {
   await saveIndex()
-  await sweepLooseFiles()
+  await sweepOrphanFiles()
   await sweepNotebooks()
   await recoverStrayFiles()
   await recoverStrayPages()

@@ -8,9 +8,12 @@ import {
 import { i18next } from '@/i18n'
 import { fileStore } from '@/services/files/file-store.service'
 import { addDocumentOf } from '@/services/library/add-document.service'
-import { readLooseFiles } from '@/services/library/loose-files.service'
+import { readLooseFiles } from '@/services/library/orphan-files.service'
 import { recordTable } from '@/services/storage/key-value.service'
-import { documentIdOf, isDocumentPath } from '@/utils/library-path.helpers'
+import {
+  documentIdOf,
+  isDocumentPath,
+} from '@/utils/library/library-path.helpers'
 
 const recordedFiles = (): StoredPath[] =>
   allDocuments().map(({ fileUri }) => fileUri)

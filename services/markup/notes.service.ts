@@ -1,4 +1,4 @@
-import type { Urgency } from '@/@types/engine'
+import type { GetPriority } from '@/@types/engine'
 import type { Mark, QuotedNote } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
@@ -7,7 +7,7 @@ import {
   writeFinalQuotes,
 } from '@/services/markup/marks.service'
 import { mendQuotes } from '@/services/markup/quotes.service'
-import { succeed } from '@/utils/outcome.helpers'
+import { succeed } from '@/utils/common/outcome.helpers'
 
 const byPlace = (one: Mark, other: Mark): number =>
   one.pageIndex - other.pageIndex ||
@@ -31,10 +31,10 @@ const notesOf = (marks: Mark[]): QuotedNote[] => {
 /** All of a document's marks, in reading order. */
 export const readNotes = async (
   document: OpenDocument,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Outcome<QuotedNote[], 'unreadable'>> => {
   const stored = await readDocumentMarks(document.record.id)
-  const mended = await mendQuotes(document, stored, urgency)
+  const mended = await mendQuotes(document, stored, getPriority)
   if (!mended.ok) return mended
   const settled = mended.value.filter(
     (mark, place) => mark.isQuoteFinal && !stored[place].isQuoteFinal,

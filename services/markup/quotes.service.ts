@@ -1,28 +1,28 @@
-import type { Urgency } from '@/@types/engine'
+import type { GetPriority } from '@/@types/engine'
 import type { LinedText, Mark } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { scanText } from '@/services/search/text-scan.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { withLines } from '@/utils/text-lines.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { withLines } from '@/utils/text/text-lines.helpers'
 import {
   eachSpelling,
   keepsLetters,
   quoteOf,
   quoteOnPage,
   spellingsInDoubt,
-} from '@/utils/text-quote.helpers'
-import { type Passage, passageUnder } from '@/utils/text-under.helpers'
+} from '@/utils/text/text-quote.helpers'
+import { type Passage, passageUnder } from '@/utils/text/text-under.helpers'
 
 /** The stored quote, or else what the open document has there. Empty if it cannot be read. */
 export const readQuote = async (
   document: OpenDocument,
   { quotedText, pageIndex, quads }: Mark,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<string> => {
   if (quotedText !== null) return quotedText
-  const glyphs = await readGlyphs(document, pageIndex, urgency)
+  const glyphs = await readGlyphs(document, pageIndex, getPriority)
   const passage = glyphs.ok && passageUnder(withLines(glyphs.value), quads)
   return passage ? quoteOnPage(passage.text, passage.range).quote : ''
 }
@@ -31,13 +31,13 @@ export const readQuote = async (
 const readPassages = async (
   document: OpenDocument,
   marks: Mark[],
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Map<Mark, Passage | null>> => {
   const passages = new Map<Mark, Passage | null>()
   let text: LinedText | null = null
   for (const [place, mark] of marks.entries()) {
     if (mark.pageIndex !== marks[place - 1]?.pageIndex) {
-      const glyphs = await readGlyphs(document, mark.pageIndex, urgency)
+      const glyphs = await readGlyphs(document, mark.pageIndex, getPriority)
       text = glyphs.ok ? withLines(glyphs.value) : null
     }
     if (text) passages.set(mark, passageUnder(text, mark.quads))
@@ -49,14 +49,14 @@ const readPassages = async (
 const findSpellings = async (
   document: OpenDocument,
   wanted: Set<string>,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Set<string> | null> => {
   const found = new Set<string>()
   if (wanted.size === 0) return found
   const note = (spelling: string): void => {
     if (wanted.has(spelling)) found.add(spelling)
   }
-  const scan = await scanText(document, 0, urgency, (_first, pages) =>
+  const scan = await scanText(document, 0, getPriority, (_first, pages) =>
     pages.forEach(({ text }) => eachSpelling(text, note)),
   )
   return scan.ok ? found : null
@@ -69,18 +69,18 @@ const findSpellings = async (
 export const mendQuotes = async (
   document: OpenDocument,
   marks: Mark[],
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Outcome<Mark[], 'unreadable'>> => {
   const open = marks.filter(
     (mark) => !mark.isQuoteFinal || mark.quotedText === null,
   )
-  const passages = await readPassages(document, open, urgency)
+  const passages = await readPassages(document, open, getPriority)
   if (open.some((mark) => mark.quotedText === null && !passages.has(mark)))
     return refuse('unreadable')
   const inDoubt = [...passages.values()].flatMap((passage) =>
     passage ? spellingsInDoubt(passage.text, passage.range) : [],
   )
-  const spellings = await findSpellings(document, new Set(inDoubt), urgency)
+  const spellings = await findSpellings(document, new Set(inDoubt), getPriority)
 
   return succeed(
     marks.map((mark) => {

@@ -6,7 +6,7 @@ import type {
   Transport,
 } from '@/@types/network'
 import { transport } from '@/services/network/transport.service'
-import { webAddress } from '@/utils/address.helpers'
+import { webAddress } from '@/utils/network/address.helpers'
 
 const REDIRECT_LIMIT = 20
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308]

@@ -7,7 +7,7 @@ export interface RequestWatch {
    * Only time spent in here counts towards a stall, so a slow disk is none. It
    * rejects with the signal, even where the transport never answers an abort.
    */
-  waitFor: <Value>(arrival: Promise<Value>) => Promise<Value>
+  waitFor: <Value>(job: Promise<Value>) => Promise<Value>
   interruption: () => 'cancelled' | 'stalled' | null
   end: () => void
 }
@@ -38,11 +38,11 @@ export const watchRequest = (cancel?: AbortSignal): RequestWatch => {
   return {
     signal: controller.signal,
     end,
-    waitFor: <Value>(arrival: Promise<Value>) =>
+    waitFor: <Value>(job: Promise<Value>) =>
       new Promise<Value>((resolve, reject) => {
         silentSeconds = 0
         interrupt = () => reject(new Error('The request has ended'))
-        arrival.then(resolve, reject)
+        job.then(resolve, reject)
         if (controller.signal.aborted) interrupt()
       }).finally(() => (silentSeconds = null)),
     interruption: () => {

@@ -11,8 +11,8 @@ import {
   watchRequest,
 } from '@/services/network/request-watch.service'
 import { transport } from '@/services/network/transport.service'
-import { blamesCertificate } from '@/utils/certificate.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { blamesCertificate } from '@/utils/network/certificate.helpers'
 
 /** Asked only after a failure: a local server can answer with no internet. */
 const explainFailure = async (

@@ -9,7 +9,7 @@ import {
 } from '@/controllers/stores/notebooks.store'
 import { forgetSheet } from '@/services/ink/shown-ink.service'
 import { flushStrokes } from '@/services/ink/strokes.service'
-import { changeTidily } from '@/services/notebook/notebook-tidying.service'
+import { changeWithCleanup } from '@/services/notebook/notebook-cleanup.service'
 import {
   commit,
   select,
@@ -119,7 +119,7 @@ export const movePage = (
 
 /** Deletes a page with its ink and its photo. */
 export const deletePage = (notebookId: string, pageId: string): Promise<void> =>
-  changeTidily(notebookId, async () => {
+  changeWithCleanup(notebookId, async () => {
     await flushStrokes()
     await edit(
       notebookId,

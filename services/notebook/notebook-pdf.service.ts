@@ -24,10 +24,14 @@ import {
   type Outliner,
 } from '@/services/notebook/label-outlines.service'
 import { readPages } from '@/services/notebook/notebook-pages.service'
-import { inkSheetOf, sharedArea, wholeOf } from '@/utils/notebook-page.helpers'
-import { paintOperators } from '@/utils/pdf-drawing.helpers'
-import { strokePath } from '@/utils/stroke-path.helpers'
-import { templateArt } from '@/utils/template-art.helpers'
+import { strokePath } from '@/utils/ink/stroke-path.helpers'
+import {
+  inkSheetOf,
+  sharedArea,
+  wholeOf,
+} from '@/utils/notebook/notebook-page.helpers'
+import { paintOperators } from '@/utils/notebook/pdf-drawing.helpers'
+import { templateArt } from '@/utils/notebook/template-art.helpers'
 
 /** The longest side of a page that PDF readers accept, in points. */
 const LONGEST_SIDE = 14_400

@@ -10,17 +10,17 @@ import {
 import { fileStore } from '@/services/files/file-store.service'
 import { flushStrokes } from '@/services/ink/strokes.service'
 import {
+  changeWithCleanup,
+  markUnsettled,
+  photoFolder,
+} from '@/services/notebook/notebook-cleanup.service'
+import {
   pageRow,
   readPages,
   templatePage,
 } from '@/services/notebook/notebook-pages.service'
-import {
-  changeTidily,
-  markUnsettled,
-  photoFolder,
-} from '@/services/notebook/notebook-tidying.service'
 import { commit, type Statement } from '@/services/storage/database.service'
-import { childPath, UNWATCHED } from '@/utils/stored-file.helpers'
+import { childPath, UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 /** The record comes last, so the Library never shows half a notebook. */
 export const recordNotebook = async (
@@ -48,7 +48,7 @@ export const createNotebook = (
   template: Template,
 ): Promise<string> => {
   const id = randomUUID()
-  return changeTidily(id, () =>
+  return changeWithCleanup(id, () =>
     recordNotebook(id, details, [templatePage(template, details.paperSize)]),
   )
 }
@@ -58,7 +58,7 @@ export const deleteNotebook = (id: string): Promise<void> => {
   // The note and the removal share one transaction.
   markUnsettled(id).catch(() => {})
   removeNotebook(id)
-  return changeTidily(id, () => undefined)
+  return changeWithCleanup(id, () => undefined)
 }
 
 const copyPhoto = async (
@@ -99,5 +99,5 @@ export const duplicateNotebook = async (
     await recordNotebook(copyId, { ...record, ...change }, copies, ink)
   }
   // It takes the original's turn too, so that a deletion waits for the copy.
-  await changeTidily(id, () => changeTidily(copyId, copy))
+  await changeWithCleanup(id, () => changeWithCleanup(copyId, copy))
 }

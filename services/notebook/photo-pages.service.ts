@@ -10,16 +10,16 @@ import type { Outcome } from '@/@types/outcome'
 import { PAPERS } from '@/constants/notebook'
 import { findNotebook } from '@/controllers/stores/notebooks.store'
 import { fileStore } from '@/services/files/file-store.service'
-import { insertPages } from '@/services/notebook/notebook-pages.service'
 import {
-  changeTidily,
+  changeWithCleanup,
   photoFolder,
-} from '@/services/notebook/notebook-tidying.service'
+} from '@/services/notebook/notebook-cleanup.service'
+import { insertPages } from '@/services/notebook/notebook-pages.service'
 import { recordNotebook } from '@/services/notebook/notebooks.service'
 import { photoSource } from '@/services/notebook/photo-source.service'
-import { photoPageSize } from '@/utils/notebook-page.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { childPath, UNWATCHED } from '@/utils/stored-file.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { childPath, UNWATCHED } from '@/utils/files/stored-file.helpers'
+import { photoPageSize } from '@/utils/notebook/notebook-page.helpers'
 
 interface AddedPhotos {
   /** Null where no page was added. */
@@ -67,7 +67,7 @@ export const addPhotoPages = (
     await (isNew ? recordNotebook(id, details, pages) : insertPages(id, pages))
     return { notebookId: id, unreadable }
   }
-  return changeTidily(id, add)
+  return changeWithCleanup(id, add)
     .then(succeed, () => refuse(signal.aborted ? 'cancelled' : 'notSaved'))
     .finally(() => uris.forEach(photoSource.release))
 }

@@ -7,7 +7,7 @@ import {
 
 import type { PhotoSource } from '@/@types/notebook'
 import { PHOTO_QUALITY } from '@/constants/notebook'
-import { boundedPixels } from '@/utils/notebook-page.helpers'
+import { boundedPixels } from '@/utils/notebook/notebook-page.helpers'
 
 /** As a JPEG, what is clear in one of these would turn black on Android. */
 const MAY_BE_CLEAR = /\.(png|webp|gif)$/i

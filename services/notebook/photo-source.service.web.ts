@@ -1,6 +1,6 @@
 import type { PhotoSource } from '@/@types/notebook'
 import { PHOTO_QUALITY } from '@/constants/notebook'
-import { boundedPixels } from '@/utils/notebook-page.helpers'
+import { boundedPixels } from '@/utils/notebook/notebook-page.helpers'
 
 export const photoSource: PhotoSource = {
   prepare: async (uri) => {

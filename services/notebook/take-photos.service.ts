@@ -4,7 +4,7 @@ import type { Transfer } from '@/@types/files'
 import type { PhotoTarget } from '@/@types/notebook'
 import { i18next } from '@/i18n'
 import { addPhotoPages } from '@/services/notebook/photo-pages.service'
-import { tellProblem } from '@/services/notice.service'
+import { showErrorToast } from '@/services/ui/toast.service'
 
 /** The system's picker needs no permission. Gives none on a cancel or a failure. */
 export const pickPhotos = async (): Promise<string[]> => {
@@ -17,7 +17,7 @@ export const pickPhotos = async (): Promise<string[]> => {
     })
     return assets?.map(({ uri }) => uri) ?? []
   } catch {
-    tellProblem(i18next.t('notebook.pickerFailed'))
+    showErrorToast(i18next.t('notebook.pickerFailed'))
     return []
   }
 }
@@ -30,10 +30,11 @@ export const takePhotosIn = async (
 ): Promise<string | null> => {
   const added = await addPhotoPages(target, uris, transfer)
   if (!added.ok) {
-    if (added.problem === 'notSaved') tellProblem(i18next.t('common.notSaved'))
+    if (added.problem === 'notSaved')
+      showErrorToast(i18next.t('common.notSaved'))
     return null
   }
   const { notebookId, unreadable: count } = added.value
-  if (count > 0) tellProblem(i18next.t('notebook.unreadable', { count }))
+  if (count > 0) showErrorToast(i18next.t('notebook.unreadable', { count }))
   return notebookId
 }

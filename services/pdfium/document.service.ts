@@ -6,37 +6,37 @@ import type {
   PdfDocument,
 } from '@/@types/pdfium'
 import { cacheBlocks } from '@/services/pdfium/block-cache.service'
-import { createDecrypt } from '@/services/pdfium/decryption.service'
+import type { CrashGuard } from '@/services/pdfium/crash-guard.service'
+import type { Painter } from '@/services/pdfium/drawing.service'
+import { type Handle, openHandle } from '@/services/pdfium/handle.service'
 import {
   createDestinations,
   type Destinations,
-} from '@/services/pdfium/destinations.service'
-import type { Painter } from '@/services/pdfium/drawing.service'
-import type { Fuse } from '@/services/pdfium/fuse.service'
-import { type Handle, openHandle } from '@/services/pdfium/handle.service'
-import { extractLinks } from '@/services/pdfium/link-annotations.service'
-import { extractOutline } from '@/services/pdfium/outline-entries.service'
-import { createDamageCheck } from '@/services/pdfium/page-damage.service'
-import { createPageGeometry } from '@/services/pdfium/page-geometry.service'
+} from '@/services/pdfium/navigation/destinations.service'
+import { extractLinks } from '@/services/pdfium/navigation/link-annotations.service'
+import { extractOutline } from '@/services/pdfium/navigation/outline-entries.service'
+import { createDecrypt } from '@/services/pdfium/objects/decryption.service'
+import { openRawObjects } from '@/services/pdfium/objects/raw-objects.service'
+import { createDamageCheck } from '@/services/pdfium/pages/page-damage.service'
+import { createPageGeometry } from '@/services/pdfium/pages/page-geometry.service'
 import {
   createPagePool,
   type LoadedPage,
-} from '@/services/pdfium/page-pool.service'
-import { createPageTextReader } from '@/services/pdfium/page-text.service'
-import { openRawObjects } from '@/services/pdfium/raw-objects.service'
+} from '@/services/pdfium/pages/page-pool.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'
+import { createPageTextReader } from '@/services/pdfium/text/page-text.service'
 import { watchZeros } from '@/services/pdfium/zero-watch.service'
-import { succeed } from '@/utils/outcome.helpers'
+import { succeed } from '@/utils/common/outcome.helpers'
 
 /** What the documents of one engine share. */
 export interface EngineParts {
   runtime: Runtime
-  fuse: Fuse
+  guard: CrashGuard
   paint: Painter
 }
 
 export const openDocument = (
-  { runtime, fuse, paint }: EngineParts,
+  { runtime, guard, paint }: EngineParts,
   source: ByteSource,
   password: string,
 ): Outcome<PdfDocument, FileProblem> => {
@@ -64,7 +64,7 @@ export const openDocument = (
 
   const whileOpen = <Result>(work: () => Result): Result => {
     if (closed) throw new Error('The document is closed')
-    return fuse.run(work)
+    return guard.run(work)
   }
 
   const withPage = <Value>(
@@ -131,7 +131,7 @@ export const openDocument = (
       if (closed) return
       closed = true
       try {
-        fuse.tidy(() => {
+        guard.cleanUp(() => {
           pool.close()
           destinations?.close()
         })

@@ -1,5 +1,5 @@
 import type { DrawRequest, Pixels } from '@/@types/pdfium'
-import type { LoadedPage } from '@/services/pdfium/page-pool.service'
+import type { LoadedPage } from '@/services/pdfium/pages/page-pool.service'
 import {
   allocate,
   allocateStruct,

@@ -4,7 +4,7 @@ import {
   type Pointer,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
-import { fallbackFontFor } from '@/utils/fallback-font.helpers'
+import { fallbackFontFor } from '@/utils/pdfium/fallback-font.helpers'
 
 const WHOLE_FILE = 0
 

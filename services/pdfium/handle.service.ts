@@ -1,26 +1,26 @@
 import type { Outcome } from '@/@types/outcome'
 import type { ByteSource, FileProblem } from '@/@types/pdfium'
+import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import {
-  createPageFinder,
-  type PageFinder,
-} from '@/services/pdfium/page-finder.service'
+  createPageLoader,
+  type PageLoader,
+} from '@/services/pdfium/pages/page-loader.service'
 import {
   type SlottedFile,
   withFlatTree,
   withoutSlots,
   withSlots,
-} from '@/services/pdfium/page-slots.service'
-import type { RawObjects } from '@/services/pdfium/raw-objects.service'
+} from '@/services/pdfium/pages/page-slots.service'
 import {
   allocateStruct,
   type Pointer,
   release,
   type Runtime,
 } from '@/services/pdfium/runtime.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 /** One opening of a file in PDFium. */
-export interface Handle extends PageFinder {
+export interface Handle extends PageLoader {
   document: Pointer
   /** The form environment. 0 where the document has no form. */
   form: Pointer
@@ -70,7 +70,7 @@ const load = (
 
   // A spread would count the pages at once.
   return succeed(
-    Object.assign(createPageFinder(runtime, document, file, objects), {
+    Object.assign(createPageLoader(runtime, document, file, objects), {
       document,
       form,
       streamBytes: () => streamBytes,

@@ -1,12 +1,12 @@
 import type { EngineAssets, PdfEngine } from '@/@types/pdfium'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
+import { createCrashGuard } from '@/services/pdfium/crash-guard.service'
 import { openDocument } from '@/services/pdfium/document.service'
 import { createPainter } from '@/services/pdfium/drawing.service'
 import { installFallbackFonts } from '@/services/pdfium/fonts.service'
-import { createFuse } from '@/services/pdfium/fuse.service'
 import { startRuntime } from '@/services/pdfium/runtime.service'
 import { createWarmUp } from '@/services/pdfium/warm-up.service'
-import { refuse } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/common/outcome.helpers'
 
 /** PDF uses no more of a password, and a far longer one overflows PDFium's stack. */
 const LONGEST_PASSWORD = 127
@@ -19,16 +19,16 @@ export const startPdfium = async (
   const runtime = await startRuntime(assets.wasm)
   runtime.PDFiumExt_Init()
   installFallbackFonts(runtime, assets.readFont)
-  const fuse = createFuse()
+  const guard = createCrashGuard()
   const paint = createPainter(runtime, onProgress)
 
   const open: PdfEngine['open'] = (source, password = '') => {
     let kept = false
     try {
       if (source.size > LARGEST_FILE_BYTES) return refuse('tooLarge')
-      const opened = fuse.run(() =>
+      const opened = guard.run(() =>
         openDocument(
-          { runtime, fuse, paint },
+          { runtime, guard, paint },
           source,
           password.slice(0, LONGEST_PASSWORD),
         ),

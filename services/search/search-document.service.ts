@@ -3,8 +3,8 @@ import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { PRIORITY } from '@/constants/engine'
 import { scanText } from '@/services/search/text-scan.service'
-import { succeed } from '@/utils/outcome.helpers'
-import { countHits } from '@/utils/search-pattern.helpers'
+import { succeed } from '@/utils/common/outcome.helpers'
+import { countHits } from '@/utils/search/search-pattern.helpers'
 
 interface SearchRequest {
   pattern: RegExp

@@ -1,13 +1,13 @@
 import { LRUCache } from 'lru-cache'
 
-import type { CallProblem, PageText, Urgency } from '@/@types/engine'
+import type { CallProblem, GetPriority, PageText } from '@/@types/engine'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { engine } from '@/services/engine/engine.service'
-import { succeed } from '@/utils/outcome.helpers'
-import { perOwner } from '@/utils/per-owner.helpers'
-import { createSharedWork } from '@/utils/shared-work.helpers'
+import { succeed } from '@/utils/common/outcome.helpers'
+import { weakMemo } from '@/utils/common/weak-memo.helpers'
+import { createSharedWork } from '@/utils/engine/shared-work.helpers'
 
 export const PAGES_IN_A_BLOCK = 64
 const PAGES_ON_A_SHELF = 1024
@@ -19,7 +19,7 @@ const DAMAGED = '\u0001'
 
 type Texts = Outcome<PageText[], CallProblem>
 
-const memoryOf = perOwner(() => ({
+const memoryOf = weakMemo(() => ({
   join: createSharedWork<Texts>(),
   blocks: new LRUCache<number, PageText[]>({
     maxSize: CHARACTERS_IN_MEMORY,
@@ -32,11 +32,13 @@ const extract = async (
   { file, locate }: OpenDocument,
   first: number,
   count: number,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Texts> => {
   const objectNumbers: number[] = []
   for (const located of await Promise.all(
-    Array.from({ length: count }, (_, index) => locate(first + index, urgency)),
+    Array.from({ length: count }, (_, index) =>
+      locate(first + index, getPriority),
+    ),
   )) {
     if (!located.ok) return located
     objectNumbers.push(located.value.objectNumber)
@@ -48,7 +50,7 @@ const extract = async (
       page: first + texts.length,
       objectNumbers: objectNumbers.slice(texts.length),
     }
-    const read = await engine.call(file, 'texts', rest, urgency)
+    const read = await engine.call(file, 'texts', rest, getPriority)
     if (!read.ok) return read
     texts.push(...read.value)
   }
@@ -67,7 +69,7 @@ const fromLine = (line: string): PageText => {
 const restoreOrExtract = async (
   document: OpenDocument,
   first: number,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Texts> => {
   const { file, pageCount } = document
   const count = Math.min(PAGES_IN_A_BLOCK, pageCount - first)
@@ -79,7 +81,7 @@ const restoreOrExtract = async (
   const stored = (await documentCache.readText(entry))?.split('\n').slice(0, -1)
   if (stored?.length === count) return succeed(stored.map(fromLine))
 
-  const texts = await extract(document, first, count, urgency)
+  const texts = await extract(document, first, count, getPriority)
   if (texts.ok && file.password === undefined)
     void documentCache.writeText(entry, texts.value.map(toLine).join(''))
   return texts
@@ -92,12 +94,12 @@ const restoreOrExtract = async (
 export const readTextBlock = async (
   document: OpenDocument,
   first: number,
-  urgency: Urgency,
+  getPriority: GetPriority,
 ): Promise<Texts> => {
   const { blocks, join } = memoryOf(document.file)
   const remembered = blocks.get(first)
   if (remembered) return succeed(remembered)
-  const texts = await join(first, urgency, (joint) =>
+  const texts = await join(first, getPriority, (joint) =>
     restoreOrExtract(document, first, joint),
   )
   if (texts.ok) blocks.set(first, texts.value)

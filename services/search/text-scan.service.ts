@@ -1,11 +1,11 @@
-import type { CallProblem, PageText, Urgency } from '@/@types/engine'
+import type { CallProblem, GetPriority, PageText } from '@/@types/engine'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome, Refusal } from '@/@types/outcome'
 import {
   PAGES_IN_A_BLOCK,
   readTextBlock,
 } from '@/services/search/text-blocks.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 /** More than there are workers, so that none of them waits for the disk. */
 const BLOCKS_AT_ONCE = 5
@@ -18,7 +18,7 @@ const LONGEST_TURN_MS = 5
 export const scanText = async (
   document: OpenDocument,
   fromPage: number,
-  urgency: Urgency,
+  getPriority: GetPriority,
   visit: (first: number, pages: PageText[]) => void,
 ): Promise<Outcome<null, CallProblem>> => {
   const blockCount = Math.ceil(document.pageCount / PAGES_IN_A_BLOCK)
@@ -28,7 +28,7 @@ export const scanText = async (
   let busyMs = 0
   let pause: Promise<unknown> | undefined
 
-  const untilFailure: Urgency = () => (failure ? null : urgency())
+  const untilFailure: GetPriority = () => (failure ? null : getPriority())
   const isOver = (): boolean => untilFailure() === null
 
   const show = (first: number, pages: PageText[]): void => {
@@ -52,5 +52,5 @@ export const scanText = async (
   }
 
   await Promise.all(Array.from({ length: BLOCKS_AT_ONCE }, readOn))
-  return urgency() === null ? refuse('dropped') : (failure ?? succeed(null))
+  return getPriority() === null ? refuse('dropped') : (failure ?? succeed(null))
 }

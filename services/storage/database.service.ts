@@ -7,7 +7,7 @@ import {
 import { useStorageStore } from '@/controllers/stores/storage.store'
 import { noteFormat } from '@/services/storage/key-value.service'
 import { FORMAT, MIGRATIONS } from '@/services/storage/schema'
-import { soleAccess } from '@/services/storage/sole-access.service'
+import { storageLock } from '@/services/storage/storage-lock.service'
 
 /** SQL with `?` for each value. Users' text is only ever a value. */
 export type Statement = [sql: string, ...values: SQLiteBindValue[]]
@@ -39,7 +39,7 @@ const refuseIfNewer = (): void => {
 }
 
 const open = async (): Promise<Connection> => {
-  await soleAccess.granted
+  await storageLock.granted
   refuseIfNewer()
   const database = await openDatabaseAsync('notes.db')
   const [{ user_version: version }] = await database.getAllAsync<{

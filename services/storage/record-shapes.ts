@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { LANGUAGES } from '@/constants/languages'
 import { COVERS, PAPERS } from '@/constants/notebook'
-import { isDocumentPath } from '@/utils/library-path.helpers'
+import { isDocumentPath } from '@/utils/library/library-path.helpers'
 
 const text = v.string()
 const flag = v.boolean()
@@ -12,9 +12,9 @@ const count = v.pipe(number, v.safeInteger(), v.minValue(0))
 const link = v.nullable(text)
 // Anything wider, such as `library/`, would take other files along when it is deleted.
 const pdfPath = v.pipe(text, v.check(isDocumentPath))
-const nib = { colorHex: text, widthMm: positive }
+const penStyle = { colorHex: text, widthMm: positive }
 const stroke = v.object({
-  ...nib,
+  ...penStyle,
   id: text,
   ownerId: text,
   pageIndex: count,
@@ -109,7 +109,7 @@ export const STORE_SHAPES: Record<string, StoreShape> = {
       nibs: v.object(
         v.entriesFromList(
           ['pen-1', 'pen-2', 'pen-3', 'highlighter'],
-          v.object(nib),
+          v.object(penStyle),
         ),
       ),
       eraserMode: v.picklist(['stroke', 'area']),

@@ -5,7 +5,7 @@ import type { Outcome } from '@/@types/outcome'
 import { engineHost } from '@/services/engine/engine-host.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { checkFile } from '@/services/library/add-document.service'
-import { refuse } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/common/outcome.helpers'
 
 const PIECE_BYTES = 2 ** 20
 

@@ -6,7 +6,7 @@ import type {
   SyncServer,
   WaitingFile,
 } from '@/@types/sync'
-import { discardLooseFile } from '@/services/library/loose-files.service'
+import { discardOrphanFile } from '@/services/library/orphan-files.service'
 import { saveIndex } from '@/services/storage/index-backup.service'
 import { isEngineUp } from '@/services/sync/file-checks.service'
 import { placeFile } from '@/services/sync/place-file.service'
@@ -21,9 +21,9 @@ import {
   readWaitingFiles,
   receiveWaitingFile,
 } from '@/services/sync/waiting-files.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { pathOf } from '@/utils/sync-rules.helpers'
-import { folderUrlOf } from '@/utils/webdav-address.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { pathOf } from '@/utils/sync/sync-rules.helpers'
+import { folderUrlOf } from '@/utils/sync/webdav-address.helpers'
 
 type Kept = 'downloaded' | 'skipped'
 
@@ -41,7 +41,7 @@ const admit = async (
   })
   if (!placed.ok) return placed
   const isNew = placed.value.fileUri === file.fileUri
-  if (!isNew) await discardLooseFile(file.fileUri)
+  if (!isNew) await discardOrphanFile(file.fileUri)
   // Last, so that a run that is cut short never passes for a finished one.
   await saveIndex()
   await writeItem({
@@ -69,7 +69,7 @@ export const keepFile = async (
     await holdFile(server.id, remote, file)
     return succeed('downloaded')
   } finally {
-    await discardLooseFile(file.fileUri)
+    await discardOrphanFile(file.fileUri)
   }
 }
 
@@ -85,7 +85,7 @@ const admitWaitingFile = async (
   if (!received.ok) return received.problem
   const admitted = await admit(server, remote, received.value)
   if (admitted.ok) return null
-  await discardLooseFile(received.value.fileUri)
+  await discardOrphanFile(received.value.fileUri)
   return admitted.problem
 }
 

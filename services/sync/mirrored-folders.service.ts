@@ -7,7 +7,7 @@ import {
   useFoldersStore,
 } from '@/controllers/stores/folders.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
-import { trailTo } from '@/utils/folder-tree.helpers'
+import { trailTo } from '@/utils/library/folder-tree.helpers'
 
 /**
  * An id made from the server's name finds the folder again after a rename or a move.

@@ -11,20 +11,20 @@ import { i18next } from '@/i18n'
 import { recordDocument } from '@/services/library/add-document.service'
 import { hasAnnotations } from '@/services/library/annotations.service'
 import {
-  discardLooseFile,
+  discardOrphanFile,
   markKept,
-  markLoose,
-} from '@/services/library/loose-files.service'
+  markOrphan,
+} from '@/services/library/orphan-files.service'
 import {
   haveSameBytes,
   inspectIfAble,
 } from '@/services/sync/file-checks.service'
 import { mirrorFolders } from '@/services/sync/mirrored-folders.service'
 import { hasItem } from '@/services/sync/sync-records.service'
-import { formatDay } from '@/utils/date.helpers'
-import { liesWithin } from '@/utils/folder-tree.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { titleFromFileName } from '@/utils/pdf-file.helpers'
+import { formatDay } from '@/utils/common/date.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { titleFromFileName } from '@/utils/files/pdf-file.helpers'
+import { liesWithin } from '@/utils/library/folder-tree.helpers'
 
 interface Origin {
   remote: RemoteFile
@@ -96,7 +96,7 @@ const replaceFile = async (
   const { id, fileUri, sizeBytes, pageCount, isProtected, modifiedAt } =
     document
   if (document.isAnnotatedCopy || (await hasAnnotations(id))) return false
-  await markLoose(fileUri)
+  await markOrphan(fileUri)
   const current = findDocument(id)
   // Deleted meanwhile, so its file is rightly loose.
   if (!current) return false
@@ -115,7 +115,7 @@ const replaceFile = async (
   }
   if (current.originalDocId) renewDate(current)
   await markKept(file.fileUri)
-  await discardLooseFile(fileUri)
+  await discardOrphanFile(fileUri)
   return true
 }
 

@@ -7,9 +7,9 @@ import type {
   WebDavClient,
 } from '@/@types/sync'
 import { SYNC_LIMITS } from '@/constants/sync'
-import { refuse, succeed } from '@/utils/outcome.helpers'
-import { hasPdfEnding } from '@/utils/pdf-file.helpers'
-import { endsRun, mayAffectAll } from '@/utils/sync-rules.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { hasPdfEnding } from '@/utils/files/pdf-file.helpers'
+import { endsRun, mayAffectAll } from '@/utils/sync/sync-rules.helpers'
 
 export interface RemoteTree {
   files: RemoteFile[]

@@ -15,12 +15,12 @@ import {
   releaseDocuments,
 } from '@/services/sync/synced-documents.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import {
   folderUrlOf,
   keepsPassword,
   tidyDraft,
-} from '@/utils/webdav-address.helpers'
+} from '@/utils/sync/webdav-address.helpers'
 
 const completeDraft = async (
   draft: ServerDraft,

@@ -13,7 +13,7 @@ import type {
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { findDocument } from '@/controllers/stores/documents.store'
 import { findFolder } from '@/controllers/stores/folders.store'
-import { discardLooseFile } from '@/services/library/loose-files.service'
+import { discardOrphanFile } from '@/services/library/orphan-files.service'
 import {
   chunkSource,
   receiveFile,
@@ -33,13 +33,13 @@ import {
   dropWaitingFile,
   readWaitingFiles,
 } from '@/services/sync/waiting-files.service'
-import { refuse } from '@/utils/outcome.helpers'
+import { refuse } from '@/utils/common/outcome.helpers'
 import {
   isRefusedSignIn,
   isSameVersion,
   pathOf,
-} from '@/utils/sync-rules.helpers'
-import { folderUrlOf } from '@/utils/webdav-address.helpers'
+} from '@/utils/sync/sync-rules.helpers'
+import { folderUrlOf } from '@/utils/sync/webdav-address.helpers'
 
 interface SyncJob {
   server: SyncServer
@@ -66,7 +66,7 @@ const download = async (
   close()
   if (!received.ok) return refuse(problem() ?? received.problem)
   if (received.value.sizeBytes >= listedBytes) return received
-  await discardLooseFile(received.value.fileUri)
+  await discardOrphanFile(received.value.fileUri)
   return refuse('cutOff')
 }
 

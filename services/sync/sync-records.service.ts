@@ -15,7 +15,7 @@ import {
   failuresToLog,
   serverAfter,
   withLateFailure,
-} from '@/utils/sync-rules.helpers'
+} from '@/utils/sync/sync-rules.helpers'
 
 /** A run's `message` holds these as JSON. */
 type RunMessage = Pick<SyncRun, 'problem' | 'failures'>

@@ -17,7 +17,7 @@ import {
 } from '@/services/sync/sync-records.service'
 import { readWaitingFiles } from '@/services/sync/waiting-files.service'
 import { createWebDavClient } from '@/services/sync/webdav-client.service'
-import { dueAt } from '@/utils/sync-rules.helpers'
+import { dueAt } from '@/utils/sync/sync-rules.helpers'
 
 const underWay = new Map<
   string,

@@ -11,12 +11,12 @@ import {
   removeEmptyMirrors,
 } from '@/services/sync/mirrored-folders.service'
 import type { RemoteTree } from '@/services/sync/remote-tree.service'
-import { liesWithin } from '@/utils/folder-tree.helpers'
+import { liesWithin } from '@/utils/library/folder-tree.helpers'
 import {
   folderUrlOf,
   readSegment,
   stepsOf,
-} from '@/utils/webdav-address.helpers'
+} from '@/utils/sync/webdav-address.helpers'
 
 interface SyncedDocument extends DocumentRecord {
   href: string

@@ -7,7 +7,7 @@ import type { RemoteFile, WaitingFile } from '@/@types/sync'
 import { fileStore } from '@/services/files/file-store.service'
 import { receiveFile } from '@/services/library/receive-file.service'
 import { noteDueTime } from '@/services/sync/due-time.service'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 // No etag is stored for a waiting file, so one that the system evicts is downloaded again.
 const ROOT = 'cache/sync'

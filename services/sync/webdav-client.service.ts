@@ -9,8 +9,8 @@ import type { SyncProblem, WebDavClient } from '@/@types/sync'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { SYNC_LIMITS } from '@/constants/sync'
 import { readText, sendRequest } from '@/services/network/request.service'
-import { readMultistatus } from '@/utils/multistatus.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { readMultistatus } from '@/utils/sync/multistatus.helpers'
 
 const PROPFIND = {
   method: 'PROPFIND',

@@ -10,14 +10,17 @@ import { readOwnTitle } from '@/services/documents/inspect-file.service'
 import { addDocument } from '@/services/library/add-document.service'
 import { chunkSource } from '@/services/library/receive-file.service'
 import { sendRequest } from '@/services/network/request.service'
-import { cleanAddress } from '@/utils/address.helpers'
-import { downloadName, isTellingName } from '@/utils/download-name.helpers'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import {
   hasPdfHeader,
   PDF_HEADER_SPAN,
   titleFromFileName,
-} from '@/utils/pdf-file.helpers'
+} from '@/utils/files/pdf-file.helpers'
+import { cleanAddress } from '@/utils/network/address.helpers'
+import {
+  downloadName,
+  isTellingName,
+} from '@/utils/transfer/download-name.helpers'
 
 const LARGEST_DOWNLOAD_BYTES = 2_000_000_000
 

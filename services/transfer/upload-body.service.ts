@@ -3,7 +3,7 @@ import { Paths } from 'expo-file-system'
 import type { FileSource } from '@/@types/files'
 import type { HttpRequest } from '@/@types/http'
 import { phoneFile } from '@/services/files/phone-file.service'
-import { lengthOfBase64 } from '@/utils/base64.helpers'
+import { lengthOfBase64 } from '@/utils/http/base64.helpers'
 
 /** Room for what the app and the system write between a check and its append. */
 const SPARE_BYTES = 16 * 2 ** 20

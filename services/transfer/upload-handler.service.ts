@@ -1,14 +1,14 @@
 import type { HttpHandler, HttpRequest, HttpResponse } from '@/@types/http'
 import type { UploadTarget } from '@/@types/transfer'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
-import { expectArrival } from '@/controllers/stores/arrivals.store'
+import { startImportJob } from '@/controllers/stores/imports.store'
 import { i18next } from '@/i18n'
 import { addDocument } from '@/services/library/add-document.service'
 import type { AccessCode } from '@/services/transfer/access-code.service'
 import { bodySource } from '@/services/transfer/upload-body.service'
 import { uploadPage } from '@/services/transfer/upload-page.service'
-import { hasPdfEnding, titleFromFileName } from '@/utils/pdf-file.helpers'
-import { parseUploadPath } from '@/utils/upload-path.helpers'
+import { hasPdfEnding, titleFromFileName } from '@/utils/files/pdf-file.helpers'
+import { parseUploadPath } from '@/utils/transfer/upload-path.helpers'
 
 const STATUS = {
   added: 201,
@@ -39,7 +39,7 @@ const receive = async (
   if (!hasPdfEnding(name)) return 'notPdf'
   if (request.bodyLength > LARGEST_FILE_BYTES) return 'tooLarge'
 
-  const { id, transfer, settle } = expectArrival(name, request.bodyLength)
+  const { id, transfer, settle } = startImportJob(name, request.bodyLength)
   transfer.signal.addEventListener('abort', request.drop)
   onUpload({ arrivalId: id })
   const added = await addDocument(

@@ -6,7 +6,7 @@ import type { TransferAddress, UploadTarget } from '@/@types/transfer'
 import { startHttpServer } from '@/services/http/http-server.service'
 import { createAccessCode } from '@/services/transfer/access-code.service'
 import { uploadHandler } from '@/services/transfer/upload-handler.service'
-import { refuse, succeed } from '@/utils/outcome.helpers'
+import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 /** What expo-network answers on a device that is on no Wi-Fi. */
 const NO_ADDRESS = '0.0.0.0'

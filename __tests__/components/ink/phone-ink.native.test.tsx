@@ -8,17 +8,17 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { nextFrame } from '@/__tests__/stand-ins/finger'
 import { inkAcross, startSkia } from '@/__tests__/stand-ins/skia'
+import { useInkLayer } from '@/components/ink/use-ink-layer'
 import { Viewport } from '@/components/viewport/viewport'
 import { PALM_GUARD_TIME } from '@/constants/ink'
-import { prefer } from '@/controllers/stores/settings.store'
+import { updatePreferences } from '@/controllers/stores/settings.store'
 import {
-  changeNib,
+  changePenStyle,
   pickEraserMode,
   pickTool,
   useTools,
 } from '@/controllers/stores/tools.store'
 import { createViewportControl } from '@/controllers/viewport/viewport-control'
-import { useInkLayer } from '@/hooks/use-ink-layer'
 import { commit, select } from '@/services/storage/database.service'
 
 jest.mock('@shopify/react-native-skia', () =>
@@ -104,7 +104,7 @@ const draw = async (pointer, y, pressure?) => {
 beforeAll(startSkia)
 beforeEach(() => {
   jest.useFakeTimers()
-  prefer({ stylusOnly: false })
+  updatePreferences({ stylusOnly: false })
   pickTool('pen-1')
 })
 afterEach(() => jest.useRealTimers())
@@ -144,14 +144,14 @@ test('the stylus draws past a palm, without a render, and holds the pages still'
   await send('move', pen(200, 100))
   await settle()
   expect(inkAcross({ x: 150, y: 100 }).opacity).toBe(1)
-  expect([commits, control.rig.claimed.get()]).toEqual([0, true])
+  expect([commits, control.motion.claimed.get()]).toEqual([0, true])
 
   await send('up', pen(200, 100), 0)
   expect((await stored()).map((row) => JSON.parse(row.points))).toEqual([
     [100, 200].map((x) => ({ x, y: 100, pressure: 0.5 })),
   ])
   await handLeaves()
-  expect(control.rig.claimed.get()).toBe(false)
+  expect(control.motion.claimed.get()).toBe(false)
 })
 
 test('no control takes a touch, and no finger draws, until a moment after the pen', async () => {
@@ -178,10 +178,10 @@ test('no control takes a touch, and no finger draws, until a moment after the pe
 
 test('Stylus-only mode', async () => {
   const { control, stored } = await openPane()
-  expect(control.rig.oneFingerScrolls.get()).toBe(false)
+  expect(control.motion.oneFingerScrolls.get()).toBe(false)
   fireEvent.press(screen.getByLabelText('Only the stylus draws'))
   await draw(finger, 100)
-  expect(control.rig.oneFingerScrolls.get()).toBe(true)
+  expect(control.motion.oneFingerScrolls.get()).toBe(true)
   expect(await stored()).toEqual([])
 })
 
@@ -231,7 +231,7 @@ test('a squeeze opens the palette at the hover point', async () => {
 
 test('the area eraser cuts a wide line only once it reaches its middle', async () => {
   const { stored } = await openPane()
-  act(() => changeNib('pen-1', { widthMm: 10 }))
+  act(() => changePenStyle('pen-1', { widthMm: 10 }))
   await draw(pen, 100)
   const whole = await stored()
   act(() => pickEraserMode('area'))

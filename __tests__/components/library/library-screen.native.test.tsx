@@ -28,14 +28,14 @@ import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { shelve } from '@/__tests__/stand-ins/shelf'
 import LibraryRoute from '@/app/(tabs)/index'
-import { Notices } from '@/components/ui/notices'
+import { Toasts } from '@/components/ui/toasts'
 import {
   amendDocument,
   saveDocument,
   useDocumentsStore,
 } from '@/controllers/stores/documents.store'
 import { createFolder } from '@/controllers/stores/folders.store'
-import * as dates from '@/utils/date.helpers'
+import * as dates from '@/utils/common/date.helpers'
 
 jest.mock('expo-document-picker', () =>
   require('@/__tests__/stand-ins/document-picker'),
@@ -58,7 +58,7 @@ const showLibrary = async () => {
   render(
     <PaperProvider>
       <LibraryRoute />
-      <Notices />
+      <Toasts />
     </PaperProvider>,
   )
   await act(async () => {})

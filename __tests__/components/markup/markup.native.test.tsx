@@ -19,8 +19,8 @@ import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { storeDocument } from '@/__tests__/stand-ins/stored-document'
 import { ReaderScreen } from '@/components/reader/reader-screen'
 import { readPageMarks, writeMark } from '@/services/markup/marks.service'
-import { rememberTabPosition } from '@/services/positions.service'
-import { openTab } from '@/services/reading.service'
+import { rememberTabPosition } from '@/services/reader/positions.service'
+import { openTab } from '@/services/reader/reading.service'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),

@@ -13,7 +13,7 @@ import {
 import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { storeDocument } from '@/__tests__/stand-ins/stored-document'
-import { forgetRecentThumbnails } from '@/services/documents/thumbnail.service'
+import { forgetRecentThumbnails } from '@/services/page/thumbnail.service'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),

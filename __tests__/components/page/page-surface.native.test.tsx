@@ -3,7 +3,7 @@ import { PixelRatio } from 'react-native'
 
 import { OPENING_MS, pdfViews } from '@/__tests__/stand-ins/pdf-view'
 import { PageSurface } from '@/components/page/page-surface'
-import { needsPatch } from '@/utils/tiles.helpers'
+import { needsPatch } from '@/utils/page/tiles.helpers'
 
 const LETTER = { width: 612, height: 792 }
 const document = { record: { fileUri: 'library/a b.pdf' }, password: 'secret' }
@@ -17,7 +17,7 @@ const surface = (view = {}) => (
     size={LETTER}
     zoom={0.5}
     visible
-    hurried={false}
+    previewOnly={false}
     area={null}
     onPainted={onPainted}
     {...view}
@@ -53,12 +53,12 @@ test('shows one page of the file, laid out at its zoom and scaled into the box',
 })
 
 test('mounts nothing while hurried, and keeps what it has', async () => {
-  render(surface({ hurried: true }))
+  render(surface({ previewOnly: true }))
   await finishDrawing()
   expect(pdfViews.mounts).toEqual([])
   screen.update(surface())
   await finishDrawing()
-  screen.update(surface({ hurried: true, zoom: 1 }))
+  screen.update(surface({ previewOnly: true, zoom: 1 }))
   await finishDrawing()
   expect(pdfViews).toMatchObject({ mounts: [42], reopens: 0 })
   expect(pdfViews.pages()).toEqual([42])

@@ -6,7 +6,7 @@ import { Dimensions } from 'react-native'
 
 import { FRAME_MS, nextFrame } from '@/__tests__/stand-ins/finger'
 import { ReaderScreen } from '@/components/reader/reader-screen'
-import { openTab } from '@/services/reading.service'
+import { openTab } from '@/services/reader/reading.service'
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 }
 

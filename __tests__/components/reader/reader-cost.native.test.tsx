@@ -7,8 +7,11 @@ import { nextFrame, touchDown } from '@/__tests__/stand-ins/finger'
 import { pdfViews } from '@/__tests__/stand-ins/pdf-view'
 import { shelve } from '@/__tests__/stand-ins/shelf'
 import { saveDocument } from '@/controllers/stores/documents.store'
-import { rememberTabPosition, tabPosition } from '@/services/positions.service'
-import { openTab } from '@/services/reading.service'
+import {
+  rememberTabPosition,
+  tabPosition,
+} from '@/services/reader/positions.service'
+import { openTab } from '@/services/reader/reading.service'
 
 import {
   mountedPages,

@@ -9,7 +9,7 @@ import { longDocument, requireInNode } from '@/__tests__/stand-ins/node-side'
 import { storeDocument } from '@/__tests__/stand-ins/stored-document'
 import { PRIORITY } from '@/constants/engine'
 import { findDocument, useDocument } from '@/controllers/stores/documents.store'
-import { useOpenDocument } from '@/hooks/use-open-document'
+import { useOpenDocument } from '@/hooks/reader/use-open-document'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { findLastPlace } from '@/services/cache/last-place.service'
 import {
@@ -20,10 +20,10 @@ import {
   openDocument,
   openKnownDocument,
 } from '@/services/documents/open-document.service'
-import { findSurvey } from '@/services/documents/open-files.service'
+import { findPageMeasurer } from '@/services/documents/open-files.service'
 import { checkPageCount } from '@/services/documents/page-count.service'
-import { findThumbnail } from '@/services/documents/thumbnail.service'
 import { fileStore } from '@/services/files/file-store.service'
+import { findThumbnail } from '@/services/page/thumbnail.service'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
@@ -49,7 +49,7 @@ const hasSizes = ({ fileUri }, first) =>
 const readOnce = async (name, page, other = page) => {
   const record = storeDocument(await longDocument(name))
   const { value: document } = await openDocument(record, { page })
-  document.attend(page)
+  document.setCurrentPage(page)
   await findThumbnail(document.file, page, now)
   await document.locate(other, now)
   await until(() => document.measureOf(page + 32))
@@ -82,7 +82,7 @@ test('opening measures a few pages, and then only those around the reader', asyn
 
   const changed = jest.fn()
   document.onSizesChanged(changed)
-  document.attend(2000)
+  document.setCurrentPage(2000)
   await until(() => [1968, 1990, 2032].every(document.measureOf))
   expect(batches().map(({ first }) => first)).toEqual([2000, 1984, 2016, 1952])
   expect(changed).toHaveBeenCalled()
@@ -128,7 +128,7 @@ test.each([36, 44])(
     expect(await pageNumberIn(thumbnail.value.uri)).toBe(40)
     expect(findDocument(id).pageCount).toBe(40)
     unmount()
-    expect(findSurvey(document.file.path)).toBeUndefined()
+    expect(findPageMeasurer(document.file.path)).toBeUndefined()
   },
   30_000,
 )
@@ -183,15 +183,15 @@ test('holders share one survey, and 100 opens and closes leave nothing behind', 
   jest.useFakeTimers()
   for (let round = 0; round < 100; round++) {
     const [left, right] = [1, 2].map(() => openKnownDocument(record, 40))
-    left.attend(40)
+    left.setCurrentPage(40)
     left.release()
     left.release()
-    expect(findSurvey(record.fileUri).sizeOf).toBe(right.sizeOf)
+    expect(findPageMeasurer(record.fileUri).sizeOf).toBe(right.sizeOf)
     right.release()
   }
   expect(jest.getTimerCount()).toBe(0)
   jest.useRealTimers()
-  expect(findSurvey(record.fileUri)).toBeUndefined()
+  expect(findPageMeasurer(record.fileUri)).toBeUndefined()
   expect(engineHost.requests).toEqual([])
 })
 
@@ -229,7 +229,7 @@ withSharedFiles(
     const { value: document } = await open('openpassword')
     expect((await open('wrong')).problem).toBe('needsPassword')
     expect(openKnownDocument(findDocument(id), 0)).toBeNull()
-    document.attend(0)
+    document.setCurrentPage(0)
     expect((await findThumbnail(document.file, 0, now)).value.uri).toMatch(
       /^data:/,
     )

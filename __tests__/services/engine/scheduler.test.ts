@@ -17,15 +17,15 @@ const paths = { 'not-a-pdf': __filename }
 const now = () => PRIORITY.visiblePage
 let host, engine
 
-const thumbnail = (path, page, urgency = now) =>
-  engine.call({ path }, 'thumbnail', { page, pixelCount: 100_000 }, urgency)
+const thumbnail = (path, page, getPriority = now) =>
+  engine.call({ path }, 'thumbnail', { page, pixelCount: 100_000 }, getPriority)
 const countPages = (path) => engine.call({ path }, 'pageCount', null, now)
-const drawSlowPage = (urgency) =>
+const drawSlowPage = (getPriority) =>
   engine.call(
     { path: 'slow-page' },
     'picture',
     { page: ODD_PAGE - 1, pixels: { width: 3000, height: 3882 } },
-    urgency,
+    getPriority,
   )
 const requestsFor = (name) => host.requests.filter((one) => one.name === name)
 const drawnPages = () => requestsFor('thumbnail').map(({ input }) => input.page)

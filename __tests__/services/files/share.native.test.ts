@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing'
 import { disk, resetDisk } from '@/__tests__/stand-ins/expo-file-system'
 import { fileStore } from '@/services/files/file-store.service'
 import { shareBytes, shareStoredFile } from '@/services/files/share.service'
-import { fileNameFor } from '@/utils/file-name.helpers'
+import { fileNameFor } from '@/utils/files/file-name.helpers'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 

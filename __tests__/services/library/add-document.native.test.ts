@@ -3,9 +3,9 @@ import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { fileStore } from '@/services/files/file-store.service'
 import { addDocument } from '@/services/library/add-document.service'
 import {
-  markLoose,
-  sweepLooseFiles,
-} from '@/services/library/loose-files.service'
+  markOrphan,
+  sweepOrphanFiles,
+} from '@/services/library/orphan-files.service'
 import {
   chunkSource,
   receiveFile,
@@ -99,7 +99,7 @@ test('a cancel while the engine checks the file adds nothing', async () => {
 describe('the sweep', () => {
   test('spares a file on its way in, and removes it once its launch has ended', async () => {
     const { value } = await receive()
-    await sweepLooseFiles()
+    await sweepOrphanFiles()
     expect(storedFiles()).toEqual([value.fileUri])
     await sweepAtNextStart()
     expect(storedFiles()).toEqual([])
@@ -107,7 +107,7 @@ describe('the sweep', () => {
 
   test('spares a document whose launch was killed just after recording it', async () => {
     const { value } = await add(PDF)
-    markLoose(value.fileUri)
+    markOrphan(value.fileUri)
     await sweepAtNextStart()
     expect(storedFiles()).toEqual([value.fileUri])
   })

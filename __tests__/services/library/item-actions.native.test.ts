@@ -1,10 +1,10 @@
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
-import { useArrivalsStore } from '@/controllers/stores/arrivals.store'
 import { amendDocument } from '@/controllers/stores/documents.store'
 import {
   createFolder,
   useFoldersStore,
 } from '@/controllers/stores/folders.store'
+import { useImportsStore } from '@/controllers/stores/imports.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { documentCache } from '@/services/cache/document-cache.service'
@@ -17,10 +17,10 @@ import { deleteItems } from '@/services/library/delete-items.service'
 import { duplicateItem } from '@/services/library/duplicate-item.service'
 import { chunkSource } from '@/services/library/receive-file.service'
 import { createNotebook } from '@/services/notebook/notebooks.service'
-import { openTab } from '@/services/reading.service'
+import { openTab } from '@/services/reader/reading.service'
 import { commit, select, upsert } from '@/services/storage/database.service'
-import { itemsWithin, listItems } from '@/utils/library-items.helpers'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
+import { itemsWithin, listItems } from '@/utils/library/library-items.helpers'
 
 import {
   documents,
@@ -162,7 +162,7 @@ test('a duplicate that fills the disk says so, and leaves nothing', async () => 
   const { id, fileUri } = await addAnnotated('Manual')
   disk.freeBytes = 10
   expect(await duplicateItem(itemOf('Manual'), [])).toBe(false)
-  expect(Object.values(useArrivalsStore.getState().arrivals)).toMatchObject([
+  expect(Object.values(useImportsStore.getState().jobs)).toMatchObject([
     { problem: 'diskFull' },
   ])
   expect(storedFiles()).toEqual([fileUri])

@@ -3,14 +3,14 @@ import { join } from 'node:path'
 
 import { disk, resetDisk } from '@/__tests__/stand-ins/expo-file-system'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
-import { dismissArrivals } from '@/controllers/stores/arrivals.store'
 import {
   allDocuments,
   useDocumentsStore,
 } from '@/controllers/stores/documents.store'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
+import { dismissImportJobs } from '@/controllers/stores/imports.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
-import { sweepLooseFiles } from '@/services/library/loose-files.service'
+import { sweepOrphanFiles } from '@/services/library/orphan-files.service'
 import { commit } from '@/services/storage/database.service'
 import { saveIndex } from '@/services/storage/index-backup.service'
 
@@ -32,7 +32,7 @@ export const storedBytes = (path) =>
 
 export const emptyTheLibrary = () => {
   resetDisk()
-  dismissArrivals()
+  dismissImportJobs()
   for (const store of [useDocumentsStore, useFoldersStore, useNotebooksStore])
     store.setState({}, true)
 }
@@ -40,5 +40,5 @@ export const emptyTheLibrary = () => {
 export const sweepAtNextStart = async () => {
   await saveIndex()
   await commit(["UPDATE looseFiles SET launch = 'ended'"])
-  return sweepLooseFiles()
+  return sweepOrphanFiles()
 }

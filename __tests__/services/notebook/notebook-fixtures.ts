@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { requireInNode } from '@/__tests__/stand-ins/node-side'
 import { saveEdit } from '@/services/ink/strokes.service'
-import { inkSheetOf } from '@/utils/notebook-page.helpers'
+import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
 
 export const sharp = requireInNode('sharp')
 

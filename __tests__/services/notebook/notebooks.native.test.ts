@@ -10,16 +10,16 @@ import {
 import { fileStore } from '@/services/files/file-store.service'
 import { readStrokes } from '@/services/ink/strokes.service'
 import {
+  markUnsettled,
+  sweepNotebooks,
+} from '@/services/notebook/notebook-cleanup.service'
+import {
   deletePage,
   insertPages,
   movePage,
   readPages,
   templatePage,
 } from '@/services/notebook/notebook-pages.service'
-import {
-  markUnsettled,
-  sweepNotebooks,
-} from '@/services/notebook/notebook-tidying.service'
 import {
   createNotebook,
   deleteNotebook,
@@ -28,7 +28,7 @@ import {
 } from '@/services/notebook/notebooks.service'
 import { addPhotoPages } from '@/services/notebook/photo-pages.service'
 import { select } from '@/services/storage/database.service'
-import { inkSheetOf } from '@/utils/notebook-page.helpers'
+import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
 
 import {
   DETAILS,

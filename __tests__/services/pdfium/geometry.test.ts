@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { transformPoint } from '@/utils/page-transform.helpers'
+import { transformPoint } from '@/utils/pdfium/page-transform.helpers'
 
 import {
   edited,

@@ -6,7 +6,7 @@ import {
   PAGE_COUNTS,
 } from '@/scripts/documents/long-documents'
 import { smallDocument } from '@/scripts/documents/small-document'
-import { SLOT_COUNT } from '@/services/pdfium/page-slots.service'
+import { SLOT_COUNT } from '@/services/pdfium/pages/page-slots.service'
 
 import { drawnPageNumber, sourceOf, startEngine, valueOf } from './support'
 

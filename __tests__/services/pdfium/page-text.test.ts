@@ -19,8 +19,8 @@ import {
   unicodeMap,
   withNames,
 } from '@/__tests__/services/pdfium/typeset'
-import { hitBoxes } from '@/utils/search-hits.helpers'
-import { patternFor } from '@/utils/search-pattern.helpers'
+import { hitBoxes } from '@/utils/search/search-hits.helpers'
+import { patternFor } from '@/utils/search/search-pattern.helpers'
 
 let engine
 beforeAll(async () => {

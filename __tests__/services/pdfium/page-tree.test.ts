@@ -6,8 +6,8 @@ import { longDocument } from '@/scripts/documents/long-documents'
 import { markOperators } from '@/scripts/documents/page-mark'
 import { createPdfWriter, ref } from '@/scripts/documents/pdf-writer'
 import { openHandle } from '@/services/pdfium/handle.service'
-import { createPageGeometry } from '@/services/pdfium/page-geometry.service'
-import { openRawObjects } from '@/services/pdfium/raw-objects.service'
+import { openRawObjects } from '@/services/pdfium/objects/raw-objects.service'
+import { createPageGeometry } from '@/services/pdfium/pages/page-geometry.service'
 import { startRuntime } from '@/services/pdfium/runtime.service'
 
 import {

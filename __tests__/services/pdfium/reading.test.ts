@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 
-import { inkBox } from '@/utils/ink-box.helpers'
-import { transformPoint } from '@/utils/page-transform.helpers'
-import { lineBoxes } from '@/utils/text-boxes.helpers'
+import { contentBounds } from '@/utils/engine/content-bounds.helpers'
+import { transformPoint } from '@/utils/pdfium/page-transform.helpers'
+import { lineBoxes } from '@/utils/text/text-boxes.helpers'
 
 import {
   hasPublicFiles,
@@ -51,7 +51,9 @@ test('glyphs, links and destinations lie where the page is drawn, in any frame',
       )
       const [size] = document.measure(1, 1)
       const address = { page: 1 }
-      const ink = inkBox(valueOf(document.draw({ ...address, pixels: size })))
+      const ink = contentBounds(
+        valueOf(document.draw({ ...address, pixels: size })),
+      )
       const glyphs = valueOf(document.glyphs(address))
       const lines = lineBoxes(glyphs, 0, glyphs.text.length)
       const [{ box, target }] = valueOf(document.links(address))

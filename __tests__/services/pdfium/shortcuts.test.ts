@@ -5,8 +5,8 @@ import { R_MANUAL } from '@/scripts/system-packages'
 import { createPainter } from '@/services/pdfium/drawing.service'
 import { installFallbackFonts } from '@/services/pdfium/fonts.service'
 import { openHandle } from '@/services/pdfium/handle.service'
-import { createPagePool } from '@/services/pdfium/page-pool.service'
-import { openRawObjects } from '@/services/pdfium/raw-objects.service'
+import { openRawObjects } from '@/services/pdfium/objects/raw-objects.service'
+import { createPagePool } from '@/services/pdfium/pages/page-pool.service'
 import { startRuntime } from '@/services/pdfium/runtime.service'
 
 import {

@@ -9,8 +9,8 @@ import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { engine } from '@/services/engine/engine.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { searchDocument } from '@/services/search/search-document.service'
-import { hitBoxes } from '@/utils/search-hits.helpers'
-import { patternFor } from '@/utils/search-pattern.helpers'
+import { hitBoxes } from '@/utils/search/search-hits.helpers'
+import { patternFor } from '@/utils/search/search-pattern.helpers'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),

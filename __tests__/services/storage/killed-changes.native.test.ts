@@ -1,7 +1,7 @@
 import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { installStore } from '@/__tests__/stores/store-files'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 import {
   eraseStores,

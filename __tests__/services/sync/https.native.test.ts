@@ -7,7 +7,7 @@ import { startWebDav } from '@/e2e/support/webdav-server'
 import { i18next } from '@/i18n'
 import { testConnection } from '@/services/sync/servers.service'
 import { downloadLink } from '@/services/transfer/link-download.service'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 import {
   addServer,

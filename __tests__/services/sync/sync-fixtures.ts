@@ -14,7 +14,7 @@ import { deleteItems } from '@/services/library/delete-items.service'
 import { commit, upsert } from '@/services/storage/database.service'
 import { saveServer } from '@/services/sync/servers.service'
 import { loadServers, syncServer } from '@/services/sync/sync.service'
-import { trailTo } from '@/utils/folder-tree.helpers'
+import { trailTo } from '@/utils/library/folder-tree.helpers'
 
 const editions = new Map()
 

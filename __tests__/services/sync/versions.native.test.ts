@@ -10,7 +10,7 @@ import {
 import { createFolder } from '@/controllers/stores/folders.store'
 import { useOpenMark } from '@/controllers/stores/marks.store'
 import { stopSync } from '@/services/sync/sync.service'
-import { formatDay } from '@/utils/date.helpers'
+import { formatDay } from '@/utils/common/date.helpers'
 
 import { files, midway, put } from './stand-in-server'
 import {

@@ -15,7 +15,7 @@ import { serve } from '@/__tests__/services/network/loopback'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { fileStore } from '@/services/files/file-store.service'
 import { downloadLink } from '@/services/transfer/link-download.service'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),

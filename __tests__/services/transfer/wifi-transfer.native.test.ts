@@ -19,7 +19,7 @@ import {
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { requireInNode } from '@/__tests__/stand-ins/node-side'
 import { tcp } from '@/__tests__/stand-ins/tcp-socket'
-import { dismissArrivals } from '@/controllers/stores/arrivals.store'
+import { dismissImportJobs } from '@/controllers/stores/imports.store'
 import { LAUNCH_OPTIONS } from '@/e2e/support/browser'
 import { i18next } from '@/i18n'
 import { createAccessCode } from '@/services/transfer/access-code.service'
@@ -136,7 +136,7 @@ test('Chromium uploads several files from the page, where all text stays text', 
 test.each([
   ['the sender hangs up', (socket) => socket.end()],
   ['the connection breaks', (socket) => socket.resetAndDestroy()],
-  ['it is cancelled on the device', dismissArrivals],
+  ['it is cancelled on the device', dismissImportJobs],
   ['the screen is left', () => transfer.close()],
 ])('an upload leaves nothing if %s', async (_, interrupt) => {
   const socket = net.connect(url.port, HOST).on('error', () => {})

@@ -9,9 +9,9 @@ import {
   pdfBytes,
 } from '@/__tests__/services/library/library-fixtures'
 import { serve } from '@/__tests__/services/network/loopback'
-import { prefer } from '@/controllers/stores/settings.store'
+import { updatePreferences } from '@/controllers/stores/settings.store'
 import { downloadLink } from '@/services/transfer/link-download.service'
-import { UNWATCHED } from '@/utils/stored-file.helpers'
+import { UNWATCHED } from '@/utils/files/stored-file.helpers'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
@@ -26,7 +26,7 @@ test("a build's usage address hears of a real download, and nothing that identif
   })
   const site = await serve((_, response) => response.end(pdfBytes()))
   process.env.EXPO_PUBLIC_USAGE_URL = `${collector}/usage`
-  prefer({ usageData: true })
+  updatePreferences({ usageData: true })
   const stop = require('@/services/usage/usage-events.service').reportUsage()
   delete process.env.EXPO_PUBLIC_USAGE_URL
 

@@ -12,13 +12,16 @@ import {
 } from '@/controllers/stores/documents.store'
 import { saveNotebook } from '@/controllers/stores/notebooks.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
-import { prefer, usePreferences } from '@/controllers/stores/settings.store'
+import {
+  updatePreferences,
+  usePreferences,
+} from '@/controllers/stores/settings.store'
 import { recordUsage, reportUsage } from '@/services/usage/usage-events.service'
 import { createPostingSink } from '@/services/usage/usage-sink.service'
 
 test('usage data is off at first, and a build with no address watches nothing', () => {
   expect(usePreferences.getInitialState().usageData).toBe(false)
-  prefer({ usageData: true })
+  updatePreferences({ usageData: true })
   expect(reportUsage()).toBeUndefined()
 })
 
@@ -40,7 +43,7 @@ describe('the real sink', () => {
         if (body.count === 200) finish()
       }),
     )
-    prefer({ usageData: true })
+    updatePreferences({ usageData: true })
     recordSome(sink)
     await finished
     return calls
@@ -50,9 +53,9 @@ describe('the real sink', () => {
     const calls = await collect((sink) => {
       sink.record('Salaries 2026', { count: 201 })
       sink.record('tabOpened', { count: 'Salaries 2026' })
-      prefer({ usageData: false })
+      updatePreferences({ usageData: false })
       sink.record('tabOpened', { count: 201 })
-      prefer({ usageData: true })
+      updatePreferences({ usageData: true })
       sink.record('documentAdded', { count: 200, title: 'Salaries 2026' })
     })
     expect(calls.map(({ body }) => body)).toEqual([
@@ -78,7 +81,7 @@ describe('events', () => {
     const recorded = () => (jest.runAllTimers(), sink.events.splice(0))
     const add = (id) => saveDocument({ id, title: 'Salaries 2026' })
     add('old')
-    prefer({ usageData: true })
+    updatePreferences({ usageData: true })
     const stop = recordUsage(sink)
     for (const id of ['a', 'b', 'c']) add(id)
     removeDocument('old')
@@ -92,9 +95,9 @@ describe('events', () => {
     ])
 
     add('just before')
-    prefer({ usageData: false })
+    updatePreferences({ usageData: false })
     add('while off')
-    prefer({ usageData: true })
+    updatePreferences({ usageData: true })
     amendDocument('a', { title: 'Renamed' })
     expect(recorded()).toEqual([])
     stop()

@@ -1,0 +1,18 @@
+import { Paths } from 'expo-file-system'
+import fc from 'fast-check'
+
+import { fileNameFor } from '@/utils/files/file-name.helpers'
+
+/** Android opens a file through java.net.URI, which throws on any other character. */
+const JAVA_ADDRESS = /^file:\/\/\/cache\/([\w\-!.~'()*:@&=+$,;]|%[\dA-F]{2})+$/
+
+test('any title names a file that Android can open', () => {
+  expect(fileNameFor('Pump [rev B]', 'pdf')).toBe('Pump (rev B).pdf')
+  fc.assert(
+    fc.property(fc.oneof(fc.asciiString(), fc.fullUnicodeString()), (title) => {
+      const address = Paths.join('file:///cache', fileNameFor(title, 'pdf'))
+      expect(address).toMatch(JAVA_ADDRESS)
+    }),
+    { seed: 1, numRuns: 500 },
+  )
+})

@@ -1,0 +1,50 @@
+import fc from 'fast-check'
+
+import { PAPERS, PHOTO_LIMITS } from '@/constants/notebook'
+import {
+  boundedPixels,
+  photoPageSize,
+  positionAfterEdit,
+} from '@/utils/notebook/notebook-page.helpers'
+
+const side = fc.integer({ min: 1, max: 30_000 })
+
+test('a photo keeps its shape within the limits, and so does its page', () =>
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      const kept = boundedPixels({ width, height })
+      const longest = Math.max(width, height)
+      expect(kept.width * kept.height).toBeLessThanOrEqual(PHOTO_LIMITS.pixels)
+      expect(Math.max(kept.width, kept.height)).toBeLessThanOrEqual(
+        Math.min(longest, PHOTO_LIMITS.side),
+      )
+      expect(
+        Math.abs(kept.width * height - kept.height * width),
+      ).toBeLessThanOrEqual(longest)
+
+      const page = photoPageSize(kept, PAPERS.a4)
+      expect(page.width / page.height).toBeCloseTo(kept.width / kept.height)
+      expect(page.width).toBeLessThanOrEqual(PAPERS.a4.width)
+      expect(page.height).toBeLessThan(3400)
+    }),
+    { seed: 7 },
+  ))
+
+test.each([
+  ['follows its page', 'cab', true, { page: 0, offsetY: 300 }],
+  ['shows a new page', 'axbc', true, { page: 1, offsetY: 0 }],
+  ['stays put in the other pane', 'axbc', false, { page: 3, offsetY: 300 }],
+  ['leaves a deleted last page', 'ab', true, { page: 1, offsetY: 0 }],
+])('after an edit the view %s', (_, after, active, expected) => {
+  const pages = (ids) => [...ids].map((id) => ({ id }))
+  const position = {
+    page: 2,
+    offsetX: 5,
+    offsetY: 300,
+    zoom: 2,
+    fitWidth: null,
+  }
+  expect(
+    positionAfterEdit(position, pages('abc'), pages(after), active),
+  ).toEqual({ ...position, ...expected })
+})

@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+
+import type { PageLink } from '@/@types/navigation'
+import type { OpenDocument } from '@/@types/open-document'
+import type { PaneLayer } from '@/@types/pane'
+import type { PagePoint } from '@/@types/viewport'
+import { QuestionDialog } from '@/components/ui/question-dialog'
+import { PRIORITY } from '@/constants/engine'
+import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { readLinks } from '@/services/links/page-links.service'
+import { showErrorToast } from '@/services/ui/toast.service'
+import {
+  linkNear,
+  outsideAddress,
+  positionFor,
+} from '@/utils/links/links.helpers'
+
+/** Pixels by which a tap may miss a link. */
+const REACH = 8
+/** Milliseconds for which the window must hold before its links are read. */
+const READ_AFTER = 250
+
+/** Follows a page's links. They are read ahead, so that one near the edge beats a page turn. */
+export const useLinkLayer = (
+  document: OpenDocument,
+  control: ViewportControl,
+): PaneLayer => {
+  const { t } = useTranslation()
+  const [address, setAddress] = useState<string | null>(null)
+  const inView = useRef(new Map<number, PageLink[]>())
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>
+    const read = (): void => {
+      const known = (inView.current = new Map())
+      const getPriority = (): number | null =>
+        known === inView.current ? PRIORITY.thumbnail : null
+      for (const { page, visible } of control.viewState.getState().pages) {
+        if (!visible) continue
+        void readLinks(document, page, getPriority).then(
+          (links) => links.ok && known.set(page, links.value),
+        )
+      }
+    }
+    const readSoon = (): void => {
+      clearTimeout(timer)
+      timer = setTimeout(read, READ_AFTER)
+    }
+    readSoon()
+    const stop = control.viewState.subscribe(readSoon)
+    return () => {
+      stop()
+      clearTimeout(timer)
+      inView.current = new Map()
+    }
+  }, [document, control])
+
+  const follow = (links: PageLink[], at: PagePoint): boolean => {
+    const scene = control.scene()
+    const target = linkNear(links, at, REACH / scene.position.zoom)?.target
+    if (typeof target === 'string') {
+      const allowed = outsideAddress(target)
+      setAddress(allowed)
+      if (!allowed) showErrorToast(t('reader.links.refused'))
+    } else if (target) control.jumpTo(positionFor(target, scene, document))
+    return target !== undefined
+  }
+
+  return {
+    onTap: (at) => {
+      const known = inView.current.get(at.page)
+      if (known) return follow(known, at)
+      void readLinks(document, at.page, () => PRIORITY.opening).then(
+        (links) => links.ok && follow(links.value, at),
+      )
+      return false
+    },
+    overlay: address !== null && (
+      <QuestionDialog
+        title={t('reader.links.question')}
+        message={address}
+        confirmLabel={t('common.open')}
+        onCancel={() => setAddress(null)}
+        onConfirm={() => {
+          setAddress(null)
+          Linking.openURL(address).catch(() =>
+            showErrorToast(t('reader.links.failed')),
+          )
+        }}
+      />
+    ),
+  }
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto'
+import { create } from 'zustand'
+
+import type { Transfer } from '@/@types/files'
+import type { FailureReason, ImportJob, ImportProblem } from '@/@types/library'
+import type { Outcome } from '@/@types/outcome'
+
+interface ArrivalsState {
+  /** In the order in which they began. */
+  jobs: Record<string, ImportJob>
+}
+
+interface ExpectedArrival {
+  id: string
+  transfer: Transfer
+  /** Takes it off the list, unless there is a problem to show. */
+  settle: (
+    outcome: Outcome<unknown, ImportProblem>,
+    reason?: FailureReason,
+  ) => void
+}
+
+const PROGRESS_STEP_MS = 100
+
+export const useImportsStore = create<ArrivalsState>(() => ({ jobs: {} }))
+
+const put = (id: string, job: ImportJob): void =>
+  useImportsStore.setState(({ jobs }) => ({
+    jobs: { ...jobs, [id]: job },
+  }))
+
+const amend = (id: string, change: Partial<ImportJob>): void => {
+  const job = useImportsStore.getState().jobs[id]
+  if (job) put(id, { ...job, ...change })
+}
+
+const drop = (id: string): void =>
+  useImportsStore.setState(({ jobs: { [id]: _dropped, ...rest } }) => ({
+    jobs: rest,
+  }))
+
+export const isAnyUnderWay = ({ jobs }: ArrivalsState): boolean =>
+  Object.values(jobs).some(({ problem }) => !problem)
+
+export const dismissImportJobs = (): void =>
+  Object.values(useImportsStore.getState().jobs).forEach(({ dismiss }) =>
+    dismiss(),
+  )
+
+/** Lists a file in the Library, with its progress and a way to cancel it. */
+export const startImportJob = (
+  name: string,
+  totalBytes: number | null,
+): ExpectedArrival => {
+  const id = randomUUID()
+  const controller = new AbortController()
+  let shownAt = -Infinity
+
+  const dismiss = (): void => {
+    controller.abort()
+    drop(id)
+  }
+  const onProgress = (receivedBytes: number): void => {
+    const now = performance.now()
+    if (now - shownAt < PROGRESS_STEP_MS && receivedBytes !== totalBytes) return
+    shownAt = now
+    amend(id, { receivedBytes })
+  }
+
+  put(id, { name, totalBytes, receivedBytes: null, problem: null, dismiss })
+  return {
+    id,
+    transfer: { signal: controller.signal, onProgress },
+    settle: (outcome, reason) =>
+      outcome.ok || outcome.problem === 'cancelled'
+        ? drop(id)
+        : amend(id, { problem: outcome.problem, reason }),
+  }
+}

@@ -1,0 +1,31 @@
+import { Dimensions } from 'react-native'
+
+import type { DocumentRecord } from '@/@types/library'
+import type { Position } from '@/@types/viewport'
+import { PRIORITY } from '@/constants/engine'
+import { openKnownDocument } from '@/services/documents/open-document.service'
+import { countPages } from '@/services/documents/page-count.service'
+import { openingPosition, sceneAt } from '@/utils/viewport/scene-moves.helpers'
+
+const HELD_FOR_MS = 2000
+
+/** Sets the engine to work on a tapped document while React still builds the reader. */
+export const prefetchDocument = (
+  record: DocumentRecord,
+  left?: Position,
+): void => {
+  if (record.isProtected) return
+  const document = openKnownDocument(record, left?.page ?? 0)
+  if (!document)
+    return void countPages(record, undefined, () => PRIORITY.opening)
+
+  const view = Dimensions.get('window')
+  const { position } = sceneAt(
+    document,
+    left ?? openingPosition(document),
+    view,
+  )
+  const { page, zoom, offsetY } = position
+  document.prefetch(page, zoom, offsetY * zoom + view.height)
+  setTimeout(document.release, HELD_FOR_MS)
+}

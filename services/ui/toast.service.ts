@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native'
+import Toast from 'react-native-toast-message'
+
+const show = (type: string, text1: string, visibilityTime: number): void => {
+  Toast.show({ type, text1, visibilityTime })
+  AccessibilityInfo.announceForAccessibility(text1)
+}
+
+export const showSuccessToast = (message: string): void =>
+  show('success', message, 2500)
+
+export const showErrorToast = (message: string): void =>
+  show('error', message, 6000)

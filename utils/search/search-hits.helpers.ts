@@ -1,0 +1,72 @@
+import type { Rect } from '@/@types/geometry'
+import type { PageGlyphs, SearchHit } from '@/@types/page-text'
+import type { Position, Scene } from '@/@types/viewport'
+import { findHits } from '@/utils/search/search-pattern.helpers'
+import { lineBoxes } from '@/utils/text/text-boxes.helpers'
+import { pageBox } from '@/utils/viewport/scene.helpers'
+
+/** A search keeps one count for each page, and this for a page that it has yet to read. */
+export const UNREAD = -1
+
+const EDGE_PIXELS = 12
+
+/** The next or previous hit, wrapping. Null where there is none, or an unread page comes first. */
+export const hitBeside = (
+  counts: Int32Array,
+  from: SearchHit,
+  direction: 1 | -1,
+): SearchHit | null => {
+  if (counts[from.page] === UNREAD) return null
+  const onPage = from.onPage + direction
+  if (onPage >= 0 && onPage < counts[from.page]) return { ...from, onPage }
+  for (let step = 1; step <= counts.length; step++) {
+    const page = (from.page + step * direction + counts.length) % counts.length
+    if (counts[page] === UNREAD) return null
+    if (counts[page] > 0)
+      return { page, onPage: direction === 1 ? 0 : counts[page] - 1 }
+  }
+  return null
+}
+
+/** Counts from 1, among the hits found so far. */
+export const numberOfHit = (counts: Int32Array, hit: SearchHit): number => {
+  let earlier = hit.onPage
+  for (let page = 0; page < hit.page; page++)
+    if (counts[page] > 0) earlier += counts[page]
+  return earlier + 1
+}
+
+/** For each hit on a page, a box for each of its lines. */
+export const hitBoxes = (glyphs: PageGlyphs, pattern: RegExp): Rect[][] =>
+  findHits(glyphs.text, pattern).map(({ start, end }) =>
+    lineBoxes(glyphs, start, end),
+  )
+
+/** Brings boxes of a page into the top `clearHeight` pixels of the view. Null if they are there. */
+export const positionShowing = (
+  scene: Scene,
+  { page, width, boxes }: { page: number; width: number; boxes: Rect[] },
+  clearHeight: number,
+): Position | null => {
+  const { position, view } = scene
+  const { zoom, offsetX } = position
+  const [first] = boxes
+  if (!first) return { ...position, page, offsetY: 0 }
+
+  const centre = first.x + first.width / 2 - width / 2
+  const fitsAcross =
+    (Math.abs(centre - offsetX) + first.width / 2) * zoom <= view.width / 2
+  const top = pageBox(scene, page)?.y ?? Infinity
+  const fitsDown = boxes.every(
+    ({ y, height }) =>
+      top + y * zoom >= EDGE_PIXELS &&
+      top + (y + height) * zoom <= clearHeight - EDGE_PIXELS,
+  )
+  if (fitsAcross && fitsDown) return null
+  const above = Math.max(clearHeight / zoom - first.height, 0) / 3
+  return {
+    ...position,
+    ...(!fitsAcross && { offsetX: centre }),
+    ...(!fitsDown && { page, offsetY: first.y - above }),
+  }
+}

@@ -1,0 +1,67 @@
+import type { TextRange } from '@/@types/page-text'
+import {
+  BREAK,
+  BREAK_BEFORE_CAPITAL,
+  foldText,
+  unfoldRanges,
+} from '@/utils/text/text-folding.helpers'
+
+export const SHORTEST_QUERY = 2
+export const LONGEST_QUERY = 200
+
+/** Scripts whose lines may end anywhere. */
+const UNSPACED =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u
+/** Keeps 가 from matching the start of 각, and か that of が. */
+const AT_SYLLABLE_END = '(?![\u1160-\u11ff\u3099\u309a])'
+
+const isInWord = (character: string): boolean =>
+  /[\p{L}\p{M}\p{N}]/u.test(character) && !UNSPACED.test(character)
+
+const sourceOf = (piece: string): string => {
+  if (piece === BREAK_BEFORE_CAPITAL) return `[-${BREAK_BEFORE_CAPITAL}]`
+  if (piece === BREAK) return `[-${BREAK}${BREAK_BEFORE_CAPITAL}]`
+  return piece.replace(/[\\^$.*+?()[\]{}|]/, '\\$&')
+}
+
+/** PDFs place text, so their spaces can be trusted only between two words. */
+const gapBetween = (
+  before: string,
+  after: string,
+  isTyped: boolean,
+): string => {
+  if (!isInWord(before) || !isInWord(after)) return ' *'
+  return isTyped ? ' +' : `(?:[${BREAK}${BREAK_BEFORE_CAPITAL}] *)?`
+}
+
+/** Matches a query in folded text. Null for a query that is too short. */
+export const patternFor = (query: string): RegExp | null => {
+  const folded = foldText(query.replaceAll('-', BREAK)).trim()
+  const typedLength = Array.from(query.trim().normalize()).length
+  if (folded === '' || typedLength < SHORTEST_QUERY) return null
+
+  let source = ''
+  let before = ''
+  // A decimal point goes with its digit, so that 1.5 does not find "1. 5".
+  for (const [, space, piece] of folded.matchAll(
+    /( *)(\d[.,](?=\d)|[^ ][\udc00-\udfff]?)/g,
+  )) {
+    if (before) source += gapBetween(before, piece, space !== '')
+    source += sourceOf(piece)
+    before = piece
+  }
+  return new RegExp(source + AT_SYLLABLE_END, 'g')
+}
+
+export const countHits = (folded: string, pattern: RegExp): number =>
+  folded.match(pattern)?.length ?? 0
+
+/** The hits in a page's own text, as many as `countHits` finds in its folded text. */
+export const findHits = (text: string, pattern: RegExp): TextRange[] =>
+  unfoldRanges(
+    text,
+    Array.from(foldText(text).matchAll(pattern), ({ 0: hit, index }) => ({
+      start: index,
+      end: index + hit.length,
+    })),
+  )

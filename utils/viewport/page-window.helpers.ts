@@ -1,0 +1,94 @@
+import type { Rect } from '@/@types/geometry'
+import type { Scene } from '@/@types/viewport'
+import { NEIGHBOURS, PAGE_GAP } from '@/constants/viewport'
+import { clamp } from '@/utils/common/number.helpers'
+import {
+  lastPageIn,
+  pageAt,
+  sizeIn,
+} from '@/utils/viewport/page-layout.helpers'
+import { pageBox, viewTop } from '@/utils/viewport/scene.helpers'
+
+/** A large page's area grows in cells of this many pixels, a margin ahead. */
+const AREA_CELL = 256
+const AREA_MARGIN = 64
+
+interface PageRange {
+  first: number
+  last: number
+}
+
+export const visibleRange = (scene: Scene): PageRange => {
+  'worklet'
+  const top = viewTop(scene)
+  const bottom = top + scene.view.height / scene.position.zoom
+  const first = pageAt(scene.layout, top + PAGE_GAP)
+  return { first, last: Math.max(first, pageAt(scene.layout, bottom)) }
+}
+
+/** The top page while half of it, or half a view of it, shows; then the next. */
+export const currentPage = ({ layout, position, view }: Scene): number => {
+  'worklet'
+  const { height } = sizeIn(layout, position.page)
+  const enough = Math.min(height, view.height / position.zoom) / 2
+  return height - position.offsetY >= enough
+    ? position.page
+    : Math.min(position.page + 1, lastPageIn(layout))
+}
+
+/**
+ * The visible pages and one each side. It follows the position alone, since on
+ * a phone every page that enters it is a new native view.
+ */
+export const windowRange = (
+  visible: PageRange,
+  pageCount: number,
+): PageRange => {
+  const span = visible.last - visible.first + NEIGHBOURS
+  const wanted = visible.first - NEIGHBOURS / 2
+  const first = clamp(wanted, 0, Math.max(0, pageCount - 1 - span))
+  return { first, last: Math.min(first + span, pageCount - 1) }
+}
+
+/**
+ * The part of a visible page that should be sharp, or null for all of it.
+ * A page up to about its size when fitted to the view's longer side is taken
+ * whole, so that ordinary scrolling never changes what a page is asked for.
+ */
+export const areaInView = (scene: Scene, page: number): Rect | null => {
+  'worklet'
+  const { view, layout, position } = scene
+  const box = pageBox(scene, page) as Rect
+  const side = Math.max(view.width, view.height)
+  if (!layout.endless && box.width * box.height <= 1.5 * side * side)
+    return null
+
+  const size = sizeIn(layout, page)
+  const cell = AREA_CELL / position.zoom
+  const within = (cells: number, limit: number): number =>
+    layout.endless ? cells * cell : clamp(cells * cell, 0, limit)
+  const from = (corner: number, limit: number): number =>
+    within(Math.floor((-corner - AREA_MARGIN) / AREA_CELL), limit)
+  const to = (reach: number, limit: number): number =>
+    within(Math.ceil((reach + AREA_MARGIN) / AREA_CELL), limit)
+  const x = from(box.x, size.width)
+  const y = from(box.y, size.height)
+  return {
+    x,
+    y,
+    width: to(view.width - box.x, size.width) - x,
+    height: to(view.height - box.y, size.height) - y,
+  }
+}
+
+/** Equal for two scenes that need the same from React. */
+export const visibleRangeKey = (scene: Scene, withAreas: boolean): string => {
+  'worklet'
+  const { first, last } = visibleRange(scene)
+  let key = `${first} ${last} ${currentPage(scene)}`
+  for (let page = first; withAreas && page <= last; page++) {
+    const area = areaInView(scene, page)
+    if (area) key += ` ${area.x} ${area.y} ${area.width} ${area.height}`
+  }
+  return key
+}
