@@ -6,31 +6,41 @@ import importSort from 'eslint-plugin-simple-import-sort'
 // A folder may import from its own row and the rows below it.
 const LAYERS = [
   ['app'],
-  ['components', 'hooks'],
-  ['controllers', 'services', 'i18n', 'modules'],
+  ['components'],
+  ['hooks'],
+  [
+    'controllers/ink',
+    'controllers/markup',
+    'controllers/search',
+    'controllers/viewport',
+  ],
+  ['services', 'i18n', 'modules'],
+  ['controllers/stores'],
   ['utils', 'constants', '@types'],
 ]
 const TOOLING = ['__tests__', 'e2e', 'bench', 'scripts']
+// The one way up: a store persists itself through this.
+const STORAGE_ADAPTER = 'services/storage/'
 
 const filesIn = (folders) => folders.map((name) => `${name}/**/*.{ts,tsx}`)
 
-const layerRules = LAYERS.map((folders, depth) => ({
-  files: filesIn(folders),
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^@/(${[...LAYERS.slice(0, depth).flat(), ...TOOLING].join('|')})(/|$)`,
-            message: 'Calls go one way: see the layer map in ARCHITECTURE.md.',
-          },
-          { regex: '^\\.\\./', message: 'Import through "@/".' },
-        ],
-      },
-    ],
-  },
-}))
+const layerRules = LAYERS.map((folders, depth) => {
+  const above = [...LAYERS.slice(0, depth).flat(), ...TOOLING].join('|')
+  const except = folders.includes('controllers/stores')
+    ? `(?!${STORAGE_ADAPTER})`
+    : ''
+  const patterns = [
+    {
+      regex: `^@/${except}(${above})(/|$)`,
+      message: 'Calls go one way: see the layer map in ARCHITECTURE.md.',
+    },
+    { regex: '^\\.\\./', message: 'Import through "@/".' },
+  ]
+  return {
+    files: filesIn(folders),
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  }
+})
 
 // A phone draws a string only inside a text component. A browser draws it anywhere.
 const BOX =

@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
 import { LAUNCH_OPTIONS, PHONE, TABLET } from './e2e/support/browser'
+import { REPORTS } from './scripts/skipped-tests'
 
 const STRESS = /stress[^/]*\.spec\.ts$/
 
@@ -11,7 +12,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   globalSetup: './e2e/support/serve-app.ts',
   workers: '50%',
-  reporter: 'list',
+  reporter: [['list'], ['json', { outputFile: `${REPORTS}/playwright.json` }]],
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -20,8 +21,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'phone', use: PHONE, testIgnore: STRESS },
-    { name: 'tablet', use: TABLET, testIgnore: STRESS },
+    { name: 'phone', use: PHONE, testIgnore: STRESS, grepInvert: /@tablet/ },
+    { name: 'tablet', use: TABLET, testIgnore: STRESS, grepInvert: /@phone/ },
     { name: 'stress', use: PHONE, testMatch: STRESS, timeout: 900_000 },
   ],
 })

@@ -2,6 +2,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker'
 
 import type { FileSource, StoredPath } from '@/@types/files'
 import type { NotebookRecord } from '@/@types/notebook'
+import type { IconName } from '@/@types/ui'
 
 export type DocumentSource = 'import' | 'link' | 'wifi' | 'webdav' | 'scan'
 
@@ -97,4 +98,13 @@ export interface PickedFiles {
   sourceOf: (asset: DocumentPickerAsset) => FileSource
   /** Frees what the picker made. It never touches the original. */
   release: (asset: DocumentPickerAsset) => void
+}
+
+export interface AddAction {
+  id: string
+  icon: IconName
+  label: string
+  /** Given where the empty Library offers the action too. */
+  emptyLabel?: string
+  run: () => void
 }

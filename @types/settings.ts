@@ -1,3 +1,5 @@
+import type { IconName } from '@/@types/ui'
+
 export interface DeviceLanguage {
   /** Language tags, the most wanted first. */
   wanted: () => readonly string[]
@@ -25,3 +27,18 @@ export interface Credit {
 
 /** assets/licences.json, in which works with the same terms share one entry. */
 export type LicenceFile = (Omit<Credit, 'name'> & { names: string[] })[]
+
+export type Setting = {
+  id: string
+  icon: IconName
+  title: string
+  hint?: string
+  value?: string
+  /** A dot of this colour stands beside the value. */
+  colorHex?: string
+  busy?: boolean
+} & (
+  | { kind?: undefined }
+  | { kind: 'link' | 'action'; onPress: () => void }
+  | { kind: 'switch'; isOn: boolean; onPress: () => void }
+)

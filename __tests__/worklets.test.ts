@@ -94,7 +94,7 @@ const faultsIn = (program) => {
 test.each([
   ['const a = () => 1; useAnimatedStyle(() => a())', 'a is no worklet'],
   [
-    "import { refuse } from '@/utils/outcome.helpers'; Gesture.Pan().onEnd(() => refuse())",
+    "import { refuse } from '@/utils/common/outcome.helpers'; Gesture.Pan().onEnd(() => refuse())",
     'refuse is no worklet',
   ],
   [

@@ -203,27 +203,28 @@ test('a note is kept until it is given up, and can be changed and deleted', asyn
   await expect(page.getByText('No notes yet')).toBeVisible()
 })
 
-test('both panes show a mark, and turning the tablet keeps a note', async ({
-  page,
-}) => {
-  test.skip(page.viewportSize().width < 600, 'Only a tablet splits')
-  await rotateScreen(page)
-  await importAndOpen(page, MANUAL)
-  await page.getByTestId('reader-split').tap()
-  await expect(
-    page.locator('[data-testid=page-1][data-state=sharp]'),
-  ).toHaveCount(2)
-  const word = await onLine(page, 1, 0)
-  await select(page, word)
-  await button(page, 'Highlight').tap()
-  await expect(page.getByTestId('mark-highlight')).toHaveCount(2)
+test(
+  'both panes show a mark, and turning the tablet keeps a note',
+  { tag: '@tablet' },
+  async ({ page }) => {
+    await rotateScreen(page)
+    await importAndOpen(page, MANUAL)
+    await page.getByTestId('reader-split').tap()
+    await expect(
+      page.locator('[data-testid=page-1][data-state=sharp]'),
+    ).toHaveCount(2)
+    const word = await onLine(page, 1, 0)
+    await select(page, word)
+    await button(page, 'Highlight').tap()
+    await expect(page.getByTestId('mark-highlight')).toHaveCount(2)
 
-  await tap(page, word)
-  await page.getByTestId('note-input').fill('Half a thou')
-  await rotateScreen(page)
-  await expect(page.getByTestId('reader-viewport')).toHaveCount(1)
-  await expect(page.getByTestId('note-input')).toHaveValue('Half a thou')
-})
+    await tap(page, word)
+    await page.getByTestId('note-input').fill('Half a thou')
+    await rotateScreen(page)
+    await expect(page.getByTestId('reader-viewport')).toHaveCount(1)
+    await expect(page.getByTestId('note-input')).toHaveValue('Half a thou')
+  },
+)
 
 test("a protected document's quote is exported, but never stored", async ({
   page,

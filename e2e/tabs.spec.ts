@@ -42,18 +42,21 @@ test('tabs keep their own places over a restart, and close', async ({
   await waitForSharp(page, 12)
 })
 
-test('a ninth tab closes the oldest unpinned one', async ({ page }) => {
-  test.skip(page.viewportSize().width < 600, 'One size is enough')
-  for (const title of 'ABCDEFGHI') {
-    await open(page, title)
-    if (title !== 'B') await button(page, `Pin ${title}`).tap()
-    if (title !== 'I') await closeDocument(page)
-  }
-  await expect(page.getByTestId('reader-tab')).toHaveText([...'ACDEFGHI'])
-  await closeDocument(page)
-  await libraryItem(page, 'B').tap()
-  await expect(page.getByText('All tabs are pinned')).toBeVisible()
-})
+test(
+  'a ninth tab closes the oldest unpinned one',
+  { tag: '@tablet' },
+  async ({ page }) => {
+    for (const title of 'ABCDEFGHI') {
+      await open(page, title)
+      if (title !== 'B') await button(page, `Pin ${title}`).tap()
+      if (title !== 'I') await closeDocument(page)
+    }
+    await expect(page.getByTestId('reader-tab')).toHaveText([...'ACDEFGHI'])
+    await closeDocument(page)
+    await libraryItem(page, 'B').tap()
+    await expect(page.getByText('All tabs are pinned')).toBeVisible()
+  },
+)
 
 test('only a tablet in landscape splits, into independent panes', async ({
   page,
@@ -92,20 +95,23 @@ test('only a tablet in landscape splits, into independent panes', async ({
   await expect(indicators).toHaveText(['page 5 / 30'])
 })
 
-test('a × closes one document, whose name is in view', async ({ page }) => {
-  test.skip(page.viewportSize().width > 600, 'The strip must scroll')
-  for (const title of 'ABCDE') {
-    await open(page, title)
-    await closeDocument(page)
-  }
-  await openDocument(page, 'C')
-  await expect(button(page, 'Close B')).toHaveCount(0)
+test(
+  'a × closes one document, whose name is in view',
+  { tag: '@phone' },
+  async ({ page }) => {
+    for (const title of 'ABCDE') {
+      await open(page, title)
+      await closeDocument(page)
+    }
+    await openDocument(page, 'C')
+    await expect(button(page, 'Close B')).toHaveCount(0)
 
-  const start = await centreOf(page.getByRole('tab', { name: 'C' }))
-  await doubleTap(page, await centreOf(button(page, 'Close C')))
-  await waitForSharp(page, 1)
-  await expect(page.getByTestId('reader-tab')).toHaveText([...'ABDE'])
+    const start = await centreOf(page.getByRole('tab', { name: 'C' }))
+    await doubleTap(page, await centreOf(button(page, 'Close C')))
+    await waitForSharp(page, 1)
+    await expect(page.getByTestId('reader-tab')).toHaveText([...'ABDE'])
 
-  await drag(page, start, { ...start, x: start.x + 220 })
-  await expect(button(page, 'Close B')).toBeVisible()
-})
+    await drag(page, start, { ...start, x: start.x + 220 })
+    await expect(button(page, 'Close B')).toBeVisible()
+  },
+)

@@ -16,6 +16,9 @@ const PACKAGES: Record<string, string[]> = {
   curl: ['curl'],
   'default-jdk-headless': ['javac'],
   'fonts-dejavu-core': ['/usr/share/fonts/truetype/dejavu/DejaVuSerif.ttf'],
+  'fonts-droid-fallback': [
+    '/usr/share/fonts/truetype/droid/DroidSansFallbackFull.ttf',
+  ],
   'libnginx-mod-http-dav-ext': [NGINX_DAV],
   nginx: [NGINX],
   openssl: ['openssl'],

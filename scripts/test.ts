@@ -1,11 +1,14 @@
+import { mkdirSync, rmSync } from 'node:fs'
+
 import { runProgram } from './run-program'
+import { REPORTS, skippedTests } from './skipped-tests'
 import { installSystemPackages } from './system-packages'
 
 const CHECKS: Record<string, string[]> = {
-  lint: ['eslint . --max-warnings 0'],
+  lint: ['npm run lint'],
   // `customize` writes the typed routes without starting Metro.
   types: ['expo customize tsconfig.json', 'tsc --noEmit'],
-  jest: ['jest'],
+  jest: [`jest --json --outputFile=${REPORTS}/jest.json`],
   browser: ['tsx scripts/build-web.ts', 'playwright test'],
   phones: [
     'tsx scripts/bundle-phones.ts',
@@ -28,9 +31,18 @@ if (!asked.every((check) => known.includes(check))) {
 }
 
 installSystemPackages()
+rmSync(REPORTS, { recursive: true, force: true })
+mkdirSync(REPORTS, { recursive: true })
 const checks = asked.length ? asked : known
 const failed = checks.filter((check) => !passes(check))
 if (failed.length) console.error(`\nFailed: ${failed.join(', ')}`)
+const skipped = skippedTests()
+if (skipped.length)
+  console.error(
+    `\nSkipped, for lack of ../shared or a program:\n  ${[...new Set(skipped)].join('\n  ')}`,
+  )
 const passed = checks.length - failed.length
-console.log(`\nChecks: ${passed} passed, ${failed.length} failed`)
-process.exit(failed.length ? 1 : 0)
+console.log(
+  `\nChecks: ${passed} passed, ${failed.length} failed, ${skipped.length} skipped`,
+)
+process.exit(failed.length || (process.env.CI && skipped.length) ? 1 : 0)

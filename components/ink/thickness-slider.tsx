@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import useLatestCallback from 'use-latest-callback'
 
 import type { Point } from '@/@types/geometry'
 import type { PenStyle } from '@/@types/ink'
@@ -9,7 +10,6 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { POINTS_PER_MM, THICKNESS_MM } from '@/constants/ink'
 import { THUMB_SIZE } from '@/hooks/reader/use-slider-drag'
-import { useLatestCall } from '@/hooks/ui/use-latest-call'
 import { allowedThickness } from '@/utils/ink/pen-style.helpers'
 
 const { least, most, step } = THICKNESS_MM
@@ -28,7 +28,7 @@ export const ThicknessSlider = ({
 }: ThicknessSliderProps): ReactElement => {
   const { t } = useTranslation()
   const [track, setTrack] = useState(1)
-  const set = useLatestCall((mm: number) => onChange(allowedThickness(mm)))
+  const set = useLatestCallback((mm: number) => onChange(allowedThickness(mm)))
   const act = (name: string): void => {
     if (THICKER.includes(name)) set(widthMm + step)
     if (THINNER.includes(name)) set(widthMm - step)

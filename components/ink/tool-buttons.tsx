@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { Tool } from '@/@types/ink'
-import type { IconName } from '@/components/ui/icon'
+import type { IconName } from '@/@types/ui'
 import { IconButton } from '@/components/ui/icon-button'
 import {
   hasPenStyle,

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react'
 import { scheduleOnUI } from 'react-native-worklets'
+import useLatestCallback from 'use-latest-callback'
 
 import type { InkSheet } from '@/@types/ink'
 import type { PaneLayer } from '@/@types/pane'
@@ -11,7 +12,6 @@ import { createPointers } from '@/controllers/ink/pointers'
 import { usePreferences } from '@/controllers/stores/settings.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useInkInput } from '@/hooks/ink/use-ink-input'
-import { useLatestCall } from '@/hooks/ui/use-latest-call'
 
 interface InkLayerSetup {
   control: ViewportControl
@@ -31,8 +31,8 @@ export const useInkLayer = ({
   ready = true,
   onEdited,
 }: InkLayerSetup): PaneLayer => {
-  const sheetNow = useLatestCall(sheetOf)
-  const tellEdited = useLatestCall(() => onEdited?.())
+  const sheetNow = useLatestCallback(sheetOf)
+  const tellEdited = useLatestCallback(() => onEdited?.())
   const pane = useMemo(
     () => createInkPane({ control, sheetOf: sheetNow, onEdited: tellEdited }),
     [control, sheetNow, tellEdited],

@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 
+import type { IconName } from '@/@types/ui'
 import { ChoiceMenu, type ChoiceMenuProps } from '@/components/ui/choice-menu'
-import type { IconName } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 
 interface MenuButtonProps extends Omit<ChoiceMenuProps, 'onClose'> {

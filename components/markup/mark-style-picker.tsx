@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import type { Mark, MarkKind } from '@/@types/markup'
-import type { IconName } from '@/components/ui/icon'
+import type { IconName } from '@/@types/ui'
 import { IconButton } from '@/components/ui/icon-button'
 import { MARK_COLORS, MARK_KINDS } from '@/constants/markup'
 

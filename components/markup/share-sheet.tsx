@@ -9,8 +9,9 @@ import {
 } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
+import type { IconName } from '@/@types/ui'
 import { NotesPreview } from '@/components/markup/notes-preview'
-import { Icon, type IconName } from '@/components/ui/icon'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { usePalette } from '@/hooks/ui/use-palette'

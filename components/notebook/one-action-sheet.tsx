@@ -2,8 +2,8 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { type ReactElement, useTransition } from 'react'
 import { useWindowDimensions } from 'react-native'
 
+import type { IconName } from '@/@types/ui'
 import { ActionButton } from '@/components/ui/action-button'
-import type { IconName } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 

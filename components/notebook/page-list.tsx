@@ -1,10 +1,10 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import { type ReactElement, useState } from 'react'
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native'
+import useLatestCallback from 'use-latest-callback'
 
 import type { NotebookPage } from '@/@types/notebook'
 import { type PageAction, PageRow } from '@/components/notebook/page-row'
-import { useLatestCall } from '@/hooks/ui/use-latest-call'
 
 const ROW_HEIGHT = 92
 
@@ -23,7 +23,7 @@ export const PageList = ({
 }: PageListProps): ReactElement => {
   const { fontScale } = useWindowDimensions()
   const length = Math.round(ROW_HEIGHT * Math.max(1, fontScale))
-  const act = useLatestCall(onAction)
+  const act = useLatestCallback(onAction)
   const [firstRow, setFirstRow] = useState<number>()
   // A list that starts lower than it can scroll never draws the rows above.
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {

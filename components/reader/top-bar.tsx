@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
 import type { Panel, Tab } from '@/@types/pane'
+import type { IconName } from '@/@types/ui'
 import { TabStrip } from '@/components/reader/tab-strip'
-import type { IconName } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import {
   openPanel,

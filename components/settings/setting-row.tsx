@@ -2,27 +2,13 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 
-import { Icon, type IconName } from '@/components/ui/icon'
+import type { Setting } from '@/@types/settings'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { usePalette } from '@/hooks/ui/use-palette'
 
 export const ROW =
   'min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2'
-
-export type Setting = {
-  id: string
-  icon: IconName
-  title: string
-  hint?: string
-  value?: string
-  /** A dot of this colour stands beside the value. */
-  colorHex?: string
-  busy?: boolean
-} & (
-  | { kind?: undefined }
-  | { kind: 'link' | 'action'; onPress: () => void }
-  | { kind: 'switch'; isOn: boolean; onPress: () => void }
-)
 
 export const SettingRow = ({ setting }: { setting: Setting }): ReactElement => {
   const { id, icon, title, hint, value, colorHex, busy, kind } = setting

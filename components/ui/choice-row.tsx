@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable } from 'react-native'
 
-import { Icon, type IconName } from '@/components/ui/icon'
+import type { IconName } from '@/@types/ui'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { usePalette } from '@/hooks/ui/use-palette'
 

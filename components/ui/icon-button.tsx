@@ -2,7 +2,8 @@ import type { ReactElement } from 'react'
 import { Pressable, type PressableProps } from 'react-native'
 import { tv } from 'tailwind-variants'
 
-import { Icon, type IconName } from '@/components/ui/icon'
+import type { IconName } from '@/@types/ui'
+import { Icon } from '@/components/ui/icon'
 
 const button = tv({
   base: 'size-11 items-center justify-center rounded-full active:opacity-50',

@@ -1,13 +1,12 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type { ReactElement } from 'react'
 
+import type { IconName } from '@/@types/ui'
 import type { ColorName } from '@/constants/theme'
 import { usePalette } from '@/hooks/ui/use-palette'
 
 // An icon that has to load the font itself leaves a slow load's timeout uncaught.
 MaterialCommunityIcons.loadFont().catch(console.warn)
-
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap
 
 interface IconProps {
   name: IconName

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
 
+import type { IconName } from '@/@types/ui'
 import { ActionButton } from '@/components/ui/action-button'
-import { Icon, type IconName } from '@/components/ui/icon'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { usePalette } from '@/hooks/ui/use-palette'
 

@@ -6,7 +6,8 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message'
 
-import { Icon, type IconName } from '@/components/ui/icon'
+import type { IconName } from '@/@types/ui'
+import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 
 const notice = (

@@ -6,6 +6,7 @@ import {
   GestureDetector,
   type GestureType,
 } from 'react-native-gesture-handler'
+import useLatestCallback from 'use-latest-callback'
 import { useStore } from 'zustand'
 
 import type { PageView } from '@/@types/viewport'
@@ -15,7 +16,6 @@ import {
   viewportGesture,
 } from '@/controllers/viewport/gestures'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useLatestCall } from '@/hooks/ui/use-latest-call'
 import { useDesktopInput } from '@/hooks/viewport/use-desktop-input'
 
 interface ViewportProps extends TouchHandlers {
@@ -42,8 +42,8 @@ export const Viewport = ({
   const pages = useStore(control.viewState, (viewState) => viewState.pages)
   useDesktopInput(element, control, takesKeys)
 
-  const tap = useLatestCall(onTap)
-  const swipe = useLatestCall(onSwipe)
+  const tap = useLatestCallback(onTap)
+  const swipe = useLatestCallback(onSwipe)
   const own = useMemo(
     () => viewportGesture(control, { onTap: tap, onSwipe: swipe }),
     [control, tap, swipe],

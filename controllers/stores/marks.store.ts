@@ -1,12 +1,13 @@
 import { create } from 'zustand'
 
 import type { Mark, OpenMark } from '@/@types/markup'
+import { createRefCounter } from '@/utils/common/ref-counter.helpers'
 
 const NONE: Mark[] = []
 
 /** The marks of the pages that some pane shows. SQLite has the rest. */
 const useShownMarks = create<Record<string, Mark[] | undefined>>(() => ({}))
-const holders = new Map<string, number>()
+const shownPages = createRefCounter<true>()
 
 const keyOf = (documentId: string, page: number): string =>
   `${documentId} ${page}`
@@ -24,18 +25,16 @@ export const showMarks = (
   marks: Mark[],
 ): void => {
   const key = keyOf(documentId, page)
-  if (holders.has(key))
+  if (shownPages.get(key))
     useShownMarks.setState({ [key]: marks.length > 0 ? marks : NONE })
 }
 
 /** Keeps a page's marks in memory. Returns the way to stop. */
 export const keepMarks = (documentId: string, page: number): (() => void) => {
   const key = keyOf(documentId, page)
-  holders.set(key, (holders.get(key) ?? 0) + 1)
+  const { release } = shownPages.acquire(key, () => true)
   return () => {
-    const left = (holders.get(key) ?? 1) - 1
-    if (left > 0) return void holders.set(key, left)
-    holders.delete(key)
+    if (!release()) return
     useShownMarks.setState(({ [key]: _, ...others }) => others, true)
   }
 }

@@ -31,7 +31,7 @@ import {
   zoomed,
 } from '@/utils/viewport/scene-moves.helpers'
 
-/** Pages that the reader may stray from the strip's middle before it follows. */
+/** Pages that the reader may stray from the layout's middle before it follows. */
 const LAYOUT_DRIFT = 12
 const DOUBLE_TAP_FACTOR = 2
 /** Milliseconds between the jumps of a slider drag: time for a preview to show. */

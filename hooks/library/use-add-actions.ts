@@ -1,19 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
-import type { IconName } from '@/components/ui/icon'
+import type { AddAction } from '@/@types/library'
 import { useNotebookAddActions } from '@/hooks/notebook/use-notebook-add-actions'
 import { useTransferAddActions } from '@/hooks/transfer/use-transfer-add-actions'
 import { importFiles } from '@/services/library/import-files.service'
 import { showErrorToast } from '@/services/ui/toast.service'
-
-export interface AddAction {
-  id: string
-  icon: IconName
-  label: string
-  /** Given where the empty Library offers the action too. */
-  emptyLabel?: string
-  run: () => void
-}
 
 /** The ways to add to a folder, in the order of the "+" menu. */
 export const useAddActions = (folderId: string | null): AddAction[] => {

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import type { AddAction } from '@/@types/library'
 import { startImportJob } from '@/controllers/stores/imports.store'
-import type { AddAction } from '@/hooks/library/use-add-actions'
 import { useOpenItem } from '@/hooks/library/use-open-item'
 import { datedNotebook } from '@/services/notebook/dated-notebook.service'
 import { createNotebook } from '@/services/notebook/notebooks.service'

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import type { PenTool } from '@/@types/ink'
-import type { Setting } from '@/components/settings/setting-row'
+import type { Setting } from '@/@types/settings'
 import { LANGUAGE_NAMES } from '@/constants/languages'
 import { USAGE_ADDRESS } from '@/constants/usage'
 import {

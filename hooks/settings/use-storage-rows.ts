@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { Setting } from '@/components/settings/setting-row'
+import type { Setting } from '@/@types/settings'
 import { useLoaded } from '@/hooks/ui/use-loaded'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { measureStorage } from '@/services/settings/storage-use.service'

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
-import type { AddAction } from '@/hooks/library/use-add-actions'
+import type { AddAction } from '@/@types/library'
 
 /** The ways to add a document over a network. */
 export const useTransferAddActions = (folderId: string | null): AddAction[] => {

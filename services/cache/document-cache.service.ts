@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache'
+import pLimit from 'p-limit'
 
 import type { PictureAddress, StoredPath } from '@/@types/files'
 import { fileStore } from '@/services/files/file-store.service'
@@ -51,14 +52,9 @@ export const createDocumentCache = (byteLimit: number): DocumentCache => {
   const ledger = recordTable<Shelf>('cache')
   let loaded: LRUCache<string, Shelf> | undefined
   const evicted: string[] = []
-  let lastChange = Promise.resolve()
 
   /** In order, so that no write outlives the removal that follows it. */
-  const change = (step: () => Promise<void>): Promise<void> => {
-    const turn = lastChange.then(step)
-    lastChange = turn.catch(() => {})
-    return turn
-  }
+  const change = pLimit(1)
 
   const shelves = (): LRUCache<string, Shelf> => {
     if (loaded) return loaded

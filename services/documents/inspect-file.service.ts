@@ -22,10 +22,10 @@ const storeFirstSizes = async (
   path: StoredPath,
   pageCount: number,
 ): Promise<void> => {
-  const { measurer, letGo } = acquirePageMeasurer({ path }, pageCount)
+  const { measurer, release } = acquirePageMeasurer({ path }, pageCount)
   await measurer.locate(0, () => PRIORITY.opening)
   measurer.setCurrentPage(0)
-  letGo()
+  release()
 }
 
 export const inspectFile = async (

@@ -25,7 +25,7 @@ const explain = (problem: CallProblem): Refusal<OpenProblem> =>
 
 const toDocument = (
   record: DocumentRecord,
-  { measurer, letGo }: PageMeasurerLease,
+  { measurer, release }: PageMeasurerLease,
 ): OpenDocument => {
   const { file } = measurer
   const { prefetch, cancel } = createPagePrefetcher(measurer)
@@ -40,7 +40,7 @@ const toDocument = (
       isHeld = false
       cancel()
       void keepLastView(document)
-      if (!letGo()) return
+      if (!release()) return
       forgetRecentThumbnails(file.path)
       if (file.password !== undefined) void engine.close(file.path)
     },
@@ -57,7 +57,7 @@ export const openKnownDocument = (
   const hold = acquirePageMeasurer({ path: record.fileUri }, record.pageCount)
   if (hold.measurer.measureOf(Math.min(page, record.pageCount - 1)))
     return toDocument(record, hold)
-  hold.letGo()
+  hold.release()
   return null
 }
 

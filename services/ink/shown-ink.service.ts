@@ -11,26 +11,25 @@ import {
   saveEdit,
 } from '@/services/ink/strokes.service'
 import { showErrorToast } from '@/services/ui/toast.service'
+import { createRefCounter } from '@/utils/common/ref-counter.helpers'
 import { edited, sheetKey, touches } from '@/utils/ink/ink-edit.helpers'
 import { withoutSheet } from '@/utils/ink/ink-history.helpers'
 
-const held = new Map<string, { sheet: InkSheet; holders: number }>()
+const held = createRefCounter<{ sheet: InkSheet }>()
 
 /** Keeps a sheet's strokes in the store. Returns the way to let go. */
 export const holdSheet = (sheet: InkSheet): (() => void) => {
   const key = sheetKey(sheet)
-  const hold = held.get(key) ?? { sheet, holders: 0 }
-  held.set(key, hold)
-  if (hold.holders++ === 0) {
+  const { release } = held.acquire(key, () => {
+    const hold = { sheet }
     readStrokes(sheet).then(
       (strokes) => held.get(key) === hold && showStrokes(sheet, strokes),
       () => showErrorToast(i18next.t('ink.notLoaded')),
     )
-  }
+    return hold
+  })
   return () => {
-    if (--hold.holders > 0) return
-    held.delete(key)
-    showStrokes(sheet, [])
+    if (release()) showStrokes(sheet, [])
   }
 }
 

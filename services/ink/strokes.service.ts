@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import type {
   InkEdit,
   InkPoint,
@@ -48,11 +50,10 @@ const sendUnsaved = async (): Promise<boolean> => {
   return true
 }
 
-let lastFlush = Promise.resolve(true)
+const queue = pLimit(1)
 
 /** Brings SQLite up to date, and says whether it could. If not, the changes wait. */
-export const flushStrokes = (): Promise<boolean> =>
-  (lastFlush = lastFlush.then(sendUnsaved))
+export const flushStrokes = (): Promise<boolean> => queue(sendUnsaved)
 
 /** Stores an edit, all or nothing, together with any that failed before it. */
 export const saveEdit = ({ removed, added }: InkEdit): Promise<boolean> => {

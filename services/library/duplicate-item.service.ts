@@ -44,7 +44,7 @@ const duplicateDocument = async (
 /**
  * Makes a copy with the title and in the folder that `item` gives. A folder's
  * contents are looked up in `items`. It returns false where a document did not
- * arrive, which the Library's list of arrivals explains, and throws on other failures.
+ * arrive, which the Library's list of imports explains, and throws on other failures.
  */
 export const duplicateItem = async (
   item: LibraryItem,

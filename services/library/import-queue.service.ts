@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import type { Transfer } from '@/@types/files'
 import type { ImportProblem } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
@@ -5,7 +7,7 @@ import { startImportJob } from '@/controllers/stores/imports.store'
 import { refuse } from '@/utils/common/outcome.helpers'
 
 // Files share one disk, so they take turns and the first is readable sooner.
-let lastTurn = Promise.resolve(true)
+const queue = pLimit(1)
 
 /** Lists a file as arriving, copies it in its turn, and tells whether it arrived. */
 export const queueImport = (
@@ -23,6 +25,5 @@ export const queueImport = (
     return outcome.ok
   }
   // A native copy cannot be stopped. Once cancelled, it holds up nothing.
-  lastTurn = lastTurn.then(() => Promise.race([arrive(), cancelled]))
-  return lastTurn
+  return queue(() => Promise.race([arrive(), cancelled]))
 }

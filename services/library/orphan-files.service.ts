@@ -15,7 +15,7 @@ import {
 } from '@/services/storage/index-backup.service'
 import { recordTable } from '@/services/storage/key-value.service'
 
-// A file is loose from before its first byte until a record points at it, and
+// A file is an orphan from before its first byte until a record points at it, and
 // again from when that record goes. Only a file noted here is ever swept, so a
 // lost or unreadable index costs no file.
 interface OrphanFile {
@@ -32,27 +32,29 @@ const THIS_LAUNCH = randomUUID()
 const oldNotes = recordTable<OrphanFile>('loose-file')
 
 const saveNote = ({ path, launch, documentId }: OrphanFile): Promise<void> =>
-  saveWithIndex(`loose/${path}`, [
-    'INSERT OR REPLACE INTO looseFiles (path, launch, documentId) VALUES (?, ?, ?)',
+  saveWithIndex(`orphan/${path}`, [
+    'INSERT OR REPLACE INTO orphanFiles (path, launch, documentId) VALUES (?, ?, ?)',
     path,
     launch,
     documentId ?? null,
   ])
 
 const findNote = async (path: StoredPath): Promise<OrphanFile | undefined> =>
-  (await select<OrphanFile>('SELECT * FROM looseFiles WHERE path = ?', path))[0]
+  (
+    await select<OrphanFile>('SELECT * FROM orphanFiles WHERE path = ?', path)
+  )[0]
 
-export const readLooseFiles = async (): Promise<OrphanFile[]> => {
+export const readOrphanFiles = async (): Promise<OrphanFile[]> => {
   await saveIndex()
   for (const [key, note] of Object.entries(oldNotes.all())) {
     await saveNote(note)
     oldNotes.remove(key)
   }
-  return select('SELECT * FROM looseFiles')
+  return select('SELECT * FROM orphanFiles')
 }
 
 export const noteRemoval = (path: StoredPath): Statement => [
-  'DELETE FROM looseFiles WHERE path = ?',
+  'DELETE FROM orphanFiles WHERE path = ?',
   path,
 ]
 
@@ -63,7 +65,7 @@ export const markOrphan = (
 
 /** Never fails: a note that stays does a recorded file no harm. */
 export const markKept = (path: StoredPath): Promise<void> =>
-  saveWithIndex(`loose/${path}`, noteRemoval(path)).catch(() => {})
+  saveWithIndex(`orphan/${path}`, noteRemoval(path)).catch(() => {})
 
 export const discardOrphanFile = async (
   path: StoredPath,
@@ -84,7 +86,7 @@ export const discardOrphanFile = async (
 
 /** Removes what a killed app or a closed tab left unfinished. */
 export const sweepOrphanFiles = async (): Promise<void> => {
-  for (const { path, launch } of await readLooseFiles()) {
+  for (const { path, launch } of await readOrphanFiles()) {
     // A sync may take a file up again while the sweep is at work.
     if (launch === THIS_LAUNCH || (await findNote(path))?.launch !== launch)
       continue

@@ -61,7 +61,7 @@ const fill = async (
 
 /**
  * Brings a whole PDF to a fresh path, without the engine. A refusal leaves
- * nothing behind. A received file is loose until it is recorded. A copy of a
+ * nothing behind. A received file is an orphan until it is recorded. A copy of a
  * document is taken as it is, so that its marks can be duplicated with it.
  */
 export const receiveFile = async (

@@ -1,6 +1,8 @@
 // Its records are restored with the others, so it must have been loaded.
 import '@/controllers/stores/folders.store'
 
+import pLimit from 'p-limit'
+
 import { findDocument } from '@/controllers/stores/documents.store'
 import { findNotebook } from '@/controllers/stores/notebooks.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
@@ -27,11 +29,11 @@ const recover = async (): Promise<void> => {
   await sweepSharedCopies()
 }
 
-let lastRun = Promise.resolve()
+const queue = pLimit(1)
 
 /**
  * Restores the index, ends the changes that a kill cut short, and lists what no
  * record names. Whatever fails waits for the next start.
  */
 export const recoverLibrary = (): Promise<void> =>
-  (lastRun = lastRun.then(recover).catch(() => {}))
+  queue(recover).catch(() => {})

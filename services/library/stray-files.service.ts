@@ -8,7 +8,7 @@ import {
 import { i18next } from '@/i18n'
 import { fileStore } from '@/services/files/file-store.service'
 import { addDocumentOf } from '@/services/library/add-document.service'
-import { readLooseFiles } from '@/services/library/orphan-files.service'
+import { readOrphanFiles } from '@/services/library/orphan-files.service'
 import { recordTable } from '@/services/storage/key-value.service'
 import {
   documentIdOf,
@@ -23,8 +23,8 @@ const findStrays = async (): Promise<StoredEntry[]> => {
   // A file can be added or deleted meanwhile, so the records are read before and after.
   const before = recordedFiles()
   const files = await fileStore.list('library/')
-  const loose = (await readLooseFiles()).map(({ path }) => path)
-  const named = new Set([...before, ...loose, ...recordedFiles()])
+  const orphans = (await readOrphanFiles()).map(({ path }) => path)
+  const named = new Set([...before, ...orphans, ...recordedFiles()])
   return files
     .filter(({ path }) => isDocumentPath(path) && !named.has(path))
     .sort((a, b) => a.modifiedAt - b.modifiedAt)

@@ -65,12 +65,12 @@ export const holdMarks = (
   page: number,
   onFailed: () => void,
 ): (() => void) => {
-  const letGo = keepMarks(documentId, page)
+  const release = keepMarks(documentId, page)
   readPageMarks(documentId, page).then(
     (marks) => showMarks(documentId, page, marks),
     onFailed,
   )
-  return letGo
+  return release
 }
 
 /** Pages show a change only once it is stored. */

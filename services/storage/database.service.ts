@@ -3,6 +3,7 @@ import {
   type SQLiteBindValue,
   type SQLiteDatabase,
 } from 'expo-sqlite'
+import pLimit from 'p-limit'
 
 import { useStorageStore } from '@/controllers/stores/storage.store'
 import { noteFormat } from '@/services/storage/key-value.service'
@@ -60,7 +61,7 @@ const open = async (): Promise<Connection> => {
 }
 
 let opened: Connection | undefined
-let lastTurn: Promise<unknown> = Promise.resolve()
+const queue = pLimit(1)
 
 /**
  * One connection serves all, so work takes turns: nothing strays into another's
@@ -68,11 +69,7 @@ let lastTurn: Promise<unknown> = Promise.resolve()
  */
 export const inTurn = <Value>(
   work: (connection: Connection) => Promise<Value>,
-): Promise<Value> => {
-  const turn = lastTurn.then(async () => work((opened ??= await open())))
-  lastTurn = turn.catch(() => {})
-  return turn
-}
+): Promise<Value> => queue(async () => work((opened ??= await open())))
 
 export const select: Connection['select'] = (...query) =>
   inTurn((connection) => connection.select(...query))

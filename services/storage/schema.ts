@@ -99,7 +99,7 @@ export const MIGRATIONS: string[] = [
     PRIMARY KEY (kind, id)
   );
 
-  CREATE TABLE looseFiles (
+  CREATE TABLE orphanFiles (
     path TEXT PRIMARY KEY,
     launch TEXT NOT NULL,
     documentId TEXT

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type {
@@ -103,8 +105,7 @@ const admitAll = async (): Promise<void> => {
   }
 }
 
-let lastTurn = Promise.resolve()
+const queue = pLimit(1)
 
 /** Has the engine open what was downloaded in the background. It needs no network. */
-export const admitWaitingFiles = (): Promise<void> =>
-  (lastTurn = lastTurn.then(admitAll, admitAll))
+export const admitWaitingFiles = (): Promise<void> => queue(admitAll)

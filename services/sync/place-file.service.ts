@@ -98,7 +98,7 @@ const replaceFile = async (
   if (document.isAnnotatedCopy || (await hasAnnotations(id))) return false
   await markOrphan(fileUri)
   const current = findDocument(id)
-  // Deleted meanwhile, so its file is rightly loose.
+  // Deleted meanwhile, so its file is rightly an orphan.
   if (!current) return false
   amendDocument(id, { ...file, modifiedAt: Date.now() })
   // A stroke can end between the first answer and the switch.
@@ -155,7 +155,7 @@ const addFirst = async (
 
 /**
  * Returns the document that now holds a received file's bytes. Where that
- * document has a file of its own, or on a refusal, the received one is still loose.
+ * document has a file of its own, or on a refusal, the received one is still an orphan.
  */
 export const placeFile = async (
   received: DocumentFile,

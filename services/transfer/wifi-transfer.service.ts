@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getIpAddressAsync } from 'expo-network'
+import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 
 import type { HttpServer } from '@/@types/http'
@@ -31,7 +32,7 @@ export const openWifiTransfer = (
   let running: (HttpServer & { host: string }) | undefined
   let lastPort = 0
   let isClosed = false
-  let lastTurn = Promise.resolve()
+  const queue = pLimit(1)
 
   const isWanted = (): boolean =>
     !isClosed && AppState.currentState !== 'background'
@@ -61,7 +62,7 @@ export const openWifiTransfer = (
   }
 
   const refresh = (): void => {
-    if (isWanted()) lastTurn = lastTurn.then(start).catch(fail)
+    if (isWanted()) queue(start).catch(fail)
     else stop()
   }
 

@@ -52,7 +52,7 @@ test('shows one page of the file, laid out at its zoom and scaled into the box',
   ])
 })
 
-test('mounts nothing while hurried, and keeps what it has', async () => {
+test('mounts nothing while only previews are drawn, and keeps what it has', async () => {
   render(surface({ previewOnly: true }))
   await finishDrawing()
   expect(pdfViews.mounts).toEqual([])

@@ -177,7 +177,7 @@ test('two askers share one thumbnail, and one that nobody wants is not made', as
   ).toHaveLength(1)
 })
 
-test('holders share one survey, and 100 opens and closes leave nothing behind', async () => {
+test('holders share one page measurer, and 100 opens and closes leave nothing behind', async () => {
   const record = await readOnce('manual-3000', 40)
   engineHost.requests.length = 0
   jest.useFakeTimers()

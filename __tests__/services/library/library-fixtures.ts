@@ -39,6 +39,6 @@ export const emptyTheLibrary = () => {
 
 export const sweepAtNextStart = async () => {
   await saveIndex()
-  await commit(["UPDATE looseFiles SET launch = 'ended'"])
+  await commit(["UPDATE orphanFiles SET launch = 'ended'"])
   return sweepOrphanFiles()
 }
