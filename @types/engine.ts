@@ -27,6 +27,12 @@ export interface PageText {
   isDamaged: boolean
 }
 
+/** Where a page is printed, in shares of its width. */
+export interface PrintedSpan {
+  left: number
+  right: number
+}
+
 /** A drawing without its white margins, and where in the drawing it lies. */
 export interface CroppedBitmap extends Point {
   bitmap: ImageBitmap
@@ -50,6 +56,8 @@ export interface EngineCalls {
   thumbnail: (
     request: PageAddress & { pixelCount: number; size?: Size },
   ) => Thumbnail | null
+  /** Null for a blank or bad page. */
+  printedSpan: (request: PageAddress & { size: Size }) => PrintedSpan | null
   picture: (request: DrawRequest) => Jpeg | null
   /** A bad page has no glyphs and no links. */
   glyphs: (address: PageAddress) => PageGlyphs

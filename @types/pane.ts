@@ -29,6 +29,12 @@ export interface PaneProps {
   active: boolean
 }
 
+/**
+ * True for a tap that was used, and false to pass it on. A function is run
+ * unless a second tap follows, so that a double tap wins.
+ */
+export type TapAnswer = boolean | (() => void)
+
 /** What one feature adds to a pane. A later layer lies over an earlier one. */
 export interface PaneLayer {
   /**
@@ -40,6 +46,5 @@ export interface PaneLayer {
   overlay?: ReactNode
   /** Runs together with the viewport's own gestures. Keep it stable. */
   gesture?: GestureType | ComposedGesture
-  /** Returns true to keep the tap from the layers below. */
-  onTap?: (at: PagePoint) => boolean
+  onTap?: (at: PagePoint) => TapAnswer
 }

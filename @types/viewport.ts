@@ -1,17 +1,33 @@
 import type { Point, Rect, Size } from '@/@types/geometry'
 
+/** Where a document's pages of one width are printed. */
+export interface TextArea {
+  /** In points. Pages of another width are fitted whole. */
+  pageWidth: number
+  /** The print's share of a page's width. */
+  share: number
+  /** The print's middle as such a share, on even pages and on odd ones. */
+  centres: [number, number]
+}
+
+/** What of each page fills the pane. */
+export type Fit = 'width' | 'page' | TextArea
+
+export interface Scale {
+  /** Density-independent pixels for each page point. A fit overrides it. */
+  zoom: number
+  /** Null after a free zoom. */
+  fit: Fit | null
+}
+
 /** A place in a document. It holds no screen pixels, so any pane can show it. */
-export interface Position {
+export interface Position extends Scale {
   /** The page at the top of the view. Pages count from 0 everywhere in code. */
   page: number
-  /** Page points from that page's centre line to the view's centre line. */
+  /** Page points from the middle of that page, or of its fitted text, to the view's. */
   offsetX: number
   /** Page points from that page's top edge to the top of the view. */
   offsetY: number
-  /** Density-independent pixels for each page point. */
-  zoom: number
-  /** The width in points that fills the pane, or null after a free zoom. */
-  fitWidth: number | null
 }
 
 /** The pages that a viewport scrolls through. */
@@ -23,13 +39,15 @@ export interface PageColumn {
   sizeOf: (page: number) => Size
   /** Calls back after any size has changed. Returns the way to stop. */
   onSizesChanged: (listener: () => void) => () => void
+  /** For pages as wide as this one. Null where they have no print. */
+  findTextArea?: (page: number) => Promise<TextArea | null>
 }
 
 /** What a page's content needs to know. No scroll frame changes it. */
 export interface PageView {
   page: number
   size: Size
-  /** The zoom at which the view last settled. A pinch does not change it. */
+  /** This page's zoom when the view last settled. A pinch does not change it. */
   zoom: number
   /** False for the window's two neighbours. */
   visible: boolean
@@ -40,20 +58,16 @@ export interface PageView {
   previewOnly: boolean
   /**
    * In page points, the part that is on screen plus a margin; null for a
-   * neighbour. It is renewed before the view can leave it, unless hurried.
+   * neighbour. It is renewed before the view can leave it, unless `previewOnly`.
    */
   area: Rect | null
 }
 
-/**
- * The pages near the reader, laid out. Offsets count from the strip's own first
- * page, so they stay small and exact however long the document is.
- */
+/** The sizes of the pages near the reader, in points. */
 export interface PageLayout {
   first: number
-  /** Each page's top in points, and one more entry for the page after them. */
-  tops: number[]
   widths: number[]
+  heights: number[]
   endless: boolean
 }
 
@@ -65,7 +79,14 @@ export interface Scene {
   /** Pixels of desk that can be scrolled into view above the first page. */
   headroom: number
   /** Points by which ink nearby lies beyond the pages. The view can go that much further. */
-  overhang?: number
+  overhang: number
+  /** Pixels by which the view has grown upwards, into the hidden top bar's room. */
+  lift: number
+}
+
+/** A page in the view's pixels. */
+export interface PageBox extends Rect {
+  zoom: number
 }
 
 /** A point in a page's own points. It may lie outside the page. */

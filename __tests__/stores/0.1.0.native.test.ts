@@ -71,10 +71,10 @@ test('tabs, the position and the bookmark are where they were', async () => {
     offsetX: -12.5,
     offsetY: 140,
     zoom: 2,
-    fitWidth: null,
+    fit: null,
   })
   expect(await listBookmarks(from('import').id)).toMatchObject([
-    { name: 'Wiring 🔧', page: 2, offsetY: 33.25, zoom: 0.625, fitWidth: 612 },
+    { name: 'Wiring 🔧', page: 2, offsetY: 33.25, zoom: 0.625, fit: 'width' },
   ])
 })
 

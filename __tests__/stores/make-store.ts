@@ -100,14 +100,14 @@ const readManual = async (folderId) => {
     offsetX: -12.5,
     offsetY: 140,
     zoom: 2,
-    fitWidth: null,
+    fit: null,
   })
   await addBookmark(id, 'Wiring 🔧', {
     page: 2,
     offsetX: 0,
     offsetY: 33.25,
     zoom: 0.625,
-    fitWidth: 612,
+    fit: 'width',
   })
   await draw(id, 1, { tool: 'pen', colorHex: '#12ab34', widthMm: 0.7 })
   await writeMark({

@@ -58,7 +58,10 @@ const GroupInk = ({
   shift,
 }: InkGroup & Pick<InkSurfaceProps, 'control'>): ReactElement => {
   const { pen, highlighter } = useStrokeBatches(strokes, Boolean(shift))
-  const zoom = useStore(control.viewState, (viewState) => viewState.zoom)
+  const zoom = useStore(
+    control.viewState,
+    ({ pages, zoom }) => pages.find((view) => view.page === page)?.zoom ?? zoom,
+  )
   const { scene } = control.motion
   const density = PixelRatio.get()
   const placement = useAnimatedStyle(() => ({

@@ -16,6 +16,7 @@ import {
   outsideAddress,
   positionFor,
 } from '@/utils/links/links.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 
 /** Pixels by which a tap may miss a link. */
 const REACH = 8
@@ -59,7 +60,7 @@ export const useLinkLayer = (
 
   const follow = (links: PageLink[], at: PagePoint): boolean => {
     const scene = control.scene()
-    const target = linkNear(links, at, REACH / scene.position.zoom)?.target
+    const target = linkNear(links, at, REACH / zoomOf(scene, at.page))?.target
     if (typeof target === 'string') {
       const allowed = outsideAddress(target)
       setAddress(allowed)

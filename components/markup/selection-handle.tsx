@@ -45,8 +45,8 @@ export const SelectionHandle = ({
 }: SelectionHandleProps): ReactElement => {
   const { t } = useTranslation()
   const gesture = useMemo(
-    () => handleGesture(motion, selector, edge),
-    [motion, selector, edge],
+    () => handleGesture(motion, selector, edge, selection.page),
+    [motion, selector, edge, selection.page],
   )
   const { scene } = motion
   const { page } = selection

@@ -17,6 +17,7 @@ import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { i18next } from '@/i18n'
 import { showErrorToast } from '@/services/ui/toast.service'
 import { markAt } from '@/utils/markup/mark.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 
 /** Pixels by which a tap may miss a mark. */
 const TAP_REACH = 16
@@ -78,7 +79,7 @@ export const useMarkupLayer = ({
         const hadSelection = selector.state.getState().selection !== null
         selector.clear()
         if (hadSelection || !selecting) return hadSelection
-        const reach = TAP_REACH / control.scene().position.zoom
+        const reach = TAP_REACH / zoomOf(control.scene(), at.page)
         const tapped = markAt(
           marksOn(documentId, at.page),
           at,

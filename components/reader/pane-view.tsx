@@ -1,26 +1,20 @@
 import { useIsFocused } from 'expo-router'
 import { Fragment, type ReactElement, type ReactNode, useCallback } from 'react'
-import { View } from 'react-native'
 
-import type { Point } from '@/@types/geometry'
 import type { PaneLayer, PaneProps } from '@/@types/pane'
 import type { PageView } from '@/@types/viewport'
 import { HistoryButtons } from '@/components/reader/history-buttons'
 import { PageBar } from '@/components/reader/page-bar'
 import type { PageSliderProps } from '@/components/reader/page-slider'
+import { PaneFrame } from '@/components/reader/pane-frame'
+import { ReaderBar } from '@/components/reader/reader-bar'
 import { Viewport } from '@/components/viewport/viewport'
 import {
   type HistoryWay,
   stepHistory,
 } from '@/controllers/stores/history.store'
-import { usePreferences } from '@/controllers/stores/settings.store'
+import { usePaneTaps } from '@/hooks/reader/use-pane-taps'
 import { useStableList } from '@/hooks/ui/use-stable-list'
-import { currentPage } from '@/utils/viewport/page-window.helpers'
-import { pointUnder } from '@/utils/viewport/scene.helpers'
-import { topOfPage } from '@/utils/viewport/scene-moves.helpers'
-
-/** The share of the width, at each side, in which a tap turns the page. */
-const EDGE = 0.12
 
 interface PaneViewProps extends PaneProps, PageSliderProps {
   label: string
@@ -53,20 +47,7 @@ export const PaneView = ({
     [renderPage, parts],
   )
 
-  const tap = (point: Point): boolean => {
-    const scene = control.scene()
-    const at = pointUnder(scene, point)
-    if (layers.findLast((layer) => layer.onTap?.(at))) return true
-
-    const across = point.x / scene.view.width
-    const turn = Number(across > 1 - EDGE) - Number(across < EDGE)
-    if (turn === 0 || !usePreferences.getState().edgeTap) return false
-    const page = currentPage(scene) + turn
-    if (page >= 0 && page < control.column.pageCount) {
-      control.goTo(topOfPage(scene.position, page))
-    }
-    return true
-  }
+  const taps = usePaneTaps(tab, control, layers)
 
   const step = (way: HistoryWay): void => {
     const there = stepHistory(tab.id, way, control.scene().position)
@@ -74,21 +55,23 @@ export const PaneView = ({
   }
 
   return (
-    <View className='flex-1 overflow-hidden web:overflow-clip'>
+    <PaneFrame control={control}>
       <Viewport
         control={control}
         label={label}
         renderPage={renderLayeredPage}
         gestures={gestures}
         takesKeys={focused && active}
-        onTap={tap}
+        {...taps}
         onSwipe={(toRight) => step(toRight ? 'back' : 'forward')}
       />
       {layers.map(({ overlay }, index) => (
         <Fragment key={index}>{overlay}</Fragment>
       ))}
-      <HistoryButtons tabId={tab.id} onStep={step} />
-      <PageBar {...slider} />
-    </View>
+      <ReaderBar className='absolute inset-0'>
+        <HistoryButtons tabId={tab.id} onStep={step} />
+        <PageBar {...slider} />
+      </ReaderBar>
+    </PaneFrame>
   )
 }

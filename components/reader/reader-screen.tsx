@@ -1,14 +1,18 @@
-import { type ReactElement, useState } from 'react'
+import { useIsFocused } from 'expo-router'
+import { type ReactElement, useLayoutEffect, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
 import { MarkEditor } from '@/components/markup/mark-editor'
+import { ReaderBar } from '@/components/reader/reader-bar'
 import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
 import { PalmGuard } from '@/components/ui/palm-guard'
+import { StayAwake } from '@/components/ui/stay-awake'
 import { useReaderStore } from '@/controllers/stores/reader.store'
+import { setBarsHidden } from '@/controllers/stores/reader-bars.store'
 import { tabIn } from '@/utils/reader/tabs.helpers'
 
 /** A screen whose shorter side reaches this is a tablet's. */
@@ -34,14 +38,18 @@ export const ReaderScreen = ({
   ).filter((each) => each !== undefined)
   // Switching tabs or turning the tablet asks for no password again. Leaving does.
   const [passwords] = useState(() => new Map<string, string>())
+  const focused = useIsFocused()
+  useLayoutEffect(() => () => setBarsHidden(false), [tab.id, focused])
 
   return (
     <View
       className='flex-1 bg-ground'
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <PalmGuard>
-        <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
-      </PalmGuard>
+      <ReaderBar className='absolute z-10' style={{ top, left, right }}>
+        <PalmGuard>
+          <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
+        </PalmGuard>
+      </ReaderBar>
       <View className='flex-1 flex-row gap-0.5'>
         {shown.map((each) => (
           <PalmGuard key={each.id} off={each.id === tab.id} className='flex-1'>
@@ -55,6 +63,7 @@ export const ReaderScreen = ({
         ))}
       </View>
       <MarkEditor />
+      {focused && <StayAwake />}
     </View>
   )
 }

@@ -4,7 +4,9 @@ import { View } from 'react-native'
 import type { PaneProps } from '@/@types/pane'
 import { NotebookPane } from '@/components/notebook/notebook-pane'
 import { DocumentPane } from '@/components/reader/document-pane'
+import { ReaderBar } from '@/components/reader/reader-bar'
 import { useTabItem } from '@/hooks/reader/use-tab-item'
+import { useTopBarHeight } from '@/hooks/reader/use-top-bar-height'
 import { closeTab, showTab } from '@/services/reader/reading.service'
 
 interface TabPaneProps extends PaneProps {
@@ -20,6 +22,7 @@ export const TabPane = ({
 }: TabPaneProps): ReactElement => {
   const { tab, active } = pane
   const { document, notebook } = useTabItem(tab)
+  const top = useTopBarHeight()
   const isGone = !document && !notebook
   useEffect(() => {
     if (isGone) closeTab(tab)
@@ -29,6 +32,7 @@ export const TabPane = ({
     <View
       testID={`pane-${tab.pane}`}
       className='flex-1'
+      style={{ paddingTop: top }}
       onStartShouldSetResponderCapture={() => {
         if (!active) showTab(tab)
         return false
@@ -42,7 +46,11 @@ export const TabPane = ({
         />
       )}
       {notebook && <NotebookPane record={notebook} {...pane} />}
-      {marked && <View className='absolute inset-x-0 top-0 h-1 bg-accent' />}
+      {marked && (
+        <ReaderBar className='absolute inset-0'>
+          <View className='h-1 bg-accent' style={{ top }} />
+        </ReaderBar>
+      )}
     </View>
   )
 }

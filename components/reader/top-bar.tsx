@@ -6,18 +6,17 @@ import type { Panel, Tab } from '@/@types/pane'
 import type { IconName } from '@/@types/ui'
 import { TabStrip } from '@/components/reader/tab-strip'
 import { IconButton } from '@/components/ui/icon-button'
+import { ONE_ROW_FROM } from '@/constants/viewport'
 import {
   openPanel,
   setAnnotating,
   useAnnotating,
 } from '@/controllers/stores/pane-mode.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
+import { setTopBarHeight } from '@/controllers/stores/reader-bars.store'
 import { useTabItem } from '@/hooks/reader/use-tab-item'
 import { toggleSplit } from '@/services/reader/reading.service'
 import { isSplit } from '@/utils/reader/tabs.helpers'
-
-/** Below this width the buttons get a row of their own. */
-const ONE_ROW_FROM = 600
 
 const PANEL_ICONS: Record<Panel, IconName> = {
   contents: 'format-list-bulleted',
@@ -39,7 +38,8 @@ export const TopBar = ({
   onBack,
 }: TopBarProps): ReactElement => {
   const { t } = useTranslation()
-  const oneRow = useWindowDimensions().width >= ONE_ROW_FROM
+  const { width } = useWindowDimensions()
+  const oneRow = width >= ONE_ROW_FROM
   const split = useReaderStore(isSplit)
   const annotating = useAnnotating(tab)
   const panels: Panel[] = useTabItem(tab).notebook
@@ -57,7 +57,12 @@ export const TopBar = ({
   )
 
   return (
-    <View className={`border-b border-line px-1 ${oneRow ? 'flex-row' : ''}`}>
+    <View
+      className={`border-b border-line bg-ground px-1 ${oneRow ? 'flex-row' : ''}`}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden bar measures nothing, and keeps its room.
+        if (layout.height > 0) setTopBarHeight(width, layout.height)
+      }}>
       <View className='shrink grow flex-row items-center'>
         <IconButton
           testID='reader-back'

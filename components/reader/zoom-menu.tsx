@@ -6,8 +6,14 @@ import { useStore } from 'zustand'
 import { ChoiceMenu } from '@/components/ui/choice-menu'
 import { Label } from '@/components/ui/label'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { type ZoomChoice, zoomTo } from '@/controllers/viewport/zoom'
 
-const CHOICES = ['fit', 1, 1.5, 2, 4, 8] as const
+const ZOOMS = [1, 1.5, 2, 4, 8]
+const FIT_LABELS = {
+  text: 'reader.fitText',
+  width: 'reader.fitWidth',
+  page: 'reader.fitPage',
+} as const
 
 export const ZoomMenu = ({
   control,
@@ -20,6 +26,13 @@ export const ZoomMenu = ({
   const zoom = useStore(control.viewState, (viewState) => viewState.zoom)
   const percent = (share: number): string =>
     t('reader.percent', { percent: Math.round(share * 100) })
+  const { findTextArea, endless } = control.column
+  const choices: ZoomChoice[] = [
+    ...(findTextArea ? (['text'] as const) : []),
+    'width',
+    ...(endless ? [] : (['page'] as const)),
+    ...ZOOMS,
+  ]
 
   return (
     <View>
@@ -36,10 +49,11 @@ export const ZoomMenu = ({
       {open && (
         <ChoiceMenu
           name='zoom'
-          choices={CHOICES.map((choice) => ({
-            id: `${choice}`,
-            label: choice === 'fit' ? t('reader.fitWidth') : percent(choice),
-            run: () => control.zoomTo(choice),
+          choices={choices.map((choice) => ({
+            ...(typeof choice === 'number'
+              ? { id: `${choice}`, label: percent(choice) }
+              : { id: `fit-${choice}`, label: t(FIT_LABELS[choice]) }),
+            run: () => void zoomTo(control, choice),
           }))}
           onClose={close}
         />

@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native'
 
 import type { TransferScreenProps } from '@/@types/transfer'
 import { ImportRow } from '@/components/library/import-row'
-import { StayAwake } from '@/components/transfer/stay-awake'
 import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { ScreenFrame } from '@/components/ui/screen-frame'
+import { StayAwake } from '@/components/ui/stay-awake'
 import { TextField } from '@/components/ui/text-field'
 import { useLinkDownload } from '@/hooks/transfer/use-link-download'
 

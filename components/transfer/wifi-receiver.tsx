@@ -4,12 +4,12 @@ import { FlatList, View } from 'react-native'
 
 import type { TransferScreenProps, Upload } from '@/@types/transfer'
 import { ImportRow } from '@/components/library/import-row'
-import { StayAwake } from '@/components/transfer/stay-awake'
 import { WifiAddress } from '@/components/transfer/wifi-address'
 import { WifiHelp, WifiProblem } from '@/components/transfer/wifi-help'
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Waiting } from '@/components/ui/state-message'
+import { StayAwake } from '@/components/ui/stay-awake'
 import { useWifiTransfer } from '@/hooks/transfer/use-wifi-transfer'
 
 const UploadRow = ({ arrivalId, title }: Upload): ReactElement => {

@@ -17,7 +17,7 @@ const PAGE_BOX: ViewStyle = {
 }
 
 /** Where a page waits between a far jump and its unmounting. */
-const OFF_SCREEN = { x: 0, y: 100_000 }
+const OFF_SCREEN = { x: 0, y: 100_000, zoom: 1 }
 
 interface PositionedPageProps {
   scene: MotionValues['scene']
@@ -37,12 +37,12 @@ export const PositionedPage = memo(function PositionedPage({
   const { page, size } = view
   const density = PixelRatio.get()
   const placement = useAnimatedStyle(() => {
-    const { x, y } = pageBox(scene.get(), page) ?? OFF_SCREEN
+    const { x, y, zoom } = pageBox(scene.get(), page) ?? OFF_SCREEN
     return {
       transform: [
         { translateX: Math.round(x * density) / density },
         { translateY: Math.round(y * density) / density },
-        { scale: scene.get().position.zoom },
+        { scale: zoom },
       ],
     }
   })

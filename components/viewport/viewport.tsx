@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react'
 import { View } from 'react-native'
 import {
   type ComposedGesture,
@@ -15,7 +15,9 @@ import {
   type TouchHandlers,
   viewportGesture,
 } from '@/controllers/viewport/gestures'
+import { createTapCounter } from '@/controllers/viewport/taps'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { toggleZoom } from '@/controllers/viewport/zoom'
 import { useDesktopInput } from '@/hooks/viewport/use-desktop-input'
 
 interface ViewportProps extends TouchHandlers {
@@ -37,6 +39,7 @@ export const Viewport = ({
   takesKeys,
   onTap,
   onSwipe,
+  onReadOn,
 }: ViewportProps): ReactElement => {
   const { element } = control
   const pages = useStore(control.viewState, (viewState) => viewState.pages)
@@ -44,9 +47,15 @@ export const Viewport = ({
 
   const tap = useLatestCallback(onTap)
   const swipe = useLatestCallback(onSwipe)
+  const readOn = useLatestCallback(onReadOn)
+  const taps = useMemo(
+    () => createTapCounter(tap, (point) => void toggleZoom(control, point)),
+    [control, tap],
+  )
+  useEffect(() => taps.cancel, [taps])
   const own = useMemo(
-    () => viewportGesture(control, { onTap: tap, onSwipe: swipe }),
-    [control, tap, swipe],
+    () => viewportGesture(control, { onSwipe: swipe, onReadOn: readOn }, taps),
+    [control, swipe, readOn, taps],
   )
   const gesture = useMemo(
     () => Gesture.Simultaneous(own, ...gestures),
@@ -62,10 +71,7 @@ export const Viewport = ({
         aria-label={label}
         tabIndex={0}
         collapsable={false}
-        className='flex-1 overflow-hidden bg-desk web:overflow-clip web:outline-none'
-        onLayout={({ nativeEvent: { layout } }) =>
-          control.resize({ width: layout.width, height: layout.height })
-        }>
+        className='flex-1 overflow-hidden bg-desk web:overflow-clip web:outline-none'>
         {pages.map((view) => (
           <PositionedPage
             key={view.page}

@@ -10,13 +10,13 @@ import {
   leftByEraser,
   reachesMiddle,
 } from '@/utils/ink/stroke-geometry.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 
 /** Its width is in pixels, so zooming in makes it finer. */
 const TIP = { width: 20, colorHex: INK_COLORS.black, opacity: 0.15 }
 
 export const startEraser: ToolStart = (pane, scene, start) => {
   const leavesPieces = useTools.getState().eraserMode === 'area'
-  const radius = TIP.width / 2 / scene.position.zoom
   const pages = inkInReach(pane)
   const removed: Stroke[] = []
   const added = new Set<Stroke>()
@@ -34,6 +34,7 @@ export const startEraser: ToolStart = (pane, scene, start) => {
   }
   const move = (next: InkPoint): void => {
     for (const each of pages) {
+      const radius = TIP.width / 2 / zoomOf(scene, each.page)
       const from = onPage(scene, each.page, last)
       const to = onPage(scene, each.page, next)
       each.strokes = each.strokes.flatMap((stroke) => {

@@ -21,7 +21,7 @@ import { onPage } from '@/utils/ink/ink-paper.helpers'
 import {
   moved,
   moveLimiter,
-  pageOffset,
+  onOtherPage,
 } from '@/utils/ink/ink-transform.helpers'
 import {
   boxAround,
@@ -30,6 +30,7 @@ import {
   cornersOf,
   overlap,
 } from '@/utils/ink/stroke-geometry.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 import { includesPage } from '@/utils/viewport/page-layout.helpers'
 
 const ROPE = { width: 1.5, colorHex: INK_COLORS.blue, opacity: 1 }
@@ -54,11 +55,13 @@ const select = (pane: InkPane, chosen: Stroke[]): void => {
   const pages = inkAmong(pane, strokeIds)
   if (pages.length === 0) return pane.state.setState({ selection: null })
   const [{ page }] = pages
-  const corners = pages.flatMap((each) => {
-    const by = pageOffset(pane.control.scene(), each.page, page)
-    const box = boxOfLines(each.strokes)
-    return cornersOf({ ...box, x: box.x + by.x, y: box.y + by.y })
-  })
+  const corners = pages.flatMap((each) =>
+    onOtherPage(
+      pane.control.scene(),
+      [each.page, page],
+      cornersOf(boxOfLines(each.strokes)),
+    ),
+  )
   const box = boxAround(corners, 0)
   const shift = makeMutable({ x: 0, y: 0 })
   pane.state.setState({
@@ -111,13 +114,12 @@ const startDrag = (
   start: InkPoint,
   { strokeIds, shift }: Selection,
 ): ToolRun => {
-  const { zoom } = scene.position
   const pages = inkAmong(pane, strokeIds)
   const limit = moveLimiter(scene, pages)
   let by = { x: 0, y: 0 }
   return {
     move: ({ x, y }) => {
-      by = limit({ x: (x - start.x) / zoom, y: (y - start.y) / zoom })
+      by = limit({ x: x - start.x, y: y - start.y })
     },
     show: () => shift.set(by),
     finish: () => {
@@ -159,7 +161,7 @@ export const startLasso: ToolStart = (pane, scene, start) => {
   const { selection } = pane.state.getState()
   if (selection && includesPage(scene.layout, selection.page)) {
     const at = onPage(scene, selection.page, start)
-    const hand = boxAround([at], GRASP / scene.position.zoom)
+    const hand = boxAround([at], GRASP / zoomOf(scene, selection.page))
     if (overlap(hand, selection.box)) {
       return startDrag(pane, scene, start, selection)
     }

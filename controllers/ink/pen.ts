@@ -7,6 +7,8 @@ import { useTools } from '@/controllers/stores/tools.store'
 import { piecesOnPaper } from '@/utils/ink/ink-paper.helpers'
 import { straightener } from '@/utils/ink/ruler.helpers'
 import { halfWidth } from '@/utils/ink/stroke-geometry.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
 
 export const startPen =
   (tool: PenTool): ToolStart =>
@@ -16,7 +18,8 @@ export const startPen =
       ...penStyle,
       tool: tool === 'highlighter' ? tool : 'pen',
     }
-    const clearance = halfWidth(penStyle) * scene.position.zoom
+    const clearance =
+      halfWidth(penStyle) * zoomOf(scene, pointUnder(scene, start).page)
     const straighten = pane.state.getState().rulerShown
       ? straightener(pane.ruler.get(), start, clearance)
       : null

@@ -1,14 +1,14 @@
-import type { Rect } from '@/@types/geometry'
 import type { InkPoint, Line, PagePiece, Trace } from '@/@types/ink'
-import type { Scene } from '@/@types/viewport'
+import type { PageBox, Scene } from '@/@types/viewport'
 import {
   EVEN_PRESSURE,
   HIGHLIGHTER_OPACITY,
   POINTS_PER_MM,
 } from '@/constants/ink'
 import type { InkPane } from '@/controllers/ink/ink-pane'
-import { pageOffset } from '@/utils/ink/ink-transform.helpers'
+import { onOtherPage } from '@/utils/ink/ink-transform.helpers'
 import { strokePath } from '@/utils/ink/stroke-path.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 import { pageBox } from '@/utils/viewport/scene.helpers'
 
 /** One tool from touch-down to lift. Points come in the view's pixels. */
@@ -30,19 +30,21 @@ export const traceOnPages = (
   pieces: PagePiece[],
 ): Trace | null => {
   if (pieces.length === 0) return null
-  const paths = pieces.map(({ page, points }) => {
-    const by = pageOffset(scene, page, pieces[0].page)
-    return strokePath({
+  const home = pieces[0].page
+  const origin = pageBox(scene, home) as PageBox
+  const paths = pieces.map(({ page, points }) =>
+    strokePath({
       ...look,
-      points: points.map((at) => ({ ...at, x: at.x + by.x, y: at.y + by.y })),
-    })
-  })
+      widthMm: (look.widthMm * zoomOf(scene, page)) / origin.zoom,
+      points: onOtherPage(scene, [page, home], points),
+    }),
+  )
   return {
     path: paths.join(''),
     colorHex: look.colorHex,
     opacity: look.tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1,
-    origin: pageBox(scene, pieces[0].page) as Rect,
-    zoom: scene.position.zoom,
+    origin,
+    zoom: origin.zoom,
   }
 }
 

@@ -6,6 +6,7 @@ import type { Point } from '@/@types/geometry'
 import type { TextRange } from '@/@types/page-text'
 import type { Selector } from '@/controllers/markup/selector'
 import type { MotionValues } from '@/controllers/viewport/motion'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 import { pointUnder } from '@/utils/viewport/scene.helpers'
 
 /** Milliseconds. Longer than the viewport's longest tap. */
@@ -19,25 +20,25 @@ const OUT_OF_REACH = 1000
 const selectingDrag = (
   { scene, claimed, pinching }: MotionValues,
   { dragBy, drop }: Selector,
-  onStart: (at: Point) => void,
+  /** Returns the page that the drag is on. */
+  onStart: (at: Point) => number,
 ): PanGesture => {
   // Measured on the screen, because a handle moves under its own finger.
-  const origin = makeMutable<Point | null>(null)
+  const origin = makeMutable<(Point & { zoom: number }) | null>(null)
   return Gesture.Pan()
     .maxPointers(1)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
       if (pinching.get() || claimed.get()) return
       claimed.set(true)
-      origin.set({ x: absoluteX, y: absoluteY })
-      onStart({ x, y })
+      const zoom = zoomOf(scene.get(), onStart({ x, y }))
+      origin.set({ x: absoluteX, y: absoluteY, zoom })
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       const from = origin.get()
       if (!from) return
-      const { zoom } = scene.get().position
       scheduleOnRN(dragBy, {
-        x: (absoluteX - from.x) / zoom,
-        y: (absoluteY - from.y) / zoom,
+        x: (absoluteX - from.x) / from.zoom,
+        y: (absoluteY - from.y) / from.zoom,
       })
     })
     .onFinalize(() => {
@@ -58,7 +59,9 @@ export const pressGesture = (
   return selectingDrag(motion, selector, (at) => {
     'worklet'
     const now = scene.get()
-    scheduleOnRN(press, pointUnder(now, at), PRESS_REACH / now.position.zoom)
+    const under = pointUnder(now, at)
+    scheduleOnRN(press, under, PRESS_REACH / zoomOf(now, under.page))
+    return under.page
   })
     .withTestId('select-text')
     .activateAfterLongPress(HOLD_TIME)
@@ -69,11 +72,13 @@ export const handleGesture = (
   motion: MotionValues,
   selector: Selector,
   edge: keyof TextRange,
+  page: number,
 ): PanGesture => {
   const { grab } = selector
   return selectingDrag(motion, selector, () => {
     'worklet'
     scheduleOnRN(grab, edge)
+    return page
   })
     .withTestId(`drag-selection-${edge}`)
     .minDistance(0)

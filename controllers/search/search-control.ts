@@ -78,7 +78,7 @@ export const createSearchControl = (
     const scene = viewport.scene()
     const position = positionShowing(
       scene,
-      { page, width: document.sizeOf(page).width, boxes: boxes[onPage] ?? [] },
+      { page, column: document, boxes: boxes[onPage] ?? [] },
       scene.view.height - coveredHeight(),
     )
     if (!position) return

@@ -7,10 +7,14 @@ import { makeMutable } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
+import type { TapAnswer } from '@/@types/pane'
 import type { Position } from '@/@types/viewport'
 import { fling, moveBy, moveTo } from '@/controllers/viewport/motion'
+import type { TapCounter } from '@/controllers/viewport/taps'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { eventTime } from '@/services/ui/event-time.service'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
 import { allowedZoom, zoomed } from '@/utils/viewport/scene-moves.helpers'
 
 const SLOP = 8
@@ -20,13 +24,14 @@ const PINCH_SLACK = 0.05
 const UPRIGHT_SLOPE = 2.5
 /** Milliseconds after its last move in which a lifted finger still flings. */
 const FLING_WITHIN = 100
-const DOUBLE_TAP_TIME = 400
-const DOUBLE_TAP_REACH = 40
+/** Pixels that a finger scrolls onwards before it counts as reading on. */
+const READ_ON_AFTER = 24
 const SWIPE_REACH = 50
 
 export interface TouchHandlers {
-  /** Returns true if it used the tap, which then starts no double tap. */
-  onTap: (point: Point) => boolean
+  onTap: (point: Point) => TapAnswer
+  /** A finger has begun to scroll towards the end. */
+  onReadOn: () => void
   /** Three fingers have swept sideways. */
   onSwipe: (toRight: boolean) => void
 }
@@ -49,6 +54,7 @@ interface Touching {
   /** Where the one late finger last moved the pages to, or where it landed. */
   lateAt: (Point & { dragging: boolean }) | null
   upright: boolean
+  readsOn: boolean
   movedAt: number
   pinch: (Grip & { position: Position; jump: number }) | null
 }
@@ -61,6 +67,7 @@ const UNTOUCHED: Touching = {
   late: [],
   lateAt: null,
   upright: true,
+  readsOn: false,
   movedAt: 0,
   pinch: null,
 }
@@ -73,33 +80,16 @@ const gripOf = ([one, other]: TouchData[]): Grip => {
   }
 }
 
-/** Counts taps itself, so that a single one never waits for a second. */
-const tapHandler = (
-  control: ViewportControl,
-  onTap: TouchHandlers['onTap'],
-): ((point: Point, time: number) => void) => {
-  let last = { x: 0, y: 0, time: -Infinity }
-  return (point, time) => {
-    if (onTap(point)) return
-    const isSecond =
-      time - last.time < DOUBLE_TAP_TIME &&
-      Math.hypot(point.x - last.x, point.y - last.y) < DOUBLE_TAP_REACH
-    last = { ...point, time: isSecond ? -Infinity : time }
-    if (isSecond) control.toggleZoom(point)
-  }
-}
-
 /**
  * Drag, fling, pinch and tap, on the UI thread. The pinch reads the drag's own
  * touches, so that one calculation holds the page under both fingers.
  */
 export const viewportGesture = (
   control: ViewportControl,
-  handlers: TouchHandlers,
+  { onSwipe, onReadOn }: Omit<TouchHandlers, 'onTap'>,
+  { tap: onTap, cancel: cancelTap }: TapCounter,
 ): ComposedGesture => {
   const { motion } = control
-  const { onSwipe } = handlers
-  const onTap = tapHandler(control, handlers.onTap)
   const touching = makeMutable(UNTOUCHED)
   const note = (change: Partial<Touching>): void => {
     'worklet'
@@ -117,11 +107,10 @@ export const viewportGesture = (
     }
     const from = { ...scene, position: pinch.position }
     const ratio = grip.spread / pinch.spread
-    const zoom = allowedZoom(from, pinch.position.zoom * ratio)
+    const { page } = pointUnder(from, pinch.middle)
+    const zoom = allowedZoom(from, zoomOf(from, page) * ratio)
     const scale =
-      Math.abs(ratio - 1) < PINCH_SLACK
-        ? pinch.position
-        : { zoom, fitWidth: null }
+      Math.abs(ratio - 1) < PINCH_SLACK ? pinch.position : { zoom, fit: null }
     moveTo(motion, zoomed(from, scale, pinch.middle, grip.middle).position)
   }
 
@@ -175,14 +164,18 @@ export const viewportGesture = (
     })
     .onTouchesMove(({ allTouches }) => follow(allTouches))
     .onTouchesUp(endPinch)
-    .onChange(({ numberOfPointers, x, y, changeX, changeY }) => {
-      const { fingers, start, yielded, upright: was } = touching.get()
+    .onStart(() => scheduleOnRN(cancelTap))
+    .onChange(({ numberOfPointers, x, y, changeX, changeY, translationY }) => {
+      const { fingers, start, yielded, readsOn, upright: was } = touching.get()
       if (yielded || numberOfPointers > 1 || fingers > 2) return
       if (!motion.oneFingerScrolls.get()) return
       const upright =
         was && Math.abs(y - start.y) > UPRIGHT_SLOPE * Math.abs(x - start.x)
       note({ upright, movedAt: eventTime() })
       moveBy(motion, { x: upright ? 0 : -changeX, y: -changeY })
+      if (readsOn || fingers > 1 || translationY > -READ_ON_AFTER) return
+      note({ readsOn: true })
+      scheduleOnRN(onReadOn)
     })
     .onEnd(({ velocityX, velocityY, translationX, translationY }, lifted) => {
       const { fingers, yielded, upright, movedAt } = touching.get()

@@ -2,11 +2,16 @@ import type { SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
-import type { Position, Scene } from '@/@types/viewport'
+import type { PageBox, Position, Scale, Scene } from '@/@types/viewport'
 import { clamp } from '@/utils/common/number.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 import { includesPage } from '@/utils/viewport/page-layout.helpers'
 import { visibleRangeKey } from '@/utils/viewport/page-window.helpers'
-import { viewTop } from '@/utils/viewport/scene.helpers'
+import {
+  pageBox,
+  pointInView,
+  pointUnder,
+} from '@/utils/viewport/scene.helpers'
 import { scrolled, zoomed } from '@/utils/viewport/scene-moves.helpers'
 
 // Speeds are pixels a millisecond, and times milliseconds.
@@ -45,7 +50,8 @@ const travelled = (before: LiveScene, after: LiveScene): number => {
   const { position } = before
   if (before.jump !== after.jump || !includesPage(after.layout, position.page))
     return 0
-  return (viewTop(after) - viewTop({ ...after, position })) * position.zoom
+  const was = -position.offsetY * position.zoom - before.lift
+  return was - ((pageBox(after, position.page) as PageBox).y - after.lift)
 }
 
 /**
@@ -78,7 +84,8 @@ const watch = (motion: MotionValues, from: LiveScene): void => {
     speed = still ? 0 : speed * kept + (distance / elapsed) * (1 - kept)
     fast = Math.abs(speed) > (fast ? SHARP_BELOW : PREVIEW_ONLY_ABOVE)
     if (still) zooming = zooming && motion.pinching.get()
-    else if (scene.position.zoom !== before.position.zoom) zooming = true
+    else if (scene.position.fit === null)
+      zooming = zooming || scene.position.zoom !== before.position.zoom
     before = scene
 
     const previewOnly = fast || zooming
@@ -152,18 +159,25 @@ export const fling = (motion: MotionValues, velocity: Point): void => {
 
 export const glideToZoom = (
   motion: MotionValues,
-  scale: Pick<Position, 'zoom' | 'fitWidth'>,
+  scale: Scale,
   focus: Point,
 ): void => {
   'worklet'
-  const { position } = motion.scene.get()
+  const start = motion.scene.get()
+  const end = zoomed(start, scale, focus, focus)
+  const held = pointUnder(start, focus)
+  const [first, last] = [zoomOf(start, held.page), zoomOf(end, held.page)]
+  const { x, y } = pointInView(end, held.page, held)
   animate(motion, (time) => {
     const done = time >= ZOOM_TIME
     const eased = 1 - (1 - time / ZOOM_TIME) ** 3
-    const zoom = position.zoom * (scale.zoom / position.zoom) ** eased
-    const from = { ...motion.scene.get(), position }
-    const reached = done ? scale : { zoom, fitWidth: null }
-    moveTo(motion, zoomed(from, reached, focus, focus).position)
+    const zoom = first * (last / first) ** eased
+    const to = {
+      x: focus.x + (x - focus.x) * eased,
+      y: focus.y + (y - focus.y) * eased,
+    }
+    const reached = done ? end : zoomed(start, { zoom, fit: null }, focus, to)
+    moveTo(motion, reached.position)
     return !done
   })
 }

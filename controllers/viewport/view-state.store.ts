@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 
 import type { PageColumn, PageView, Scene } from '@/@types/viewport'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
 import {
   areaInView,
   currentPage,
@@ -13,7 +14,7 @@ import {
 export interface ViewState {
   pages: PageView[]
   currentPage: number
-  /** The zoom at which the view last settled. */
+  /** The current page's zoom when the view last settled. */
   zoom: number
   /** Visible pages have just started to draw, and the neighbours are held back. */
   neighboursWait: boolean
@@ -29,7 +30,7 @@ export const viewStateOf = (
   previewOnly: boolean,
   before?: ViewState,
 ): ViewState => {
-  const zoom = previewOnly && before ? before.zoom : scene.position.zoom
+  const current = currentPage(scene)
   const seen = visibleRange(scene)
   const { first, last } = windowRange(seen, column.pageCount)
 
@@ -38,6 +39,7 @@ export const viewStateOf = (
 
   const viewOf = (page: number): PageView => {
     const old = oldView(page)
+    const zoom = previewOnly && old ? old.zoom : zoomOf(scene, page)
     const size = kept(old?.size, column.sizeOf(page))
     const visible = page >= seen.first && page <= seen.last
     const wanted = visible
@@ -49,8 +51,8 @@ export const viewStateOf = (
     return kept(old, { page, size, zoom, visible, previewOnly, area })
   }
 
-  const startsDrawing = ({ page }: PageView): boolean =>
-    oldView(page)?.previewOnly !== false || before?.zoom !== zoom
+  const startsDrawing = ({ page, zoom }: PageView): boolean =>
+    oldView(page)?.previewOnly !== false || oldView(page)?.zoom !== zoom
 
   const views = Array.from({ length: last - first + 1 }, (_, index) =>
     viewOf(first + index),
@@ -66,8 +68,8 @@ export const viewStateOf = (
   })
   return {
     pages: kept(before?.pages, pages),
-    currentPage: currentPage(scene),
-    zoom,
+    currentPage: current,
+    zoom: previewOnly && before ? before.zoom : zoomOf(scene, current),
     neighboursWait,
   }
 }

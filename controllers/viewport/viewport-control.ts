@@ -1,39 +1,28 @@
 import { createRef, type RefObject } from 'react'
 import type { View } from 'react-native'
 import { makeMutable } from 'react-native-reanimated'
-import { scheduleOnUI } from 'react-native-worklets'
 import type { StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 
 import type { Point, Size } from '@/@types/geometry'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
-import {
-  glideToZoom,
-  type LiveScene,
-  type MotionValues,
-} from '@/controllers/viewport/motion'
+import type { LiveScene, MotionValues } from '@/controllers/viewport/motion'
 import {
   createViewStateStore,
   type ViewState,
   viewStateOf,
 } from '@/controllers/viewport/view-state.store'
 import { layoutAround } from '@/utils/viewport/page-layout.helpers'
-import { currentPage } from '@/utils/viewport/page-window.helpers'
-import { pointUnder } from '@/utils/viewport/scene.helpers'
 import {
-  allowedZoom,
-  fittedZoom,
-  openingPosition,
+  lifted,
   sceneAt,
   scrolled,
   topOfPage,
   withLayout,
-  zoomed,
 } from '@/utils/viewport/scene-moves.helpers'
 
 /** Pages that the reader may stray from the layout's middle before it follows. */
 const LAYOUT_DRIFT = 12
-const DOUBLE_TAP_FACTOR = 2
 /** Milliseconds between the jumps of a slider drag: time for a preview to show. */
 const SCRUB_EVERY = 100
 /** Milliseconds by which visible pages start before their neighbours. */
@@ -65,13 +54,12 @@ export interface ViewportControl {
   /** Passes over a page in a slider drag, which `goToPage` ends. */
   scrub: (page: number) => void
   scrollBy: (by: Point) => void
-  /** Sets a zoom, or fits the current page, and stays on that page. */
-  zoomTo: (zoom: number | 'fit') => void
-  /** Fits the page under a point or, if it is fitted, zooms in on that point. */
-  toggleZoom: (focus: Point) => void
+  /** Takes the view's size while the top bar shows. */
   resize: (view: Size) => void
   setHeadroom: (pixels: number) => void
   setOverhang: (points: number) => void
+  /** Takes or gives back the top bar's room, even in mid-fling. */
+  setLift: (pixels: number) => void
   /** Follows the column's sizes. Returns the way to stop. */
   connect: () => () => void
 }
@@ -85,7 +73,10 @@ export const createViewportControl = ({
   onLeave,
 }: ViewportSetup): ViewportControl => {
   // On a phone the UI thread's scene and this copy are each briefly behind.
-  let known: LiveScene = { ...sceneAt(column, start, view, headroom), jump: 0 }
+  let known: LiveScene = {
+    ...sceneAt(column, start, view, { headroom }),
+    jump: 0,
+  }
   let previewOnly = false
   let layoutMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
@@ -122,10 +113,10 @@ export const createViewportControl = ({
   const layOutAgain = (): boolean => {
     layoutMiddle = known.position.page
     const layout = layoutAround(column, layoutMiddle)
-    const { first, tops, widths } = known.layout
+    const { first, widths, heights } = known.layout
     const same =
       first === layout.first &&
-      shallow(tops, layout.tops) &&
+      shallow(heights, layout.heights) &&
       shallow(widths, layout.widths)
     if (same) return false
     known = { ...known, ...withLayout(known, layout) }
@@ -159,11 +150,12 @@ export const createViewportControl = ({
     isPreviewOnly: boolean,
     size: Size,
   ): void => {
+    if (!connected) return
     clearTimeout(scrubTimer)
     scrubbed = null
     target = position
     known = {
-      ...sceneAt(column, position, size, known.headroom, known.overhang),
+      ...sceneAt(column, position, size, known),
       jump: known.jump + 1,
     }
     layoutMiddle = known.position.page
@@ -180,11 +172,6 @@ export const createViewportControl = ({
     if (!shallow(left, known.position)) onLeave(left)
   }
 
-  const fitting = (page: number): Pick<Position, 'zoom' | 'fitWidth'> => {
-    const fitWidth = column.sizeOf(page).width
-    return { zoom: fittedZoom(known.view, fitWidth), fitWidth }
-  }
-
   return {
     column,
     element: createRef(),
@@ -193,7 +180,8 @@ export const createViewportControl = ({
     scene,
     goTo,
     jumpTo,
-    goToPage: (page) => jumpTo(topOfPage(scene().position, page)),
+    goToPage: (page) =>
+      jumpTo(topOfPage(scene().position, page, known.headroom)),
     scrub: (page) => {
       scrubStart ??= scene().position
       if (scrubbed === null) {
@@ -205,31 +193,10 @@ export const createViewportControl = ({
       viewState.setState({ currentPage: page })
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
-    zoomTo: (zoom) => {
-      if (zoom === 'fit' && column.endless)
-        return jumpTo(openingPosition(column))
-      const now = scene()
-      const page = currentPage(now)
-      const scale =
-        zoom === 'fit'
-          ? fitting(page)
-          : { zoom: allowedZoom(now, zoom), fitWidth: null }
-      const focus = { x: now.view.width / 2, y: 0 }
-      const after = zoomed(now, scale, focus, focus)
-      const strayed = currentPage(after) !== page
-      goTo(strayed ? topOfPage(after.position, page) : after.position)
-    },
-    toggleZoom: (focus) => {
-      const now = scene()
-      const fit = fitting(pointUnder(now, focus).page)
-      const zoom = allowedZoom(now, fit.zoom * DOUBLE_TAP_FACTOR)
-      const isFitted = Math.abs(now.position.zoom / fit.zoom - 1) < 0.05
-      const scale = isFitted ? { zoom, fitWidth: null } : fit
-      scheduleOnUI(glideToZoom, motion, scale, focus)
-    },
-    resize: (size) => {
+    resize: ({ width, height }) => {
+      const size = { width, height: height + known.lift }
       // A screen that is covered measures nothing in the browser.
-      if (size.width * size.height === 0 || shallow(size, known.view)) return
+      if (width * height <= 0 || shallow(size, known.view)) return
       show(target ?? scene().position, false, size)
     },
     setHeadroom: (pixels) => {
@@ -238,12 +205,22 @@ export const createViewportControl = ({
       goTo(scene().position)
     },
     setOverhang: (overhang) => {
-      if (overhang === (known.overhang ?? 0)) return
+      if (overhang === known.overhang) return
       known = { ...known, overhang }
       live.modify((value) => {
         'worklet'
         return { ...value, overhang }
       })
+    },
+    setLift: (pixels) => {
+      if (pixels === known.lift) return
+      known = { ...known, ...lifted(scene(), pixels) }
+      target = null
+      live.modify((value) => {
+        'worklet'
+        return { ...value, ...lifted(value, pixels) }
+      })
+      publish()
     },
     connect: () => {
       connected = true

@@ -3,7 +3,7 @@ import { basename } from 'node:path'
 import { expect, type Page } from '@playwright/test'
 
 import { devtools } from './devtools'
-import { waitForSharp } from './reader'
+import { showBars, waitForSharp } from './reader'
 
 /** A path, or a name with its bytes. */
 export type PickedFile = string | { name: string; buffer: Buffer }
@@ -51,6 +51,7 @@ export const importAndOpen = async (page: Page, file: PickedFile) => {
 }
 
 export const closeDocument = async (page: Page) => {
+  await showBars(page)
   await page.getByTestId('reader-back').tap()
   await expect(page.getByTestId('library-add')).toBeVisible()
 }

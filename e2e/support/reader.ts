@@ -4,6 +4,7 @@ import sharp from 'sharp'
 import { readPageMark } from '@/scripts/documents/page-mark'
 
 import { SCREEN_SCALE } from './browser'
+import { tap } from './touch'
 
 const OFTEN = { intervals: [20, 50, 100] }
 const LETTER_WIDTH = 612
@@ -69,8 +70,19 @@ export const waitForRest = (page: Page) =>
     }
   })
 
+/** Reading on hides the bars, and a tap brings them back. */
+export const showBars = async (page: Page) => {
+  const back = page.getByTestId('reader-back')
+  if (await back.isVisible()) return
+  await waitForRest(page)
+  await tap(page, { x: page.viewportSize()!.width * 0.13, y: 100 })
+  await expect(back).toBeVisible()
+  await waitForRest(page)
+}
+
 /** Types a page number, and does not wait for the page. */
 export const enterPage = async (page: Page, pageNumber: number) => {
+  await showBars(page)
   await page.getByTestId('page-indicator').tap()
   await page.getByTestId('page-input').fill(String(pageNumber))
   await page.keyboard.press('Enter')

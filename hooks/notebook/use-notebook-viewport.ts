@@ -42,10 +42,10 @@ export const useNotebookViewport = ({
       const before = earlier[tab.itemId]?.pages ?? pages
       const after = lists[tab.itemId]?.pages
       if (!after?.length || after === pages) return
-      const { position } = control.scene()
+      const { position, headroom } = control.scene()
       rememberTabPosition(
         tab,
-        positionAfterEdit(position, pages, after, active),
+        positionAfterEdit(position, pages, after, active, headroom),
       )
       reviseHistory(tab.id, (left) =>
         positionAfterEdit(left, before, after, false),

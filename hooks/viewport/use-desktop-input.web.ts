@@ -2,8 +2,11 @@ import { useEffect } from 'react'
 
 import { moveBy, moveTo } from '@/controllers/viewport/motion'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { zoomTo } from '@/controllers/viewport/zoom'
 import type { DesktopInput } from '@/hooks/viewport/use-desktop-input'
 import { clamp } from '@/utils/common/number.helpers'
+import { zoomOf } from '@/utils/viewport/fit.helpers'
+import { pointUnder } from '@/utils/viewport/scene.helpers'
 import { allowedZoom, zoomed } from '@/utils/viewport/scene-moves.helpers'
 
 const LINE = 48
@@ -28,8 +31,9 @@ const turnWheel = (
   const focus = { x: event.clientX - left, y: event.clientY - top }
   // A touchpad's pinch sends many small deltas, and a wheel's notch one large.
   const factor = clamp(Math.exp(-event.deltaY / 100), 1 / ZOOM_STEP, ZOOM_STEP)
-  const zoom = allowedZoom(scene, scene.position.zoom * factor)
-  moveTo(motion, zoomed(scene, { zoom, fitWidth: null }, focus, focus).position)
+  const { page } = pointUnder(scene, focus)
+  const zoom = allowedZoom(scene, zoomOf(scene, page) * factor)
+  moveTo(motion, zoomed(scene, { zoom, fit: null }, focus, focus).position)
 }
 
 /** The click that follows a tap would land on whatever the tap has just opened. */
@@ -41,13 +45,13 @@ const actionFor = (
   control: ViewportControl,
   event: KeyboardEvent,
 ): (() => void) | undefined => {
-  const { view, position } = control.scene()
+  const { view } = control.scene()
   const nudge = (x: number, y: number) => (): void =>
     moveBy(control.motion, { x: x * LINE, y: y * LINE })
   const leaf = (screens: number) => (): void =>
     control.scrollBy({ x: 0, y: screens * (view.height - 2 * LINE) })
   const zoom = (factor: number) => (): void =>
-    control.zoomTo(position.zoom * factor)
+    void zoomTo(control, control.viewState.getState().zoom * factor)
 
   const actions: Record<string, () => void> =
     event.ctrlKey || event.metaKey
@@ -55,7 +59,7 @@ const actionFor = (
           '+': zoom(ZOOM_STEP),
           '=': zoom(ZOOM_STEP),
           '-': zoom(1 / ZOOM_STEP),
-          '0': () => control.zoomTo('fit'),
+          '0': () => void zoomTo(control, 'width'),
         }
       : {
           ArrowDown: nudge(0, 1),

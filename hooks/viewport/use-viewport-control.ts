@@ -10,21 +10,23 @@ import {
   createViewportControl,
   type ViewportControl,
 } from '@/controllers/viewport/viewport-control'
+import { useTopBarHeight } from '@/hooks/reader/use-top-bar-height'
 import {
   rememberTabPosition,
   tabPosition,
 } from '@/services/reader/positions.service'
-import { openingPosition } from '@/utils/viewport/scene-moves.helpers'
+import {
+  OPENING_POSITION,
+  sceneAt,
+  topOfPage,
+} from '@/utils/viewport/scene-moves.helpers'
 
 /** The first page's top, below the drawing tools where they show. */
 export const clearStart = (
   column: PageColumn,
   { view, headroom }: Pick<Scene, 'view' | 'headroom'>,
-): Position => {
-  const start = openingPosition(column)
-  const above = (headroom * column.sizeOf(0).width) / view.width
-  return { ...start, offsetY: start.offsetY - above }
-}
+): Position =>
+  topOfPage(sceneAt(column, OPENING_POSITION, view).position, 0, headroom)
 
 /**
  * A viewport that starts where its tab was left, and remembers where it goes.
@@ -36,7 +38,7 @@ export const useViewportControl = (
 ): ViewportControl => {
   const { width, height } = useWindowDimensions()
   const headroom = useAnnotating(tab) ? TOOLBAR_HEADROOM : 0
-  const room = { view: { width, height }, headroom }
+  const room = { view: { width, height: height - useTopBarHeight() }, headroom }
   const [control] = useState(() =>
     createViewportControl({
       column,

@@ -12,12 +12,22 @@ export interface Bookmark extends Position {
   createdAt: number
 }
 
+/** A fit is stored as JSON. */
+type BookmarkRow = Omit<Bookmark, 'fit'> & { fit: string }
+
 /** In reading order. */
-export const listBookmarks = (documentId: string): Promise<Bookmark[]> =>
-  select(
+export const listBookmarks = async (
+  documentId: string,
+): Promise<Bookmark[]> => {
+  const rows = await select<BookmarkRow>(
     'SELECT * FROM bookmarks WHERE documentId = ? ORDER BY page, offsetY, createdAt',
     documentId,
   )
+  return rows.map((row) => ({
+    ...row,
+    fit: JSON.parse(row.fit) as Bookmark['fit'],
+  }))
+}
 
 export const addBookmark = (
   documentId: string,
@@ -25,8 +35,9 @@ export const addBookmark = (
   position: Position,
 ): Promise<void> =>
   commit(
-    upsert<Bookmark>('bookmarks', {
+    upsert<BookmarkRow>('bookmarks', {
       ...position,
+      fit: JSON.stringify(position.fit),
       id: randomUUID(),
       documentId,
       name,
@@ -41,6 +52,6 @@ export const deleteBookmark = (id: string): Promise<void> =>
   commit(['DELETE FROM bookmarks WHERE id = ?', id])
 
 export const positionOf = (bookmark: Bookmark): Position => {
-  const { page, offsetX, offsetY, zoom, fitWidth } = bookmark
-  return { page, offsetX, offsetY, zoom, fitWidth }
+  const { page, offsetX, offsetY, zoom, fit } = bookmark
+  return { page, offsetX, offsetY, zoom, fit }
 }

@@ -12,6 +12,7 @@ import {
   type PageMeasurerLease,
 } from '@/services/documents/open-files.service'
 import { countPages } from '@/services/documents/page-count.service'
+import { findTextArea } from '@/services/documents/text-area.service'
 import { engine } from '@/services/engine/engine.service'
 import { keepLastView } from '@/services/page/last-view.service'
 import { createPagePrefetcher } from '@/services/page/page-prefetch.service'
@@ -35,6 +36,7 @@ const toDocument = (
     record,
     password: file.password,
     prefetch,
+    findTextArea: (page) => findTextArea(measurer, page),
     release: () => {
       if (!isHeld) return
       isHeld = false

@@ -5,7 +5,7 @@ import type { Position } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import { openKnownDocument } from '@/services/documents/open-document.service'
 import { countPages } from '@/services/documents/page-count.service'
-import { openingPosition, sceneAt } from '@/utils/viewport/scene-moves.helpers'
+import { OPENING_POSITION, sceneAt } from '@/utils/viewport/scene-moves.helpers'
 
 const HELD_FOR_MS = 2000
 
@@ -20,11 +20,7 @@ export const prefetchDocument = (
     return void countPages(record, undefined, () => PRIORITY.opening)
 
   const view = Dimensions.get('window')
-  const { position } = sceneAt(
-    document,
-    left ?? openingPosition(document),
-    view,
-  )
+  const { position } = sceneAt(document, left ?? OPENING_POSITION, view)
   const { page, zoom, offsetY } = position
   document.prefetch(page, zoom, offsetY * zoom + view.height)
   setTimeout(document.release, HELD_FOR_MS)

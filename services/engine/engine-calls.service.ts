@@ -10,11 +10,13 @@ import type {
 } from '@/@types/engine'
 import type { Rect } from '@/@types/geometry'
 import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
+import { printedSpan } from '@/utils/documents/text-area.helpers'
 import { contentBounds } from '@/utils/engine/content-bounds.helpers'
 import { pixelsAt, scaleForPixelCount } from '@/utils/page/page-pixels.helpers'
 import { foldText } from '@/utils/text/text-folding.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
+const SAMPLE_PIXELS = 250_000
 const CORNER_BYTES = 8
 const PICTURE_QUALITY = 0.92
 /** A page that scrolls into view waits about this long behind a search. */
@@ -70,6 +72,11 @@ const HANDLERS: CallHandlers = {
     if (!image) return null
     const jpeg = await toJpeg(image, THUMBNAIL_QUALITY)
     return { jpeg, isDamaged: document.isDamaged(address) }
+  },
+  printedSpan: (document, { size, ...address }) => {
+    const pixels = pixelsAt(size, scaleForPixelCount(size, SAMPLE_PIXELS))
+    const drawn = document.draw({ ...address, pixels })
+    return drawn.ok ? printedSpan(drawn.value) : null
   },
   picture: (document, request) => {
     const image = drawImage(document, request)

@@ -5,12 +5,23 @@ import { i18next } from '@/i18n'
 import { recordTable } from '@/services/storage/key-value.service'
 import { showErrorToast } from '@/services/ui/toast.service'
 
+/** Format 1 knew one fit, and gave it as the width that filled the pane. */
+type FirstPosition = Omit<Position, 'fit'> & { fitWidth: number | null }
+
 // Each tab has a position, and each item has the last one, for its next tab.
-const table = recordTable<Position>('position')
+const table = recordTable<Position | FirstPosition>('position')
+
+const readPosition = (tabOrItemId: string): Position | undefined => {
+  const stored = table.get(tabOrItemId)
+  if (!stored || 'fit' in stored) return stored
+  const { fitWidth, ...place } = stored
+  return { ...place, fit: fitWidth === null ? null : 'width' }
+}
+
 let failing = false
 
 export const tabPosition = ({ id, itemId }: Tab): Position | undefined =>
-  table.get(id) ?? table.get(itemId)
+  readPosition(id) ?? readPosition(itemId)
 
 /** A full store is reported once, and never interrupts the reading. */
 export const rememberTabPosition = (tab: Tab, position: Position): void => {
@@ -31,7 +42,7 @@ export const wasReadLast = ({ id, itemId }: Tab): boolean =>
 
 /** Makes an open tab's place the one at which its item opens next. */
 export const keepForItem = (tab: Tab): void => {
-  const position = table.get(tab.id)
+  const position = readPosition(tab.id)
   if (position) rememberTabPosition(tab, position)
 }
 

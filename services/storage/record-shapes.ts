@@ -22,6 +22,15 @@ const stroke = v.object({
   points: v.array(v.object({ x: number, y: number, pressure: number })),
   createdAt: number,
 })
+const place = { page: count, offsetX: number, offsetY: number, zoom: positive }
+const fit = v.union([
+  v.picklist(['width', 'page']),
+  v.object({
+    pageWidth: positive,
+    share: positive,
+    centres: v.tuple([number, number]),
+  }),
+])
 const listed = {
   id: text,
   folderId: link,
@@ -54,13 +63,10 @@ export const RECORD_SHAPES = {
     v.object({ id: text, name: text, parentId: link, createdAt: number }),
     v.check(({ id, parentId }) => id !== parentId),
   ),
-  position: v.object({
-    page: count,
-    offsetX: number,
-    offsetY: number,
-    zoom: positive,
-    fitWidth: v.nullable(positive),
-  }),
+  position: v.union([
+    v.object({ ...place, fit: v.nullable(fit) }),
+    v.object({ ...place, fitWidth: v.nullable(positive) }),
+  ]),
   sync: number,
   'ink-edit': v.object({ removedIds: v.array(text), added: v.array(stroke) }),
   'new-stroke': stroke,

@@ -107,6 +107,10 @@ export const MIGRATIONS: string[] = [
 
   CREATE TABLE unsettledNotebooks (id TEXT PRIMARY KEY);
 
+  ALTER TABLE bookmarks ADD COLUMN fit TEXT NOT NULL DEFAULT 'null';
+  UPDATE bookmarks SET fit = '"width"' WHERE fitWidth IS NOT NULL;
+  ALTER TABLE bookmarks DROP COLUMN fitWidth;
+
   ALTER TABLE markups ADD COLUMN isQuoteFinal INTEGER NOT NULL DEFAULT 0;
 
   -- Format 1 has a stroke on the page where it began. It goes to the notebook page

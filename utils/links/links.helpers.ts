@@ -18,7 +18,7 @@ export const positionFor = (
   if (y !== null && y > DESTINATION_MARGIN) {
     place.offsetY = Math.min(y, height) - DESTINATION_MARGIN
   }
-  if (x !== null) {
+  if (x !== null && position.fit === null) {
     const shown = view.width / position.zoom
     place.offsetX = x - DESTINATION_MARGIN + (shown - width) / 2
   }

@@ -93,7 +93,7 @@ export const boxInView = (
   'worklet'
   const sheet = pageBox(scene, page)
   if (!sheet) return null
-  const { zoom } = scene.position
+  const { zoom } = sheet
   const x = sheet.x + box.x * zoom
   const y = sheet.y + box.y * zoom
   const width = box.width * zoom

@@ -49,10 +49,11 @@ export const positionAfterEdit = (
   before: NotebookPage[],
   after: NotebookPage[],
   showsNewPages: boolean,
+  headroom = 0,
 ): Position => {
   const known = new Set(before.map(({ id }) => id))
   const added = after.findIndex(({ id }) => !known.has(id))
-  if (showsNewPages && added >= 0) return topOfPage(position, added)
+  if (showsNewPages && added >= 0) return topOfPage(position, added, headroom)
   const page = after.findIndex(({ id }) => id === before[position.page]?.id)
   return page >= 0
     ? { ...position, page }

@@ -1,9 +1,11 @@
 import type { Rect } from '@/@types/geometry'
 import type { PageGlyphs, SearchHit } from '@/@types/page-text'
-import type { Position, Scene } from '@/@types/viewport'
+import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import { findHits } from '@/utils/search/search-pattern.helpers'
 import { lineBoxes } from '@/utils/text/text-boxes.helpers'
+import { centreLineOf, zoomOf } from '@/utils/viewport/fit.helpers'
 import { pageBox } from '@/utils/viewport/scene.helpers'
+import { sceneAt } from '@/utils/viewport/scene-moves.helpers'
 
 /** A search keeps one count for each page, and this for a page that it has yet to read. */
 export const UNREAD = -1
@@ -45,17 +47,19 @@ export const hitBoxes = (glyphs: PageGlyphs, pattern: RegExp): Rect[][] =>
 /** Brings boxes of a page into the top `clearHeight` pixels of the view. Null if they are there. */
 export const positionShowing = (
   scene: Scene,
-  { page, width, boxes }: { page: number; width: number; boxes: Rect[] },
+  { page, column, boxes }: { page: number; column: PageColumn; boxes: Rect[] },
   clearHeight: number,
 ): Position | null => {
   const { position, view } = scene
-  const { zoom, offsetX } = position
   const [first] = boxes
   if (!first) return { ...position, page, offsetY: 0 }
 
-  const centre = first.x + first.width / 2 - width / 2
+  const there = sceneAt(column, { ...position, page, offsetY: 0 }, view)
+  const zoom = zoomOf(there, page)
+  const centre = first.x + first.width / 2 - centreLineOf(there, page)
+  const aside = centre * zoom - position.offsetX * position.zoom
   const fitsAcross =
-    (Math.abs(centre - offsetX) + first.width / 2) * zoom <= view.width / 2
+    Math.abs(aside) + (first.width / 2) * zoom <= view.width / 2
   const top = pageBox(scene, page)?.y ?? Infinity
   const fitsDown = boxes.every(
     ({ y, height }) =>

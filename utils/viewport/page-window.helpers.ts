@@ -1,13 +1,9 @@
 import type { Rect } from '@/@types/geometry'
-import type { Scene } from '@/@types/viewport'
+import type { PageBox, Scene } from '@/@types/viewport'
 import { NEIGHBOURS, PAGE_GAP } from '@/constants/viewport'
 import { clamp } from '@/utils/common/number.helpers'
-import {
-  lastPageIn,
-  pageAt,
-  sizeIn,
-} from '@/utils/viewport/page-layout.helpers'
-import { pageBox, viewTop } from '@/utils/viewport/scene.helpers'
+import { lastPageIn, sizeIn } from '@/utils/viewport/page-layout.helpers'
+import { pageAt, pageBox } from '@/utils/viewport/scene.helpers'
 
 /** A large page's area grows in cells of this many pixels, a margin ahead. */
 const AREA_CELL = 256
@@ -20,10 +16,8 @@ interface PageRange {
 
 export const visibleRange = (scene: Scene): PageRange => {
   'worklet'
-  const top = viewTop(scene)
-  const bottom = top + scene.view.height / scene.position.zoom
-  const first = pageAt(scene.layout, top + PAGE_GAP)
-  return { first, last: Math.max(first, pageAt(scene.layout, bottom)) }
+  const first = pageAt(scene, PAGE_GAP * scene.position.zoom)
+  return { first, last: Math.max(first, pageAt(scene, scene.view.height)) }
 }
 
 /** The top page while half of it, or half a view of it, shows; then the next. */
@@ -57,14 +51,14 @@ export const windowRange = (
  */
 export const areaInView = (scene: Scene, page: number): Rect | null => {
   'worklet'
-  const { view, layout, position } = scene
-  const box = pageBox(scene, page) as Rect
+  const { view, layout } = scene
+  const box = pageBox(scene, page) as PageBox
   const side = Math.max(view.width, view.height)
   if (!layout.endless && box.width * box.height <= 1.5 * side * side)
     return null
 
   const size = sizeIn(layout, page)
-  const cell = AREA_CELL / position.zoom
+  const cell = AREA_CELL / box.zoom
   const within = (cells: number, limit: number): number =>
     layout.endless ? cells * cell : clamp(cells * cell, 0, limit)
   const from = (corner: number, limit: number): number =>

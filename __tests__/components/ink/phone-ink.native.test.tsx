@@ -59,7 +59,7 @@ const settle = async () => {
 const openPane = async (annotating = true, ownerId = randomUUID()) => {
   const control = createViewportControl({
     column: { pageCount: 9, sizeOf: () => PAGE },
-    start: { page: 0, offsetX: 0, offsetY: 0, zoom: 1, fitWidth: null },
+    start: { page: 0, offsetX: 0, offsetY: 0, zoom: 1, fit: null },
     view: PAGE,
     onPosition: () => {},
   })

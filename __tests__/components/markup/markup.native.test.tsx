@@ -45,7 +45,7 @@ const openManual = async () => {
     offsetX: 0,
     offsetY: 0,
     zoom: 1,
-    fitWidth: null,
+    fit: null,
   })
   render(
     <PaperProvider>

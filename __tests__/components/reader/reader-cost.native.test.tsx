@@ -45,7 +45,7 @@ const untilPreviewed = () =>
 const openAt = async (name, pageNumber) => {
   const record = await shelve(name)
   saveDocument(record)
-  const top = { offsetX: 0, offsetY: 0, zoom: 1, fitWidth: 612 }
+  const top = { offsetX: 0, offsetY: 0, zoom: 1, fit: 'width' }
   rememberTabPosition(openTab(record.id), { ...top, page: pageNumber - 1 })
   engineHost.requests.length = 0
   pdfViews.reset()

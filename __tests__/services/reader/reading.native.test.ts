@@ -25,7 +25,7 @@ const readTo = (tab, page) =>
     offsetX: 0,
     offsetY: 0,
     zoom: 1,
-    fitWidth: null,
+    fit: null,
   })
 const pageOnOpening = (itemId) => tabPosition(openTab(itemId)).page
 

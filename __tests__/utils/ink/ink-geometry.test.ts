@@ -124,7 +124,7 @@ test('the lasso goes by length, however slowly a part was drawn', () => {
 
 test('moved ink lands where it was dragged, and never leaves the pages', () => {
   const sizeOf = (page) => ({ width: 400 + 100 * page, height: 500 })
-  const start = { page: 0, offsetX: 0, offsetY: 0, zoom: 1, fitWidth: null }
+  const start = { page: 0, offsetX: 0, offsetY: 0, zoom: 1, fit: null }
   const scene = sceneAt({ pageCount: 3, sizeOf }, start, sizeOf(0))
   const drag = fc.record({ x: tenths(-900, 900), y: tenths(-900, 2000) })
   fc.assert(

@@ -8,7 +8,7 @@ import { sceneAt, scrolled } from '@/utils/viewport/scene-moves.helpers'
 const sizeOf = (page) => ({ width: 200 + 100 * page, height: 200 })
 const column = { pageCount: 3, sizeOf }
 const view = { width: 600, height: 800 }
-const start = { page: 0, offsetX: 0, offsetY: -10, zoom: 1, fitWidth: null }
+const start = { page: 0, offsetX: 0, offsetY: -10, zoom: 1, fit: null }
 const scene = sceneAt(column, start, view)
 
 const at = (x, y) => ({ x, y, pressure: 0.5 })
@@ -61,13 +61,9 @@ test.each([
   'ink that 0.1.0 stored %s the pages can be scrolled to up close',
   (_, page, dot) => {
     const overhang = overhangOf(column, page, [{ widthMm: 1, points: [dot] }])
-    const close = sceneAt(
-      column,
-      { ...start, page, zoom: 8 },
-      view,
-      0,
+    const close = sceneAt(column, { ...start, page, zoom: 8 }, view, {
       overhang,
-    )
+    })
     const placeIn = (now) => {
       const { x, y } = pageBox(now, page)
       return { x: x + 8 * dot.x - 300, y: y + 8 * dot.y - 400 }

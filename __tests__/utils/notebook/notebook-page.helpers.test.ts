@@ -42,7 +42,7 @@ test.each([
     offsetX: 5,
     offsetY: 300,
     zoom: 2,
-    fitWidth: null,
+    fit: null,
   }
   expect(
     positionAfterEdit(position, pages('abc'), pages(after), active),

@@ -54,12 +54,12 @@ test('a hit anywhere ends up in view and above the sheet, at any zoom', () => {
           offsetX: 0,
           offsetY: 0,
           zoom,
-          fitWidth: null,
+          fit: null,
         }
         const before = sceneAt(column, start, view)
         const hit = {
           page,
-          width: 600,
+          column,
           boxes: [{ x, y, width: 40, height: 12 }],
         }
         const position = positionShowing(before, hit, clearHeight)

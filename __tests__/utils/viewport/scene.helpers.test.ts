@@ -15,7 +15,8 @@ import {
 } from '@/utils/viewport/scene.helpers'
 import {
   allowedZoom,
-  openingPosition,
+  lifted,
+  OPENING_POSITION,
   sceneAt,
   scrolled,
   topOfPage,
@@ -44,10 +45,20 @@ const anywhere = fc
     offsetX: between(-500, 500),
     offsetY: between(0, 200),
     percent: between(30, 800),
+    fit: fc.constantFrom(null, null, 'width', 'page', 'text'),
   })
-  .map(({ sizes, view, percent, ...at }) => {
+  .map(({ sizes, view, percent, fit, ...at }) => {
     const column = columnOf(sizes)
-    const position = { ...at, zoom: percent / 100, fitWidth: null }
+    const text = {
+      pageWidth: sizes[0].width,
+      share: 0.7,
+      centres: [0.45, 0.55],
+    }
+    const position = {
+      ...at,
+      zoom: percent / 100,
+      fit: fit === 'text' ? text : fit,
+    }
     return { column, scene: sceneAt(column, position, view) }
   })
 
@@ -79,12 +90,12 @@ test('a pinch keeps the point under the fingers', () => {
   check(share, share, between(200, 800), (across, down, percent) => {
     const column = columnOf([{ width: 612, height: 792 }])
     const view = { width: 820, height: 1180 }
-    const start = topOfPage(openingPosition(column), 70_000)
+    const start = topOfPage(OPENING_POSITION, 70_000)
     const scene = sceneAt(column, start, view)
     const from = { x: view.width * across, y: view.height * down }
     const to = { x: from.x, y: from.y + 40 }
     const held = pointUnder(scene, from)
-    const scale = { zoom: percent / 100, fitWidth: null }
+    const scale = { zoom: percent / 100, fit: null }
     const now = pointOnPage(zoomed(scene, scale, from, to), held.page, to)
     expect(now.x).toBeCloseTo(held.x, 6)
     expect(now.y).toBeCloseTo(held.y, 6)
@@ -112,6 +123,24 @@ test('the page being read stays still when other sizes arrive', () => {
   })
 })
 
+test('hiding and showing the top bar moves no page on the screen', () => {
+  check(anywhere, between(1, 4), between(-1e4, 1e4), (place, pageCount, y) => {
+    const { position, view } = place.scene
+    const start = sceneAt({ ...place.column, pageCount }, position, view)
+    const shown = scrolled(start, { x: 0, y })
+    const hidden = scrolled(lifted(start, 89), { x: 0, y })
+    for (const [before, lift] of [
+      [shown, 89],
+      [hidden, 0],
+    ]) {
+      const [was, is] = [pageBox(before, 0), pageBox(lifted(before, lift), 0)]
+      expect(is.y - lift).toBeCloseTo(was.y - before.lift, 4)
+      expect(is.x).toBeCloseTo(was.x, 4)
+      expect(is.zoom).toBeCloseTo(was.zoom, 9)
+    }
+  })
+})
+
 test('a stored position comes back exactly', () => {
   check(anywhere, ({ column, scene }) => {
     const stored = JSON.parse(JSON.stringify(scene.position))
@@ -119,12 +148,17 @@ test('a stored position comes back exactly', () => {
   })
 })
 
-test('a fitted view stays fitted, at the same place, in any pane', () => {
+test('a fitted view fits pages of every size, at the same place, in any pane', () => {
   check(pageSizes, size(320, 1400), (sizes, view) => {
     const column = columnOf(sizes)
-    const at = { ...openingPosition(column), page: 420, offsetY: 120 }
+    const at = { ...OPENING_POSITION, page: 420, offsetY: 120 }
     const scene = sceneAt(column, at, view)
-    expect(pageBox(scene, 420).width).toBeCloseTo(view.width - 2 * FIT_MARGIN)
+    for (let page = 417; page < 424; page++) {
+      expect(pageBox(scene, page).x).toBeCloseTo(FIT_MARGIN)
+      expect(pageBox(scene, page).width).toBeCloseTo(
+        view.width - 2 * FIT_MARGIN,
+      )
+    }
     expect(scene.position).toMatchObject({ page: 420, offsetY: 120 })
   })
 })
@@ -136,7 +170,7 @@ test('every page can be jumped to, the last too', () => {
     const page = pick % pageCount
     const scene = sceneAt(column, topOfPage(position, page), view)
     expect(currentPage(scene)).toBe(page)
-    const gap = page === 0 ? PAGE_GAP * position.zoom : 0
+    const gap = page === 0 ? PAGE_GAP * scene.position.zoom : 0
     expect(pageBox(scene, page).y).toBeCloseTo(gap)
   })
 })
@@ -144,7 +178,7 @@ test('every page can be jumped to, the last too', () => {
 test('scrolling never leaves the document', () => {
   check(pageSizes, size(320, 1400), between(-1e6, 1e6), (sizes, view, y) => {
     const column = columnOf(sizes, 5)
-    const start = sceneAt(column, openingPosition(column), view)
+    const start = sceneAt(column, OPENING_POSITION, view)
     const scene = scrolled(start, { x: y, y })
     const box = pageBox(scene, currentPage(scene))
     expect(box.y).toBeLessThan(view.height)
@@ -157,7 +191,7 @@ test('a large page is asked for what shows of it, and little more', () => {
     const page = currentPage(scene)
     const { width, height } = column.sizeOf(page)
     const area = areaInView(scene, page) ?? { x: 0, y: 0, width, height }
-    const { view, position } = scene
+    const { view } = scene
     const from = pointOnPage(scene, page, { x: 0, y: 0 })
     const to = pointOnPage(scene, page, { x: view.width, y: view.height })
     expect(area.x).toBeLessThanOrEqual(Math.max(from.x, 0))
@@ -165,9 +199,9 @@ test('a large page is asked for what shows of it, and little more', () => {
     expect(area.x + area.width + 1e-6).toBeGreaterThan(Math.min(to.x, width))
     expect(area.y + area.height + 1e-6).toBeGreaterThan(Math.min(to.y, height))
     const side = Math.max(view.width, view.height) + 641
-    expect(area.width * area.height * position.zoom ** 2).toBeLessThan(
-      side ** 2,
-    )
+    expect(
+      area.width * area.height * pageBox(scene, page).zoom ** 2,
+    ).toBeLessThan(side ** 2)
   })
 })
 
@@ -190,7 +224,7 @@ test('showing a page asks for no more sizes in a longer document', () => {
   const asked = (pageCount) => {
     const sizeOf = jest.fn(() => ({ width: 612, height: 792 }))
     const column = { pageCount, sizeOf }
-    const at = topOfPage(openingPosition(column), 2500)
+    const at = topOfPage(OPENING_POSITION, 2500)
     sceneAt(column, at, { width: 390, height: 844 })
     return sizeOf.mock.calls.length
   }

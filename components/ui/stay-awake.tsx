@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake'
 
-/** A phone that locks itself suspends the app, and with it any transfer. */
+/** Keeps the screen on. A phone that locks itself also suspends any transfer. */
 export const StayAwake = (): null => {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   return null
