@@ -37,7 +37,7 @@ const MODULES = [
   'controllers/stores/settings.store',
   'controllers/stores/storage.store',
   'controllers/stores/tools.store',
-  'services/bookmarks.service',
+  'services/bookmarks/bookmarks.service',
   'services/cache/document-cache.service',
   'services/cache/last-place.service',
   'services/files/file-store.service',
@@ -51,10 +51,10 @@ const MODULES = [
   'services/markup/marks.service',
   'services/notebook/notebook-pages.service',
   'services/notebook/notebooks.service',
-  'services/positions.service',
+  'services/reader/positions.service',
   'services/storage/index-backup.service',
   'services/sync/next-sync.service',
-  'utils/library-items.helpers',
+  'utils/library/library-items.helpers',
 ]
 
 /** All that those modules export. `createMMKV` opens MMKV for this launch. */
