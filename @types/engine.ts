@@ -2,6 +2,7 @@ import type { StoredPath } from '@/@types/files'
 import type { Point, Size } from '@/@types/geometry'
 import type { OutlineEntry, PageLink } from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
+import type { LabelRange } from '@/@types/page-labels'
 import type { PageGlyphs } from '@/@types/page-text'
 import type {
   ByteSource,
@@ -63,6 +64,7 @@ export interface EngineCalls {
   glyphs: (address: PageAddress) => PageGlyphs
   links: (address: PageAddress) => PageLink[]
   outline: (nothing: null) => OutlineEntry[]
+  labelRanges: (nothing: null) => LabelRange[]
   title: (nothing: null) => string
   /**
    * The folded text of `page` and the pages after it, as many as fit in a short

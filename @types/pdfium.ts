@@ -1,6 +1,7 @@
 import type { Rect, Size } from '@/@types/geometry'
 import type { OutlineEntry, PageLink } from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
+import type { LabelRange } from '@/@types/page-labels'
 import type { PageGlyphs } from '@/@types/page-text'
 import type { FONT_ASSETS } from '@/assets/fonts'
 
@@ -81,6 +82,7 @@ export interface PdfDocument {
    */
   isDamaged: (address: PageAddress) => boolean
   outline: () => OutlineEntry[]
+  labelRanges: () => LabelRange[]
   /** From the file's metadata. Empty where it has none. */
   title: () => string
   /** Closes the source too. */

@@ -8,8 +8,8 @@ import { Sheet } from '@/components/ui/sheet'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { useLoaded } from '@/hooks/ui/use-loaded'
-import { readOutline } from '@/services/contents/outline.service'
+import { useCachedCall } from '@/hooks/documents/use-cached-call'
+import { outlines } from '@/services/contents/outline.service'
 import { DESTINATION_MARGIN, positionFor } from '@/utils/links/links.helpers'
 import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
 
@@ -26,12 +26,7 @@ export const ContentsSheet = ({
 }: ContentsSheetProps): ReactElement => {
   const { t } = useTranslation()
   const [place, setPlace] = useState<Destination>()
-  const { value: outline, reload } = useLoaded(
-    useCallback(async () => {
-      const read = await readOutline(document, () => PRIORITY.visiblePage)
-      return read.ok ? read.value : null
-    }, [document]),
-  )
+  const { value: outline, reload } = useCachedCall(outlines, document.file, PRIORITY.visiblePage)
   const open = useCallback(
     (destination: Destination) => {
       control.jumpTo(positionFor(destination, control.scene(), document))

@@ -91,6 +91,7 @@ const HANDLERS: CallHandlers = {
     return read.ok ? read.value : []
   },
   outline: (document) => document.outline(),
+  labelRanges: (document) => document.labelRanges(),
   title: (document) => document.title(),
   texts: (document, { page, objectNumbers }) => {
     const endsAt = performance.now() + TEXT_TURN_MS

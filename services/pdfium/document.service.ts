@@ -13,6 +13,7 @@ import {
   createDestinations,
   type Destinations,
 } from '@/services/pdfium/navigation/destinations.service'
+import { extractLabelRanges } from '@/services/pdfium/navigation/label-ranges.service'
 import { extractLinks } from '@/services/pdfium/navigation/link-annotations.service'
 import { extractOutline } from '@/services/pdfium/navigation/outline-entries.service'
 import { createDecrypt } from '@/services/pdfium/objects/decryption.service'
@@ -121,6 +122,8 @@ export const openDocument = (
       return !checked.ok || checked.value
     },
     outline: () => whileOpen(() => extractOutline(runtime, openDestinations())),
+    labelRanges: () =>
+      whileOpen(() => extractLabelRanges(runtime, pool.handle(), objects)),
     title: () =>
       whileOpen(() =>
         readString(runtime, 'utf16', (into, size) =>

@@ -1,4 +1,6 @@
 import type { Destination, OutlineEntry } from '@/@types/navigation'
+import { lastPassing } from '@/utils/common/sorted.helpers'
+import { weakMemo } from '@/utils/common/weak-memo.helpers'
 
 /** An outline of up to this many entries opens whole. */
 const SHORT_OUTLINE = 40
@@ -9,20 +11,29 @@ export const hasChildren = (outline: OutlineEntry[], index: number): boolean =>
 const byPlace = (one: Destination, other: Destination): number =>
   one.page - other.page || (one.y ?? 0) - (other.y ?? 0)
 
+/** An outline need not be in page order, so its places are sorted, once. */
+const startsOf = weakMemo((outline: OutlineEntry[]) =>
+  outline
+    .flatMap(({ destination }, index) =>
+      destination ? { index, destination } : [],
+    )
+    .sort(
+      (one, other) =>
+        byPlace(one.destination, other.destination) || one.index - other.index,
+    ),
+)
+
 /** The index of the last section to start at or before a place, or -1. */
 export const sectionAt = (
   outline: OutlineEntry[],
   place: Destination,
 ): number => {
-  let found = -1
-  let start: Destination | undefined
-  outline.forEach(({ destination }, index) => {
-    if (!destination || byPlace(destination, place) > 0) return
-    if (start && byPlace(destination, start) < 0) return
-    found = index
-    start = destination
-  })
-  return found
+  const starts = startsOf(outline)
+  const last = lastPassing(
+    starts,
+    ({ destination }) => byPlace(destination, place) <= 0,
+  )
+  return starts[last]?.index ?? -1
 }
 
 /** The entries that start out expanded: enough to show `current`. */

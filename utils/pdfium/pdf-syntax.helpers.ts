@@ -45,6 +45,27 @@ export const splitDictionary = (text: string): RawDictionary | null => {
   return null
 }
 
+/** An array's items as they are written. Null unless the text starts with a whole array. */
+export const splitArray = (text: string): string[] | null => {
+  const items: string[] = []
+  let itemStart = 0
+  let depth = 0
+  TOKEN.lastIndex = 0
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const [token] = match
+    if (token[0] === '%') continue
+    if (depth === 0 && token !== '[') return null
+    if (depth === 1) itemStart = match.index
+    if (token === '(') TOKEN.lastIndex = endOfString(text, TOKEN.lastIndex)
+    else if (token === '<<' || token === '[') depth++
+    else if (token === '>>' || token === ']') depth--
+    if (depth === 0) return items
+    if (depth === 1 && token !== '[')
+      items.push(text.slice(itemStart, TOKEN.lastIndex))
+  }
+  return null
+}
+
 export const joinDictionary = (entries: Iterable<[string, string]>): string =>
   `<<${Array.from(entries, ([key, value]) => `/${key} ${value}`).join(' ')}>>`
 

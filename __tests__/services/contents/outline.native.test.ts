@@ -2,7 +2,7 @@ import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { longDocument } from '@/__tests__/stand-ins/node-side'
 import { storeDocument } from '@/__tests__/stand-ins/stored-document'
 import { documentCache } from '@/services/cache/document-cache.service'
-import { readOutline } from '@/services/contents/outline.service'
+import { outlines } from '@/services/contents/outline.service'
 import { openDocument } from '@/services/documents/open-document.service'
 
 jest.mock('@/services/engine/engine-host.service', () =>
@@ -20,7 +20,7 @@ test('an outline is extracted once, and again if its stored copy is damaged', as
     engineHost.requests.filter(({ name }) => name === 'outline')
   const readAfresh = async () => {
     const { value: document } = await openDocument(record, { page: 0 })
-    const { value } = await readOutline(document, () => 0)
+    const { value } = await outlines.read(document.file, () => 0)
     document.release()
     return value
   }
