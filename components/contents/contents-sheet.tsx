@@ -26,7 +26,11 @@ export const ContentsSheet = ({
 }: ContentsSheetProps): ReactElement => {
   const { t } = useTranslation()
   const [place, setPlace] = useState<Destination>()
-  const { value: outline, reload } = useCachedCall(outlines, document.file, PRIORITY.visiblePage)
+  const { value: outline, reload } = useCachedCall(
+    outlines,
+    document.file,
+    PRIORITY.visiblePage,
+  )
   const open = useCallback(
     (destination: Destination) => {
       control.jumpTo(positionFor(destination, control.scene(), document))
