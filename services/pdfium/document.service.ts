@@ -13,11 +13,11 @@ import {
   createDestinations,
   type Destinations,
 } from '@/services/pdfium/navigation/destinations.service'
-import { extractLabelRanges } from '@/services/pdfium/navigation/label-ranges.service'
 import { extractLinks } from '@/services/pdfium/navigation/link-annotations.service'
 import { extractOutline } from '@/services/pdfium/navigation/outline-entries.service'
 import { createDecrypt } from '@/services/pdfium/objects/decryption.service'
 import { openRawObjects } from '@/services/pdfium/objects/raw-objects.service'
+import { extractLabelRanges } from '@/services/pdfium/pages/label-ranges.service'
 import { createDamageCheck } from '@/services/pdfium/pages/page-damage.service'
 import { createPageGeometry } from '@/services/pdfium/pages/page-geometry.service'
 import {
