@@ -11,6 +11,7 @@ const LAYERS = [
   [
     'controllers/ink',
     'controllers/markup',
+    'controllers/page-grid',
     'controllers/search',
     'controllers/viewport',
   ],
