@@ -18,6 +18,11 @@ export const pageTransform = ({
   return byTurns[quarterTurns].map((term) => term * userUnit) as Matrix
 }
 
+export const inverseOf = ([a, b, c, d, e, f]: Matrix): Matrix =>
+  [d, -b, -c, a, c * f - d * e, b * e - a * f].map(
+    (term) => term / (a * d - b * c),
+  ) as Matrix
+
 export const transformPoint = (
   [a, b, c, d, e, f]: Matrix,
   { x, y }: Point,

@@ -1,6 +1,6 @@
 import { strFromU8, zlibSync } from 'fflate'
 
-import type { Place } from '@/services/pdfium/objects/cross-reference.service'
+import type { Place } from '@/@types/pdf-objects'
 import type {
   RawFile,
   RawObject,

@@ -1,12 +1,10 @@
+import type { Place } from '@/@types/pdf-objects'
 import type { RawFile } from '@/services/pdfium/objects/raw-file.service'
 import {
   type RawDictionary,
   splitDictionary,
   wholeNumbersIn,
 } from '@/utils/pdfium/pdf-syntax.helpers'
-
-/** An object lies at an offset in the file, or inside an object stream. */
-export type Place = { offset: number } | { container: number }
 
 export interface CrossReference {
   /** Where the newest section starts. */

@@ -9,9 +9,10 @@ import {
 } from '@/services/pdfium/runtime.service'
 import { tableEntry } from '@/utils/pdfium/pdf-syntax.helpers'
 
-/** A stream of an encrypted file, with all that its key is made from, as written. */
+/** A stream, with all that an encrypted file's key is made from, as written. */
 export interface LockedStream {
   objectNumber: number
+  generation: number
   /** The entries that say how it is packed. */
   packing: string
   data: string
@@ -24,18 +25,19 @@ export type Decrypt = (stream: LockedStream) => Uint8Array | null
 
 /** A file of one page, whose thumbnail is the stream under its own number. */
 const carrierFor = (stream: LockedStream): Uint8Array => {
-  const { objectNumber: first, packing, data, encrypt, id } = stream
+  const { objectNumber: first, generation, packing, data, encrypt, id } = stream
   const objects = [
     `<<${packing}/Length ${data.length}>>stream\n${data}\nendstream`,
     `<</Type/Catalog/Pages ${first + 2} 0 R>>`,
     `<</Type/Pages/Count 1/Kids[${first + 3} 0 R]>>`,
-    `<</Type/Page/Thumb ${first} 0 R>>`,
+    `<</Type/Page/Thumb ${first} ${generation} R>>`,
   ]
   let body = '%PDF-1.7\n'
   let table = `xref\n${first} ${objects.length}\n`
   objects.forEach((object, index) => {
-    table += tableEntry(body.length)
-    body += `${first + index} 0 obj${object}\nendobj\n`
+    const own = index === 0 ? generation : 0
+    table += tableEntry(body.length, own)
+    body += `${first + index} ${own} obj${object}\nendobj\n`
   })
   const trailer = `<</Size ${first + objects.length}/Root ${first + 1} 0 R/Encrypt ${encrypt}/ID ${id}>>`
   return strToU8(
@@ -53,7 +55,7 @@ const thumbnailData = (runtime: Runtime, page: Pointer): Uint8Array | null => {
   })
 }
 
-/** PDFium knows every cipher, but hands out few streams. A page's thumbnail is one. */
+/** PDFium knows every cipher and filter, but hands out few streams. A page's thumbnail is one. */
 export const createDecrypt =
   (runtime: Runtime, password: string): Decrypt =>
   (stream) => {

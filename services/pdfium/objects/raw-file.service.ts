@@ -9,8 +9,10 @@ import {
 
 export interface RawObject {
   objectNumber: number
+  generation: number
   /** The object as it is written, without any stream. */
   text: string
+  hasStream: boolean
   streamOffset: number
 }
 
@@ -70,12 +72,14 @@ export const openRawFile = (source: ByteSource): RawFile | null => {
     textAt,
     search,
     objectAt: (offset) => {
-      const end = search(offset, /endobj|\bstream\r?\n/)
-      const start = end && /^\s*(\d+)\s+\d+\s+obj/.exec(end.input)
+      const end = search(offset, /endobj|\bstream *(\r?\n|\r(?=[^\n]))/)
+      const start = end && /^\s*(\d+)\s+(\d+)\s+obj/.exec(end.input)
       if (!start) return null
       return {
         objectNumber: Number(start[1]),
+        generation: Number(start[2]),
         text: end.input.slice(start[0].length, end.index),
+        hasStream: end[0] !== 'endobj',
         streamOffset: offset + end.index + end[0].length,
       }
     },

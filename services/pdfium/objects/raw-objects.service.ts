@@ -10,6 +10,7 @@ import type { Decrypt } from '@/services/pdfium/objects/decryption.service'
 import {
   LONGEST_STREAM,
   openRawFile,
+  type RawFile,
   type RawObject,
 } from '@/services/pdfium/objects/raw-file.service'
 import {
@@ -17,7 +18,6 @@ import {
   type PageTree,
 } from '@/services/pdfium/pages/page-tree.service'
 import {
-  type RawDictionary,
   referenceIn,
   splitDictionary,
   wholeNumbersIn,
@@ -35,18 +35,30 @@ export interface RawObjects {
   /** A value, or else the object that it refers to. Empty where there is none. */
   resolve: (value?: string) => string
   pageTree: PageTree
+  file: RawFile
+  /** Null for an object that is missing, or lies in an object stream. */
+  looseObject: (objectNumber: number) => RawObject | null
+  /** A stream's plain bytes, whatever its filters. Null where it is empty or too long. */
+  decode: (object: RawObject, length: number) => Uint8Array | null
+  /** The objects in an object stream, in order. */
+  membersOf: (containerNumber: number) => number[]
 }
 
-type Container = RawObjects['textOf']
+interface Container {
+  members: () => number[]
+  textOf: RawObjects['textOf']
+}
 
+const UNREADABLE: Container = { members: () => [], textOf: () => null }
 const CONTAINERS_KEPT = 16
 
 export const openRawObjects = (
   source: ByteSource,
   decrypt?: Decrypt,
+  findObjects = readCrossReference,
 ): RawObjects | null => {
   const file = openRawFile(source)
-  const crossReference = file && readCrossReference(file)
+  const crossReference = file && findObjects(file)
   if (!crossReference) return null
 
   const looseObject = (
@@ -65,21 +77,17 @@ export const openRawObjects = (
     return indirect ? (looseObject(indirect.objectNumber)?.text ?? '') : value
   }
 
-  const streamOf = (
-    { objectNumber, streamOffset }: RawObject,
-    entries: RawDictionary,
-  ): Uint8Array | null => {
-    const length = Number(resolveLoose(entries.get('Length')))
-    if (!trailer.has('Encrypt'))
-      return file.streamAt(streamOffset, length, entries)
-    if (!decrypt || !(length <= LONGEST_STREAM)) return null
+  const decode: RawObjects['decode'] = (object, length) => {
+    const entries = splitDictionary(object.text)
+    if (!entries || !decrypt || !(length <= LONGEST_STREAM)) return null
     return decrypt({
-      objectNumber,
+      objectNumber: object.objectNumber,
+      generation: object.generation,
       packing: ['Filter', 'DecodeParms']
-        .map((key) => `/${key} ${entries.get(key) ?? 'null'}`)
+        .map((key) => `/${key} ${resolveLoose(entries.get(key)) || 'null'}`)
         .join(''),
-      data: file.textAt(streamOffset, length),
-      encrypt: resolveLoose(trailer.get('Encrypt')),
+      data: file.textAt(object.streamOffset, length),
+      encrypt: resolveLoose(trailer.get('Encrypt')) || 'null',
       id: resolveLoose(trailer.get('ID')) || '[]',
     })
   }
@@ -87,7 +95,11 @@ export const openRawObjects = (
   const unpack = (containerNumber: number): Container | null => {
     const object = looseObject(containerNumber)
     const entries = object && splitDictionary(object.text)
-    const data = entries && streamOf(object, entries)
+    if (!entries) return null
+    const length = Number(resolveLoose(entries.get('Length')))
+    const data = trailer.has('Encrypt')
+      ? decode(object, length)
+      : file.streamAt(object.streamOffset, length, entries)
     if (!data) return null
 
     const first = Number(entries.get('First'))
@@ -95,22 +107,25 @@ export const openRawObjects = (
     const pairs = wholeNumbersIn(strFromU8(data.subarray(0, first), true))
     const pairAt = new Map<number, number>()
     for (let at = 0; at < pairs.length; at += 2) pairAt.set(pairs[at], at)
-    return (objectNumber) => {
-      const at = pairAt.get(objectNumber)
-      if (at === undefined) return null
-      return strFromU8(body.subarray(pairs[at + 1], pairs[at + 3]), true)
+    return {
+      members: () => pairs.filter((_, at) => at % 2 === 0),
+      textOf: (objectNumber) => {
+        const at = pairAt.get(objectNumber)
+        if (at === undefined) return null
+        return strFromU8(body.subarray(pairs[at + 1], pairs[at + 3]), true)
+      },
     }
   }
 
   const containers = new LRUCache<number, Container>({
     max: CONTAINERS_KEPT,
-    memoMethod: (containerNumber) => unpack(containerNumber) ?? (() => null),
+    memoMethod: (containerNumber) => unpack(containerNumber) ?? UNREADABLE,
   })
 
   const textOf: RawObjects['textOf'] = (objectNumber) => {
     const place = crossReference.locate(objectNumber)
     return place && 'container' in place
-      ? containers.memo(place.container)(objectNumber)
+      ? containers.memo(place.container).textOf(objectNumber)
       : (looseObject(objectNumber, place)?.text ?? null)
   }
 
@@ -122,5 +137,15 @@ export const openRawObjects = (
   const catalog = splitDictionary(resolve(trailer.get('Root')))
   const root = referenceIn(catalog?.get('Pages'))?.objectNumber ?? 0
   const pageTree = openPageTree({ textOf, resolve }, root)
-  return { size: file.size, crossReference, textOf, resolve, pageTree }
+  return {
+    size: file.size,
+    crossReference,
+    textOf,
+    resolve,
+    pageTree,
+    file,
+    looseObject,
+    decode,
+    membersOf: (containerNumber) => containers.memo(containerNumber).members(),
+  }
 }
