@@ -16,3 +16,20 @@ test('any title names a file that Android can open', () => {
     { seed: 1, numRuns: 500 },
   )
 })
+
+test.each([
+  ['Scan.pdf', 'pdf', 'Scan.pdf'],
+  ['Scan.PDF.pdf ', 'pdf', 'Scan.pdf'],
+  ['Scan.pdf', 'md', 'Scan.md'],
+  ['README.md', 'md', 'README.md'],
+  ['README.md', 'pdf', 'README.md.pdf'],
+  ['About .pdf files', 'pdf', 'About .pdf files.pdf'],
+])('"%s" as %s is named "%s"', (title, extension, name) => {
+  expect(fileNameFor(title, extension)).toBe(name)
+})
+
+test('a long title loses its middle', () => {
+  const name = fileNameFor(`Pump_${'🔧'.repeat(200)}_Chapter_21`, 'pdf')
+  expect(name).toMatch(/^Pump_🔧+…🔧+_Chapter_21\.pdf$/u)
+  expect([...name]).toHaveLength(64)
+})
