@@ -11,6 +11,8 @@ export interface DocumentRecord {
   id: string
   folderId: string | null
   title: string
+  /** The title that it arrived with, once renamed. Other documents link to it by that. */
+  firstTitle?: string
   /** New bytes always get a new path, so this also names the file's version. */
   fileUri: StoredPath
   /** Null until the engine has seen the pages, as with a protected file. */
@@ -37,6 +39,12 @@ export interface FolderRecord {
 }
 
 export type Folders = Record<string, FolderRecord>
+
+/** When the user last did something with an item. */
+export interface Activity {
+  openedAt?: number
+  annotatedAt?: number
+}
 
 /** A record of any kind, with what the Library lists it by. */
 export type LibraryItem = {

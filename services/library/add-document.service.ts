@@ -65,14 +65,25 @@ export const recordDocument = async (
   }
 }
 
+/** The document that already has a received file's bytes, if any. Never rejects. */
+export type FindSame = (
+  file: DocumentFile,
+) => Promise<DocumentRecord | undefined>
+
 /** The one way into the Library: receive the file, check it, then record it. */
 export const addDocument = async (
   source: FileSource,
   details: DocumentDetails,
   transfer: Transfer,
+  findSame?: FindSame,
 ): Promise<Outcome<DocumentRecord, ImportProblem>> => {
   const received = await receiveFile(source, transfer)
   if (!received.ok) return received
+  const same = await findSame?.(received.value)
+  if (same) {
+    await discardOrphanFile(received.value.fileUri)
+    return succeed(same)
+  }
   const checked = await checkFile(received.value)
   if (checked.ok && !transfer.signal.aborted)
     return recordDocument(checked.value, details)

@@ -10,10 +10,12 @@ import { liesWithin } from '@/utils/library/folder-tree.helpers'
 const AMEND = { document: amendDocument, notebook: amendNotebook }
 
 /** Throws when the store is full. */
-export const renameItem = ({ id, kind }: LibraryItem, title: string): void =>
-  kind === 'folder'
-    ? amendFolder(id, { name: title })
-    : AMEND[kind](id, { title })
+export const renameItem = (item: LibraryItem, title: string): void => {
+  if (item.kind === 'folder') return amendFolder(item.id, { name: title })
+  if (item.kind === 'notebook') return amendNotebook(item.id, { title })
+  const firstTitle = item.record.firstTitle ?? item.record.title
+  amendDocument(item.id, { title, firstTitle })
+}
 
 /** Throws when the store is full. */
 export const moveItem = (

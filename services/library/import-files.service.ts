@@ -3,16 +3,26 @@ import {
   getDocumentAsync,
 } from 'expo-document-picker'
 
+import type { DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { pickedFiles } from '@/services/files/picked-files.service'
-import { addDocument } from '@/services/library/add-document.service'
+import {
+  addDocument,
+  type FindSame,
+} from '@/services/library/add-document.service'
 import { queueImport } from '@/services/library/import-queue.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { titleFromFileName } from '@/utils/files/pdf-file.helpers'
 
-const enqueue = (asset: DocumentPickerAsset, folderId: string | null): void =>
-  void queueImport(asset.name, asset.size ?? null, async (transfer) => {
+/** Resolves to the document, unless the import was refused or cancelled. */
+export const importFile = async (
+  asset: DocumentPickerAsset,
+  folderId: string | null,
+  findSame?: FindSame,
+): Promise<DocumentRecord | undefined> => {
+  let record: DocumentRecord | undefined
+  await queueImport(asset.name, asset.size ?? null, async (transfer) => {
     const title = titleFromFileName(asset.name)
     const source = pickedFiles.sourceOf(asset)
     const outcome =
@@ -22,10 +32,14 @@ const enqueue = (asset: DocumentPickerAsset, folderId: string | null): void =>
             source,
             { title, source: 'import', folderId },
             transfer,
+            findSame,
           )
     pickedFiles.release(asset)
+    if (outcome.ok) record = outcome.value
     return outcome
   })
+  return record
+}
 
 /**
  * Shows the system's picker, and returns how many files were chosen. They go on
@@ -42,6 +56,6 @@ export const importFiles = async (
     base64: false,
   }).catch(() => null)
   if (!picked) return refuse('pickerFailed')
-  picked.assets?.forEach((asset) => enqueue(asset, folderId))
+  picked.assets?.forEach((asset) => importFile(asset, folderId))
   return succeed(picked.assets?.length ?? 0)
 }
