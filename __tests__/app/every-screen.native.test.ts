@@ -60,7 +60,7 @@ const organise = async () => {
 
 const read = async () => {
   await press('library-item')
-  await layOut('reader-viewport')
+  await layOut('pane-frame')
   await untilSharp()
   const finger = touchDown('select-text', { x: 135, y: 96 })
   await finger.move({ x: 30 })
@@ -100,7 +100,7 @@ const takeNotes = async () => {
   camera.granted = true
   camera.shoot = () => picked('shot.jpg', picture(30, 40).jpeg())
   await press('library-add', 'add-notebook', 'Cornell', 'Create')
-  await layOut('reader-viewport')
+  await layOut('pane-frame')
   await untilSharp()
   await press('reader-pages', 'Add page', 'Scan')
   await peek('Take photo', '1 page added', 'Done')
@@ -113,7 +113,7 @@ const takeNotes = async () => {
   await share('Share as PDF', 'Notebook.pdf')
   await press('reader-back', 'library-add', 'add-notebook')
   await press('Infinite whiteboard', 'Create')
-  await layOut('reader-viewport')
+  await layOut('pane-frame')
   await press('reader-pages', 'Back to the start', 'reader-back')
 }
 

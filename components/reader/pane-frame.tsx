@@ -45,6 +45,7 @@ export const PaneFrame = ({
 
   return (
     <View
+      testID='pane-frame'
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}>
       <Animated.View style={[BELOW_BAR, edge]}>

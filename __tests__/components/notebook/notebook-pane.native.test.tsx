@@ -24,6 +24,7 @@ test('a notebook of 500 pages mounts a few, and goes to a page added after the f
   )
   const id = await recordNotebook('long', DETAILS, pages)
   await openReader({ id })
+  await runUntil(() => mountedPages().length > 2)
   expect(mountedPages()).toEqual([1, 2, 3, 4])
 
   fireEvent.press(screen.getByLabelText('New page after this one'))
