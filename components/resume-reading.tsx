@@ -2,8 +2,13 @@ import { usePathname, useRouter } from 'expo-router'
 import { useEffect, useRef } from 'react'
 import { Platform } from 'react-native'
 
-import { setResume, useReaderStore } from '@/controllers/stores/reader.store'
+import {
+  activeTabOf,
+  setResume,
+  useReaderStore,
+} from '@/controllers/stores/reader.store'
 import { useStartStore } from '@/controllers/stores/start.store'
+import { prefetchTab } from '@/services/documents/prefetch-document.service'
 import { mergeStoredTwins } from '@/services/reader/reading.service'
 
 /**
@@ -24,6 +29,8 @@ export const ResumeReading = (): null => {
     if (stage.current === 'starting' && resume && path === '/') {
       stage.current = 'resuming'
       setResume(false)
+      const tab = activeTabOf(useReaderStore.getState())
+      if (tab) prefetchTab(tab)
       router.navigate('/reader')
       return
     }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '@/components/ui/icon'
 import { FONTS } from '@/constants/theme'
+import { useHasBeenVisited } from '@/hooks/library/use-has-been-visited'
 import { usePalette } from '@/hooks/ui/use-palette'
 
 const TABS = [
@@ -21,10 +22,12 @@ const HiddenWhenBehind = ({ children }: PropsWithChildren): ReactElement => (
   </View>
 )
 
-const TabsLayout = (): ReactElement => {
+const TabsLayout = (): ReactElement | null => {
   const { t } = useTranslation()
   const palette = usePalette()
   const { bottom } = useSafeAreaInsets()
+  // A resumed reader is spared the tabs, and the Library's work with them.
+  if (!useHasBeenVisited()) return null
   return (
     <Tabs
       screenLayout={({ children }) =>

@@ -1,10 +1,13 @@
 import { Dimensions } from 'react-native'
 
 import type { DocumentRecord } from '@/@types/library'
+import type { Tab } from '@/@types/pane'
 import type { Position } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
+import { findDocument } from '@/controllers/stores/documents.store'
 import { openKnownDocument } from '@/services/documents/open-document.service'
 import { countPages } from '@/services/documents/page-count.service'
+import { tabPosition } from '@/services/reader/positions.service'
 import { OPENING_POSITION, sceneAt } from '@/utils/viewport/scene-moves.helpers'
 
 const HELD_FOR_MS = 2000
@@ -24,4 +27,9 @@ export const prefetchDocument = (
   const { page, zoom, offsetY } = position
   document.prefetch(page, zoom, offsetY * zoom + view.height)
   setTimeout(document.release, HELD_FOR_MS)
+}
+
+export const prefetchTab = (tab: Tab): void => {
+  const record = findDocument(tab.itemId)
+  if (record) prefetchDocument(record, tabPosition(tab))
 }
