@@ -39,6 +39,8 @@ export interface PageColumn {
   sizeOf: (page: number) => Size
   /** Calls back after any size has changed. Returns the way to stop. */
   onSizesChanged: (listener: () => void) => () => void
+  /** Milliseconds that a page has lately taken to turn sharp. */
+  drawTime?: () => number | undefined
   /** For pages as wide as this one. Null where they have no print. */
   findTextArea?: (page: number) => Promise<TextArea | null>
 }

@@ -16,6 +16,7 @@ import { PagePreview } from '@/components/page/page-preview'
 import { PageSurface } from '@/components/page/page-surface'
 import { PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
+import { useDrawTimer } from '@/hooks/page/use-draw-timer'
 import { useThumbnail } from '@/hooks/page/use-thumbnail'
 import { needsPatch } from '@/utils/page/tiles.helpers'
 
@@ -65,6 +66,7 @@ export const DocumentPage = ({
   useEffect(() => {
     if (isSharp) onSharp()
   }, [isSharp, onSharp])
+  useDrawTimer(document.file, !view.previewOnly, surfaceZoom === zoom)
 
   return (
     <View testID={`page-${page + 1}`} dataSet={{ state }} style={styles.paper}>

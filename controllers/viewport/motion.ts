@@ -13,10 +13,14 @@ import {
   pointUnder,
 } from '@/utils/viewport/scene.helpers'
 import { scrolled, zoomed } from '@/utils/viewport/scene-moves.helpers'
+import {
+  slowShareAfter,
+  speedLimit,
+} from '@/utils/viewport/sharp-speed.helpers'
 
 // Speeds are pixels a millisecond, and times milliseconds.
-const PREVIEW_ONLY_ABOVE = 2.4
-const SHARP_BELOW = 1.6
+/** Once only previews are drawn, the speed must fall to this share of its limit. */
+const SHARP_AGAIN = 2 / 3
 const SPEED_SMOOTHING = 100
 const FLING_DECAY = 450
 const FLING_TOP_SPEED = 12
@@ -37,6 +41,8 @@ export interface MotionValues {
   /** The running fling or zoom. Changing it ends that animation; 0 is none. */
   animation: SharedValue<number>
   pinching: SharedValue<boolean>
+  /** Above this speed only previews are drawn. */
+  sharpUpTo: SharedValue<number>
   watching: SharedValue<boolean>
   /** True while a layer has the touch. No finger that is down meanwhile scrolls or taps. */
   claimed: SharedValue<boolean>
@@ -67,6 +73,7 @@ const watch = (motion: MotionValues, from: LiveScene): void => {
   let silentFor = 0
   let speed = 0
   let fast = false
+  let slowShare = 0
   let zooming = false
   let told = ''
 
@@ -80,9 +87,13 @@ const watch = (motion: MotionValues, from: LiveScene): void => {
     const still = stillFor >= STILL_AFTER
     const atRest = stillFor >= AT_REST_AFTER && !motion.pinching.get()
 
-    const kept = Math.exp(-elapsed / SPEED_SMOOTHING)
+    // A finger's speed jitters, and a fling's does not.
+    const glides = motion.animation.get() !== 0 && distance !== 0
+    const kept = glides ? 0 : Math.exp(-elapsed / SPEED_SMOOTHING)
     speed = still ? 0 : speed * kept + (distance / elapsed) * (1 - kept)
-    fast = Math.abs(speed) > (fast ? SHARP_BELOW : PREVIEW_ONLY_ABOVE)
+    if (!fast) slowShare = slowShareAfter(slowShare, elapsed)
+    const limit = speedLimit(motion.sharpUpTo.get(), slowShare)
+    fast = Math.abs(speed) > (fast ? SHARP_AGAIN * limit : limit)
     if (still) zooming = zooming && motion.pinching.get()
     else if (scene.position.fit === null)
       zooming = zooming || scene.position.zoom !== before.position.zoom

@@ -20,6 +20,7 @@ import {
   topOfPage,
   withLayout,
 } from '@/utils/viewport/scene-moves.helpers'
+import { sharpSpeed } from '@/utils/viewport/sharp-speed.helpers'
 
 /** Pages that the reader may stray from the layout's middle before it follows. */
 const LAYOUT_DRIFT = 12
@@ -53,6 +54,8 @@ export interface ViewportControl {
   goToPage: (page: number) => void
   /** Passes over a page in a slider drag, which `goToPage` ends. */
   scrub: (page: number) => void
+  /** Takes a slider drag back, to where it began. */
+  cancelScrub: () => void
   scrollBy: (by: Point) => void
   /** Takes the view's size while the top bar shows. */
   resize: (view: Size) => void
@@ -131,6 +134,7 @@ export const createViewportControl = ({
     scene: live,
     animation: makeMutable(0),
     pinching: makeMutable(false),
+    sharpUpTo: makeMutable(sharpSpeed(0)),
     watching: makeMutable(false),
     claimed: makeMutable(false),
     oneFingerScrolls: makeMutable(true),
@@ -140,6 +144,8 @@ export const createViewportControl = ({
       target = null
       known = { ...known, position }
       previewOnly = isPreviewOnly
+      const height = column.sizeOf(position.page).height * position.zoom
+      motion.sharpUpTo.set(sharpSpeed(height, column.drawTime?.()))
       if (Math.abs(position.page - layoutMiddle) > LAYOUT_DRIFT) layOutAgain()
       publish()
     },
@@ -191,6 +197,10 @@ export const createViewportControl = ({
       }
       scrubbed = page
       viewState.setState({ currentPage: page })
+    },
+    cancelScrub: () => {
+      if (scrubStart) goTo(scrubStart)
+      scrubStart = null
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
     resize: ({ width, height }) => {

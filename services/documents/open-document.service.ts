@@ -14,6 +14,7 @@ import {
 import { countPages } from '@/services/documents/page-count.service'
 import { findTextArea } from '@/services/documents/text-area.service'
 import { engine } from '@/services/engine/engine.service'
+import { usualDrawTime } from '@/services/page/draw-time.service'
 import { keepLastView } from '@/services/page/last-view.service'
 import { createPagePrefetcher } from '@/services/page/page-prefetch.service'
 import { forgetRecentThumbnails } from '@/services/page/thumbnail.service'
@@ -36,6 +37,7 @@ const toDocument = (
     record,
     password: file.password,
     prefetch,
+    drawTime: () => usualDrawTime(file),
     findTextArea: (page) => findTextArea(measurer, page),
     release: () => {
       if (!isHeld) return
