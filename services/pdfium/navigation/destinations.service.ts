@@ -1,12 +1,15 @@
-import type { Destination } from '@/@types/navigation'
+import type { Destination, LinkAction, RemotePlace } from '@/@types/navigation'
+import { NAMED_ACTIONS } from '@/constants/links'
 import type { Handle } from '@/services/pdfium/handle.service'
 import { createNamedDestinations } from '@/services/pdfium/navigation/named-destinations.service'
 import type { PageGeometry } from '@/services/pdfium/pages/page-geometry.service'
 import {
   type Pointer,
+  readString,
   type Runtime,
   withScratch,
 } from '@/services/pdfium/runtime.service'
+import { hasPdfEnding } from '@/utils/files/pdf-file.helpers'
 import { transformPlace } from '@/utils/pdfium/page-transform.helpers'
 
 /** Follows what an outline entry or a link points at. */
@@ -19,10 +22,14 @@ export interface Destinations {
     action: Pointer,
     search: () => Pointer,
   ) => Destination | null
+  /** For what `follow` finds no destination in. Undefined unless the reader can do it. */
+  actionOf: (action: Pointer) => LinkAction | undefined
+  /** Finds a place that another file names in this one. */
+  resolve: (place: RemotePlace) => Destination | null
   close: () => void
 }
 
-const GO_TO = 1
+const ACTION = { goTo: 1, goToRemote: 2, launch: 4 }
 const VIEW = { xyz: 1, fitH: 3, fitV: 4, fitR: 5, fitBH: 7, fitBV: 8 }
 const SCRATCH_WORDS = 6
 /** In points. Writers round a page's edge, and many give its foot for no place at all. */
@@ -71,10 +78,16 @@ export const createDestinations = (
 ): Destinations => {
   const named = createNamedDestinations(runtime, handle.document)
 
-  const placeOf = (destination: Pointer): Destination | null => {
-    const page = runtime.FPDFDest_GetDestPageIndex(handle.document, destination)
+  const read = (destination: Pointer): Destination => ({
+    page: runtime.FPDFDest_GetDestPageIndex(handle.document, destination),
+    ...edgesOf(runtime, destination),
+  })
+
+  const inPagePoints = ({
+    page,
+    ...edges
+  }: Destination): Destination | null => {
     if (page < 0 || page >= handle.pageCount) return null
-    const edges = edgesOf(runtime, destination)
     const transform =
       (edges.x !== null || edges.y !== null) &&
       geometry.transformAt(handle, page)
@@ -84,12 +97,47 @@ export const createDestinations = (
     return { page, x: onPage(x, width), y: onPage(y, height) }
   }
 
+  const placeOf = (destination: Pointer): Destination | null =>
+    destination ? inPagePoints(read(destination)) : null
+
+  const remotePlaceOf = (action: Pointer): RemotePlace | null => {
+    // PDFium would look the name up in this file.
+    const name = named.nameIn(action, 'D')
+    if (name) return name
+    const destination = runtime.FPDFAction_GetDest(handle.document, action)
+    const place = destination ? read(destination) : null
+    return place && place.page >= 0 ? place : null
+  }
+
+  const actionOf = (action: Pointer): LinkAction | undefined => {
+    if (!action) return undefined
+    if (named.nameIn(action, 'S') === 'Named') {
+      const name = named.nameIn(action, 'N')
+      const known = NAMED_ACTIONS.find((one) => one === name)
+      return known && { named: known }
+    }
+    const type = runtime.FPDFAction_GetType(action)
+    const file = readString(runtime, 'utf8', (into, size) =>
+      runtime.FPDFAction_GetFilePath(action, into, size),
+    ).trim()
+    if (type === ACTION.goToRemote && file)
+      return { file, place: remotePlaceOf(action) }
+    return type === ACTION.launch && hasPdfEnding(file)
+      ? { file, place: null }
+      : undefined
+  }
+
   return {
     handle,
+    actionOf,
+    resolve: (place) =>
+      typeof place === 'string'
+        ? placeOf(named.findByName(place))
+        : inPagePoints(place),
     follow: (owner, action, search) => {
-      if (action && runtime.FPDFAction_GetType(action) > GO_TO) return null
-      const destination = named.find(owner, action, search)
-      return destination ? placeOf(destination) : null
+      if (action && runtime.FPDFAction_GetType(action) > ACTION.goTo)
+        return null
+      return placeOf(named.find(owner, action, search))
     },
     close: () => {
       named.close()

@@ -13,6 +13,9 @@ import {
 export interface NamedDestinations {
   /** The destination of an outline entry or a link, or 0. `search` is PDFium's own. */
   find: (owner: Pointer, action: Pointer, search: () => Pointer) => Pointer
+  findByName: (name: string) => Pointer
+  /** A name or string in any dictionary. Empty for another type, and null for no such key. */
+  nameIn: (dictionary: Pointer, key: string) => string | null
   close: () => void
 }
 
@@ -62,22 +65,31 @@ export const createNamedDestinations = (
     }
   }
 
+  const lookUp = (name: string, search: () => Pointer): Pointer => {
+    const known = listed.get(name)
+    if (known) return known
+
+    const start = performance.now()
+    const found = search()
+    searchingMs += performance.now() - start
+    if (!found)
+      listWhile(() => !listed.has(name) && listingMs < LONGEST_LISTING_MS)
+    else if (searchingMs > SLOW_SEARCHES_MS)
+      listWhile(() => listingMs < searchingMs - SLOW_SEARCHES_MS)
+    return found || (listed.get(name) ?? 0)
+  }
+
   return {
+    nameIn,
     find: (owner, action, search) => {
       const name = nameIn(owner, 'Dest') ?? nameIn(action, 'D')
-      if (!name) return search()
-      const known = listed.get(name)
-      if (known) return known
-
-      const start = performance.now()
-      const found = search()
-      searchingMs += performance.now() - start
-      if (!found)
-        listWhile(() => !listed.has(name) && listingMs < LONGEST_LISTING_MS)
-      else if (searchingMs > SLOW_SEARCHES_MS)
-        listWhile(() => listingMs < searchingMs - SLOW_SEARCHES_MS)
-      return found || (listed.get(name) ?? 0)
+      return name ? lookUp(name, search) : search()
     },
+    findByName: (name) =>
+      // The binding copies the name to PDFium's small stack.
+      name.length > NAME_BYTES
+        ? 0
+        : lookUp(name, () => runtime.FPDF_GetNamedDestByName(document, name)),
     close: () => {
       runtime.FPDF_ClosePage(scrapPage)
       runtime.FPDF_CloseDocument(scrap)
