@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Pill } from '@/components/ui/pill'
 import {
   type HistoryWay,
+  restoreHistory,
   useHistoryStore,
 } from '@/controllers/stores/history.store'
 
@@ -26,6 +27,7 @@ export const HistoryButtons = ({
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const trail = useHistoryStore((trails) => trails[tabId])
+  useEffect(() => restoreHistory(tabId), [tabId])
   if (!trail) return null
   const step = (way: HistoryWay): ReactElement => (
     <IconButton

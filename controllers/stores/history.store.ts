@@ -1,6 +1,7 @@
 import { create } from 'zustand'
 
 import type { Position } from '@/@types/viewport'
+import { recordTable } from '@/services/storage/key-value.service'
 
 const MOST_POSITIONS = 50
 
@@ -9,17 +10,33 @@ export type HistoryWay = 'back' | 'forward'
 /** Each list ends with the position that is one step away. */
 type Trail = Record<HistoryWay, Position[]>
 
-/** The places that each tab has jumped from, since the app started. */
+const table = recordTable<Trail>('history')
+
+/** The places that each tab has jumped from. A tab's are read when it first needs them. */
 export const useHistoryStore = create<Record<string, Trail | undefined>>(
   () => ({}),
 )
 
-const trailOf = (tabId: string): Trail =>
-  useHistoryStore.getState()[tabId] ?? { back: [], forward: [] }
+const trailOf = (tabId: string): Trail | undefined =>
+  useHistoryStore.getState()[tabId] ?? table.get(tabId)
+
+const keep = (tabId: string, trail: Trail): void => {
+  useHistoryStore.setState({ [tabId]: trail })
+  try {
+    table.put(tabId, trail)
+  } catch {
+    // Saving the position reports a full store, and the jump must still happen.
+  }
+}
+
+export const restoreHistory = (tabId: string): void => {
+  const trail = trailOf(tabId)
+  if (trail) useHistoryStore.setState({ [tabId]: trail })
+}
 
 export const recordJump = (tabId: string, left: Position): void => {
-  const back = [...trailOf(tabId).back, left].slice(-MOST_POSITIONS)
-  useHistoryStore.setState({ [tabId]: { back, forward: [] } })
+  const back = [...(trailOf(tabId)?.back ?? []), left].slice(-MOST_POSITIONS)
+  keep(tabId, { back, forward: [] })
 }
 
 /** Returns where one step leads, if anywhere, and keeps `here` for the way back. */
@@ -28,13 +45,13 @@ export const stepHistory = (
   way: HistoryWay,
   here: Position,
 ): Position | undefined => {
-  const trail = { ...trailOf(tabId) }
+  const trail: Trail = { back: [], forward: [], ...trailOf(tabId) }
   const there = trail[way].at(-1)
   if (!there) return undefined
   const otherWay = way === 'back' ? 'forward' : 'back'
   trail[way] = trail[way].slice(0, -1)
   trail[otherWay] = [...trail[otherWay], here]
-  useHistoryStore.setState({ [tabId]: trail })
+  keep(tabId, trail)
   return there
 }
 
@@ -43,13 +60,13 @@ export const reviseHistory = (
   tabId: string,
   revise: (position: Position) => Position,
 ): void => {
-  const trail = useHistoryStore.getState()[tabId]
+  const trail = trailOf(tabId)
   if (!trail) return
   const { back, forward } = trail
-  useHistoryStore.setState({
-    [tabId]: { back: back.map(revise), forward: forward.map(revise) },
-  })
+  keep(tabId, { back: back.map(revise), forward: forward.map(revise) })
 }
 
-export const forgetHistory = (tabId: string): void =>
+export const forgetHistory = (tabId: string): void => {
+  table.remove(tabId)
   useHistoryStore.setState(({ [tabId]: _gone, ...rest }) => rest, true)
+}

@@ -37,6 +37,10 @@ export const rememberTabPosition = (tab: Tab, position: Position): void => {
   }
 }
 
+/** The page at which an item opens next. */
+export const lastPageOf = (itemId: string): number | undefined =>
+  table.get(itemId)?.page
+
 export const wasReadLast = ({ id, itemId }: Tab): boolean =>
   JSON.stringify(table.get(id)) === JSON.stringify(table.get(itemId))
 

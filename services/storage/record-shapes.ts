@@ -31,6 +31,7 @@ const fit = v.union([
     centres: v.tuple([number, number]),
   }),
 ])
+const position = v.object({ ...place, fit: v.nullable(fit) })
 const listed = {
   id: text,
   folderId: link,
@@ -51,6 +52,7 @@ export const RECORD_SHAPES = {
     remoteItemId: link,
     isAnnotatedCopy: flag,
     originalDocId: link,
+    firstTitle: v.optional(text),
   }),
   notebook: v.object({
     ...listed,
@@ -64,9 +66,14 @@ export const RECORD_SHAPES = {
     v.check(({ id, parentId }) => id !== parentId),
   ),
   position: v.union([
-    v.object({ ...place, fit: v.nullable(fit) }),
+    position,
     v.object({ ...place, fitWidth: v.nullable(positive) }),
   ]),
+  history: v.object({ back: v.array(position), forward: v.array(position) }),
+  activity: v.object({
+    openedAt: v.optional(number),
+    annotatedAt: v.optional(number),
+  }),
   sync: number,
   'ink-edit': v.object({ removedIds: v.array(text), added: v.array(stroke) }),
   'new-stroke': stroke,
@@ -140,7 +147,7 @@ export const STORE_SHAPES: Record<string, StoreShape> = {
     version: 1,
     fields: {
       layout: v.picklist(['grid', 'list']),
-      sort: v.picklist(['name', 'date']),
+      sort: v.picklist(['name', 'date', 'opened']),
     },
   },
 }
