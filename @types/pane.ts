@@ -47,4 +47,6 @@ export interface PaneLayer {
   /** Runs together with the viewport's own gestures. Keep it stable. */
   gesture?: GestureType | ComposedGesture
   onTap?: (at: PagePoint) => TapAnswer
+  /** Asked about a single tap that nothing used, by a layer that could not tell at once. */
+  onLateTap?: (at: PagePoint) => Promise<boolean>
 }

@@ -9,13 +9,10 @@ import type { PagePoint } from '@/@types/viewport'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { useFollowLink } from '@/hooks/links/use-follow-link'
 import { readLinks } from '@/services/links/page-links.service'
 import { showErrorToast } from '@/services/ui/toast.service'
-import {
-  linkNear,
-  outsideAddress,
-  positionFor,
-} from '@/utils/links/links.helpers'
+import { linkNear, outsideAddress } from '@/utils/links/links.helpers'
 import { zoomOf } from '@/utils/viewport/fit.helpers'
 
 /** Pixels by which a tap may miss a link. */
@@ -30,6 +27,7 @@ export const useLinkLayer = (
 ): PaneLayer => {
   const { t } = useTranslation()
   const [address, setAddress] = useState<string | null>(null)
+  const follow = useFollowLink(document, control)
   const inView = useRef(new Map<number, PageLink[]>())
 
   useEffect(() => {
@@ -58,25 +56,30 @@ export const useLinkLayer = (
     }
   }, [document, control])
 
-  const follow = (links: PageLink[], at: PagePoint): boolean => {
-    const scene = control.scene()
-    const target = linkNear(links, at, REACH / zoomOf(scene, at.page))?.target
-    if (typeof target === 'string') {
+  /** What a tap does, if it is near a link. */
+  const answer = (links: PageLink[], at: PagePoint): (() => void) | false => {
+    const reach = REACH / zoomOf(control.scene(), at.page)
+    const target = linkNear(links, at, reach)?.target
+    if (target === undefined) return false
+    if (typeof target !== 'string') return () => follow(target, at.page)
+    return () => {
       const allowed = outsideAddress(target)
       setAddress(allowed)
       if (!allowed) showErrorToast(t('reader.links.refused'))
-    } else if (target) control.jumpTo(positionFor(target, scene, document))
-    return target !== undefined
+    }
   }
 
   return {
-    onTap: (at) => {
-      const known = inView.current.get(at.page)
-      if (known) return follow(known, at)
-      void readLinks(document, at.page, () => PRIORITY.opening).then(
-        (links) => links.ok && follow(links.value, at),
-      )
-      return false
+    onTap: (at) => answer(inView.current.get(at.page) ?? [], at),
+    onLateTap: async (at) => {
+      if (inView.current.has(at.page)) return false
+      const links = await readLinks(document, at.page, () => PRIORITY.opening)
+      const isStillInView = control.viewState
+        .getState()
+        .pages.some(({ page, visible }) => visible && page === at.page)
+      const act = links.ok && isStillInView && answer(links.value, at)
+      if (act) act()
+      return Boolean(act)
     },
     overlay: address !== null && (
       <QuestionDialog

@@ -49,7 +49,13 @@ export const usePaneTaps = (
     const across = point.x / scene.view.width
     const isEdge = across < EDGE || across > 1 - EDGE
     if (!isEdge || !usePreferences.getState().edgeTap)
-      return hidden ? () => setBarsHidden(false) : hideBars
+      return async () => {
+        // The way out of the reader never waits for a slow page.
+        if (hidden) setBarsHidden(false)
+        for (const { onLateTap } of layers)
+          if (onLateTap && (await onLateTap(at))) return
+        if (!hidden) hideBars()
+      }
 
     const rows = annotating || useHistoryStore.getState()[tab.id] ? 2 : 1
     const covered = bottom + (hidden ? 0 : rows * PILL_ROW)

@@ -1,7 +1,7 @@
-import type { Point } from '@/@types/geometry'
+import type { Point, Rect } from '@/@types/geometry'
 import type { Destination, PageLink } from '@/@types/navigation'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
-import { distanceTo, leastBy } from '@/utils/common/rect.helpers'
+import { centreOf, distanceTo, leastBy } from '@/utils/common/rect.helpers'
 import { topOfPage } from '@/utils/viewport/scene-moves.helpers'
 
 /** Points left above and before a destination, which is often a text's baseline. */
@@ -25,7 +25,22 @@ export const positionFor = (
   return place
 }
 
-/** The nearest link within `reach` of a point, since a finger is wider than a line. */
+const surrounds = (outer: Rect, inner: Rect): boolean =>
+  outer.width * outer.height > inner.width * inner.height &&
+  distanceTo(outer, inner) === 0 &&
+  distanceTo(outer, { x: inner.x + inner.width, y: inner.y + inner.height }) ===
+    0
+
+/** How far a point is from a box's middle, in shares of the box's size. */
+const offCentre = (box: Rect, { x, y }: Point): number => {
+  const centre = centreOf(box)
+  return Math.hypot((x - centre.x) / box.width, (y - centre.y) / box.height)
+}
+
+/**
+ * The nearest link within `reach` of a point, since a finger is wider than a
+ * line. Where boxes overlap, it is the innermost, and then the best centred.
+ */
 export const linkNear = (
   links: PageLink[],
   point: Point,
@@ -33,7 +48,13 @@ export const linkNear = (
 ): PageLink | undefined => {
   const distanceOf = ({ box }: PageLink): number => distanceTo(box, point)
   const near = links.filter((link) => distanceOf(link) <= reach)
-  return leastBy(near, distanceOf)
+  const hit = near.filter((link) => distanceOf(link) === 0)
+  if (hit.length === 0) return leastBy(near, distanceOf)
+  const smallest = leastBy(hit, ({ box }) => box.width * box.height)
+  return leastBy(
+    hit.filter(({ box }) => !surrounds(box, smallest.box)),
+    ({ box }) => offCentre(box, point),
+  )
 }
 
 /** An address as it is shown and opened, or null unless it is http, https or mailto. */

@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+
 import { linkNear, outsideAddress } from '@/utils/links/links.helpers'
 
 test.each([
@@ -20,4 +22,33 @@ test('a tap goes to the nearest link within reach', () => {
   expect(linkNear(links, { x: 20, y: 12 }, 8)).toBe(links[0])
   expect(linkNear(links, { x: 20, y: 14 }, 8)).toBe(links[1])
   expect(linkNear(links, { x: 60, y: 5 }, 8)).toBeUndefined()
+})
+
+test('in lines whose boxes overlap, a tap goes to the nearest line, in any order', () => {
+  const lines = fc.record({
+    height: fc.integer({ min: 8, max: 30 }),
+    order: fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 }),
+    line: fc.nat(3),
+    x: fc.integer({ min: 0, max: 40 }),
+    miss: fc.integer({ min: -5, max: 5 }),
+  })
+  fc.assert(
+    fc.property(lines, ({ height, order, line, x, miss }) => {
+      const links = order.map((page) => ({
+        box: { x: 0, y: page * 12 - height / 2, width: 40, height },
+        target: page,
+      }))
+      expect(linkNear(links, { x, y: line * 12 + miss }, 8).target).toBe(line)
+    }),
+    { seed: 5 },
+  )
+})
+
+test('a link inside another wins over all of its own box', () => {
+  const links = [
+    { box: { x: 0, y: 0, width: 200, height: 200 } },
+    { box: { x: 98, y: 98, width: 30, height: 10 } },
+  ]
+  expect(linkNear(links, { x: 100, y: 100 }, 8)).toBe(links[1])
+  expect(linkNear(links, { x: 90, y: 100 }, 8)).toBe(links[0])
 })
