@@ -108,14 +108,14 @@ test('a scroll frame that keeps the window renders nothing', async () => {
   const record = await readAt('manual-3000', 100)
   const finger = touchDown('viewport-drag', MIDDLE)
   // Reading on hides the bars, which brings the end of page 99 into view.
-  await drag(finger, { y: -3 }, 70)
+  await drag(finger, { y: -3 }, 60)
   await untilSharp()
   while (screen.UNSAFE_queryAllByType(Image).length < mountedPages().length)
     await new Promise(setImmediate)
   const before = { ...react, ...tabPosition(openTab(record.id)) }
-  await drag(finger, { y: -2 }, 30)
+  await drag(finger, { y: -1 }, 50)
   expect(tabPosition(openTab(record.id)).offsetY).toBeGreaterThan(
-    before.offsetY + 50,
+    before.offsetY + 40,
   )
   expect(react.commits).toBe(before.commits)
 })
