@@ -23,3 +23,6 @@ export const RETRY_AFTER_MS = 1000
 
 /** Spare workers outlast a pause in typing, and then give their memory back. */
 export const SPARES_STAY_MS = 800
+
+/** What an idle worker draws to get its code compiled. The benchmark's peers draw the same. */
+export const WARM_UP = { draws: 12, pixels: { width: 900, height: 1200 } }

@@ -38,12 +38,16 @@ export const PAGE_COUNTS = {
   'scan-2gb': 5200,
   'long-page': 5,
   'slow-page': 40,
+  'heavy-page': 100,
   'bad-page': 40,
 }
 export type LongDocumentName = keyof typeof PAGE_COUNTS
 
 /** The number of the one unusual page in `long-page`, `slow-page` and `bad-page`. */
 export const ODD_PAGE = 3
+
+/** The page of `heavy-page` that has 200,000 paths, far from the first ones. */
+export const HEAVY_PAGE = 50
 
 const MIXED_SHAPES: PageShape[] = [
   LETTER,
@@ -66,6 +70,17 @@ const paintDenseDrawing = (page: PageCanvas): void => {
   for (let curve = 0; curve < 40_000; curve++) {
     const colour = `0.${dice(10)} 0.${dice(10)} 0.${dice(10)} RG`
     page.draw(`${colour} ${point()} m ${point()} ${point()} ${point()} c S`)
+  }
+  paintPageNumber(page)
+}
+
+/** Short lines by the hundred thousand, which are slow to parse too. */
+const paintManyPaths = (page: PageCanvas): void => {
+  const dice = seededDice(page.number)
+  page.draw('0.1 w')
+  for (let path = 0; path < 200_000; path++) {
+    const [x, y] = [40 + dice(512), 40 + dice(620)]
+    page.draw(`${x} ${y} m ${x + dice(20)} ${y + dice(20)} l S`)
   }
   paintPageNumber(page)
 }
@@ -104,6 +119,11 @@ const PLANS: Record<
     ...manual(count),
     paint: (page) =>
       (page.number === ODD_PAGE ? paintDenseDrawing : paintManualPage)(page),
+  }),
+  'heavy-page': (count) => ({
+    ...manual(count),
+    paint: (page) =>
+      (page.number === HEAVY_PAGE ? paintManyPaths : paintManualPage)(page),
   }),
   'bad-page': (count) => ({ ...manual(count), badPage: ODD_PAGE }),
 }

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, zlibSync } from 'fflate'
 
 import type { PdfEngine } from '@/@types/pdfium'
+import { WARM_UP } from '@/constants/engine'
 import { memorySource } from '@/services/pdfium/block-cache.service'
 
 const WORDS =
@@ -17,16 +18,14 @@ const CONTENTS = [
   text('B'),
   `100 0 0 100 50 150 cm BI/W 128/H 128/BPC 8/CS/RGB ID ${'rgb'.repeat(128 * 128)} EI`,
 ]
-const PIXELS = { width: 900, height: 1200 }
 const SPARE_OBJECTS = 12_000
-const ROUNDS = 3
 
 const stream = (entries: string, data: Uint8Array): string => {
   const packed = strFromU8(zlibSync(data, { level: 1 }), true)
   return `<<${entries}/Filter/FlateDecode/Length ${packed.length}>>stream\n${packed}\nendstream`
 }
 
-const writeSample = (): Uint8Array => {
+export const writeWarmUpSample = (): Uint8Array => {
   const kids = CONTENTS.map((_, page) => `${3 + page * 2} 0 R`)
   const objects = [
     '<</Type/Catalog/Pages 2 0 R>>',
@@ -59,17 +58,17 @@ const writeSample = (): Uint8Array => {
  * step opens a small sample and draws one of its pages.
  */
 export const createWarmUp = (open: PdfEngine['open']): PdfEngine['warmUp'] => {
-  const steps = CONTENTS.length * ROUNDS
+  const { draws, pixels } = WARM_UP
   let sample: Uint8Array | undefined
   let step = 0
   return () => {
-    if (step === steps) return false
-    const opened = open(memorySource((sample ??= writeSample())))
+    if (step === draws) return false
+    const opened = open(memorySource((sample ??= writeWarmUpSample())))
     if (!opened.ok) throw new Error('PDFium could not open its own sample')
     const page = step++ % CONTENTS.length
     opened.value.measure(page, 1)
-    opened.value.draw({ page, pixels: PIXELS })
+    opened.value.draw({ page, pixels })
     opened.value.close()
-    return step < steps
+    return step < draws
   }
 }
