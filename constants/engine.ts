@@ -12,6 +12,9 @@ export const PRIORITY = {
 export const isOnScreen = (priority: number | null): boolean =>
   priority !== null && priority < PRIORITY.neighbourPreview
 
+/** Longer than an ordinary page takes, so other work looks for another worker. */
+export const LATE_AFTER_MS = 200
+
 /** A call that has run this long may no longer keep others waiting. */
 export const SLOW_AFTER_MS = 700
 

@@ -5,12 +5,18 @@ import type {
   SourceProblem,
 } from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
-import { SLOW_AFTER_MS, STUCK_AFTER_MS } from '@/constants/engine'
+import {
+  LATE_AFTER_MS,
+  SLOW_AFTER_MS,
+  STUCK_AFTER_MS,
+} from '@/constants/engine'
 
 /** One worker, with what it holds and what it is doing. */
 export interface PooledWorker<Task> {
   isReady: boolean
   task: Task | null
+  /** The task has run for longer than `LATE_AFTER_MS`. */
+  isLate: boolean
   /** The task has run for longer than `SLOW_AFTER_MS`. */
   isSlow: boolean
   openSources: string[]
@@ -30,10 +36,12 @@ export const startPooledWorker = <Task>(
   { onChange, onDone, onLost }: WorkerEvents<Task>,
 ): PooledWorker<Task> => {
   let isKilled = false
+  let lateTimer: ReturnType<typeof setTimeout> | undefined
   let slowTimer: ReturnType<typeof setInterval> | undefined
   let stuckTimer: ReturnType<typeof setTimeout> | undefined
 
   const stopTimers = (): void => {
+    clearTimeout(lateTimer)
     clearInterval(slowTimer)
     clearTimeout(stuckTimer)
   }
@@ -48,7 +56,11 @@ export const startPooledWorker = <Task>(
 
   const startClocks = (): void => {
     stopTimers()
-    worker.isSlow = false
+    worker.isLate = worker.isSlow = false
+    lateTimer = setTimeout(() => {
+      worker.isLate = true
+      onChange()
+    }, LATE_AFTER_MS)
     // It repeats, so that the scheduler notices when nobody wants the task any more.
     slowTimer = setInterval(() => {
       worker.isSlow = true
@@ -73,7 +85,7 @@ export const startPooledWorker = <Task>(
     } else if (worker.task) {
       onDone(worker.task, reply.outcome)
       worker.task = null
-      worker.isSlow = false
+      worker.isLate = worker.isSlow = false
       worker.openSources = reply.openSources
     }
     onChange()
@@ -82,6 +94,7 @@ export const startPooledWorker = <Task>(
   const worker: PooledWorker<Task> = {
     isReady: false,
     task: null,
+    isLate: false,
     isSlow: false,
     openSources: [],
     run: (task, request) => {

@@ -9,42 +9,31 @@ import type {
 import type { StoredPath } from '@/@types/files'
 import type { Outcome } from '@/@types/outcome'
 import { isOnScreen, SPARES_STAY_MS } from '@/constants/engine'
-import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
 import {
-  type PooledWorker,
-  startPooledWorker,
-} from '@/services/engine/pooled-worker.service'
+  findHeavyJob,
+  isFree,
+  isInCall,
+  openFile,
+  runningJob,
+  subjectOf,
+  type Task,
+  type TaskWorker,
+  worksOn,
+} from '@/services/engine/engine-tasks'
+import { createJobQueue, type Job } from '@/services/engine/job-queue.service'
+import { startPooledWorker } from '@/services/engine/pooled-worker.service'
 import { refuse } from '@/utils/common/outcome.helpers'
-
-/**
- * Where one worker has a file already, another opens it as a task of its own,
- * so the job that asked stays free for whichever is ready sooner.
- */
-type Task =
-  | { kind: 'open' | 'call'; source: string; job: Job }
-  | { kind: 'close'; source: string; job?: undefined }
-
-type TaskWorker = PooledWorker<Task>
 
 interface SharedFile {
   source: string
   awaitingClose: (() => void)[]
 }
 
-const OPEN_CALL = { name: 'pageCount', input: null } as const
-
-const runningJob = ({ task }: TaskWorker): Job | undefined =>
-  task?.kind === 'call' ? task.job : undefined
-
-/** Not while it opens its file: a new worker would only have to start that again. */
-const isEvictable = ({ task, isSlow, openSources }: TaskWorker): boolean =>
-  isSlow && task?.kind === 'call' && openSources.includes(task.source)
+const isEvictable = (worker: TaskWorker): boolean =>
+  worker.isSlow && isInCall(worker)
 
 const isSpread = (job: Job): boolean =>
   job.name === 'texts' || isOnScreen(job.getPriority())
-
-const subjectOf = ({ file, name, input }: Job): string =>
-  `${file.path}#${input && 'page' in input ? input.page : name}`
 
 /** Keeps no backlog: whenever a worker is free, it asks every call how urgent it is now. */
 export const createScheduler = (host: EngineHost): Engine => {
@@ -83,8 +72,8 @@ export const createScheduler = (host: EngineHost): Engine => {
     }
   }
 
-  const allowSpares = (): void => {
-    limit = host.workerLimit + (host.spareWorkers ?? 0)
+  const allowSpares = (count = host.spareWorkers ?? 0): void => {
+    limit = Math.max(limit, host.workerLimit + count)
     clearTimeout(spareTimer)
     spareTimer = setTimeout(() => {
       if (queue.all().some(({ name }) => name === 'texts')) return allowSpares()
@@ -142,6 +131,17 @@ export const createScheduler = (host: EngineHost): Engine => {
     if (isStarving && victim) retire(victim)
   }
 
+  /** A page shows that it is heavy only once it has the workers, so a spare gets ready for the others. */
+  const standBy = (heavy: Job): void => {
+    allowSpares(1)
+    grow(host.workerLimit + 1)
+    if (!queue.all().includes(heavy)) return
+    const { source } = share(heavy.file.path)
+    const spare = workers.find(isFree)
+    if (spare && !spare.openSources.includes(source))
+      openFile(spare, source, heavy)
+  }
+
   /**
    * Walking a file's page tree and decoding a page's pictures cost each worker
    * the same again. So only a page on screen and a search are spread over several.
@@ -149,7 +149,8 @@ export const createScheduler = (host: EngineHost): Engine => {
   const tieOf = (job: Job): TaskWorker | undefined => {
     if (isSpread(job) && job.name !== 'measure') return undefined
     const last = lastServers.get(subjectOf(job))
-    return workers.find((worker) => worker === last && !worker.isSlow)
+    if (!last || last.isSlow || !workers.includes(last)) return undefined
+    return last.isLate && !worksOn(last, job) ? undefined : last
   }
 
   /** Starts a job, or a step towards it. False where it lacks only a worker. */
@@ -160,12 +161,11 @@ export const createScheduler = (host: EngineHost): Engine => {
     if (file.awaitingClose.length > 0) return true
     if (isSlow(job) && slowCount >= Math.max(1, host.workerLimit - 1))
       return true
+    const sharers = workers.filter((worker) => worksOn(worker, job))
+    if (sharers.length >= host.workerLimit) return true
 
     const tiedTo = tieOf(job)
-    const free = (tiedTo ? [tiedTo] : workers).filter(
-      ({ isReady, task }) => isReady && !task,
-    )
-    const head = { kind: 'call', source, password: job.file.password } as const
+    const free = (tiedTo ? [tiedTo] : workers).filter(isFree)
     const hasFile = (worker: TaskWorker): boolean =>
       worker.openSources.includes(source)
     const mayOpen =
@@ -175,6 +175,11 @@ export const createScheduler = (host: EngineHost): Engine => {
     if (holder) {
       lastServers.set(subjectOf(job), holder)
       const { name, input } = job
+      const head = {
+        kind: 'call',
+        source,
+        password: job.file.password,
+      } as const
       holder.run({ kind: 'call', source, job }, { ...head, name, input })
       return true
     }
@@ -182,12 +187,14 @@ export const createScheduler = (host: EngineHost): Engine => {
       if (worker.task?.source === source)
         return unclaimedOpenings.delete(worker)
     if (!mayOpen) return true
-    free[0]?.run({ kind: 'open', source, job }, { ...head, ...OPEN_CALL })
+    if (free.length > 0) openFile(free[0], source, job)
     return free.length > 0 || tiedTo !== undefined
   }
 
   const plan = (): void => {
     isPlanned = false
+    const heavy = findHeavyJob(workers)
+    if (heavy) standBy(heavy)
     for (const spare of workers.slice(limit)) if (!spare.task) retire(spare)
     evictSlowCalls(queue.waiting(workers.map(runningJob)))
     releaseFiles()

@@ -151,6 +151,28 @@ describe('with two workers', () => {
       expect(outcome.problem).toBe('dropped')
   })
 
+  test('a spare gets ready beside a heavy page, and serves the next page while that one draws', async () => {
+    const file = { path: 'slow-page' }
+    const ended = jest.fn()
+    const holders = () =>
+      [...host.workers].filter(({ openSources }) => openSources.length > 0)
+    while (holders().length < 2)
+      await Promise.all([0, 1].map((page) => thumbnail('slow-page', page)))
+    const slow = [1, 2, 3].map(() => drawSlowPage(now).finally(ended))
+    await until(() => holders().length === 3)
+    const ready = holders()
+
+    await engine.call(file, 'measure', { first: 29, count: 1 }, now)
+    const next = await thumbnail('slow-page', 29)
+    expect(await pageNumberIn(next.value.jpeg)).toBe(30)
+    expect(holders()).toEqual(ready)
+    expect(requestsFor('picture')).toHaveLength(2)
+    expect(ended).not.toHaveBeenCalled()
+
+    await engine.close('slow-page')
+    await Promise.all(slow)
+  })
+
   test('closing a file ends its calls and frees it in every worker', async () => {
     const calls = [drawSlowPage(now), thumbnail('slow-page', 0)]
     await calls[1]
