@@ -57,12 +57,16 @@ const GroupInk = ({
   strokes,
   shift,
 }: InkGroup & Pick<InkSurfaceProps, 'control'>): ReactElement => {
-  const { pen, highlighter } = useStrokeBatches(strokes, Boolean(shift))
+  const { scene } = control.motion
+  const { pen, highlighter } = useStrokeBatches(strokes, {
+    atOnce: Boolean(shift),
+    scene,
+    prepare: pathOf,
+  })
   const zoom = useStore(
     control.viewState,
     ({ pages, zoom }) => pages.find((view) => view.page === page)?.zoom ?? zoom,
   )
-  const { scene } = control.motion
   const density = PixelRatio.get()
   const placement = useAnimatedStyle(() => ({
     transform: inkTransform(scene.get(), page, density, shift?.get()),

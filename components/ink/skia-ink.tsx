@@ -67,7 +67,11 @@ const GroupInk = ({
   strokes,
   shift,
 }: InkGroup & Pick<MotionValues, 'scene'>): ReactElement => {
-  const { pen, highlighter } = useStrokeBatches(strokes, Boolean(shift))
+  const { pen, highlighter } = useStrokeBatches(strokes, {
+    atOnce: Boolean(shift),
+    scene,
+    prepare: pathOf,
+  })
   const density = PixelRatio.get()
   const transform = useDerivedValue(() =>
     inkTransform(scene.get(), page, density, shift?.get()),

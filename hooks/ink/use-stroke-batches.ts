@@ -1,9 +1,15 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
+import useLatestCallback from 'use-latest-callback'
+import { shallow } from 'zustand/shallow'
 
 import type { Stroke } from '@/@types/ink'
+import type { Position } from '@/@types/viewport'
+import type { MotionValues } from '@/controllers/viewport/motion'
 
-/** Strokes that join the screen in one turn, while a full page is coming in. */
-const AT_A_TIME = 48
+/** Strokes that a page shows with no wait. */
+const AT_FIRST = 48
+/** Milliseconds of each frame that go to outlines, while a full page is coming in. */
+const FRAME_SHARE = { moving: 3, still: 30 }
 
 export interface Batch {
   strokes: Stroke[]
@@ -24,22 +30,40 @@ const batchesOf = (strokes: Stroke[]): Record<Stroke['tool'], Stroke[][]> => {
   return batches
 }
 
+interface BatchOptions {
+  atOnce: boolean
+  scene: MotionValues['scene']
+  /** Works out a stroke's outline and remembers it, which is most of its cost. */
+  prepare: (stroke: Stroke) => unknown
+}
+
 /**
  * Each tool's strokes in runs that are drawn again only when they change. Unless
- * `atOnce`, they arrive over several turns, so that a full page stalls no scroll.
+ * `atOnce`, they arrive over several frames, so that a full page stalls no scroll.
  */
 export const useStrokeBatches = (
   strokes: Stroke[],
-  atOnce: boolean,
+  { atOnce, scene, prepare }: BatchOptions,
 ): ReturnType<typeof batchesOf> => {
   const [limit, setLimit] = useState(
-    atOnce || strokes.length <= AT_A_TIME ? Infinity : AT_A_TIME,
+    atOnce || strokes.length <= AT_FIRST ? Infinity : AT_FIRST,
   )
-  const next = limit + AT_A_TIME < strokes.length ? limit + AT_A_TIME : Infinity
+  const lastPosition = useRef<Position>(null)
+  const bringInMore = useLatestCallback(() => {
+    const { position } = scene.get()
+    const still = shallow(position, lastPosition.current)
+    lastPosition.current = position
+    const end = performance.now() + FRAME_SHARE[still ? 'still' : 'moving']
+    for (let next = limit; next < strokes.length; next++) {
+      prepare(strokes[next])
+      if (performance.now() >= end) return setLimit(next + 1)
+    }
+    setLimit(Infinity)
+  })
   useEffect(() => {
     if (limit === Infinity) return
-    const frame = requestAnimationFrame(() => setLimit(next))
+    const frame = requestAnimationFrame(bringInMore)
     return () => cancelAnimationFrame(frame)
-  }, [limit, next])
+  }, [limit, bringInMore])
   return useMemo(() => batchesOf(strokes.slice(0, limit)), [strokes, limit])
 }

@@ -3,7 +3,6 @@ import { getStrokeOutlinePoints, getStrokePoints } from 'perfect-freehand'
 import type { Point } from '@/@types/geometry'
 import type { Line } from '@/@types/ink'
 import { POINTS_PER_MM } from '@/constants/ink'
-import { hundredths } from '@/utils/ink/stroke-geometry.helpers'
 
 /** The library's tolerances suit a line this wide, so each is scaled to it. */
 const WORKING_WIDTH = 16
@@ -24,8 +23,19 @@ export const strokeOutline = ({ tool, widthMm, points }: Line): Point[] => {
   }).map(([x, y]) => ({ x: x / scale, y: y / scale }))
 }
 
-const pair = (x: number, y: number): string =>
-  `${hundredths(x)} ${hundredths(y)}`
+const DECIMALS = Array.from(
+  { length: 100 },
+  (_, n) => `.${n < 10 ? 0 : ''}${n}`,
+)
+
+// Whole numbers are written several times faster than fractions.
+const twoPlaces = (value: number): string => {
+  const hundredths = Math.round(Math.abs(value) * 100)
+  const sign = value < 0 ? '-' : ''
+  return sign + Math.floor(hundredths / 100) + DECIMALS[hundredths % 100]
+}
+
+const pair = (x: number, y: number): string => `${twoPlaces(x)} ${twoPlaces(y)}`
 
 /** That outline with its corners rounded, as SVG path data: M, then Qs, then Z. */
 export const strokePath = (line: Line): string => {
