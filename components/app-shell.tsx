@@ -4,10 +4,11 @@ import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import { vars } from 'nativewind'
 import type { PropsWithChildren, ReactElement } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
+import { TapShieldHost } from '@/components/ui/tap-shield'
 import { Toasts } from '@/components/ui/toasts'
 import { PAPER_THEMES } from '@/constants/paper-theme'
 import { FONTS, PALETTES } from '@/constants/theme'
@@ -32,11 +33,13 @@ export const AppShell = ({
 
   return (
     <GestureHandlerRootView>
-      <View className='flex-1 bg-ground' style={COLOR_VARIABLES[scheme]}>
+      <TapShieldHost
+        className='flex-1 bg-ground'
+        style={COLOR_VARIABLES[scheme]}>
         <PaperProvider theme={PAPER_THEMES[scheme]}>{children}</PaperProvider>
         <Toasts />
         <StatusBar style='auto' />
-      </View>
+      </TapShieldHost>
     </GestureHandlerRootView>
   )
 }

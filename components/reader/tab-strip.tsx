@@ -1,17 +1,13 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  type GestureResponderEvent,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native'
+import { Pressable, ScrollView, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
+import { ItemTitle } from '@/components/title/item-title'
 import { IconButton } from '@/components/ui/icon-button'
-import { Label } from '@/components/ui/label'
 import { useReaderStore } from '@/controllers/stores/reader.store'
+import { shieldTap, tapOf } from '@/controllers/ui/tap-shield'
 import { useTabItem } from '@/hooks/reader/use-tab-item'
 import { closeTab, showTab, togglePin } from '@/services/reader/reading.service'
 import { listedTabs } from '@/utils/reader/tabs.helpers'
@@ -20,16 +16,11 @@ import { listedTabs } from '@/utils/reader/tabs.helpers'
 const TAB_WIDTH = 148
 /** Before a tab's name. */
 const INDENT = 12
-/** Another tab slides under the finger after a close, and must not take its second tap. */
-const DOUBLE_TAP_MS = 400
-
-type TabAction = (tab: Tab) => void
 
 interface TabChipProps {
   tab: Tab
   current: boolean
   isNameInView: boolean
-  onPress: (action: TabAction, tab: Tab, event: GestureResponderEvent) => void
   onCurrentWidth: (width: number) => void
 }
 
@@ -37,7 +28,6 @@ const TabChip = ({
   tab,
   current,
   isNameInView,
-  onPress,
   onCurrentWidth,
 }: TabChipProps): ReactElement => {
   const { t } = useTranslation()
@@ -52,15 +42,19 @@ const TabChip = ({
       <Pressable
         testID='reader-tab'
         role='tab'
+        aria-label={title}
         aria-selected={current}
         className='min-h-11 min-w-11 shrink grow justify-center pl-3 pr-1 active:opacity-50'
-        onPress={(event) => onPress(showTab, tab, event)}>
-        <Label
+        onPress={(event) => {
+          // The tab moves, and its pin or its × may come under the finger.
+          shieldTap(tapOf(event))
+          showTab(tab)
+        }}>
+        <ItemTitle
+          title={title}
           kind={current ? 'strong' : 'body'}
           tone={current ? 'content' : 'muted'}
-          numberOfLines={1}>
-          {title}
-        </Label>
+        />
       </Pressable>
       {(current || tab.pinned) && (
         <IconButton
@@ -68,7 +62,7 @@ const TabChip = ({
           icon={tab.pinned ? 'pin' : 'pin-outline'}
           label={t('reader.pinTab', { title })}
           selected={tab.pinned}
-          onPress={(event) => onPress(togglePin, tab, event)}
+          onPress={() => togglePin(tab)}
         />
       )}
       {(current || (!tab.pinned && isNameInView)) && (
@@ -76,7 +70,7 @@ const TabChip = ({
           small
           icon='close'
           label={t('reader.closeTab', { title })}
-          onPress={(event) => onPress(closeTab, tab, event)}
+          onPress={() => closeTab(tab)}
         />
       )}
     </View>
@@ -103,13 +97,6 @@ export const TabStrip = ({ current }: { current: Tab }): ReactElement => {
       ? (index - 1) * TAB_WIDTH + currentWidth
       : index * TAB_WIDTH
 
-  const closedAt = useRef(-Infinity)
-  const press: TabChipProps['onPress'] = (action, tab, { timeStamp }) => {
-    if (timeStamp - closedAt.current < DOUBLE_TAP_MS) return
-    if (action === closeTab) closedAt.current = timeStamp
-    action(tab)
-  }
-
   return (
     <ScrollView
       ref={strip}
@@ -126,7 +113,6 @@ export const TabStrip = ({ current }: { current: Tab }): ReactElement => {
           tab={tab}
           current={index === currentIndex}
           isNameInView={leftOf(index) + INDENT >= scrolled}
-          onPress={press}
           onCurrentWidth={setCurrentWidth}
         />
       ))}

@@ -5,6 +5,7 @@ import { tv } from 'tailwind-variants'
 import type { IconName } from '@/@types/ui'
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
+import { shieldTap, tapOf } from '@/controllers/ui/tap-shield'
 import { usePalette } from '@/hooks/ui/use-palette'
 
 const TONES = {
@@ -35,6 +36,7 @@ interface ActionButtonProps extends Omit<PressableProps, 'children'> {
   disabled?: boolean
 }
 
+/** A double tap presses it once. What is pressed again and again is an `IconButton`. */
 export const ActionButton = ({
   label,
   kind = 'primary',
@@ -42,6 +44,7 @@ export const ActionButton = ({
   busy,
   disabled,
   className,
+  onPress,
   ...props
 }: ActionButtonProps): ReactElement => {
   const tone = TONES[kind]
@@ -53,6 +56,10 @@ export const ActionButton = ({
       aria-busy={busy}
       disabled={disabled || busy}
       className={button({ kind, disabled, className })}
+      onPress={(event) => {
+        shieldTap(tapOf(event))
+        onPress?.(event)
+      }}
       {...props}>
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}

@@ -5,6 +5,7 @@ import { Menu } from 'react-native-paper'
 
 import { type Choice, ChoiceRow } from '@/components/ui/choice-row'
 import { useBackButton } from '@/hooks/ui/use-back-button'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 
 export interface ChoiceMenuProps {
   /** Starts each choice's test id. */
@@ -27,6 +28,7 @@ export const ChoiceMenu = ({
 }: ChoiceMenuProps): ReactElement => {
   const { t } = useTranslation()
   useBackButton(onClose)
+  useTapShield()
   return (
     <View className='absolute inset-0'>
       <Menu

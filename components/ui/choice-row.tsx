@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable } from 'react-native'
 import type { IconName } from '@/@types/ui'
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
+import { shieldTap, tapOf } from '@/controllers/ui/tap-shield'
 import { usePalette } from '@/hooks/ui/use-palette'
 
 export interface Choice {
@@ -37,7 +38,10 @@ export const ChoiceRow = ({
       disabled={busy}
       testID={id}
       className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
-      onPress={run}>
+      onPress={(event) => {
+        shieldTap(tapOf(event))
+        run()
+      }}>
       {icon && <Icon name={icon} tone={destructive ? 'danger' : 'muted'} />}
       <Label tone={destructive ? 'danger' : 'content'} className='shrink grow'>
         {label}

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useLayoutEffect, useRef } from 'react'
 import { Pressable, type PressableProps } from 'react-native'
 import { tv } from 'tailwind-variants'
 
 import type { IconName } from '@/@types/ui'
 import { Icon } from '@/components/ui/icon'
+import { shieldTap, type Tap, tapOf } from '@/controllers/ui/tap-shield'
 
 const button = tv({
   base: 'size-11 items-center justify-center rounded-full active:opacity-50',
@@ -34,26 +35,36 @@ export const IconButton = ({
   small,
   disabled,
   className,
+  onPress,
   ...props
-}: IconButtonProps): ReactElement => (
-  <Pressable
-    role='button'
-    aria-label={label}
-    // Browsers read the first of these and phones the second.
-    aria-pressed={selected}
-    accessibilityState={{ selected }}
-    disabled={disabled}
-    className={button({
-      selected: selected && !small,
-      filled,
-      disabled,
-      className,
-    })}
-    {...props}>
-    <Icon
-      name={icon}
-      size={small ? 18 : undefined}
-      tone={filled ? 'inverse' : selected ? 'accent' : 'muted'}
-    />
-  </Pressable>
-)
+}: IconButtonProps): ReactElement => {
+  // It takes any number of quick taps, unless one of them makes it go.
+  const tap = useRef<Tap>(null)
+  useLayoutEffect(() => () => shieldTap(tap.current), [])
+  return (
+    <Pressable
+      role='button'
+      aria-label={label}
+      // Browsers read the first of these and phones the second.
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      disabled={disabled}
+      className={button({
+        selected: selected && !small,
+        filled,
+        disabled,
+        className,
+      })}
+      onPress={(event) => {
+        tap.current = tapOf(event)
+        onPress?.(event)
+      }}
+      {...props}>
+      <Icon
+        name={icon}
+        size={small ? 18 : undefined}
+        tone={filled ? 'inverse' : selected ? 'accent' : 'muted'}
+      />
+    </Pressable>
+  )
+}

@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/ui/action-button'
 import { Label } from '@/components/ui/label'
 import { useBackButton } from '@/hooks/ui/use-back-button'
 import { usePalette } from '@/hooks/ui/use-palette'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 
 interface QuestionDialogProps {
   title: string
@@ -36,6 +37,7 @@ export const QuestionDialog = ({
   // Paper paints a field, and the gap for its label, in the theme's background.
   const theme = useTheme({ colors: { background: usePalette().raised } })
   useBackButton(onCancel)
+  useTapShield()
   return (
     <Portal>
       <Modal

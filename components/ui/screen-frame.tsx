@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 
 interface ScreenFrameProps {
   title: string
@@ -24,6 +25,7 @@ export const ScreenFrame = ({
 }: ScreenFrameProps): ReactElement => {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  useTapShield()
   return (
     <View
       className='flex-1 bg-ground'
@@ -45,7 +47,7 @@ export const ScreenFrame = ({
         <Label
           kind={onBack ? 'heading' : 'title'}
           role='heading'
-          numberOfLines={1}
+          numberOfLines={2}
           className='flex-1'>
           {title}
         </Label>

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Dimensions,
@@ -19,6 +19,8 @@ import { Label } from '@/components/ui/label'
 import { PalmGuard } from '@/components/ui/palm-guard'
 import { useBackButton } from '@/hooks/ui/use-back-button'
 import { usePalette } from '@/hooks/ui/use-palette'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
+import { hideSuccessToast } from '@/services/ui/toast.service'
 
 const WIDEST = 672
 const SLIDE = { duration: 180 }
@@ -79,6 +81,9 @@ export const Sheet = ({
   const screen = useWindowDimensions()
   const { top, bottom, left } = useSafeAreaInsets()
   useBackButton(onClose)
+  useTapShield()
+  // An earlier toast would lie over the rows.
+  useLayoutEffect(() => hideSuccessToast(), [])
 
   const wanted = height ?? tallHeight(screen.height)
   return (

@@ -17,6 +17,7 @@ const notice = (
   isVisible ? (
     <View
       role='alert'
+      pointerEvents='none'
       className='mx-4 max-w-lg flex-row items-center gap-3 rounded-3xl bg-content px-4 py-3'>
       <Icon name={icon} tone='inverse' />
       <Label tone='inverse' className='shrink'>
@@ -30,7 +31,7 @@ const LOOKS: ToastConfig = {
   error: (toast) => notice('alert-circle-outline', toast),
 }
 
-/** Shows the toasts of `notice.service`, above the tab bar and the slider. */
+/** Shows the toasts of `notice.service`, above the tab bar and the slider. They take no touch. */
 export const Toasts = (): ReactElement => (
   <Toast
     config={LOOKS}
