@@ -9,6 +9,7 @@ import { RulerView } from '@/components/ink/ruler-view'
 import { SelectionFrame } from '@/components/ink/selection-frame'
 import type { InkPane } from '@/controllers/ink/ink-pane'
 import { watchSelection } from '@/controllers/ink/lasso'
+import { useOwnToolbar } from '@/hooks/ink/use-toolbar-place'
 
 /** All that floats over a pane while annotating. */
 export const InkControls = ({ pane }: { pane: InkPane }): ReactElement => {
@@ -16,6 +17,7 @@ export const InkControls = ({ pane }: { pane: InkPane }): ReactElement => {
   const palette = useStore(pane.state, (state) => state.palette)
   const rulerShown = useStore(pane.state, (state) => state.rulerShown)
   const [view, setView] = useState<Size>(() => pane.control.scene().view)
+  const hasToolbar = useOwnToolbar(pane)
   useEffect(() => watchSelection(pane), [pane])
   useEffect(() => () => pane.state.setState({ palette: null }), [pane])
 
@@ -35,7 +37,7 @@ export const InkControls = ({ pane }: { pane: InkPane }): ReactElement => {
         />
       )}
       {rulerShown && <RulerView pane={pane} view={view} />}
-      <InkToolbar pane={pane} />
+      {hasToolbar && <InkToolbar pane={pane} />}
       {palette && <FloatingPalette pane={pane} at={palette} view={view} />}
     </View>
   )

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { PenTool } from '@/@types/ink'
@@ -16,10 +16,18 @@ import {
   useTools,
 } from '@/controllers/stores/tools.store'
 
+/** On a narrower screen the options get less than their room, and use fewer words. */
+const FULL_ROOM_FROM = 370
+
+const ERASER_ICONS = { stroke: 'gesture', area: 'dots-circle' } as const
+
+const useIsNarrow = (): boolean => useWindowDimensions().width < FULL_ROOM_FROM
+
 const NibOptions = ({ tool }: { tool: PenTool }): ReactElement => {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
   const { colorHex, widthMm } = useTools((tools) => tools.nibs[tool])
+  const isNarrow = useIsNarrow()
   const thickness = t('ink.millimetres', { mm: widthMm })
   return (
     <>
@@ -27,16 +35,16 @@ const NibOptions = ({ tool }: { tool: PenTool }): ReactElement => {
         testID='tool-nib'
         role='button'
         aria-label={t('ink.nib', { thickness })}
-        className='h-11 flex-1 flex-row items-center justify-center gap-1.5 pl-2 active:opacity-50'
+        className={`h-11 flex-1 items-center justify-center pl-2 active:opacity-50 ${isNarrow ? 'pt-1' : 'flex-row gap-1.5'}`}
         onPress={() => setOpen(true)}>
         <View
-          className='size-5 rounded-full border border-outline'
+          className={`rounded-full border border-outline ${isNarrow ? 'size-4' : 'size-5'}`}
           style={{ backgroundColor: colorHex }}
         />
         <Label kind='control' numberOfLines={1} className='shrink'>
           {thickness}
         </Label>
-        <Icon name='chevron-down' size={18} />
+        {!isNarrow && <Icon name='chevron-down' size={18} />}
       </Pressable>
       {open && <PenStyleSheet tool={tool} onClose={() => setOpen(false)} />}
     </>
@@ -46,21 +54,28 @@ const NibOptions = ({ tool }: { tool: PenTool }): ReactElement => {
 const EraserOptions = (): ReactElement[] => {
   const { t } = useTranslation()
   const chosen = useTools((tools) => tools.eraserMode)
-  return (['stroke', 'area'] as const).map((mode) => (
-    <Pressable
-      key={mode}
-      role='radio'
-      aria-checked={mode === chosen}
-      className={`h-11 flex-1 items-center justify-center rounded-full active:opacity-50 ${mode === chosen ? 'bg-tint' : 'bg-raised'}`}
-      onPress={() => pickEraserMode(mode)}>
-      <Label
-        kind='control'
-        tone={mode === chosen ? 'accent' : 'muted'}
-        numberOfLines={1}>
-        {t(`ink.eraserModes.${mode}`)}
-      </Label>
-    </Pressable>
-  ))
+  const isNarrow = useIsNarrow()
+  return (['stroke', 'area'] as const).map((mode) => {
+    const label = t(`ink.eraserModes.${mode}`)
+    const tone = mode === chosen ? 'accent' : 'muted'
+    return (
+      <Pressable
+        key={mode}
+        role='radio'
+        aria-label={label}
+        aria-checked={mode === chosen}
+        className={`h-11 shrink grow items-center justify-center rounded-full active:opacity-50 ${mode === chosen ? 'bg-tint' : 'bg-raised'}`}
+        onPress={() => pickEraserMode(mode)}>
+        {isNarrow ? (
+          <Icon name={ERASER_ICONS[mode]} tone={tone} />
+        ) : (
+          <Label kind='control' tone={tone} numberOfLines={1}>
+            {label}
+          </Label>
+        )}
+      </Pressable>
+    )
+  })
 }
 
 const RecolorSheet = ({
@@ -119,7 +134,7 @@ export const ToolOptions = ({ pane }: { pane: InkPane }): ReactElement => {
       {tool === 'eraser' && <EraserOptions />}
       {tool === 'lasso' && <LassoOptions pane={pane} />}
       {tool === 'laser' && (
-        <Label kind='control' tone='muted' numberOfLines={1}>
+        <Label kind='control' tone='muted' className='text-center'>
           {t('ink.tools.laser')}
         </Label>
       )}

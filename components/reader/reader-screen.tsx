@@ -1,10 +1,16 @@
 import { useIsFocused } from 'expo-router'
-import { type ReactElement, useLayoutEffect, useState } from 'react'
+import {
+  type ContextType,
+  type ReactElement,
+  useLayoutEffect,
+  useState,
+} from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useShallow } from 'zustand/react/shallow'
 
 import type { Tab } from '@/@types/pane'
+import { SharedToolbar } from '@/components/ink/shared-toolbar'
 import { MarkEditor } from '@/components/markup/mark-editor'
 import { ReaderBar } from '@/components/reader/reader-bar'
 import { TabPane } from '@/components/reader/tab-pane'
@@ -13,6 +19,8 @@ import { PalmGuard } from '@/components/ui/palm-guard'
 import { StayAwake } from '@/components/ui/stay-awake'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { setBarsHidden } from '@/controllers/stores/reader-bars.store'
+import { SplitHalf } from '@/hooks/ink/use-toolbar-place'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 import { tabIn } from '@/utils/reader/tabs.helpers'
 
 /** A screen whose shorter side reaches this is a tablet's. */
@@ -39,7 +47,12 @@ export const ReaderScreen = ({
   // Switching tabs or turning the tablet asks for no password again. Leaving does.
   const [passwords] = useState(() => new Map<string, string>())
   const focused = useIsFocused()
+  useTapShield()
   useLayoutEffect(() => () => setBarsHidden(false), [tab.id, focused])
+
+  const isSplit = shown.length > 1
+  const halfOf = ({ id }: Tab): ContextType<typeof SplitHalf> =>
+    isSplit ? (id === tab.id ? 'active' : 'inactive') : null
 
   return (
     <View
@@ -53,14 +66,17 @@ export const ReaderScreen = ({
       <View className='flex-1 flex-row gap-0.5'>
         {shown.map((each) => (
           <PalmGuard key={each.id} off={each.id === tab.id} className='flex-1'>
-            <TabPane
-              tab={each}
-              active={each.id === tab.id}
-              marked={shown.length > 1 && each.id === tab.id}
-              passwords={passwords}
-            />
+            <SplitHalf value={halfOf(each)}>
+              <TabPane
+                tab={each}
+                active={each.id === tab.id}
+                marked={isSplit && each.id === tab.id}
+                passwords={passwords}
+              />
+            </SplitHalf>
           </PalmGuard>
         ))}
+        {isSplit && <SharedToolbar />}
       </View>
       <MarkEditor />
       {focused && <StayAwake />}
