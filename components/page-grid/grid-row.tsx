@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react'
+import { PixelRatio, Platform, type ViewStyle } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { useStore } from 'zustand'
+
+import type { GridScroll } from '@/controllers/page-grid/grid-scroll'
+import { rowInSlot, slotTop } from '@/utils/page-grid/grid-layout.helpers'
+
+const ROW: ViewStyle = {
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  flexDirection: 'row',
+  ...Platform.select({ web: { willChange: 'transform' } }),
+}
+
+export type RenderCell = (
+  index: number,
+  column: number,
+  wantsPicture: boolean,
+) => ReactNode
+
+interface GridRowProps {
+  scroll: GridScroll
+  slot: number
+  renderCell: RenderCell
+}
+
+/** One slot of the grid. The UI thread places it, and React only changes what it holds. */
+export const GridRow = ({
+  scroll: { layout, offset, mounted },
+  slot,
+  renderCell,
+}: GridRowProps): ReactElement => {
+  const row = useStore(mounted, ({ topRow }) => rowInSlot(layout, topRow, slot))
+  const wantsPictures = useStore(
+    mounted,
+    ({ topRow, settledRow }) =>
+      rowInSlot(layout, topRow, slot) === rowInSlot(layout, settledRow, slot),
+  )
+  const density = PixelRatio.get()
+  const placement = useAnimatedStyle(() => {
+    const y = slotTop(layout, offset.get(), slot)
+    return { transform: [{ translateY: Math.round(y * density) / density }] }
+  })
+
+  const first = row * layout.columns
+  const length = Math.min(layout.columns, layout.cellCount - first)
+  return (
+    <Animated.View style={[ROW, placement]}>
+      {Array.from({ length }, (_, column) =>
+        renderCell(first + column, column, wantsPictures),
+      )}
+    </Animated.View>
+  )
+}
