@@ -44,7 +44,7 @@ export const TopBar = ({
   const annotating = useAnnotating(tab)
   const panels: Panel[] = useTabItem(tab).notebook
     ? ['pages']
-    : ['contents', 'search', 'bookmarks']
+    : ['contents', 'pages', 'search', 'bookmarks']
 
   const panelButton = (panel: Panel): ReactElement => (
     <IconButton
