@@ -81,8 +81,8 @@ export interface PreparedPhoto extends Size {
 
 /** How each platform gets at a picture from the picker or the camera. */
 export interface PhotoSource {
-  /** Throws where the picture cannot be read. */
-  prepare: (uri: string) => Promise<PreparedPhoto>
+  /** One for each page that the picture makes. Throws where it cannot be read. */
+  prepare: (uri: string) => Promise<PreparedPhoto[]>
   /** Frees the copy that the picker or the camera made. */
   release: (uri: string) => void
 }

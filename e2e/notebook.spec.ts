@@ -75,6 +75,15 @@ const expectInMiddle = (target: Locator, wanted: 'photo' | 'ink' | 'ruling') =>
     })
     .toBe(wanted)
 
+const expectClearOfTools = async (page: Page, pageNumber: number) => {
+  await waitForRest(page)
+  const paper = (await page.getByTestId(`page-${pageNumber}`).boundingBox())!
+  for (const id of ['tool-pen-1', 'stylus-only']) {
+    const tool = (await page.getByTestId(id).boundingBox())!
+    expect(tool.y + tool.height).toBeLessThanOrEqual(paper.y)
+  }
+}
+
 const sharePdf = async (page: Page) => {
   await page.getByTestId('reader-share').tap()
   const [download] = await Promise.all([
@@ -111,10 +120,12 @@ test('ink follows its page as pages are added, moved and deleted', async ({
 }) => {
   const indicator = page.getByTestId('page-indicator')
   await add(page, 'quick-note')
+  await expectClearOfTools(page, 1)
   await write(page, page.getByTestId('page-1'))
   for (const count of [2, 3]) {
     await button(page, 'New page after this one').tap()
     await expect(indicator).toHaveText(`page ${count} / ${count}`)
+    await expectClearOfTools(page, count)
   }
 
   await page.getByTestId('reader-pages').tap()
@@ -153,6 +164,12 @@ test('a whiteboard is ruled and takes ink far from its start', async ({
   await page.getByTestId('reader-pages').tap()
   await button(page, 'Back to the start').tap()
   await expectInMiddle(viewport, 'ruling')
+
+  await page.getByTestId('reader-pages').tap()
+  await button(page, 'Show all').tap()
+  await expect
+    .poll(async () => (await readView(page, 1)).offsetX)
+    .toBeGreaterThan(50_000)
 })
 
 test('Scan and Photos start notebooks from the Library', async ({

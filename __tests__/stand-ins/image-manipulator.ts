@@ -22,9 +22,15 @@ const shared = (object) => {
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' }
 
 export const ImageManipulator = {
-  manipulate: (uri) => {
-    const image = sharp(fileURLToPath(uri)).autoOrient()
+  manipulate: (source) => {
+    if (typeof source !== 'string' && !held.has(source))
+      throw new Error('The image has been released')
+    const image = source.copy?.() ?? sharp(fileURLToPath(source)).autoOrient()
     const context = shared({
+      crop: ({ originX: left, originY: top, width, height }) => {
+        image.extract({ left, top, width, height })
+        return context
+      },
       resize: ({ width, height }) => {
         image.resize(width, height, { fit: 'fill' })
         return context
@@ -35,6 +41,7 @@ export const ImageManipulator = {
         const size = { width: info.width, height: info.height }
         return shared({
           ...size,
+          copy: () => drawn.clone(),
           saveAsync: async ({ format }) => {
             const path = join(disk.root, 'Caches', `${randomUUID()}.${format}`)
             await drawn.toFormat(format).toFile(path)

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { NotebookRecord } from '@/@types/notebook'
 import type { PaneProps } from '@/@types/pane'
+import { ActionSheet } from '@/components/notebook/action-sheet'
 import { NotebookView } from '@/components/notebook/notebook-view'
-import { OneActionSheet } from '@/components/notebook/one-action-sheet'
 import { PagesSheet } from '@/components/notebook/pages-sheet'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
+import { strokesOn } from '@/controllers/stores/ink.store'
 import { useNotebookPagesStore } from '@/controllers/stores/notebook-pages.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { usePaneMode } from '@/hooks/reader/use-pane-mode'
@@ -14,6 +15,8 @@ import { useLoaded } from '@/hooks/ui/use-loaded'
 import { clearStart } from '@/hooks/viewport/use-viewport-control'
 import { loadPages } from '@/services/notebook/notebook-pages.service'
 import { shareNotebook } from '@/services/notebook/share-notebook.service'
+import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
+import { positionShowing } from '@/utils/notebook/whiteboard.helpers'
 
 /** A notebook in its pane. The sheets outlast the view, which each change of pages renews. */
 export const NotebookPane = ({
@@ -33,6 +36,14 @@ export const NotebookPane = ({
     control.current?.jumpTo(
       clearStart(control.current.column, control.current.scene()),
     )
+  const showAll = (): void => {
+    const [board] = list.pages
+    const ink = strokesOn(inkSheetOf(board))
+    if (ink.length === 0) return goToStart()
+    control.current?.jumpTo(
+      positionShowing(ink, board, control.current.scene()),
+    )
+  }
   const goToPage = (page: number): void => {
     control.current?.goToPage(page)
     closePanel()
@@ -54,12 +65,21 @@ export const NotebookPane = ({
       )}
       {panel === 'pages' &&
         (paperSize === 'infinite' ? (
-          <OneActionSheet
+          <ActionSheet
             title={t('notebook.pages')}
             hint={t('notebook.whiteboardHint')}
-            icon='crosshairs'
-            label={t('notebook.backToStart')}
-            onAct={goToStart}
+            actions={[
+              {
+                icon: 'fit-to-screen-outline',
+                label: t('notebook.showAll'),
+                run: showAll,
+              },
+              {
+                icon: 'crosshairs',
+                label: t('notebook.backToStart'),
+                run: goToStart,
+              },
+            ]}
             onClose={closePanel}
           />
         ) : (
@@ -74,12 +94,16 @@ export const NotebookPane = ({
           />
         ))}
       {panel === 'share' && (
-        <OneActionSheet
+        <ActionSheet
           title={t('common.share')}
           hint={t('notebook.shareHint')}
-          icon='file-pdf-box'
-          label={t('notebook.sharePdf')}
-          onAct={() => shareNotebook(id)}
+          actions={[
+            {
+              icon: 'file-pdf-box',
+              label: t('notebook.sharePdf'),
+              run: () => shareNotebook(id),
+            },
+          ]}
           onClose={closePanel}
         />
       )}

@@ -4,6 +4,7 @@ import { PixelRatio, Platform, View, type ViewStyle } from 'react-native'
 import type { Rect } from '@/@types/geometry'
 import type { NotebookPage } from '@/@types/notebook'
 import type { PageView } from '@/@types/viewport'
+import { InkSpots } from '@/components/notebook/ink-spots'
 import { PagePhoto } from '@/components/notebook/page-photo'
 import { TemplateDrawing } from '@/components/notebook/template-drawing'
 import { wholeOf } from '@/utils/notebook/notebook-page.helpers'
@@ -11,9 +12,12 @@ import { wholeOf } from '@/utils/notebook/notebook-page.helpers'
 type NotebookPaperProps = PropsWithChildren<{
   view: PageView
   page: NotebookPage
+  endless: boolean
 }>
 
 const MOST_PIXELS = 8_000_000
+/** Below this zoom a pen's line is too thin to be seen. */
+const FAINT_INK_BELOW = 0.25
 
 /**
  * Vectors and photos are drawn at their layout size and blur when scaled up. So
@@ -39,6 +43,7 @@ const sharpBox = ({ x, y, width, height }: Rect, zoom: number): ViewStyle => {
 export const NotebookPaper = ({
   view,
   page,
+  endless,
   children,
 }: NotebookPaperProps): ReactElement => {
   const { imageUri, template } = page
@@ -54,6 +59,9 @@ export const NotebookPaper = ({
           <PagePhoto path={imageUri} onShown={noteShown} />
         ) : (
           <TemplateDrawing template={template} paper={page} {...area} />
+        )}
+        {endless && view.zoom < FAINT_INK_BELOW && (
+          <InkSpots page={page} area={area} zoom={view.zoom} />
         )}
       </View>
       {children}

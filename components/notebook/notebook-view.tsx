@@ -25,7 +25,10 @@ import {
   templatePage,
 } from '@/services/notebook/notebook-pages.service'
 import { showErrorToast } from '@/services/ui/toast.service'
-import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
+import {
+  inkSheetOf,
+  templateAfter,
+} from '@/utils/notebook/notebook-page.helpers'
 
 /** The room in the slider's bubble. */
 const BUBBLE = { width: 128, height: 160 }
@@ -59,16 +62,16 @@ export const NotebookView = ({
   })
   const renderPage = useCallback(
     (view: PageView, onTop: ReactNode) => (
-      <NotebookPaper view={view} page={pages[view.page]}>
+      <NotebookPaper view={view} page={pages[view.page]} endless={endless}>
         {onTop}
       </NotebookPaper>
     ),
-    [pages],
+    [pages, endless],
   )
 
   const addNextPage = (): void => {
     const { currentPage } = control.viewState.getState()
-    const page = templatePage(pages[currentPage].template, paperSize)
+    const page = templatePage(templateAfter(pages, currentPage), paperSize)
     insertPages(id, [page], currentPage + 1).catch(() =>
       showErrorToast(t('common.notSaved')),
     )

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import type { NotebookPage } from '@/@types/notebook'
 import { PageMiniature } from '@/components/notebook/page-miniature'
@@ -8,6 +8,10 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 
 const ROOM = { width: 60, height: 76 }
+
+/** Below this width the buttons stand two by two, which leaves the labels their room. */
+const ONE_LINE_FROM = 380
+const TWO_BY_TWO = { width: 88 }
 
 const BUTTONS = [
   ['moveUp', 'arrow-up'],
@@ -34,6 +38,7 @@ export const PageRow = memo(function PageRow({
   onAction,
 }: PageRowProps): ReactElement {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
   const number = { page: index + 1 }
   const name = t('notebook.page', number)
   const kind = t(
@@ -61,20 +66,24 @@ export const PageRow = memo(function PageRow({
           <Label kind='strong' numberOfLines={2}>
             {name}
           </Label>
-          <Label kind='caption' tone='muted' numberOfLines={1}>
+          <Label kind='caption' tone='muted' numberOfLines={2}>
             {kind}
           </Label>
         </View>
       </Pressable>
-      {BUTTONS.map(([action, icon]) => (
-        <IconButton
-          key={action}
-          icon={icon}
-          label={t(`notebook.${action}`, number)}
-          disabled={disabled[action]}
-          onPress={() => onAction(action, index)}
-        />
-      ))}
+      <View
+        className='flex-row flex-wrap'
+        style={width < ONE_LINE_FROM * fontScale && TWO_BY_TWO}>
+        {BUTTONS.map(([action, icon]) => (
+          <IconButton
+            key={action}
+            icon={icon}
+            label={t(`notebook.${action}`, number)}
+            disabled={disabled[action]}
+            onPress={() => onAction(action, index)}
+          />
+        ))}
+      </View>
     </View>
   )
 })

@@ -5,7 +5,7 @@ import type { AddAction } from '@/@types/library'
 import { startImportJob } from '@/controllers/stores/imports.store'
 import { useOpenItem } from '@/hooks/library/use-open-item'
 import { datedNotebook } from '@/services/notebook/dated-notebook.service'
-import { createNotebook } from '@/services/notebook/notebooks.service'
+import { startQuickNote } from '@/services/notebook/quick-note.service'
 import {
   pickPhotos,
   takePhotosIn,
@@ -43,9 +43,8 @@ export const useNotebookAddActions = (folderId: string | null): AddAction[] => {
       icon: 'note-edit-outline',
       label: t('notebook.quickNote'),
       run: () =>
-        createNotebook(datedNotebook('quickNote', folderId), 'lined').then(
-          open,
-          () => showErrorToast(t('common.notSaved')),
+        startQuickNote(folderId).then(open, () =>
+          showErrorToast(t('common.notSaved')),
         ),
     },
     {

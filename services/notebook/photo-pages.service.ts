@@ -42,7 +42,7 @@ const storePhoto = async (
 }
 
 /**
- * Adds a page at the end for each readable photo. Progress counts photos, not
+ * Adds each readable photo's pages at the end. Progress counts photos, not
  * bytes. A refusal leaves nothing behind.
  */
 export const addPhotoPages = (
@@ -56,13 +56,15 @@ export const addPhotoPages = (
     const details = isNew ? target : findNotebook(id)
     if (!details) throw new Error('The notebook has been deleted')
     const pages: NotebookPage[] = []
+    let unreadable = 0
     for (const [done, uri] of uris.entries()) {
       onProgress(done)
-      const photo = await photoSource.prepare(uri).catch(() => null)
+      const parts = await photoSource.prepare(uri).catch(() => [])
       if (signal.aborted) throw new Error('Cancelled')
-      if (photo) pages.push(await storePhoto(id, details.paperSize, photo))
+      if (parts.length === 0) unreadable += 1
+      for (const part of parts)
+        pages.push(await storePhoto(id, details.paperSize, part))
     }
-    const unreadable = uris.length - pages.length
     if (pages.length === 0) return { notebookId: null, unreadable }
     await (isNew ? recordNotebook(id, details, pages) : insertPages(id, pages))
     return { notebookId: id, unreadable }

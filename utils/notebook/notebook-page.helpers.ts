@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@/@types/geometry'
 import type { InkSheet, Line } from '@/@types/ink'
-import type { NotebookPage } from '@/@types/notebook'
+import type { NotebookPage, Template } from '@/@types/notebook'
 import type { Position } from '@/@types/viewport'
 import { POINTS_PER_MM } from '@/constants/ink'
 import { PHOTO_LIMITS } from '@/constants/notebook'
@@ -12,6 +12,12 @@ import { topOfPage } from '@/utils/viewport/scene-moves.helpers'
 /** Sheets of paper that the tallest photo page is as long as. */
 const TALLEST_PHOTO = 4
 const CROP_MARGIN = 24
+/** No camera or screen makes a picture that is this many times as high as wide. */
+const LONG_SHAPE = 3
+/** In pixels. It bounds the number of pages that a thin strip becomes. */
+const SHORTEST_PART = 1000
+/** A share of the width, which is more than a line of text. */
+const PART_OVERLAP = 0.08
 
 export const inkSheetOf = ({ id }: NotebookPage): InkSheet => ({
   ownerId: id,
@@ -36,11 +42,41 @@ export const boundedPixels = ({ width, height }: Size): Size => {
   return { width: scaled(width), height: scaled(height) }
 }
 
+/**
+ * What becomes a page each: the whole picture, or the parts of a long screenshot,
+ * which would be unreadable if it shrank. A line that one part cuts is whole in the next.
+ */
+export const photoParts = (photo: Size): Rect[] => {
+  const { width, height } = photo
+  if (height <= LONG_SHAPE * width) return [wholeOf(photo)]
+  const overlap = Math.round(PART_OVERLAP * width)
+  const length = Math.ceil(height / Math.max(Math.SQRT2 * width, SHORTEST_PART))
+  const edge = (part: number): number =>
+    Math.round(((height - overlap) * part) / length)
+  return Array.from({ length }, (_, part) => ({
+    x: 0,
+    y: edge(part),
+    width,
+    height: edge(part + 1) + overlap - edge(part),
+  }))
+}
+
 /** A photo's page has the photo's shape, and is as wide as the notebook's paper. */
 export const photoPageSize = (photo: Size, paper: Size): Size => {
   const shape = photo.width / photo.height
   const width = Math.min(paper.width, TALLEST_PHOTO * paper.height * shape)
   return { width, height: width / shape }
+}
+
+/** A photo has no template, so the nearest page before it, or else after it, gives one. */
+export const templateAfter = (
+  pages: NotebookPage[],
+  page: number,
+): Template => {
+  const isPaper = ({ imageUri }: NotebookPage): boolean => imageUri === null
+  const model =
+    pages.slice(0, page + 1).findLast(isPaper) ?? pages.find(isPaper)
+  return model?.template ?? 'blank'
 }
 
 /** After an edit the view shows the first new page, or else stays with its own. */

@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { disk, resetDisk } from '@/__tests__/stand-ins/expo-file-system'
 import { held } from '@/__tests__/stand-ins/image-manipulator'
 import {
+  amendNotebook,
   findNotebook,
   removeNotebook,
   useNotebooksStore,
@@ -27,6 +28,7 @@ import {
   recordNotebook,
 } from '@/services/notebook/notebooks.service'
 import { addPhotoPages } from '@/services/notebook/photo-pages.service'
+import { startQuickNote } from '@/services/notebook/quick-note.service'
 import { select } from '@/services/storage/database.service'
 import { inkSheetOf } from '@/utils/notebook/notebook-page.helpers'
 
@@ -123,6 +125,41 @@ test('photos come in upright and bounded, and an unreadable one is left out', as
     { format: 'png', width: 200, height: 100, hasAlpha: true },
   ])
   expect(filesIn('Caches')).toHaveLength(0)
+})
+
+test('a long screenshot becomes several pages at its full width', async () => {
+  const { value } = await addPhotoPages(DETAILS, [
+    await picked('chat.png', picture(1080, 12_000).png()),
+  ])
+  expect(value.unreadable).toBe(0)
+  const pages = await readPages(value.notebookId)
+  expect(pages.map(({ width }) => width)).toEqual(Array(8).fill(612))
+  const last = Buffer.from(await fileStore.readAll(pages[7].imageUri))
+  expect(await sharp(last).metadata()).toMatchObject({
+    width: 1080,
+    height: 1575,
+  })
+})
+
+test('quick notes differ in title and cover, and an empty one serves again', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(1_800_000_000_000)
+  const first = await startQuickNote(null)
+  clock.mockReturnValue(1_800_000_600_000)
+  const [{ title: oldTitle }] = notebooks()
+  expect(await startQuickNote(null)).toBe(first)
+  expect(notebooks()[0].title).not.toBe(oldTitle)
+
+  await drawLine((await readPages(first))[0], 50, 60)
+  clock.mockReturnValue(1_800_000_601_000)
+  const second = await startQuickNote(null)
+  expect(await startQuickNote(null)).toBe(second)
+  const [one, other] = notebooks()
+  expect(other.title).toBe(`${one.title} (2)`)
+  expect(other.coverId).not.toBe(one.coverId)
+
+  amendNotebook(second, { title: 'For the meeting' })
+  expect(await startQuickNote(null)).not.toBe(second)
+  clock.mockRestore()
 })
 
 test('a full disk or a cancel leaves nothing behind', async () => {

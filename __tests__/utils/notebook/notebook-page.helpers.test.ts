@@ -4,7 +4,9 @@ import { PAPERS, PHOTO_LIMITS } from '@/constants/notebook'
 import {
   boundedPixels,
   photoPageSize,
+  photoParts,
   positionAfterEdit,
+  templateAfter,
 } from '@/utils/notebook/notebook-page.helpers'
 
 const side = fc.integer({ min: 1, max: 30_000 })
@@ -29,6 +31,35 @@ test('a photo keeps its shape within the limits, and so does its page', () =>
     }),
     { seed: 7 },
   ))
+
+test('the parts of a picture cover it, overlap, and stay few', () =>
+  fc.assert(
+    fc.property(side, side, (width, height) => {
+      const parts = photoParts({ width, height })
+      const ends = parts.map((part) => part.y + part.height)
+      expect([parts[0].y, ends.at(-1)]).toEqual([0, height])
+      expect(parts.length).toBeLessThanOrEqual(height > 3 * width ? 30 : 1)
+      for (const [index, part] of parts.slice(1).entries())
+        expect(ends[index] - part.y).toBe(Math.round(0.08 * width))
+    }),
+    { seed: 7 },
+  ))
+
+test.each([
+  ['grid photo photo lined', 2, 'grid'],
+  ['photo cornell lined', 0, 'cornell'],
+  ['grid blank photo', 2, 'blank'],
+  ['photo', 0, 'blank'],
+])('among %s, the page after index %i is %s', (kinds, page, template) => {
+  const pages = kinds
+    .split(' ')
+    .map((kind) =>
+      kind === 'photo'
+        ? { template: 'blank', imageUri: 'a.jpg' }
+        : { template: kind, imageUri: null },
+    )
+  expect(templateAfter(pages, page)).toBe(template)
+})
 
 test.each([
   ['follows its page', 'cab', true, { page: 0, offsetY: 300 }],
