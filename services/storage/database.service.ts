@@ -39,10 +39,33 @@ const refuseIfNewer = (): void => {
     throw new Error('The stores belong to a newer release')
 }
 
+export class DatabaseNotOpened extends Error {}
+
+const OPEN_LIMIT_MS = 20_000
+
+let opening: Promise<SQLiteDatabase> | undefined
+
+/**
+ * In a browser, expo-sqlite never answers if its worker fails to load. Past the
+ * limit all work fails at once, until the database opens after all.
+ */
+const openFile = (): Promise<SQLiteDatabase> =>
+  (opening ??= new Promise((resolve, reject) => {
+    const fail = (cause?: unknown): void =>
+      reject(new DatabaseNotOpened('SQLite did not open', { cause }))
+    const timer = setTimeout(fail, OPEN_LIMIT_MS)
+    void openDatabaseAsync('notes.db')
+      .then(resolve, fail)
+      .then(() => {
+        clearTimeout(timer)
+        opening = undefined
+      })
+  }))
+
 const open = async (): Promise<Connection> => {
   await storageLock.granted
   refuseIfNewer()
-  const database = await openDatabaseAsync('notes.db')
+  const database = await openFile()
   const [{ user_version: version }] = await database.getAllAsync<{
     user_version: number
   }>('PRAGMA user_version')
