@@ -82,6 +82,8 @@ export type ImportProblem =
   | 'diskFull'
   | 'copyFailed'
 
+export type ImportJobProblem = ImportProblem | 'interrupted' | 'noDatabase'
+
 export interface FailureReason {
   message: string
   hint: string
@@ -94,7 +96,7 @@ export interface ImportJob {
   totalBytes: number | null
   /** Null while it waits for its turn. */
   receivedBytes: number | null
-  problem: Exclude<ImportProblem, 'cancelled'> | null
+  problem: Exclude<ImportJobProblem, 'cancelled'> | null
   /** Shown for the problem, where its source knows more than the Library does. */
   reason?: FailureReason
   /** Cancels it if it is still under way, and takes it off the list. */

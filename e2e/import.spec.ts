@@ -141,6 +141,23 @@ test('an engine that cannot start does not lose the import', async ({
   await expect(libraryItem(page, 'manual')).toContainText('3 pages')
 })
 
+test(
+  'an import says so when SQLite cannot load',
+  { tag: '@phone' },
+  async ({ page, context }) => {
+    await context.route(/wa-sqlite.*\.wasm/, () => {})
+    await page.clock.install()
+    await restartApp(page)
+    await pickFiles(page, pdf('manual.pdf'))
+    await page.getByText('Waiting').waitFor()
+    await page.clock.fastForward(20_000)
+    await expect(page.getByTestId('library-arrival')).toContainText(
+      'The Library’s storage did not open',
+    )
+    expect(await storedFiles(page)).toEqual([])
+  },
+)
+
 test('a second tab waits for the first, then sweeps its unfinished import, but no file whose record is lost', async ({
   page,
   context,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 
 import type { ImportJob } from '@/@types/library'
+import { ItemTitle } from '@/components/title/item-title'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
@@ -16,6 +17,8 @@ const WORDING = {
   tooLarge: ['tooLarge', 'tooLargeHint'],
   diskFull: ['diskFull', 'diskFullHint'],
   copyFailed: ['copyFailed', 'copyFailedHint'],
+  interrupted: ['interrupted', 'interruptedHint'],
+  noDatabase: ['noDatabase', 'noDatabaseHint'],
 } as const
 
 interface ProblemProps extends Pick<ImportJob, 'name' | 'reason'> {
@@ -38,9 +41,7 @@ const Problem = ({ name, problem, reason }: ProblemProps): ReactElement => {
       <Label kind='strong' tone='danger'>
         {message}
       </Label>
-      <Label kind='control' numberOfLines={2}>
-        {name}
-      </Label>
+      <ItemTitle title={name} kind='control' lines={2} />
       <Label kind='caption' tone='muted'>
         {hint}
       </Label>
@@ -70,9 +71,7 @@ const Progress = ({
       aria-valuetext={status()}
       className='flex-1 gap-1.5'>
       <View className='flex-row gap-3'>
-        <Label kind='control' numberOfLines={1} className='flex-1'>
-          {name}
-        </Label>
+        <ItemTitle title={name} kind='control' className='flex-1' />
         <Label kind='caption' tone='muted'>
           {status()}
         </Label>

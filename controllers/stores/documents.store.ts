@@ -6,7 +6,7 @@ export const {
   useRecords: useDocumentsStore,
   useRecord: useDocument,
   find: findDocument,
-  add: addDocumentRecord,
+  addAll: addDocumentRecords,
   save: saveDocument,
   amend: amendDocument,
   remove: removeDocument,

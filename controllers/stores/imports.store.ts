@@ -2,7 +2,11 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import type { Transfer } from '@/@types/files'
-import type { FailureReason, ImportJob, ImportProblem } from '@/@types/library'
+import type {
+  FailureReason,
+  ImportJob,
+  ImportJobProblem,
+} from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 
 interface ArrivalsState {
@@ -15,37 +19,51 @@ interface ExpectedArrival {
   transfer: Transfer
   /** Takes it off the list, unless there is a problem to show. */
   settle: (
-    outcome: Outcome<unknown, ImportProblem>,
+    outcome: Outcome<unknown, ImportJobProblem>,
     reason?: FailureReason,
   ) => void
 }
 
 const PROGRESS_STEP_MS = 100
+/** Showing a change copies the whole list, so a longer one is shown in steps. */
+const SHORT_LIST = 20
+const LONG_LIST_STEP_MS = 200
 
 export const useImportsStore = create<ArrivalsState>(() => ({ jobs: {} }))
 
-const put = (id: string, job: ImportJob): void =>
-  useImportsStore.setState(({ jobs }) => ({
-    jobs: { ...jobs, [id]: job },
-  }))
+const jobs = new Map<string, ImportJob>()
+let showTimer: ReturnType<typeof setTimeout> | undefined
+
+const show = (): void => {
+  clearTimeout(showTimer)
+  showTimer = undefined
+  useImportsStore.setState({ jobs: Object.fromEntries(jobs) })
+}
+
+const showChange = (): void => {
+  if (jobs.size <= SHORT_LIST) show()
+  else showTimer ??= setTimeout(show, LONG_LIST_STEP_MS)
+}
+
+const put = (id: string, job: ImportJob): void => {
+  jobs.set(id, job)
+  showChange()
+}
 
 const amend = (id: string, change: Partial<ImportJob>): void => {
-  const job = useImportsStore.getState().jobs[id]
+  const job = jobs.get(id)
   if (job) put(id, { ...job, ...change })
 }
 
-const drop = (id: string): void =>
-  useImportsStore.setState(({ jobs: { [id]: _dropped, ...rest } }) => ({
-    jobs: rest,
-  }))
+const drop = (id: string): void => {
+  if (jobs.delete(id)) showChange()
+}
 
 export const isAnyUnderWay = ({ jobs }: ArrivalsState): boolean =>
   Object.values(jobs).some(({ problem }) => !problem)
 
 export const dismissImportJobs = (): void =>
-  Object.values(useImportsStore.getState().jobs).forEach(({ dismiss }) =>
-    dismiss(),
-  )
+  jobs.forEach(({ dismiss }) => dismiss())
 
 /** Lists a file in the Library, with its progress and a way to cancel it. */
 export const startImportJob = (

@@ -14,6 +14,7 @@ interface RecordStore<Row> {
   find: (id: string) => Row | undefined
   /** Shows a record once it would outlast a kill, or throws and adds nothing. */
   add: (row: Row, ...alongside: Statement[]) => Promise<void>
+  addAll: (rows: Row[], ...alongside: Statement[]) => Promise<void>
   /** Shows it at once. Throws when the store is full, and then changes nothing. */
   save: (row: Row) => void
   /** Does nothing where the record has been deleted meanwhile. */
@@ -62,7 +63,8 @@ export const createRecordStore = <Row extends Indexed>(
     useRecord: (id) =>
       useSyncExternalStore(useRecords.subscribe, () => find(id)),
     find,
-    add: table.add,
+    add: (row, ...alongside) => table.add([row], ...alongside),
+    addAll: table.add,
     save: (row) => table.change([row.id], () => row),
     amend: (id, change) => {
       if (find(id)) table.change([id], (row) => row && { ...row, ...change })

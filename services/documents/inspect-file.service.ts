@@ -28,8 +28,10 @@ const storeFirstSizes = async (
   release()
 }
 
+/** One of many is unlikely to be opened next, so nothing is prepared for that. */
 export const inspectFile = async (
   path: StoredPath,
+  isOneOfMany = false,
 ): Promise<Outcome<FileFacts, 'damaged' | 'tooLarge' | 'engineFailed'>> => {
   const counted = await engine.call(
     { path },
@@ -38,7 +40,7 @@ export const inspectFile = async (
     () => PRIORITY.opening,
   )
   if (counted.ok) {
-    await storeFirstSizes(path, counted.value)
+    if (!isOneOfMany) await storeFirstSizes(path, counted.value)
     return succeed({ pageCount: counted.value, isProtected: false })
   }
   if (counted.problem === 'needsPassword')

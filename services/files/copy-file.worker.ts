@@ -28,7 +28,7 @@ const copy = async (file: File, path: StoredPath): Promise<number> => {
   const reader = file.stream().getReader({ mode: 'byob' })
   const handle = (await createFile(path)) as WorkerFileHandle
   const target = await handle.createSyncAccessHandle()
-  let buffer = new ArrayBuffer(BUFFER_BYTES)
+  let buffer = new ArrayBuffer(Math.min(file.size, BUFFER_BYTES))
   let bytes = 0
   try {
     while (!stopped && bytes < file.size) {

@@ -6,7 +6,7 @@ import type {
   ImportProblem,
 } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
-import { addDocumentRecord } from '@/controllers/stores/documents.store'
+import { addDocumentRecords } from '@/controllers/stores/documents.store'
 import { inspectFile } from '@/services/documents/inspect-file.service'
 import { fileStore } from '@/services/files/file-store.service'
 import {
@@ -23,20 +23,20 @@ import { documentIdOf } from '@/utils/library/library-path.helpers'
  */
 export const checkFile = async (
   file: DocumentFile,
+  isOneOfMany = false,
 ): Promise<Outcome<DocumentFile, 'damaged' | 'tooLarge'>> => {
-  const facts = await inspectFile(file.fileUri)
+  const facts = await inspectFile(file.fileUri, isOneOfMany)
   if (facts.ok) return succeed({ ...file, ...facts.value })
   if (facts.problem === 'engineFailed') return succeed(file)
   return refuse(facts.problem)
 }
 
-/** Throws where there is no room for the record, and leaves the file alone. */
-export const addDocumentOf = async (
+export const documentOf = (
   file: DocumentFile,
   details: DocumentDetails,
-): Promise<DocumentRecord> => {
+): DocumentRecord => {
   const now = Date.now()
-  const record: DocumentRecord = {
+  return {
     id: documentIdOf(file.fileUri),
     folderId: null,
     remoteItemId: null,
@@ -47,9 +47,15 @@ export const addDocumentOf = async (
     ...details,
     ...file,
   }
-  await addDocumentRecord(record, noteRemoval(file.fileUri))
+}
+
+/** All or none. Throws where there is no room for the records, and leaves the files alone. */
+export const saveNewDocuments = async (
+  records: DocumentRecord[],
+): Promise<void> => {
+  const paths = records.map(({ fileUri }) => fileUri)
+  await addDocumentRecords(records, noteRemoval(paths))
   fileStore.askToKeep()
-  return record
 }
 
 /** Makes a received file a new document, or discards it if there is no room for its record. */
@@ -58,7 +64,9 @@ export const recordDocument = async (
   details: DocumentDetails,
 ): Promise<Outcome<DocumentRecord, 'diskFull'>> => {
   try {
-    return succeed(await addDocumentOf(file, details))
+    const record = documentOf(file, details)
+    await saveNewDocuments([record])
+    return succeed(record)
   } catch {
     await discardOrphanFile(file.fileUri)
     return refuse('diskFull')
@@ -70,20 +78,14 @@ export type FindSame = (
   file: DocumentFile,
 ) => Promise<DocumentRecord | undefined>
 
-/** The one way into the Library: receive the file, check it, then record it. */
+/** Receives a file, checks it, then records it. `queueImport` does the same for many. */
 export const addDocument = async (
   source: FileSource,
   details: DocumentDetails,
   transfer: Transfer,
-  findSame?: FindSame,
 ): Promise<Outcome<DocumentRecord, ImportProblem>> => {
-  const received = await receiveFile(source, transfer)
+  const received = await receiveFile(source, transfer, { name: details.title })
   if (!received.ok) return received
-  const same = await findSame?.(received.value)
-  if (same) {
-    await discardOrphanFile(received.value.fileUri)
-    return succeed(same)
-  }
   const checked = await checkFile(received.value)
   if (checked.ok && !transfer.signal.aborted)
     return recordDocument(checked.value, details)

@@ -1,44 +1,40 @@
-import type { FileSource, Transfer } from '@/@types/files'
-import type {
-  DocumentRecord,
-  ImportProblem,
-  LibraryItem,
-} from '@/@types/library'
-import type { Outcome } from '@/@types/outcome'
+import type { DocumentRecord, LibraryItem } from '@/@types/library'
 import { findDocument } from '@/controllers/stores/documents.store'
 import { createFolder } from '@/controllers/stores/folders.store'
 import { fileStore } from '@/services/files/file-store.service'
-import { recordDocument } from '@/services/library/add-document.service'
 import { copyAnnotations } from '@/services/library/annotations.service'
 import { queueImport } from '@/services/library/import-queue.service'
 import { markOrphan } from '@/services/library/orphan-files.service'
-import { receiveFile } from '@/services/library/receive-file.service'
 import { duplicateNotebook } from '@/services/notebook/notebooks.service'
-import { refuse } from '@/utils/common/outcome.helpers'
+import { succeed } from '@/utils/common/outcome.helpers'
 import { documentIdOf } from '@/utils/library/library-path.helpers'
 
 /** The record comes last, and has none of the original's ties to a sync server. */
-const duplicateDocument = async (
-  { id: originalId, title, folderId }: LibraryItem,
-  transfer: Transfer,
-): Promise<Outcome<DocumentRecord, ImportProblem>> => {
-  const original = findDocument(originalId)
-  if (!original) return refuse('copyFailed')
-  const withAnnotations: FileSource = async (path) => {
-    const id = documentIdOf(path)
-    await markOrphan(path, id)
-    await copyAnnotations(originalId, id)
-    return fileStore.copyOf(original.fileUri)(path, transfer)
-  }
-  const received = await receiveFile(withAnnotations, transfer, {
+const duplicateDocument = (
+  listed: DocumentRecord,
+  { title, folderId }: LibraryItem,
+): Promise<DocumentRecord | undefined> => {
+  let original = listed
+  return queueImport({
+    name: title,
+    totalBytes: listed.sizeBytes,
+    details: { title, folderId, source: 'import' },
     isCopy: true,
+    source: async (path, transfer) => {
+      // It may have been deleted or synced while the copy waited.
+      const current = findDocument(listed.id)
+      if (!current) throw new Error('The original is gone')
+      original = current
+      const id = documentIdOf(path)
+      await markOrphan(path, id)
+      await copyAnnotations(original.id, id)
+      return fileStore.copyOf(original.fileUri)(path, transfer)
+    },
+    check: async (file) => {
+      const { pageCount, isProtected } = original
+      return succeed({ ...file, pageCount, isProtected })
+    },
   })
-  if (!received.ok) return received
-  const { pageCount, isProtected } = original
-  return recordDocument(
-    { ...received.value, pageCount, isProtected },
-    { title, folderId, source: 'import' },
-  )
 }
 
 /**
@@ -52,9 +48,7 @@ export const duplicateItem = async (
 ): Promise<boolean> => {
   const { id, title, folderId } = item
   if (item.kind === 'document')
-    return queueImport(title, item.record.sizeBytes, (transfer) =>
-      duplicateDocument(item, transfer),
-    )
+    return duplicateDocument(item.record, item).then(Boolean)
   if (item.kind === 'notebook')
     return duplicateNotebook(id, { title, folderId }).then(() => true)
 

@@ -24,16 +24,19 @@ interface OrphanFile {
   launch: string
   /** A document being deleted or duplicated, whose annotations share the file's fate. */
   documentId?: string | null
+  /** What the user knows a file on its way in by. */
+  name?: string | null
 }
 
-const THIS_LAUNCH = randomUUID()
+export const THIS_LAUNCH = randomUUID()
 
 /** Format 1 kept the notes in MMKV. */
 const oldNotes = recordTable<OrphanFile>('loose-file')
 
 const saveNote = ({ path, launch, documentId }: OrphanFile): Promise<void> =>
   saveWithIndex(`orphan/${path}`, [
-    'INSERT OR REPLACE INTO orphanFiles (path, launch, documentId) VALUES (?, ?, ?)',
+    `INSERT INTO orphanFiles (path, launch, documentId) VALUES (?, ?, ?)
+     ON CONFLICT (path) DO UPDATE SET launch = excluded.launch, documentId = excluded.documentId`,
     path,
     launch,
     documentId ?? null,
@@ -50,12 +53,12 @@ export const readOrphanFiles = async (): Promise<OrphanFile[]> => {
     await saveNote(note)
     oldNotes.remove(key)
   }
-  return select('SELECT * FROM orphanFiles')
+  return select('SELECT * FROM orphanFiles ORDER BY rowid')
 }
 
-export const noteRemoval = (path: StoredPath): Statement => [
-  'DELETE FROM orphanFiles WHERE path = ?',
-  path,
+export const noteRemoval = (paths: StoredPath[]): Statement => [
+  'DELETE FROM orphanFiles WHERE path IN (SELECT value FROM json_each(?))',
+  JSON.stringify(paths),
 ]
 
 export const markOrphan = (
@@ -65,7 +68,7 @@ export const markOrphan = (
 
 /** Never fails: a note that stays does a recorded file no harm. */
 export const markKept = (path: StoredPath): Promise<void> =>
-  saveWithIndex(`orphan/${path}`, noteRemoval(path)).catch(() => {})
+  saveWithIndex(`orphan/${path}`, noteRemoval([path])).catch(() => {})
 
 export const discardOrphanFile = async (
   path: StoredPath,

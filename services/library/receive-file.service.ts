@@ -1,18 +1,30 @@
-import { randomUUID } from 'expo-crypto'
-
 import type { FileSource, StoredPath, Transfer } from '@/@types/files'
 import type { DocumentFile, ImportProblem } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { fileStore } from '@/services/files/file-store.service'
 import {
   discardOrphanFile,
-  markOrphan,
+  markKept,
 } from '@/services/library/orphan-files.service'
+import { reservePath } from '@/services/library/unfinished-imports.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { isWholePdf } from '@/utils/files/pdf-ending.helpers'
-import { hasPdfHeader, PDF_HEADER_SPAN } from '@/utils/files/pdf-file.helpers'
+import { hasPdfHeader } from '@/utils/files/pdf-file.helpers'
 
 type Received = Outcome<DocumentFile, Exclude<ImportProblem, 'damaged'>>
+
+interface Receiving {
+  /** From `reservePath`. Without it, one is reserved under `name`. */
+  path?: StoredPath
+  name?: string
+  isCopy?: boolean
+}
+
+/** One read serves every look at a file's start, and at all of a small one. */
+const START_BYTES = 32 * 2 ** 10
+
+const refusalFor = (error: unknown): Received =>
+  refuse(fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed')
 
 /** A source for bytes that arrive as a stream. It holds one chunk at a time. */
 export const chunkSource =
@@ -42,20 +54,25 @@ const fill = async (
   isCopy: boolean,
 ): Promise<Received> => {
   try {
-    await markOrphan(fileUri)
     transfer.onProgress(0)
     const sizeBytes = await source(fileUri, transfer)
     if (transfer.signal.aborted) return refuse('cancelled')
     transfer.onProgress(sizeBytes)
-    const readAt = (offset: number, length: number): Promise<Uint8Array> =>
-      fileStore.readAt(fileUri, offset, length)
-    if (!hasPdfHeader(await readAt(0, PDF_HEADER_SPAN))) return refuse('notPdf')
+    const start = await fileStore.readAt(fileUri, 0, START_BYTES)
+    const readAt = async (
+      offset: number,
+      length: number,
+    ): Promise<Uint8Array> =>
+      Math.min(offset + length, sizeBytes) <= start.length
+        ? start.subarray(offset, offset + length)
+        : fileStore.readAt(fileUri, offset, length)
+    if (!hasPdfHeader(start)) return refuse('notPdf')
     if (!isCopy && !(await isWholePdf(readAt, sizeBytes)))
       return refuse('incomplete')
     return succeed({ fileUri, sizeBytes, pageCount: null, isProtected: false })
   } catch (error) {
     if (transfer.signal.aborted) return refuse('cancelled')
-    return refuse(fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed')
+    return refusalFor(error)
   }
 }
 
@@ -67,10 +84,17 @@ const fill = async (
 export const receiveFile = async (
   source: FileSource,
   transfer: Transfer,
-  { isCopy = false } = {},
+  { path, name, isCopy = false }: Receiving = {},
 ): Promise<Received> => {
-  if (transfer.signal.aborted) return refuse('cancelled')
-  const path: StoredPath = `library/${randomUUID()}.pdf`
+  try {
+    path ??= await reservePath(name)
+  } catch (error) {
+    return refusalFor(error)
+  }
+  if (transfer.signal.aborted) {
+    await markKept(path)
+    return refuse('cancelled')
+  }
   const received = await fill(path, source, transfer, isCopy)
   if (!received.ok) await discardOrphanFile(path)
   return received

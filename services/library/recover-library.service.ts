@@ -9,6 +9,7 @@ import { useReaderStore } from '@/controllers/stores/reader.store'
 import { sweepSharedCopies } from '@/services/files/share.service'
 import { sweepOrphanFiles } from '@/services/library/orphan-files.service'
 import { recoverStrayFiles } from '@/services/library/stray-files.service'
+import { reportUnfinishedImports } from '@/services/library/unfinished-imports.service'
 import { sweepNotebooks } from '@/services/notebook/notebook-cleanup.service'
 import { recoverStrayPages } from '@/services/notebook/stray-pages.service'
 import { forgetReading } from '@/services/reader/reading.service'
@@ -21,6 +22,8 @@ const closeStrayTabs = (): void => {
 
 const recover = async (): Promise<void> => {
   await saveIndex()
+  // On a full disk this can fail, and the sweep is what makes room.
+  await reportUnfinishedImports().catch(() => {})
   await sweepOrphanFiles()
   await sweepNotebooks()
   await recoverStrayFiles()

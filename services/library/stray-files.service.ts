@@ -7,7 +7,10 @@ import {
 } from '@/controllers/stores/documents.store'
 import { i18next } from '@/i18n'
 import { fileStore } from '@/services/files/file-store.service'
-import { addDocumentOf } from '@/services/library/add-document.service'
+import {
+  documentOf,
+  saveNewDocuments,
+} from '@/services/library/add-document.service'
 import { readOrphanFiles } from '@/services/library/orphan-files.service'
 import { recordTable } from '@/services/storage/key-value.service'
 import {
@@ -42,7 +45,7 @@ export const recoverStrayFiles = async (): Promise<void> => {
     if ((await fileStore.readAt(path, 0, 1)).length === 0) continue
     const id =
       damaged.find(([, text]) => text.includes(path))?.[0] ?? documentIdOf(path)
-    await addDocumentOf(
+    const record = documentOf(
       { fileUri: path, sizeBytes, pageCount: null, isProtected: false },
       {
         id: findDocument(id) ? randomUUID() : id,
@@ -50,5 +53,6 @@ export const recoverStrayFiles = async (): Promise<void> => {
         source: 'import',
       },
     )
+    await saveNewDocuments([record])
   }
 }

@@ -26,6 +26,16 @@ export const backupOf = (
   record && JSON.stringify(record),
 ]
 
+export const backupOfAll = (
+  kind: string,
+  records: { id: string }[],
+): Statement => [
+  `INSERT OR REPLACE INTO indexBackup (kind, id, record)
+   SELECT ?, value ->> 'id', value FROM json_each(?)`,
+  kind,
+  JSON.stringify(records),
+]
+
 /** Has a part of the index restored before anything more is saved. */
 export const restoreBeforeSaving = (restore: Restore): void =>
   void restores.add(restore)

@@ -7,6 +7,7 @@ import {
 } from '@/services/storage/database.service'
 import {
   backupOf,
+  backupOfAll,
   queueChange,
   restoreBeforeSaving,
   saveIndex,
@@ -37,8 +38,8 @@ interface IndexTable<Row> {
   get: (id: string) => Row | undefined
   /** Shows at once, and reaches the backup soon after. Throws when MMKV is full. */
   change: (ids: string[], revise: Revise<Row>) => void
-  /** Shows a record once it would outlast a kill, or throws and adds nothing. */
-  add: (row: Row, ...alongside: Statement[]) => Promise<void>
+  /** Shows records once they would outlast a kill, or throws and adds none. */
+  add: (rows: Row[], ...alongside: Statement[]) => Promise<void>
 }
 
 /** By id, with null for a deleted record. Damaged rows are left out. */
@@ -138,16 +139,16 @@ export const indexTable = <Row extends Indexed>(
       saveIndex().catch(() => {})
       shown.show(changes)
     },
-    add: async (row, ...alongside) => {
+    add: async (rows, ...alongside) => {
       await saveIndex()
-      table.put(row.id, row)
       try {
-        await commit(backupOf(kind, row.id, row), ...alongside)
+        for (const row of rows) table.put(row.id, row)
+        await commit(backupOfAll(kind, rows), ...alongside)
       } catch (error) {
-        table.remove(row.id)
+        for (const { id } of rows) table.remove(id)
         throw error
       }
-      shown.show(new Map([[row.id, row]]))
+      shown.show(new Map(rows.map((row) => [row.id, row])))
     },
   }
 }

@@ -102,7 +102,8 @@ export const MIGRATIONS: string[] = [
   CREATE TABLE orphanFiles (
     path TEXT PRIMARY KEY,
     launch TEXT NOT NULL,
-    documentId TEXT
+    documentId TEXT,
+    name TEXT
   );
 
   CREATE TABLE unsettledNotebooks (id TEXT PRIMARY KEY);
