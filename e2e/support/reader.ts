@@ -73,6 +73,7 @@ export const waitForRest = (page: Page) =>
 /** Reading on hides the bars, and a tap brings them back. */
 export const showBars = async (page: Page) => {
   const back = page.getByTestId('reader-back')
+  await back.waitFor({ state: 'attached' })
   if (await back.isVisible()) return
   await waitForRest(page)
   await tap(page, { x: page.viewportSize()!.width * 0.13, y: 100 })
