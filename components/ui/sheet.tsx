@@ -25,6 +25,8 @@ import { hideSuccessToast } from '@/services/ui/toast.service'
 const WIDEST = 672
 const SLIDE = { duration: 180 }
 const HEADER_HEIGHT = 60
+// The sheet ignores a move to position 0, so a rotation would leave it off the screen.
+const TOP_GAP = 4
 // A browser scrolls a merely hidden overflow to show a field that is still sliding in.
 const CLIPPED = Platform.select({
   web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle,
@@ -97,7 +99,7 @@ export const Sheet = ({
         enableOverDrag={false}
         overDragResistanceFactor={0}
         animationConfigs={SLIDE}
-        snapPoints={[Math.min(wanted + bottom, screen.height - top)]}
+        snapPoints={[Math.min(wanted + bottom, screen.height - top - TOP_GAP)]}
         topInset={top}
         containerStyle={CLIPPED}
         keyboardBlurBehavior='restore'
