@@ -16,7 +16,6 @@ export const StylusAwareView = ({
     () =>
       // It never activates, so it takes nothing from other gestures.
       Gesture.Hover()
-        .withTestId('stylus-hover')
         .manualActivation(true)
         .cancelsTouchesInView(false)
         .runOnJS(true)

@@ -1,10 +1,23 @@
 import { randomUUID } from 'node:crypto'
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native'
 import { Profiler, useMemo } from 'react'
 import { DeviceEventEmitter } from 'react-native'
-import { GestureHandlerRootView, State } from 'react-native-gesture-handler'
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  State,
+} from 'react-native-gesture-handler'
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils'
 
 import { nextFrame } from '@/__tests__/stand-ins/finger'
 import { inkAcross, startSkia } from '@/__tests__/stand-ins/skia'
@@ -176,6 +189,27 @@ test('no control takes a touch, and no finger draws, until a moment after the pe
   expect(await stored()).toHaveLength(2)
 })
 
+test('the controls open to a stylus that hovers over them, until its next stroke', async () => {
+  await openPane()
+  const eraser = screen.getByLabelText('Eraser')
+  const dot = async () => {
+    await send('down', pen(100, 100))
+    await send('up', pen(100, 100), 0)
+  }
+  await dot()
+  const guard = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .findLast((each) => within(each).queryByLabelText('Eraser'))
+  act(() => fireGestureHandler(guard.props.gesture))
+  fireEvent.press(eraser)
+  expect(useTools.getState().tool).toBe('eraser')
+
+  await dot()
+  fireEvent.press(screen.getByLabelText('Lasso'))
+  expect(useTools.getState().tool).toBe('eraser')
+  await handLeaves()
+})
+
 test('Stylus-only mode', async () => {
   const { control, stored } = await openPane()
   expect(control.motion.oneFingerScrolls.get()).toBe(false)
@@ -240,4 +274,20 @@ test('the area eraser cuts a wide line only once it reaches its middle', async (
   expect(await stored()).toEqual(whole)
   await draw(pen, 105)
   expect(await stored()).toEqual([])
+})
+
+test('a page of 2,000 strokes is whole within a few frames', async () => {
+  const ownerId = randomUUID()
+  await commit(
+    ...Array.from({ length: 2000 }, (_, n) => {
+      const y = n < 1999 ? 100 : 500
+      const points = [100, 250].map((x) => ({ x, y, pressure: 0.5 }))
+      return [
+        "INSERT INTO strokes VALUES (?, ?, 0, 'pen', '#000000', 0.5, ?, ?)",
+        ...[randomUUID(), ownerId, JSON.stringify(points), n],
+      ]
+    }),
+  )
+  await openPane(false, ownerId)
+  expect(inkAcross({ x: 180, y: 500 }).opacity).toBe(1)
 })
