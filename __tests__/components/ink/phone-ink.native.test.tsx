@@ -191,7 +191,6 @@ test('no control takes a touch, and no finger draws, until a moment after the pe
 
 test('the controls open to a stylus that hovers over them, until its next stroke', async () => {
   await openPane()
-  const eraser = screen.getByLabelText('Eraser')
   const dot = async () => {
     await send('down', pen(100, 100))
     await send('up', pen(100, 100), 0)
@@ -201,7 +200,7 @@ test('the controls open to a stylus that hovers over them, until its next stroke
     .UNSAFE_getAllByType(GestureDetector)
     .findLast((each) => within(each).queryByLabelText('Eraser'))
   act(() => fireGestureHandler(guard.props.gesture))
-  fireEvent.press(eraser)
+  fireEvent.press(screen.getByLabelText('Eraser'))
   expect(useTools.getState().tool).toBe('eraser')
 
   await dot()
