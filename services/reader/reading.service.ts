@@ -5,6 +5,7 @@ import { forgetHistory, recordJump } from '@/controllers/stores/history.store'
 import { closePanel } from '@/controllers/stores/pane-mode.store'
 import { activeTabOf, useReaderStore } from '@/controllers/stores/reader.store'
 import { i18next } from '@/i18n'
+import { forgetActivity, noteOpened } from '@/services/library/activity.service'
 import {
   forgetPosition,
   keepForItem,
@@ -58,11 +59,15 @@ const changeTabs = (
 
 export const openTab = (itemId: string): Tab | undefined => {
   closePanel()
-  return changeTabs((set) => withOpened(set, itemId, randomUUID()))
+  const tab = changeTabs((set) => withOpened(set, itemId, randomUUID()))
+  if (tab) noteOpened(itemId)
+  return tab
 }
 
-export const showTab = ({ id }: Tab): void =>
-  void changeTabs((set) => withShown(set, id))
+export const showTab = ({ id, itemId }: Tab): void => {
+  changeTabs((set) => withShown(set, id))
+  noteOpened(itemId)
+}
 
 export const closeTab = ({ itemId }: Pick<Tab, 'itemId'>): void =>
   void changeTabs((set) => without(set, itemId))
@@ -84,4 +89,5 @@ export const forgetReading = (itemId: string): void => {
   const { tabs } = useReaderStore.getState()
   if (tabs.some((tab) => tab.itemId === itemId)) closeTab({ itemId })
   forgetPosition(itemId)
+  forgetActivity(itemId)
 }
