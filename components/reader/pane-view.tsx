@@ -69,7 +69,7 @@ export const PaneView = ({
         <Fragment key={index}>{overlay}</Fragment>
       ))}
       <ReaderBar className='absolute inset-0'>
-        <HistoryButtons tabId={tab.id} onStep={step} />
+        <HistoryButtons {...slider} tabId={tab.id} onStep={step} />
         <PageBar {...slider} />
       </ReaderBar>
     </PaneFrame>
