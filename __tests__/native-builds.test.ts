@@ -38,7 +38,7 @@ const libraries = Object.keys(dependencies).filter(
 const withSpecs = libraries.filter(codegenOf)
 
 test.each([
-  ['android', 'android', []],
+  ['android', 'android', ['incoming-file']],
   ['ios', 'apple', ['stylus']],
 ])(
   '%s links each native library, in one version',

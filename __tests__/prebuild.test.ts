@@ -82,6 +82,33 @@ describe('Android', () => {
     expect(manifest).toMatch(/configChanges="[^"]*locale/)
   })
 
+  test('is offered to open and to receive PDFs, and nothing else', () => {
+    const filters = manifest
+      .match(/<intent-filter.*?<\/intent-filter>/gs)
+      .filter((filter) => filter.includes('mimeType'))
+      .map((filter) =>
+        [...filter.matchAll(/android:(?:name|scheme|mimeType)="(.*?)"/g)]
+          .map(([, value]) => value.split('.').at(-1))
+          .sort()
+          .join(' '),
+      )
+    expect(filters.sort()).toEqual([
+      'BROWSABLE DEFAULT VIEW application/pdf content',
+      'DEFAULT SEND application/pdf',
+      'DEFAULT SEND_MULTIPLE application/pdf',
+    ])
+  })
+
+  test('hears of a PDF in its one activity, and not again when that is restored', () => {
+    expect(manifest).toContain('android:launchMode="singleTask"')
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      /"share_into_scheme"[^>]*>pdfreadernotebook</,
+    )
+    expect(
+      read('android/app/src/main/java/app/pdfreadernotebook/MainActivity.kt'),
+    ).toMatch(/LAUNCHED_FROM_HISTORY.*ACTION_MAIN.*super\.onCreate\(null\)/s)
+  })
+
   test("can fetch and package react-native-pdf's libraries", () => {
     expect(read('android/build.gradle')).toContain('jitpack.io')
     expect(read('android/app/build.gradle')).toContain('libc++_shared.so')
@@ -109,6 +136,16 @@ describe('iOS', () => {
     expect(prompts.map(([, key]) => key)).toEqual(Object.keys(english.ios))
     for (const [, key, prompt] of prompts)
       expect(prompt === english.ios[key]).toBe(tag === 'en')
+  })
+
+  test('is offered to open PDFs, and is given a copy of each', () => {
+    expect(plist).toMatch(
+      /<key>CFBundleDocumentTypes<\/key><array><dict>.*?<key>LSItemContentTypes<\/key><array><string>com\.adobe\.pdf<\/string><\/array><\/dict><\/array>/,
+    )
+    expect(plistValue('LSSupportsOpeningDocumentsInPlace')).toBe('<false/>')
+    expect(read(APP_DELEGATE)).toContain(
+      'RCTLinkingManager.application(app, open: url',
+    )
   })
 
   test('runs in the background only to fetch', () => {

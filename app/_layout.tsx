@@ -8,6 +8,7 @@ import { type ReactElement, useEffect } from 'react'
 
 import { AppShell } from '@/components/app-shell'
 import { EngineHost } from '@/components/engine-host'
+import { OpenIn } from '@/components/open-in/open-in'
 import { ResumeReading } from '@/components/resume-reading'
 import { StorageGuard } from '@/components/storage-guard'
 import { useScheduledSync } from '@/hooks/sync/use-scheduled-sync'
@@ -31,6 +32,7 @@ const RootLayout = (): ReactElement => {
           />
         </Stack>
         <EngineHost />
+        <OpenIn />
         <ResumeReading />
       </StorageGuard>
     </AppShell>

@@ -14,7 +14,11 @@ jest.mock('expo-document-picker', () =>
 jest.mock('expo-image-manipulator', () =>
   require('@/__tests__/stand-ins/image-manipulator'),
 )
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+}))
 // The router's testing library swaps Reanimated for a mock that moves nothing.
 jest.dontMock('react-native-reanimated')
 

@@ -1,4 +1,5 @@
 /** react-native-blob-util, and the Android content providers that `cp` reads. */
+import { createHash } from 'node:crypto'
 import nodeFs from 'node:fs'
 
 import { writeToDisk } from './expo-file-system'
@@ -16,6 +17,10 @@ const cp = async (uri, destination) => {
   }
 }
 
+/** iOS takes no file:// address here. */
+const hash = async (path, algorithm) =>
+  createHash(algorithm).update(nodeFs.readFileSync(path)).digest('hex')
+
 export default {
-  fs: { dirs: { CacheDir: '/cache' }, unlink: async () => {}, cp },
+  fs: { dirs: { CacheDir: '/cache' }, unlink: async () => {}, cp, hash },
 }

@@ -37,6 +37,7 @@ const MODULES = {
     getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB' }],
   },
   ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: false }) },
+  ExpoSharing: { getSharedPayloads: () => [] },
   ExponentConstants: {
     executionEnvironment: 'bare',
     experienceUrl: undefined,
