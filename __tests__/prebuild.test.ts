@@ -89,6 +89,8 @@ describe('Android', () => {
       .map((filter) =>
         [...filter.matchAll(/android:(?:name|scheme|mimeType)="(.*?)"/g)]
           .map(([, value]) => value.split('.').at(-1))
+          // expo-dev-client adds its scheme to each VIEW filter.
+          .filter((value) => !value.startsWith('exp+'))
           .sort()
           .join(' '),
       )
