@@ -18,6 +18,9 @@ export const SYNC_LIMITS = {
   folders: 10_000,
   files: 50_000,
   listingBytes: 16 * 2 ** 20,
+  /** Files up to this size are downloaded ahead of their turn, this many at a time. */
+  smallFileBytes: 4 * 2 ** 20,
+  filesAhead: 3,
   loggedRuns: 20,
   loggedFailures: 20,
 }

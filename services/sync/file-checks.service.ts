@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer'
+import { Platform } from 'react-native'
 
 import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
@@ -17,6 +18,11 @@ const readPiece = async (
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
 }
 
+/** A browser would let a hundred spent pieces pile up before it collects them. */
+const freePiece = ({ buffer }: Buffer): void => {
+  if (Platform.OS === 'web') (buffer as ArrayBuffer).transfer(0)
+}
+
 /** Holds one piece of each file at a time. */
 export const haveSameBytes = async (
   a: DocumentFile,
@@ -26,8 +32,12 @@ export const haveSameBytes = async (
   for (let offset = 0; offset < a.sizeBytes; offset += PIECE_BYTES) {
     // A phone's reads are synchronous, so touches need a turn in between.
     if (offset > 0) await new Promise((resolve) => setTimeout(resolve))
-    const piece = await readPiece(a, offset)
-    if (!piece.equals(await readPiece(b, offset))) return false
+    const pieces = await Promise.all(
+      [a, b].map((file) => readPiece(file, offset)),
+    )
+    const areSame = pieces[0].equals(pieces[1])
+    pieces.forEach(freePiece)
+    if (!areSame) return false
   }
   return true
 }
@@ -45,12 +55,15 @@ engineHost.watch((canRun) => {
 export const isEngineUp = (): boolean => isUp
 
 /** Has the engine open a file, unless it is down or goes down, as in the background. */
-export const inspectIfAble = (file: DocumentFile): Promise<Checked> =>
+export const inspectIfAble = (
+  file: DocumentFile,
+  isOneOfMany: boolean,
+): Promise<Checked> =>
   new Promise((resolve, reject) => {
     const giveUp = (): void => resolve(refuse('engineDown'))
     if (!isUp) return giveUp()
     awaitingEngine.add(giveUp)
-    void checkFile(file)
+    void checkFile(file, isOneOfMany)
       .then(resolve, reject)
       .finally(() => awaitingEngine.delete(giveUp))
   })

@@ -33,14 +33,19 @@ const admit = async (
   server: SyncServer,
   remote: RemoteFile,
   file: DocumentFile,
+  isOneOfMany = false,
 ): Promise<Outcome<Kept, SyncProblem | 'engineDown'>> => {
   const { href, etag, lastModified, sizeBytes } = remote
   const id = server.id + href
-  const placed = await placeFile(file, {
-    remote,
-    remoteItemId: id,
-    targetId: server.localFolderId,
-  })
+  const placed = await placeFile(
+    file,
+    {
+      remote,
+      remoteItemId: id,
+      targetId: server.localFolderId,
+    },
+    isOneOfMany,
+  )
   if (!placed.ok) return placed
   const isNew = placed.value.fileUri === file.fileUri
   if (!isNew) await discardOrphanFile(file.fileUri)
@@ -63,8 +68,9 @@ export const keepFile = async (
   server: SyncServer,
   remote: RemoteFile,
   file: DocumentFile,
+  isOneOfMany: boolean,
 ): Promise<Outcome<Kept, SyncProblem>> => {
-  const admitted = await admit(server, remote, file)
+  const admitted = await admit(server, remote, file, isOneOfMany)
   if (admitted.ok) return admitted
   try {
     if (admitted.problem !== 'engineDown') return refuse(admitted.problem)

@@ -160,6 +160,7 @@ const addFirst = async (
 export const placeFile = async (
   received: DocumentFile,
   origin: Origin,
+  isOneOfMany: boolean,
 ): Promise<Placed> => {
   const { remoteItemId } = origin
   const followed = followedDocument(remoteItemId)
@@ -174,7 +175,7 @@ export const placeFile = async (
     }
   }
 
-  const checked = await inspectIfAble(received)
+  const checked = await inspectIfAble(received, isOneOfMany)
   if (!checked.ok) return checked
   const file = checked.value
   if (followed && file.pageCount === null && !file.isProtected)

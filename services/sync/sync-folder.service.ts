@@ -1,6 +1,3 @@
-import type { Transfer } from '@/@types/files'
-import type { DocumentFile } from '@/@types/library'
-import type { Outcome } from '@/@types/outcome'
 import type {
   RemoteFile,
   SyncProblem,
@@ -10,14 +7,9 @@ import type {
   VersionStamp,
   WebDavClient,
 } from '@/@types/sync'
-import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { findDocument } from '@/controllers/stores/documents.store'
 import { findFolder } from '@/controllers/stores/folders.store'
-import { discardOrphanFile } from '@/services/library/orphan-files.service'
-import {
-  chunkSource,
-  receiveFile,
-} from '@/services/library/receive-file.service'
+import { createDownloads } from '@/services/sync/downloads.service'
 import { admitWaitingFiles, keepFile } from '@/services/sync/keep-file.service'
 import {
   endingAfter,
@@ -33,7 +25,6 @@ import {
   dropWaitingFile,
   readWaitingFiles,
 } from '@/services/sync/waiting-files.service'
-import { refuse } from '@/utils/common/outcome.helpers'
 import {
   isRefusedSignIn,
   isSameVersion,
@@ -52,31 +43,25 @@ interface SyncJob {
   saveTally: () => Promise<void>
 }
 
-const download = async (
-  client: WebDavClient,
-  remote: RemoteFile,
-  transfer: Transfer,
-): Promise<Outcome<DocumentFile, SyncProblem>> => {
-  const listedBytes = remote.sizeBytes ?? 0
-  if (listedBytes > LARGEST_FILE_BYTES) return refuse('tooLarge')
-  const reply = await client.download(remote.url)
-  if (!reply.ok) return reply
-  const { chunks, problem, close } = reply.value
-  const received = await receiveFile(chunkSource(chunks), transfer)
-  close()
-  if (!received.ok) return refuse(problem() ?? received.problem)
-  if (received.value.sizeBytes >= listedBytes) return received
-  await discardOrphanFile(received.value.fileUri)
-  return refuse('cutOff')
-}
+/** Past this, no file is likely to be the next one opened. */
+const MANY = 20
 
-const syncFile = async (
-  { server, client, signal }: SyncJob,
-  remote: RemoteFile,
-  onProgress: Transfer['onProgress'],
-): Promise<Outcome<'downloaded' | 'skipped', SyncProblem>> => {
-  const received = await download(client, remote, { signal, onProgress })
-  return received.ok ? keepFile(server, remote, received.value) : received
+/** Reports a file's bytes as a whole percentage, whenever that changes. */
+const reporterFor = (
+  { onProgress }: SyncJob,
+  { name, sizeBytes }: RemoteFile,
+  number: number,
+  total: number,
+): ((bytes: number) => void) => {
+  let shown = -1
+  return (bytes) => {
+    const percent = sizeBytes
+      ? Math.floor(100 * Math.min(1, bytes / sizeBytes))
+      : 0
+    if (percent === shown) return
+    shown = percent
+    onProgress({ name, number, total, percent })
+  }
 }
 
 /** Returns what neither the Library nor a waiting file has. */
@@ -127,27 +112,27 @@ export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
   const wanted = await findWanted(server, tree.value)
   tally.skipped = tree.value.files.length - wanted.length
 
-  for (const [index, remote] of wanted.entries()) {
-    const { name, sizeBytes } = remote
-    let shown = -1
-    const show = (bytes: number): void => {
-      const percent = sizeBytes
-        ? Math.floor(100 * Math.min(1, bytes / sizeBytes))
-        : 0
-      if (percent === shown) return
-      shown = percent
-      job.onProgress({ name, number: index + 1, total: wanted.length, percent })
+  const downloads = createDownloads(client, wanted, job.signal)
+  const isOneOfMany = wanted.length > MANY
+  try {
+    for (const [index, remote] of wanted.entries()) {
+      const show = reporterFor(job, remote, index + 1, wanted.length)
+      show(0)
+      await job.saveTally()
+      const received = await downloads.take(index, show)
+      const synced = received.ok
+        ? await keepFile(server, remote, received.value, isOneOfMany)
+        : received
+      if (synced.ok) {
+        tally[synced.value] += 1
+        continue
+      }
+      const ending = await endingAfter(synced.problem, client, root)
+      if (ending) return ending
+      fail(pathOf(remote), synced.problem)
     }
-    show(0)
-    await job.saveTally()
-    const synced = await syncFile(job, remote, show)
-    if (synced.ok) {
-      tally[synced.value] += 1
-      continue
-    }
-    const ending = await endingAfter(synced.problem, client, root)
-    if (ending) return ending
-    fail(pathOf(remote), synced.problem)
+  } finally {
+    await downloads.discardRest()
   }
   return tally.failures.some(isRefusedSignIn) ? 'signInRefused' : null
 }

@@ -89,6 +89,37 @@ test('a reply that is cut off or stalls fails that file only', async () => {
   expect(library()).toEqual(['A: first', 'Sub/B: second'])
 })
 
+describe('with many small files', () => {
+  const paths = [...'CDEFGHIJ'].map((name) => `/${name}.pdf`)
+  beforeEach(() => {
+    dav.remove('/Sub/B.pdf')
+    for (const path of paths) dav.put(path, edition('first'))
+  })
+
+  test('a few are fetched at once, and each only once', async () => {
+    const held = []
+    for (const path of paths.slice(0, 4))
+      dav.overrides.set(path, (response) => {
+        if (held.push(response) < 4) return
+        expect(dav.downloads()).toHaveLength(5)
+        for (const one of held) one.end(edition('first'))
+      })
+    expect(await sync()).toMatchObject(counts(9, 0))
+    expect(dav.downloads()).toHaveLength(9)
+    expect(library()).toHaveLength(9)
+  })
+
+  test('a run that ends early leaves none of those behind', async () => {
+    dav.overrides.set('/C.pdf', (response) => {
+      answer('/', 401)
+      response.writeHead(401).end()
+    })
+    expect((await sync()).problem).toBe('signInRefused')
+    expect(dav.downloads()).toHaveLength(5)
+    expect(library()).toEqual(['A: first'])
+  })
+})
+
 test('a folder that links back is left out, and a tree past the limit is refused', async () => {
   for (let depth = 1; depth < 30; depth++)
     dav.put(`/Sub/${'Loop/'.repeat(depth)}B.pdf`, edition('first'))
