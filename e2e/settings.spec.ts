@@ -7,6 +7,7 @@ import {
   openDocument,
   readView,
   restartApp,
+  showBars,
   tap,
   test,
   waitForRest,
@@ -112,6 +113,8 @@ test('each setting takes effect at once, and is kept', async ({ page }) => {
   await openDocument(page, 'Pumps')
   const place = await readView(page)
   await tapEdge()
+  await expect(page.getByTestId('reader-back')).toBeHidden()
+  await showBars(page)
   expect(await readView(page)).toEqual(place)
   await page.getByTestId('reader-annotate').tap()
   await button(page, 'Colour and thickness, 0.6 mm').tap()

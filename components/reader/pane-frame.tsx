@@ -6,6 +6,7 @@ import {
 } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import useLatestCallback from 'use-latest-callback'
 
 import type { Size } from '@/@types/geometry'
 import { useReaderBars } from '@/controllers/stores/reader-bars.store'
@@ -33,15 +34,17 @@ export const PaneFrame = ({
   const { scene } = control.motion
   const edge = useAnimatedStyle(() => ({ top: barHeight - scene.get().lift }))
 
+  const lift = hidden ? barHeight : 0
   const pane = useRef<Size>(null)
-  const resize = (size = pane.current): void => {
+  const resize = useLatestCallback((size: Size | null = pane.current): void => {
     pane.current = size
-    if (size) control.resize({ ...size, height: size.height - barHeight })
-  }
-  useLayoutEffect(() => {
-    control.setLift(hidden ? barHeight : 0)
-    resize()
+    if (!size) return
+    const height = size.height - barHeight + lift
+    control.resize({ width: size.width, height }, lift)
   })
+  const followBars = useLatestCallback(() => control.setLift(lift))
+  useLayoutEffect(() => followBars(), [followBars, hidden])
+  useLayoutEffect(() => resize(), [resize, barHeight])
 
   return (
     <View

@@ -57,8 +57,8 @@ export interface ViewportControl {
   /** Takes a slider drag back, to where it began. */
   cancelScrub: () => void
   scrollBy: (by: Point) => void
-  /** Takes the view's size while the top bar shows. */
-  resize: (view: Size) => void
+  /** Keeps the place at the top of the view. */
+  resize: (view: Size, lift?: number) => void
   setHeadroom: (pixels: number) => void
   setOverhang: (points: number) => void
   /** Takes or gives back the top bar's room, even in mid-fling. */
@@ -203,10 +203,11 @@ export const createViewportControl = ({
       scrubStart = null
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
-    resize: ({ width, height }) => {
-      const size = { width, height: height + known.lift }
+    resize: (size, lift = known.lift) => {
       // A screen that is covered measures nothing in the browser.
-      if (width * height <= 0 || shallow(size, known.view)) return
+      if (size.width <= 0 || size.height <= 0) return
+      if (shallow(size, known.view) && lift === known.lift) return
+      known = { ...known, lift }
       show(target ?? scene().position, false, size)
     },
     setHeadroom: (pixels) => {
