@@ -43,7 +43,7 @@ test(
     expect(moved).toBeGreaterThan(150)
     await drag(page, { ...start, y: start.y + 200 }, start)
     await rotateScreen(page)
-    await expect(cell(page, 60_000)).toBeInViewport()
+    await expectDrawn(page, 60_000)
     await rotateScreen(page)
     await expectDrawn(page, 60_000)
 

@@ -1,25 +1,17 @@
 import { memo, type ReactElement, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { IconName } from '@/@types/ui'
 import { InkThumbnail } from '@/components/ink/ink-thumbnail'
-import { PagePreview } from '@/components/page/page-preview'
-import { Icon } from '@/components/ui/icon'
+import { CellPaper } from '@/components/page-grid/cell-paper'
 import { Label } from '@/components/ui/label'
 import { PRIORITY } from '@/constants/engine'
 import type { PageLabels } from '@/hooks/labels/use-page-labels'
 import { useThumbnail } from '@/hooks/page/use-thumbnail'
 import { usePageShape } from '@/hooks/page-grid/use-page-shape'
 import type { PageFlag } from '@/services/page-grid/page-flags.service'
-import { type GridLayout, paperIn } from '@/utils/page-grid/grid-layout.helpers'
-
-const FLAG_ICONS: Record<PageFlag, IconName> = {
-  bookmark: 'bookmark',
-  mark: 'marker',
-  ink: 'draw',
-}
+import type { GridLayout } from '@/utils/page-grid/grid-layout.helpers'
 
 interface GridCellProps {
   document: OpenDocument
@@ -71,32 +63,21 @@ export const GridCell = memo(function GridCell({
       className={`select-none items-center rounded-lg pt-1.5 active:opacity-60 ${isCurrent ? 'bg-tint' : ''}`}
       style={cell}
       onPress={() => onOpen(page)}>
-      <View className='items-center justify-end' style={room}>
-        <View
-          className={`items-center justify-center bg-white ${isCurrent ? 'border-2 border-accent' : 'border border-line'}`}
-          style={paperIn(room, shape)}>
-          {uri && <PagePreview key={page} uri={uri} onShown={noteShown} />}
-          {uri && flags?.includes('ink') && (
-            <InkThumbnail
-              sheet={{ ownerId: document.record.id, pageIndex: page }}
-              size={document.sizeOf(page)}
-            />
-          )}
-          {problem && <Icon name='file-alert-outline' tone='outline' />}
-          {flags && (
-            <View className='absolute -right-1 -top-1 flex-row gap-0.5 rounded-full bg-accent p-1'>
-              {flags.map((flag) => (
-                <Icon
-                  key={flag}
-                  name={FLAG_ICONS[flag]}
-                  size={14}
-                  tone='inverse'
-                />
-              ))}
-            </View>
-          )}
-        </View>
-      </View>
+      <CellPaper
+        room={room}
+        shape={shape}
+        uri={uri}
+        flags={flags}
+        isCurrent={isCurrent}
+        hasProblem={problem !== undefined}
+        onShown={noteShown}>
+        {uri && flags?.includes('ink') && (
+          <InkThumbnail
+            sheet={{ ownerId: document.record.id, pageIndex: page }}
+            size={document.sizeOf(page)}
+          />
+        )}
+      </CellPaper>
       <Label
         kind={isCurrent ? 'control' : 'caption'}
         tone={isCurrent ? 'accent' : 'muted'}

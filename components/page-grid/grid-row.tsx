@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useStore } from 'zustand'
 
 import type { GridScroll } from '@/controllers/page-grid/grid-scroll'
+import { usePalette } from '@/hooks/ui/use-palette'
 import { rowInSlot, slotTop } from '@/utils/page-grid/grid-layout.helpers'
 
 const ROW: ViewStyle = {
@@ -38,6 +39,8 @@ export const GridRow = ({
     ({ topRow, settledRow }) =>
       rowInSlot(layout, topRow, slot) === rowInSlot(layout, settledRow, slot),
   )
+  // Opaque rows spare each frame the drawing of all that lies behind the sheet.
+  const backgroundColor = usePalette().raised
   const density = PixelRatio.get()
   const placement = useAnimatedStyle(() => {
     const y = slotTop(layout, offset.get(), slot)
@@ -47,7 +50,7 @@ export const GridRow = ({
   const first = row * layout.columns
   const length = Math.min(layout.columns, layout.cellCount - first)
   return (
-    <Animated.View style={[ROW, placement]}>
+    <Animated.View style={[ROW, { backgroundColor }, placement]}>
       {Array.from({ length }, (_, column) =>
         renderCell(first + column, column, wantsPictures),
       )}

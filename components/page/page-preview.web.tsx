@@ -1,16 +1,10 @@
-import { toByteArray } from 'base64-js'
 import { type ReactElement, useLayoutEffect, useState } from 'react'
 
 import type { PagePreviewProps } from '@/@types/open-document'
 import { BitmapCanvas } from '@/components/page/bitmap-canvas'
+import { readPicture } from '@/services/page/read-picture.service'
 
 const FILL = { left: 0, top: 0, width: '100%', height: '100%' }
-
-/** A picture that is already in memory need not pass through the network stack. */
-const readPicture = async (uri: string): Promise<Blob> =>
-  uri.startsWith('data:')
-    ? new Blob([toByteArray(uri.split(',')[1]) as Uint8Array<ArrayBuffer>])
-    : (await fetch(uri)).blob()
 
 /** No image element: Chromium would keep the decoded pixels of every page ever passed. */
 export const PagePreview = ({

@@ -97,5 +97,5 @@ export const middleCell = (layout: GridLayout, offset: number): number => {
 /** The largest box of this shape in the room. */
 export const paperIn = (room: Size, shape: number): Size => {
   const width = Math.min(room.width, room.height / shape)
-  return { width: Math.round(width), height: Math.round(width * shape) }
+  return { width: Math.ceil(width), height: Math.ceil(width * shape) }
 }
