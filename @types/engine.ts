@@ -1,9 +1,15 @@
 import type { StoredPath } from '@/@types/files'
 import type { Point, Size } from '@/@types/geometry'
-import type { OutlineEntry, PageLink } from '@/@types/navigation'
+import type {
+  Destination,
+  OutlineEntry,
+  PageLink,
+  RemotePlace,
+} from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
 import type { LabelRange } from '@/@types/page-labels'
 import type { PageGlyphs } from '@/@types/page-text'
+import type { ObjectCalls } from '@/@types/pdf-objects'
 import type {
   ByteSource,
   DrawRequest,
@@ -44,7 +50,7 @@ export interface CroppedBitmap extends Point {
  * handler in `engine-calls.service.ts`. All but the last three, which only
  * the browser asks for, take and return plain JSON.
  */
-export interface EngineCalls {
+export interface EngineCalls extends ObjectCalls {
   pageCount: (nothing: null) => number
   hasTrueCounts: (nothing: null) => boolean
   /** Set `trustsCounts` only for a file that `hasTrueCounts`. */
@@ -63,6 +69,8 @@ export interface EngineCalls {
   /** A bad page has no glyphs and no links. */
   glyphs: (address: PageAddress) => PageGlyphs
   links: (address: PageAddress) => PageLink[]
+  /** Finds a place that another file links to. Null where there is none. */
+  destination: (request: { place: RemotePlace }) => Destination | null
   outline: (nothing: null) => OutlineEntry[]
   labelRanges: (nothing: null) => LabelRange[]
   title: (nothing: null) => string

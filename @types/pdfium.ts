@@ -1,8 +1,14 @@
 import type { Rect, Size } from '@/@types/geometry'
-import type { OutlineEntry, PageLink } from '@/@types/navigation'
+import type {
+  Destination,
+  OutlineEntry,
+  PageLink,
+  RemotePlace,
+} from '@/@types/navigation'
 import type { Outcome } from '@/@types/outcome'
 import type { LabelRange } from '@/@types/page-labels'
 import type { PageGlyphs } from '@/@types/page-text'
+import type { ObjectCalls } from '@/@types/pdf-objects'
 import type { FONT_ASSETS } from '@/assets/fonts'
 
 /** Synchronous access to a file's bytes. `read` fills `into` or throws. */
@@ -81,10 +87,13 @@ export interface PdfDocument {
    * can be told. Cheapest just after other work on the same page.
    */
   isDamaged: (address: PageAddress) => boolean
+  /** Finds a place that another file links to. Null where there is none. */
+  destination: (place: RemotePlace) => Destination | null
   outline: () => OutlineEntry[]
   labelRanges: () => LabelRange[]
   /** From the file's metadata. Empty where it has none. */
   title: () => string
+  objectCalls: ObjectCalls
   /** Closes the source too. */
   close: () => void
 }

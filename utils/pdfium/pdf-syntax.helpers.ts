@@ -66,6 +66,31 @@ export const splitArray = (text: string): string[] | null => {
   return null
 }
 
+/** Rewrites each string, each reference and every other token of an object's text. */
+export const mapTokens = (
+  text: string,
+  rewrite: (token: string) => string,
+): string => {
+  const tokens = new RegExp(TOKEN)
+  let rewritten = ''
+  let done = 0
+  for (let match = tokens.exec(text); match; match = tokens.exec(text)) {
+    if (match[0] === '(') tokens.lastIndex = endOfString(text, tokens.lastIndex)
+    rewritten += text.slice(done, match.index)
+    done = tokens.lastIndex
+    if (match[0][0] !== '%') rewritten += rewrite(text.slice(match.index, done))
+  }
+  return rewritten + text.slice(done)
+}
+
+/** A name without its slash and its escapes, so that two spellings compare equal. */
+export const nameOf = (written: string): string =>
+  written
+    .replace(/^\//, '')
+    .replace(/#([\da-f]{2})/gi, (_, hex: string) =>
+      String.fromCharCode(parseInt(hex, 16)),
+    )
+
 export const joinDictionary = (entries: Iterable<[string, string]>): string =>
   `<<${Array.from(entries, ([key, value]) => `/${key} ${value}`).join(' ')}>>`
 
