@@ -90,9 +90,14 @@ const HANDLERS: CallHandlers = {
     const read = document.links(address)
     return read.ok ? read.value : []
   },
+  destination: (document, { place }) => document.destination(place),
   outline: (document) => document.outline(),
   labelRanges: (document) => document.labelRanges(),
   title: (document) => document.title(),
+  structure: ({ objectCalls }) => objectCalls.structure(null),
+  object: ({ objectCalls }, request) => objectCalls.object(request),
+  namesIn: ({ objectCalls }, request) => objectCalls.namesIn(request),
+  placement: ({ objectCalls }, request) => objectCalls.placement(request),
   texts: (document, { page, objectNumbers }) => {
     const endsAt = performance.now() + TEXT_TURN_MS
     const texts: PageText[] = []

@@ -16,6 +16,7 @@ import {
 import { extractLinks } from '@/services/pdfium/navigation/link-annotations.service'
 import { extractOutline } from '@/services/pdfium/navigation/outline-entries.service'
 import { createDecrypt } from '@/services/pdfium/objects/decryption.service'
+import { createObjectCalls } from '@/services/pdfium/objects/object-calls.service'
 import { openRawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import { extractLabelRanges } from '@/services/pdfium/pages/label-ranges.service'
 import { createDamageCheck } from '@/services/pdfium/pages/page-damage.service'
@@ -42,7 +43,8 @@ export const openDocument = (
   password: string,
 ): Outcome<PdfDocument, FileProblem> => {
   const file = cacheBlocks(source)
-  const objects = openRawObjects(file, createDecrypt(runtime, password))
+  const decrypt = createDecrypt(runtime, password)
+  const objects = openRawObjects(file, decrypt)
   const watched = watchZeros(file)
   const opened = openHandle(runtime, watched, objects, password)
   if (!opened.ok) return opened
@@ -121,6 +123,7 @@ export const openDocument = (
       )
       return !checked.ok || checked.value
     },
+    destination: (place) => whileOpen(() => openDestinations().resolve(place)),
     outline: () => whileOpen(() => extractOutline(runtime, openDestinations())),
     labelRanges: () =>
       whileOpen(() => extractLabelRanges(runtime, pool.handle(), objects)),
@@ -130,6 +133,13 @@ export const openDocument = (
           runtime.FPDF_GetMetaText(pool.handle().document, 'Title', into, size),
         ),
       ),
+    objectCalls: createObjectCalls({
+      source: file,
+      objects,
+      decrypt,
+      geometry,
+      withHandle: (work) => whileOpen(() => work(pool.handle())),
+    }),
     close: () => {
       if (closed) return
       closed = true

@@ -31,6 +31,9 @@ export interface RawFile {
   ) => Uint8Array | null
 }
 
+/** The word "stream" can also end a line in a note. */
+const OBJECT_END =
+  /endobj|stream(?<=(?:>>|\0|%.*)\s*stream) *(\r?\n|\r(?=[^\n]))/
 const HEADER_WITHIN = 1028
 const LONGEST_OBJECT = 2 ** 21
 export const LONGEST_STREAM = 2 ** 24
@@ -72,7 +75,7 @@ export const openRawFile = (source: ByteSource): RawFile | null => {
     textAt,
     search,
     objectAt: (offset) => {
-      const end = search(offset, /endobj|\bstream *(\r?\n|\r(?=[^\n]))/)
+      const end = search(offset, OBJECT_END)
       const start = end && /^\s*(\d+)\s+(\d+)\s+obj/.exec(end.input)
       if (!start) return null
       return {
