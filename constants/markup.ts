@@ -18,6 +18,14 @@ export const FIRST_COLORS: Record<MarkKind, string> = {
   note: MARK_COLORS.orange,
 }
 
+/** Fills are mostly clear, so that the text shows through them. */
+export const MARK_OPACITY: Record<MarkKind | 'badge', number> = {
+  highlight: 0x55 / 255,
+  underline: 1,
+  note: 0x30 / 255,
+  badge: 0xaa / 255,
+}
+
 export const LONGEST_NOTE = 2000
 
 export const SELECTION_COLOR = PALETTES.light.accent

@@ -2,17 +2,20 @@ import { memo, type ReactElement, useEffect, useState } from 'react'
 import { View, type ViewStyle } from 'react-native'
 
 import type { Mark, MarkKind, Quad } from '@/@types/markup'
+import { MARK_OPACITY } from '@/constants/markup'
 import { useMarksOn } from '@/controllers/stores/marks.store'
 import { i18next } from '@/i18n'
 import { holdMarks } from '@/services/markup/marks.service'
 import { showErrorToast } from '@/services/ui/toast.service'
 import { badgeOf, placedAt, underlineOf } from '@/utils/markup/mark.helpers'
 
-// Fills are mostly clear, so that the text shows through them.
+const faded = (color: string, opacity: number): string =>
+  `${color}${Math.round(opacity * 255).toString(16)}`
+
 const LOOKS: Record<MarkKind, (quad: Quad, color: string) => ViewStyle> = {
   highlight: (quad, color) => ({
     ...placedAt(quad),
-    backgroundColor: `${color}55`,
+    backgroundColor: faded(color, MARK_OPACITY.highlight),
   }),
   underline: (quad, color) => ({
     ...placedAt(underlineOf(quad)),
@@ -20,7 +23,7 @@ const LOOKS: Record<MarkKind, (quad: Quad, color: string) => ViewStyle> = {
   }),
   note: (quad, color) => ({
     ...placedAt(quad),
-    backgroundColor: `${color}30`,
+    backgroundColor: faded(color, MARK_OPACITY.note),
     borderRadius: 3,
   }),
 }
@@ -44,7 +47,7 @@ const MarkShapes = memo(function MarkShapes({
           testID='mark-badge'
           style={{
             ...placedAt(badgeOf(quads[0])),
-            backgroundColor: `${colorHex}aa`,
+            backgroundColor: faded(colorHex, MARK_OPACITY.badge),
             borderRadius: '50%',
             borderBottomLeftRadius: 0,
           }}

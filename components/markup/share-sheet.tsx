@@ -10,22 +10,25 @@ import {
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { IconName } from '@/@types/ui'
+import { ExportProgress } from '@/components/markup/export-progress'
 import { NotesPreview } from '@/components/markup/notes-preview'
 import { Icon } from '@/components/ui/icon'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
+import { useMarkedPdf } from '@/hooks/markup/use-marked-pdf'
 import { usePalette } from '@/hooks/ui/use-palette'
 import { useSharing } from '@/hooks/ui/use-sharing'
 import { shareStoredFile } from '@/services/files/share.service'
 import { fileNameFor } from '@/utils/files/file-name.helpers'
 
-const CHOICES_HEIGHT = 236
+const CHOICES_HEIGHT = 388
 
 interface ChoiceProps {
   icon: IconName
   label: string
   hint: string
   busy?: boolean
+  testID?: string
   onPress: () => void
 }
 
@@ -34,11 +37,13 @@ const Choice = ({
   label,
   hint,
   busy,
+  testID,
   onPress,
 }: ChoiceProps): ReactElement => {
   const { accent } = usePalette()
   return (
     <Pressable
+      testID={testID}
       role='button'
       aria-busy={busy}
       disabled={busy}
@@ -61,7 +66,7 @@ interface ShareSheetProps {
   onClose: () => void
 }
 
-/** Offers a document's file, and its notes. */
+/** Offers a document's file, with or without the user's marks, and its notes. */
 export const ShareSheet = ({
   document,
   onClose,
@@ -73,6 +78,7 @@ export const ShareSheet = ({
   const original = useSharing(() =>
     shareStoredFile(fileUri, fileNameFor(title, 'pdf'), 'application/pdf'),
   )
+  const marked = useMarkedPdf(document)
 
   return showsNotes ? (
     <Sheet key='notes' title={t('markup.notes')} onClose={onClose}>
@@ -83,21 +89,39 @@ export const ShareSheet = ({
       title={t('common.share')}
       height={CHOICES_HEIGHT * Math.max(fontScale, 1)}
       onClose={onClose}>
-      <BottomSheetScrollView>
-        <Choice
-          icon='file-outline'
-          label={t('markup.original')}
-          hint={t('markup.originalHint')}
-          busy={original.isBusy}
-          onPress={original.share}
-        />
-        <Choice
-          icon='language-markdown-outline'
-          label={t('markup.notes')}
-          hint={t('markup.notesHint')}
-          onPress={() => setShowsNotes(true)}
-        />
-      </BottomSheetScrollView>
+      {marked.percent !== null ? (
+        <ExportProgress percent={marked.percent} onCancel={marked.cancel} />
+      ) : (
+        <BottomSheetScrollView>
+          <Choice
+            testID='share-marked-pdf'
+            icon='file-edit-outline'
+            label={t('markup.export.all')}
+            hint={t('markup.export.allHint')}
+            onPress={() => marked.share('all')}
+          />
+          <Choice
+            testID='share-marked-pages'
+            icon='file-document-multiple-outline'
+            label={t('markup.export.marked')}
+            hint={t('markup.export.markedHint')}
+            onPress={() => marked.share('marked')}
+          />
+          <Choice
+            icon='file-outline'
+            label={t('markup.original')}
+            hint={t('markup.originalHint')}
+            busy={original.isBusy}
+            onPress={original.share}
+          />
+          <Choice
+            icon='language-markdown-outline'
+            label={t('markup.notes')}
+            hint={t('markup.notesHint')}
+            onPress={() => setShowsNotes(true)}
+          />
+        </BottomSheetScrollView>
+      )}
     </Sheet>
   )
 }

@@ -1,4 +1,5 @@
 import type { Share, Shared, StoredPath } from '@/@types/files'
+import type { DraftPlan } from '@/@types/marked-pdf'
 import { writtenFile } from '@/services/files/opfs.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
@@ -28,3 +29,25 @@ export const shareStoredFile: Share<StoredPath> = async (path, ...naming) => {
 
 export const shareBytes: Share<Uint8Array> = async (bytes, ...naming) =>
   download(bytes as Uint8Array<ArrayBuffer>, ...naming)
+
+/** A blob only points at the parts of a stored file, so none of them is read here. */
+export const shareDraft: Share<DraftPlan> = async (
+  { original, compose },
+  ...naming
+) => {
+  const parts: Blob[] = []
+  try {
+    const file = await writtenFile(original)
+    if (!file) return refuse('shareFailed')
+    await compose({
+      copyAll: async () => void parts.push(file),
+      copy: async ({ offset, length }) =>
+        void parts.push(file.slice(offset, offset + length)),
+      write: async (bytes) =>
+        void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+    })
+  } catch {
+    return refuse('shareFailed')
+  }
+  return download(new Blob(parts), ...naming)
+}
