@@ -18,7 +18,15 @@ export const PasswordPrompt = ({
 }: PasswordPromptProps): ReactElement => {
   const { t } = useTranslation()
   const [password, setPassword] = useState('')
-  const submit = (): void => onSubmit(password)
+  const [isEdited, setEdited] = useState(false)
+  const change = (typed: string): void => {
+    setPassword(typed)
+    setEdited(true)
+  }
+  const submit = (): void => {
+    setEdited(false)
+    onSubmit(password)
+  }
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
@@ -38,9 +46,11 @@ export const PasswordPrompt = ({
           autoCapitalize='none'
           autoComplete='off'
           returnKeyType='go'
-          problem={wasWrong ? t('reader.wrongPassword') : undefined}
+          problem={
+            wasWrong && !isEdited ? t('reader.wrongPassword') : undefined
+          }
           value={password}
-          onChangeText={setPassword}
+          onChangeText={change}
           onSubmitEditing={submit}
         />
         <ActionButton label={t('common.open')} onPress={submit} />

@@ -1,4 +1,5 @@
 import { useField, useForm } from '@tanstack/react-form'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 export interface NameRules {
@@ -22,11 +23,16 @@ export const useNameForm = ({
   onSubmit,
 }: NameRules): NameForm => {
   const { t } = useTranslation()
+  // A double tap submits twice, the second time during or just after the save.
+  const isSpent = useRef(false)
   const form = useForm({
     defaultValues: { name: initial },
     onSubmit: async ({ value: { name }, formApi }) => {
+      if (isSpent.current) return
+      isSpent.current = true
       const saved = (await onSubmit(name.trim())) !== false
-      if (saved && formApi.getFieldValue('name') === name) formApi.reset()
+      if (!saved) isSpent.current = false
+      else if (formApi.getFieldValue('name') === name) formApi.reset()
     },
   })
   const field = useField({
@@ -44,7 +50,12 @@ export const useNameForm = ({
   return {
     value: field.state.value,
     problem: field.state.meta.errors[0],
-    change: field.handleChange,
-    submit: () => void form.handleSubmit(),
+    change: (text) => {
+      isSpent.current = false
+      field.handleChange(text)
+    },
+    submit: () => {
+      if (!isSpent.current) void form.handleSubmit()
+    },
   }
 }
