@@ -3,12 +3,15 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { usePalmGuardStore } from '@/controllers/stores/palm-guard.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { clamp } from '@/utils/common/number.helpers'
 import { pagesPerPixel } from '@/utils/reader/page-slider.helpers'
 import { currentPage } from '@/utils/viewport/page-window.helpers'
 
 export const THUMB_SIZE = 22
+/** Pixels that a finger at rest on the thumb may wobble by. */
+const SLOP = 4
 
 interface SliderDrag {
   gesture: PanGesture
@@ -25,6 +28,20 @@ export const useSliderDrag = (
   const [dragging, setDragging] = useState(false)
   const held = useSharedValue<number | null>(null)
   const finger = useSharedValue({ x: 0, y: 0 })
+  const hasLeftPage = useSharedValue(false)
+  const isResting = useSharedValue(false)
+
+  // A stroke takes back the drag of a hand that reached the slider first.
+  useEffect(
+    () =>
+      usePalmGuardStore.subscribe(({ writers }) => {
+        if (writers.length === 0) return
+        held.set(null)
+        setDragging(false)
+        control.cancelScrub()
+      }),
+    [control, held],
+  )
 
   const gesture = useMemo(() => {
     const { scrub, goToPage } = control
@@ -34,10 +51,10 @@ export const useSliderDrag = (
     const end = (): void => {
       'worklet'
       const page = held.get()
-      if (page === null) return
+      if (page === null || claimed.get()) return
       held.set(null)
       scheduleOnRN(setDragging, false)
-      scheduleOnRN(goToPage, Math.round(page))
+      if (hasLeftPage.get()) scheduleOnRN(goToPage, Math.round(page))
     }
     return Gesture.Pan()
       .withTestId('slider-drag')
@@ -52,25 +69,29 @@ export const useSliderDrag = (
         const page = onThumb ? current : touched
         held.set(page)
         finger.set({ x: absoluteX, y: absoluteY })
+        isResting.set(onThumb)
+        hasLeftPage.set(!onThumb)
         scheduleOnRN(setDragging, true)
-        scheduleOnRN(scrub, Math.round(page))
+        if (!onThumb) scheduleOnRN(scrub, Math.round(page))
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
         const before = held.get()
-        // A stroke ends the drag of a hand that reached the slider first.
-        if (before === null || claimed.get()) return end()
+        if (before === null || claimed.get()) return
         const { x, y } = finger.get()
+        if (isResting.get() && Math.abs(absoluteX - x) <= SLOP) return
+        isResting.set(false)
         const away = Math.abs(absoluteY - y)
         const rate = pagesPerPixel(pageCount, trackWidth, away)
         const page = clamp(before + (absoluteX - x) * rate, 0, last)
         held.set(page)
         finger.set({ x: absoluteX, y })
         if (Math.round(page) !== Math.round(before)) {
+          hasLeftPage.set(true)
           scheduleOnRN(scrub, Math.round(page))
         }
       })
       .onFinalize(end)
-  }, [control, trackWidth, held, finger])
+  }, [control, trackWidth, held, finger, hasLeftPage, isResting])
 
   return { gesture, dragging, held }
 }
