@@ -1,17 +1,26 @@
-import { type ReactElement, useCallback, useState } from 'react'
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { Destination } from '@/@types/navigation'
 import type { OpenDocument } from '@/@types/open-document'
+import { OutlineMatches } from '@/components/contents/outline-matches'
 import { OutlineTree } from '@/components/contents/outline-tree'
 import { Sheet } from '@/components/ui/sheet'
+import { SheetInput } from '@/components/ui/sheet-input'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
 import { PRIORITY } from '@/constants/engine'
+import { openSection } from '@/controllers/contents/current-section'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { useCurrentSection } from '@/hooks/contents/use-current-section'
 import { useCachedCall } from '@/hooks/documents/use-cached-call'
+import { usePageLabels } from '@/hooks/labels/use-page-labels'
+import { useFollowLink } from '@/hooks/links/use-follow-link'
 import { outlines } from '@/services/contents/outline.service'
-import { DESTINATION_MARGIN, positionFor } from '@/utils/links/links.helpers'
-import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
+import { matchingEntries } from '@/utils/contents/outline-filter.helpers'
 
 interface ContentsSheetProps {
   document: OpenDocument
@@ -25,41 +34,72 @@ export const ContentsSheet = ({
   onClose,
 }: ContentsSheetProps): ReactElement => {
   const { t } = useTranslation()
-  const [place, setPlace] = useState<Destination>()
+  const [query, setQuery] = useState('')
+  const filter = useDeferredValue(query).trim()
+  const { numberOf } = usePageLabels(document)
   const { value: outline, reload } = useCachedCall(
     outlines,
     document.file,
     PRIORITY.visiblePage,
   )
+  const [current, notePlace] = useCurrentSection(control, outline)
+  const follow = useFollowLink(document, control)
   const open = useCallback(
-    (destination: Destination) => {
-      control.jumpTo(positionFor(destination, control.scene(), document))
+    (index: number) => {
+      if (!outline) return
+      const { action } = outline[index]
+      if (action) follow(action)
+      else openSection(control, outline, index)
       onClose()
     },
-    [control, document, onClose],
+    [control, outline, follow, onClose],
   )
-  const notePlace = (): void => {
-    const { page, offsetY } = fromCurrentPage(control.scene())
-    const y = Math.max(offsetY, 0) + DESTINATION_MARGIN + 1
-    setPlace((noted) => noted ?? { page, x: null, y })
+  const openBest = (): void => {
+    const best = outline && query.trim() ? matchingEntries(outline, query) : []
+    if (best.length > 0) open(best[0])
   }
 
-  return (
-    <Sheet
-      title={t('reader.panels.contents')}
-      onOpened={notePlace}
-      onClose={onClose}>
-      {!outline ? (
-        <NotLoaded failed={outline === null} onRetry={reload} />
-      ) : outline.length > 0 ? (
-        place && <OutlineTree outline={outline} place={place} onOpen={open} />
-      ) : (
+  const renderBody = (): ReactElement | null => {
+    if (!outline)
+      return <NotLoaded failed={outline === null} onRetry={reload} />
+    if (outline.length === 0)
+      return (
         <StateMessage
           icon='format-list-bulleted'
           title={t('reader.contents.empty')}
           hint={t('reader.contents.emptyHint')}
         />
-      )}
+      )
+    if (current === undefined) return null
+    const list = { outline, current, numberOf, onOpen: open }
+    return filter ? (
+      <OutlineMatches {...list} query={filter} />
+    ) : (
+      <OutlineTree {...list} />
+    )
+  }
+
+  return (
+    <Sheet
+      title={t('reader.panels.contents')}
+      header={
+        outline?.length === 0 ? undefined : (
+          <SheetInput
+            testID='outline-filter'
+            label={t('reader.contents.filter')}
+            autoCapitalize='none'
+            autoCorrect={false}
+            returnKeyType='go'
+            value={query}
+            onChangeText={setQuery}
+            onSubmitEditing={openBest}
+            style={{ flex: 1, marginVertical: 4 }}
+          />
+        )
+      }
+      onOpened={notePlace}
+      onClose={onClose}>
+      {renderBody()}
     </Sheet>
   )
 }

@@ -2,71 +2,101 @@ import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
-import type { Destination, OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/navigation'
+import {
+  type OutlineListProps,
+  ROW_HEIGHT,
+} from '@/components/contents/outline-list'
+import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 
-export const ROW_HEIGHT = 48
 const LINE_HEIGHT = 20
 const INDENT = 14
 const DEEPEST_INDENT = 6
+const EDGE = 16
 
-interface OutlineRowProps {
+interface OutlineRowProps extends Pick<
+  OutlineListProps,
+  'numberOf' | 'onOpen'
+> {
   entry: OutlineEntry
   index: number
   current: boolean
-  /** Null for an entry with nothing under it. */
-  expanded: boolean | null
-  onToggle: (index: number) => void
-  onOpen: (destination: Destination) => void
+  /** Among a filter's matches, the title that the entry lies under. */
+  parent?: string
+  /** In the tree, for an entry with others under it. */
+  expanded?: boolean
+  /** Only the tree has it. */
+  onToggle?: (index: number) => void
 }
 
 export const OutlineRow = memo(function OutlineRow({
-  entry: { title, depth, destination },
+  entry: { title, depth, destination, action },
   index,
   current,
+  parent,
   expanded,
+  numberOf,
   onToggle,
   onOpen,
 }: OutlineRowProps): ReactElement {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
-  const action = expanded ? 'collapse' : 'expand'
+  const change = expanded ? 'collapse' : 'expand'
+  const hasTwoLines = 2 * LINE_HEIGHT * fontScale <= ROW_HEIGHT
   return (
     <View
-      className={`flex-row items-center ${current ? 'bg-tint' : 'bg-raised'}`}
+      className={`flex-row items-center ${current ? 'bg-tint' : 'bg-raised'} ${expanded ? 'border-b border-line' : ''}`}
       style={{
         height: ROW_HEIGHT,
-        paddingLeft: Math.min(depth, DEEPEST_INDENT) * INDENT,
+        paddingLeft: onToggle ? Math.min(depth, DEEPEST_INDENT) * INDENT : EDGE,
       }}>
-      <View className='w-11'>
-        {expanded !== null && (
-          <IconButton
-            icon={expanded ? 'chevron-down' : 'chevron-right'}
-            label={t(`reader.contents.${action}`, { title })}
-            aria-expanded={expanded}
-            onPress={() => onToggle(index)}
-          />
-        )}
-      </View>
+      {onToggle && (
+        <View className='w-11'>
+          {expanded !== undefined && (
+            <IconButton
+              icon={expanded ? 'chevron-down' : 'chevron-right'}
+              label={t(`reader.contents.${change}`, { title })}
+              aria-expanded={expanded}
+              onPress={() => onToggle(index)}
+            />
+          )}
+        </View>
+      )}
       <Pressable
         testID='outline-item'
         role='button'
         aria-current={current}
         accessibilityState={{ selected: current }}
         className='flex-1 flex-row items-center gap-3 self-stretch pr-4 active:opacity-50'
-        onPress={() => (destination ? onOpen(destination) : onToggle(index))}>
-        <Label
-          kind={depth === 0 ? 'strong' : 'body'}
-          tone={current ? 'accent' : 'content'}
-          numberOfLines={2 * LINE_HEIGHT * fontScale <= ROW_HEIGHT ? 2 : 1}
-          style={{ lineHeight: LINE_HEIGHT }}
-          className='flex-1'>
-          {title}
-        </Label>
+        onPress={() =>
+          (destination || action || !onToggle ? onOpen : onToggle)(index)
+        }>
+        <View className='flex-1'>
+          <Label
+            kind={depth === 0 ? 'strong' : 'body'}
+            tone={current ? 'accent' : 'content'}
+            numberOfLines={hasTwoLines && !parent ? 2 : 1}
+            style={{ lineHeight: LINE_HEIGHT }}>
+            {title}
+          </Label>
+          {hasTwoLines && Boolean(parent) && (
+            <Label kind='caption' tone='muted' numberOfLines={1}>
+              {parent}
+            </Label>
+          )}
+        </View>
+        {action && 'file' in action && (
+          <Icon name='file-export-outline' size={18} />
+        )}
         {destination && (
-          <Label kind='caption' tone='muted'>
-            {destination.page + 1}
+          <Label
+            kind='caption'
+            tone='muted'
+            numberOfLines={1}
+            className='max-w-[40%]'>
+            {numberOf(destination.page)}
           </Label>
         )}
       </Pressable>

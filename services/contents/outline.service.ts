@@ -1,4 +1,4 @@
 import { createCachedCall } from '@/services/cache/cached-call.service'
 
 /** Empty where the document has none. */
-export const outlines = createCachedCall('outline', 'outline2')
+export const outlines = createCachedCall('outline', 'outline3')

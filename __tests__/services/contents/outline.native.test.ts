@@ -13,7 +13,7 @@ test('an outline is extracted once, and again if its stored copy is damaged', as
   const record = storeDocument(await longDocument('bad-page'))
   const entry = {
     file: record.fileUri,
-    shelf: 'outline2',
+    shelf: 'outline3',
     name: 'entries.json',
   }
   const extractions = () =>

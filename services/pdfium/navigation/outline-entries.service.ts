@@ -19,7 +19,7 @@ const titleOf = (runtime: Runtime, item: Pointer): string =>
 /** Lists each entry once, so an outline that loops ends where it meets itself. */
 export const extractOutline = (
   runtime: Runtime,
-  { handle, follow }: Destinations,
+  { handle, follow, actionOf }: Destinations,
 ): OutlineEntry[] => {
   const { document } = handle
   const first = runtime.FPDFBookmark_GetFirstChild(document, 0)
@@ -36,12 +36,15 @@ export const extractOutline = (
     if (seen.has(item)) continue
     seen.add(item)
     if (entries.length === walksAfter) handle.walkTo(handle.pageCount - 1)
+    const action = runtime.FPDFBookmark_GetAction(item)
+    const destination = follow(item, action, () =>
+      runtime.FPDFBookmark_GetDest(document, item),
+    )
     entries.push({
       title: titleOf(runtime, item),
       depth,
-      destination: follow(item, runtime.FPDFBookmark_GetAction(item), () =>
-        runtime.FPDFBookmark_GetDest(document, item),
-      ),
+      destination,
+      ...(!destination && { action: actionOf(action) }),
     })
     pending.push(
       { item: runtime.FPDFBookmark_GetNextSibling(document, item), depth },
