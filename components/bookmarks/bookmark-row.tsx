@@ -8,13 +8,16 @@ import type { Bookmark } from '@/services/bookmarks/bookmarks.service'
 
 interface BookmarkRowProps {
   bookmark: Bookmark
+  /** With the page's label. */
+  pageNumber: string
   onOpen: () => void
   onRename: () => void
   onDelete: () => void
 }
 
 export const BookmarkRow = ({
-  bookmark: { name, page, zoom },
+  bookmark: { name, zoom },
+  pageNumber,
   onOpen,
   onRename,
   onDelete,
@@ -30,7 +33,7 @@ export const BookmarkRow = ({
         <Label numberOfLines={2}>{name}</Label>
         <Label kind='caption' tone='muted'>
           {t('reader.bookmarks.place', {
-            page: page + 1,
+            page: pageNumber,
             percent: Math.round(zoom * 100),
           })}
         </Label>

@@ -1,19 +1,20 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
+import type { OpenDocument } from '@/@types/open-document'
 import { BookmarkRow } from '@/components/bookmarks/bookmark-row'
-import { IconButton } from '@/components/ui/icon-button'
-import { Label } from '@/components/ui/label'
+import { NewBookmarkForm } from '@/components/bookmarks/new-bookmark-form'
 import { NameDialog } from '@/components/ui/name-dialog'
 import { QuestionDialog } from '@/components/ui/question-dialog'
 import { Sheet } from '@/components/ui/sheet'
-import { SheetInput } from '@/components/ui/sheet-input'
 import { NotLoaded, StateMessage } from '@/components/ui/state-message'
+import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useBookmarks } from '@/hooks/bookmarks/use-bookmarks'
-import { useNameForm } from '@/hooks/ui/use-name-form'
+import { useCurrentSection } from '@/hooks/contents/use-current-section'
+import { useCachedCall } from '@/hooks/documents/use-cached-call'
+import { usePageLabels } from '@/hooks/labels/use-page-labels'
 import {
   addBookmark,
   type Bookmark,
@@ -22,53 +23,46 @@ import {
   positionOf,
   renameBookmark,
 } from '@/services/bookmarks/bookmarks.service'
+import { outlines } from '@/services/contents/outline.service'
 import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
 
 interface BookmarksSheetProps {
-  documentId: string
+  document: OpenDocument
   control: ViewportControl
   onClose: () => void
 }
 
 export const BookmarksSheet = ({
-  documentId,
+  document,
   control,
   onClose,
 }: BookmarksSheetProps): ReactElement => {
   const { t } = useTranslation()
+  const documentId = document.record.id
   const { value: bookmarks, reload, follow } = useBookmarks(documentId)
   const [renaming, setRenaming] = useState<Bookmark | null>(null)
   const [deleting, setDeleting] = useState<Bookmark | null>(null)
-  const form = useNameForm({
-    longest: LONGEST_BOOKMARK_NAME,
-    onSubmit: (name) =>
-      follow(addBookmark(documentId, name, fromCurrentPage(control.scene()))),
-  })
+  const { numberOf } = usePageLabels(document)
+  const { value: outline } = useCachedCall(
+    outlines,
+    document.file,
+    PRIORITY.thumbnail,
+  )
+  const [section = -1, notePlace] = useCurrentSection(control, outline)
 
   return (
-    <Sheet title={t('reader.panels.bookmarks')} onClose={onClose}>
-      <View className='flex-row items-center gap-2 px-4 pb-2'>
-        <SheetInput
-          testID='bookmark-name'
-          label={t('reader.bookmarks.name')}
-          returnKeyType='done'
-          value={form.value}
-          onChangeText={form.change}
-          onSubmitEditing={form.submit}
-          style={{ flex: 1 }}
-        />
-        <IconButton
-          filled
-          icon='plus'
-          label={t('reader.bookmarks.add')}
-          onPress={form.submit}
-        />
-      </View>
-      {form.problem !== undefined && (
-        <Label role='alert' kind='caption' tone='danger' className='px-8'>
-          {form.problem}
-        </Label>
-      )}
+    <Sheet
+      title={t('reader.panels.bookmarks')}
+      onOpened={notePlace}
+      onClose={onClose}>
+      <NewBookmarkForm
+        suggestion={outline?.[section]?.title}
+        onAdd={(name) =>
+          follow(
+            addBookmark(documentId, name, fromCurrentPage(control.scene())),
+          )
+        }
+      />
       {bookmarks ? (
         <BottomSheetFlatList<Bookmark>
           data={bookmarks}
@@ -76,6 +70,7 @@ export const BookmarksSheet = ({
           renderItem={({ item }) => (
             <BookmarkRow
               bookmark={item}
+              pageNumber={numberOf(item.page)}
               onOpen={() => {
                 control.jumpTo(positionOf(item))
                 onClose()

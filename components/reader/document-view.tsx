@@ -11,6 +11,7 @@ import { ShareSheet } from '@/components/markup/share-sheet'
 import { useMarkupLayer } from '@/components/markup/use-markup-layer'
 import { DocumentPage } from '@/components/page/document-page'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
+import { PageGridSheet } from '@/components/page-grid/page-grid-sheet'
 import { PaneView } from '@/components/reader/pane-view'
 import { useSearchLayer } from '@/components/search/use-search-layer'
 import { useFirstPaint } from '@/hooks/reader/use-first-paint'
@@ -64,6 +65,7 @@ export const DocumentView = ({
       <PaneView
         {...pane}
         control={control}
+        document={ready ? document : undefined}
         label={record.title}
         layers={layers}
         renderPage={renderPage}
@@ -79,12 +81,19 @@ export const DocumentView = ({
           onClose={closePanel}
         />
       )}
+      {panel === 'pages' && (
+        <PageGridSheet
+          document={document}
+          control={control}
+          onClose={closePanel}
+        />
+      )}
       {panel === 'share' && (
         <ShareSheet document={document} onClose={closePanel} />
       )}
       {panel === 'bookmarks' && (
         <BookmarksSheet
-          documentId={record.id}
+          document={document}
           control={control}
           onClose={closePanel}
         />

@@ -5,7 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useStore } from 'zustand'
 
-import { Label } from '@/components/ui/label'
+import type { PageSource } from '@/@types/open-document'
+import { PageBubble } from '@/components/reader/page-bubble'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import {
   THUMB_SIZE,
@@ -30,6 +31,8 @@ const STEPS: Record<string, number> = {
 
 export interface PageSliderProps {
   control: ViewportControl
+  /** Gives the labels and sections. Left out until the first page is painted. */
+  document?: PageSource
   renderThumbnail: (page: number) => ReactNode
   /** The drag has paused on a page, so it may well end there. */
   onPrefetch?: (page: number) => void
@@ -37,6 +40,7 @@ export interface PageSliderProps {
 
 export const PageSlider = ({
   control,
+  document,
   renderThumbnail,
   onPrefetch,
 }: PageSliderProps): ReactElement => {
@@ -87,21 +91,13 @@ export const PageSlider = ({
         </View>
       </GestureDetector>
       {dragging && (
-        <View className='pointer-events-none absolute inset-x-0 bottom-14 items-center'>
-          <View
-            testID='slider-bubble'
-            className='items-center gap-1 rounded-2xl border border-line bg-raised p-3 shadow-float'>
-            <View className='rounded bg-desk p-1'>
-              <View className='h-40 w-32'>{renderThumbnail(page)}</View>
-            </View>
-            <Label kind='strong'>{place}</Label>
-            {pageCount > trackWidth / 4 && (
-              <Label kind='caption' tone='muted'>
-                {t('reader.finerHint')}
-              </Label>
-            )}
-          </View>
-        </View>
+        <PageBubble
+          document={document}
+          page={page}
+          place={place}
+          isCoarse={pageCount > trackWidth / 4}>
+          {renderThumbnail(page)}
+        </PageBubble>
       )}
     </>
   )

@@ -5,7 +5,7 @@ import type { PageSource } from '@/@types/open-document'
 import { PRIORITY } from '@/constants/engine'
 import { useCachedCall } from '@/hooks/documents/use-cached-call'
 import { labelRanges } from '@/services/labels/page-labels.service'
-import { printedLabel } from '@/utils/labels/page-labels.helpers'
+import { printedLabel, withLabel } from '@/utils/labels/page-labels.helpers'
 
 export interface PageLabels {
   /** "592", or undefined where the label is the page's number. */
@@ -29,10 +29,7 @@ export const usePageLabels = (document?: PageSource): PageLabels => {
       ranges ? printedLabel(ranges, page) : undefined
     return {
       labelOf,
-      numberOf: (page) => {
-        const label = labelOf(page)
-        return label ? `${page + 1} (${label})` : `${page + 1}`
-      },
+      numberOf: (page) => withLabel(`${page + 1}`, labelOf(page)),
       nameOf: (page) => {
         const label = labelOf(page)
         return label
