@@ -1,11 +1,14 @@
-import { useNavigation } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Setting } from '@/@types/settings'
 import { useLoaded } from '@/hooks/ui/use-loaded'
 import { documentCache } from '@/services/cache/document-cache.service'
-import { measureStorage } from '@/services/settings/storage-use.service'
+import {
+  measureStorage,
+  watchStorage,
+} from '@/services/settings/storage-use.service'
 import { showErrorToast, showSuccessToast } from '@/services/ui/toast.service'
 import { byteSize } from '@/utils/common/byte-size.helpers'
 
@@ -15,13 +18,17 @@ const PARTS = [
   { id: 'cache', icon: 'cached' },
 ] as const
 
-/** The storage used, measured each time that the screen comes into view, and Clear cache. */
+/** The storage used, kept current while the screen is in view, and Clear cache. */
 export const useStorageRows = (): Setting[] => {
   const { t } = useTranslation()
   const { value: use, reload } = useLoaded(measureStorage)
   const [isClearing, setClearing] = useState(false)
-  const navigation = useNavigation()
-  useEffect(() => navigation.addListener('focus', reload), [navigation, reload])
+  useFocusEffect(
+    useCallback(() => {
+      reload()
+      return watchStorage(reload)
+    }, [reload]),
+  )
 
   const sizeOf = (part: (typeof PARTS)[number]['id']): string | undefined => {
     if (!use) return use === null ? t('settings.storage.unknown') : undefined

@@ -1,5 +1,9 @@
 import type { StorageUse } from '@/@types/settings'
-import { allDocuments } from '@/controllers/stores/documents.store'
+import {
+  allDocuments,
+  useDocumentsStore,
+} from '@/controllers/stores/documents.store'
+import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { photoFolder } from '@/services/notebook/notebook-cleanup.service'
@@ -24,5 +28,26 @@ export const measureStorage = async (): Promise<StorageUse> => {
     documents: total(allDocuments()),
     notes: total(photos) + total(database),
     cache: documentCache.sizeBytes(),
+  }
+}
+
+/** A document's cache entries and a deleted item's photos follow its record by a moment. */
+const SETTLE_MS = 1000
+
+/** Calls back after an import, a sync or a delete, at most once a second. Returns the way to stop. */
+export const watchStorage = (onChange: () => void): (() => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined
+  const changeSoon = (): void => {
+    timer ??= setTimeout(() => {
+      timer = undefined
+      onChange()
+    }, SETTLE_MS)
+  }
+  const stops = [useDocumentsStore, useNotebooksStore].map((store) =>
+    store.subscribe(changeSoon),
+  )
+  return () => {
+    clearTimeout(timer)
+    stops.forEach((stop) => stop())
   }
 }

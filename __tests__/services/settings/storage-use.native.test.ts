@@ -1,7 +1,10 @@
 import { saveDocument } from '@/controllers/stores/documents.store'
 import { documentCache } from '@/services/cache/document-cache.service'
 import { fileStore } from '@/services/files/file-store.service'
-import { measureStorage } from '@/services/settings/storage-use.service'
+import {
+  measureStorage,
+  watchStorage,
+} from '@/services/settings/storage-use.service'
 import { byteSize } from '@/utils/common/byte-size.helpers'
 
 test('counts documents, photos and the cache, of which only the cache is cleared', async () => {
@@ -26,4 +29,17 @@ test('a size takes the next unit before it would read 1,000', () => {
       (bytes) => byteSize(bytes).unit,
     ),
   ).toEqual(['kilobytes', 'megabytes', 'megabytes', 'gigabytes'])
+})
+
+test('a watcher hears once of many new documents, and of none after it stops', () => {
+  jest.useFakeTimers()
+  const onChange = jest.fn()
+  const stop = watchStorage(onChange)
+  for (const id of 'cde') saveDocument({ id, sizeBytes: 1 })
+  jest.advanceTimersByTime(5000)
+  saveDocument({ id: 'f', sizeBytes: 1 })
+  stop()
+  jest.advanceTimersByTime(5000)
+  expect(onChange).toHaveBeenCalledTimes(1)
+  jest.useRealTimers()
 })
