@@ -1,7 +1,12 @@
 import { randomUUID } from 'expo-crypto'
 
 import type { Position } from '@/@types/viewport'
-import { commit, select, upsert } from '@/services/storage/database.service'
+import { noteAnnotated } from '@/services/library/activity.service'
+import {
+  select,
+  type Statement,
+  upsert,
+} from '@/services/storage/database.service'
 
 export const LONGEST_BOOKMARK_NAME = 80
 
@@ -29,13 +34,22 @@ export const listBookmarks = async (
   }))
 }
 
+/** Runs a change to one bookmark, and notes it for that one's document. */
+const change = async (...[sql, ...values]: Statement): Promise<void> => {
+  const [changed] = await select<Pick<Bookmark, 'documentId'>>(
+    `${sql} RETURNING documentId`,
+    ...values,
+  )
+  if (changed) noteAnnotated(changed.documentId)
+}
+
 export const addBookmark = (
   documentId: string,
   name: string,
   position: Position,
 ): Promise<void> =>
-  commit(
-    upsert<BookmarkRow>('bookmarks', {
+  change(
+    ...upsert<BookmarkRow>('bookmarks', {
       ...position,
       fit: JSON.stringify(position.fit),
       id: randomUUID(),
@@ -46,10 +60,10 @@ export const addBookmark = (
   )
 
 export const renameBookmark = (id: string, name: string): Promise<void> =>
-  commit(['UPDATE bookmarks SET name = ? WHERE id = ?', name, id])
+  change('UPDATE bookmarks SET name = ? WHERE id = ?', name, id)
 
 export const deleteBookmark = (id: string): Promise<void> =>
-  commit(['DELETE FROM bookmarks WHERE id = ?', id])
+  change('DELETE FROM bookmarks WHERE id = ?', id)
 
 export const positionOf = (bookmark: Bookmark): Position => {
   const { page, offsetX, offsetY, zoom, fit } = bookmark

@@ -1,4 +1,5 @@
 import type { InkEdit, InkSheet } from '@/@types/ink'
+import { findDocument } from '@/controllers/stores/documents.store'
 import {
   showStrokes,
   strokesOn,
@@ -10,6 +11,7 @@ import {
   readStrokes,
   saveEdit,
 } from '@/services/ink/strokes.service'
+import { noteAnnotated } from '@/services/library/activity.service'
 import { showErrorToast } from '@/services/ui/toast.service'
 import { createRefCounter } from '@/utils/common/ref-counter.helpers'
 import { edited, sheetKey, touches } from '@/utils/ink/ink-edit.helpers'
@@ -47,6 +49,9 @@ export const changeInk = (edit: InkEdit): Promise<boolean> => {
     if (touches(edit, sheet))
       showStrokes(sheet, edited(sheet, strokesOn(sheet), edit))
   }
+  // A notebook's strokes belong to its pages, and its record has its date.
+  const owners = [...edit.removed, ...edit.added].map(({ ownerId }) => ownerId)
+  for (const id of new Set(owners)) if (findDocument(id)) noteAnnotated(id)
   return report(saving)
 }
 

@@ -1,5 +1,6 @@
 import type { Mark } from '@/@types/markup'
 import { keepMarks, marksOn, showMarks } from '@/controllers/stores/marks.store'
+import { noteAnnotated } from '@/services/library/activity.service'
 import {
   commit,
   select,
@@ -85,6 +86,7 @@ const showOnceStored = (
         (other) => other.id !== id,
       )
       showMarks(documentId, pageIndex, [...others, ...replacement])
+      noteAnnotated(documentId)
       return true
     },
     () => false,
