@@ -43,7 +43,8 @@ export const ImportList = (): ReactElement | null => {
         keyExtractor={(id) => id}
         renderItem={({ item }) => <ImportRow id={item} />}
         ItemSeparatorComponent={Divider}
-        windowSize={3}
+        initialNumToRender={6}
+        windowSize={1.5}
         contentContainerClassName='w-full max-w-2xl self-center'
       />
     </View>

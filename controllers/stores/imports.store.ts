@@ -12,6 +12,7 @@ import type { Outcome } from '@/@types/outcome'
 interface ArrivalsState {
   /** In the order in which they began. */
   jobs: Record<string, ImportJob>
+  underWayCount: number
 }
 
 interface ExpectedArrival {
@@ -27,9 +28,12 @@ interface ExpectedArrival {
 const PROGRESS_STEP_MS = 100
 /** Showing a change copies the whole list, so a longer one is shown in steps. */
 const SHORT_LIST = 20
-const LONG_LIST_STEP_MS = 200
+const LONG_LIST_STEP_MS = 500
 
-export const useImportsStore = create<ArrivalsState>(() => ({ jobs: {} }))
+export const useImportsStore = create<ArrivalsState>(() => ({
+  jobs: {},
+  underWayCount: 0,
+}))
 
 const jobs = new Map<string, ImportJob>()
 let showTimer: ReturnType<typeof setTimeout> | undefined
@@ -37,7 +41,10 @@ let showTimer: ReturnType<typeof setTimeout> | undefined
 const show = (): void => {
   clearTimeout(showTimer)
   showTimer = undefined
-  useImportsStore.setState({ jobs: Object.fromEntries(jobs) })
+  useImportsStore.setState({
+    jobs: Object.fromEntries(jobs),
+    underWayCount: [...jobs.values()].filter(({ problem }) => !problem).length,
+  })
 }
 
 const showChange = (): void => {
@@ -59,8 +66,12 @@ const drop = (id: string): void => {
   if (jobs.delete(id)) showChange()
 }
 
-export const isAnyUnderWay = ({ jobs }: ArrivalsState): boolean =>
-  Object.values(jobs).some(({ problem }) => !problem)
+export const isAnyUnderWay = ({ underWayCount }: ArrivalsState): boolean =>
+  underWayCount > 0
+
+export const isLongImportUnderWay = ({
+  underWayCount,
+}: ArrivalsState): boolean => underWayCount > SHORT_LIST
 
 export const dismissImportJobs = (): void =>
   jobs.forEach(({ dismiss }) => dismiss())

@@ -12,13 +12,18 @@ interface Waiting {
   finish: (outcome: Recorded) => void
 }
 
-/** A transaction and a redrawn Library each cost more than a small file does. */
-const GROUP_MS = 750
+/**
+ * A transaction and a redrawn Library each cost more than several small files do.
+ * The first group comes soon, and each one that follows waits twice as long.
+ */
+const FIRST_WAIT_MS = 500
+const LONGEST_WAIT_MS = 4000
 
 const group: Waiting[] = []
 let timer: ReturnType<typeof setTimeout> | undefined
+let waitMs = FIRST_WAIT_MS
 
-export const recordGroupNow = async (): Promise<void> => {
+const recordGroup = async (): Promise<void> => {
   clearTimeout(timer)
   const all = group.splice(0)
   if (all.length === 0) return
@@ -46,5 +51,14 @@ export const recordInGroup = (
 ): Promise<Recorded> =>
   new Promise((finish) => {
     if (group.push({ record, signal, finish }) === 1)
-      timer = setTimeout(recordGroupNow, GROUP_MS)
+      timer = setTimeout(() => {
+        waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS)
+        void recordGroup()
+      }, waitMs)
   })
+
+/** For when no more files are on their way. */
+export const recordLastGroup = (): void => {
+  waitMs = FIRST_WAIT_MS
+  void recordGroup()
+}

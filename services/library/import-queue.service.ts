@@ -15,8 +15,8 @@ import {
   type FindSame,
 } from '@/services/library/add-document.service'
 import {
-  recordGroupNow,
   recordInGroup,
+  recordLastGroup,
 } from '@/services/library/import-group.service'
 import { discardOrphanFile } from '@/services/library/orphan-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
@@ -111,7 +111,7 @@ export const queueImport = async (
   const { transfer, settle } = startImportJob(queued.name, queued.totalBytes)
   unpreparedCount++
   const listing = list(await prepare(queued, transfer), transfer)
-  if (--unpreparedCount === 0) void recordGroupNow()
+  if (--unpreparedCount === 0) recordLastGroup()
   const outcome = await listing
   settle(outcome)
   return outcome.ok ? outcome.value : undefined
