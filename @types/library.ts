@@ -53,6 +53,10 @@ export type LibraryItem = {
   /** A folder that exists, or null for the top. */
   folderId: string | null
   modifiedAt: number
+  /** 0 where it was opened before such times were kept. */
+  openedAt?: number
+  /** From 0.01 to 1, for a document that has been read past its first page. */
+  readShare?: number
 } & (
   | { kind: 'folder'; itemCount: number }
   | { kind: 'document'; record: DocumentRecord }
@@ -60,7 +64,7 @@ export type LibraryItem = {
 )
 
 export type LibraryLayout = 'grid' | 'list'
-export type LibrarySort = 'name' | 'date'
+export type LibrarySort = 'name' | 'date' | 'opened'
 
 /** The part of a record that changes with its file. */
 export type DocumentFile = Pick<

@@ -5,12 +5,14 @@ import { Pressable, View } from 'react-native'
 
 import type { FolderRecord } from '@/@types/library'
 import { NewFolderDialog } from '@/components/library/new-folder-dialog'
+import { ItemTitle } from '@/components/title/item-title'
 import { ActionButton } from '@/components/ui/action-button'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 import { nameOrder, placeOf } from '@/utils/library/folder-tree.helpers'
 
 interface FolderPickerProps {
@@ -38,6 +40,7 @@ export const FolderPicker = ({
   const [wantedId, goTo] = useState(startId)
   const [isNaming, setNaming] = useState(false)
   const hereId = placeOf(folders, wantedId)
+  useTapShield(hereId)
   const here = hereId ? folders[hereId] : null
   const inside = useMemo(() => {
     const compare = nameOrder(i18n.language)
@@ -55,9 +58,9 @@ export const FolderPicker = ({
       className='min-h-12 flex-row items-center gap-3 px-4 py-2 active:bg-sunken'
       onPress={() => goTo(item.id)}>
       <Icon name='folder-outline' tone='accent' />
-      <Label numberOfLines={2} className='flex-1'>
-        {item.name}
-      </Label>
+      <View className='flex-1'>
+        <ItemTitle title={item.name} lines={2} />
+      </View>
       <Icon name='chevron-right' />
     </Pressable>
   )
@@ -71,9 +74,11 @@ export const FolderPicker = ({
             disabled={!here}
             onPress={() => goTo(here?.parentId ?? null)}
           />
-          <Label kind='strong' numberOfLines={1} className='flex-1'>
-            {here?.name ?? t('common.tabs.library')}
-          </Label>
+          <ItemTitle
+            title={here?.name ?? t('common.tabs.library')}
+            kind='strong'
+            className='flex-1'
+          />
           <IconButton
             icon='folder-plus-outline'
             label={t('library.newFolder')}

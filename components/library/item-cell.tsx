@@ -5,8 +5,10 @@ import { Pressable, View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
 import type { LibraryItem } from '@/@types/library'
+import { badgesOf, ItemBadges } from '@/components/library/item-badges'
 import { ItemCover } from '@/components/library/item-cover'
-import { Icon } from '@/components/ui/icon'
+import { ReadShare } from '@/components/library/read-share'
+import { ItemTitle } from '@/components/title/item-title'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import { useFolderName } from '@/hooks/library/use-folder-path'
@@ -37,15 +39,6 @@ const extentOf = (item: LibraryItem, t: TFunction): string | null => {
   return pageCount ? t('library.pages', { count: pageCount }) : null
 }
 
-const GoneBadge = ({ text }: { text: string }): ReactElement => (
-  <View className='max-w-full flex-row items-center gap-1 self-start rounded bg-content px-1.5'>
-    <Icon name='cloud-off-outline' size={14} tone='inverse' />
-    <Label kind='caption' tone='inverse' className='shrink py-0.5 text-xs'>
-      {text}
-    </Label>
-  </View>
-)
-
 const Cell = ({
   item,
   layout,
@@ -64,17 +57,33 @@ const Cell = ({
   const origin = namesFolder
     ? t('library.inFolder', { folder })
     : formatDay(item.modifiedAt, i18n.language)
-  const facts = [extent ?? kind, origin]
-  const gone =
-    item.kind === 'document' && item.record.isGoneFromServer
-      ? t('library.goneFromServer')
-      : null
-  const badge = gone !== null && <GoneBadge text={gone} />
+  const { readShare: share } = item
+  const read = share ? t('library.read', { share }) : null
+  const facts = isRow
+    ? [[extent ?? kind, read, origin].filter(Boolean).join(' · ')]
+    : [extent ?? kind, origin]
+  const badges = badgesOf(item, t)
+  const badge = badges.length > 0 && (
+    <ItemBadges badges={badges} isRow={isRow} />
+  )
+  const onCover = !isRow && (badge || share !== undefined) && (
+    <>
+      {badge}
+      {share !== undefined && <ReadShare share={share} />}
+    </>
+  )
   return (
     <View style={{ width: `${100 / columns}%` }}>
       <Pressable
         role='button'
-        aria-label={[title, kind, extent, origin, gone]
+        aria-label={[
+          title,
+          kind,
+          extent,
+          read,
+          origin,
+          ...badges.map(({ text }) => text),
+        ]
           .filter(Boolean)
           .join(', ')}
         testID='library-item'
@@ -85,17 +94,17 @@ const Cell = ({
         }
         onPress={() => onOpen(item)}
         onLongPress={() => onChoose(item)}>
-        <ItemCover item={item} isSmall={isRow} badge={!isRow && badge} />
+        <ItemCover item={item} isSmall={isRow} badges={onCover} />
         <View
           className={isRow ? 'flex-1 justify-center' : 'pr-6'}
           style={{ height: textHeight }}>
-          <Label
+          <ItemTitle
+            title={title}
             kind='strong'
-            numberOfLines={isRow && badge ? 1 : 2}
-            className='mb-0.5 leading-5'>
-            {title}
-          </Label>
-          {(isRow ? [facts.join(' · ')] : facts).map((line, index) => (
+            lines={isRow && badge ? 1 : 2}
+            className='leading-5'
+          />
+          {facts.map((line, index) => (
             <Label key={index} kind='caption' tone='muted' numberOfLines={1}>
               {line}
             </Label>

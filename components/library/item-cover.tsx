@@ -6,6 +6,7 @@ import { NotebookCover } from '@/components/notebook/notebook-cover'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { Icon } from '@/components/ui/icon'
 import { COVER_ROOM } from '@/constants/library'
+import { useCoverTurn } from '@/hooks/library/use-cover-turn'
 
 const percent = (share: number): `${number}%` =>
   `${100 * Math.min(1, Math.max(0.3, share))}%`
@@ -16,6 +17,7 @@ interface FirstPageProps {
 }
 
 const FirstPage = ({ record, isSmall }: FirstPageProps): ReactElement => {
+  const hasTurn = useCoverTurn(record.createdAt)
   const [shape, setShape] = useState(COVER_ROOM)
   return (
     <View
@@ -27,11 +29,13 @@ const FirstPage = ({ record, isSmall }: FirstPageProps): ReactElement => {
       {record.isProtected && (
         <Icon name='lock-outline' size={isSmall ? 22 : 36} />
       )}
-      <PageThumbnail
-        record={record}
-        page={0}
-        onLoad={({ source }) => setShape(source.width / source.height)}
-      />
+      {hasTurn && (
+        <PageThumbnail
+          record={record}
+          page={0}
+          onLoad={({ source }) => setShape(source.width / source.height)}
+        />
+      )}
     </View>
   )
 }
@@ -40,13 +44,13 @@ interface ItemCoverProps {
   item: LibraryItem
   /** For the list. In the grid, a cover fills its cell's width and stands on its title. */
   isSmall: boolean
-  badge?: ReactElement | false
+  badges: ReactElement | false
 }
 
 export const ItemCover = ({
   item,
   isSmall,
-  badge,
+  badges,
 }: ItemCoverProps): ReactElement => (
   <View
     className={isSmall ? 'w-11 justify-center' : 'justify-end'}
@@ -64,6 +68,8 @@ export const ItemCover = ({
         <Icon name='folder' tone='accent' size={isSmall ? 28 : 72} />
       </View>
     )}
-    {badge && <View className='absolute inset-x-1 bottom-1'>{badge}</View>}
+    {badges && (
+      <View className='absolute inset-x-1 bottom-1 gap-1'>{badges}</View>
+    )}
   </View>
 )

@@ -15,6 +15,7 @@ import {
   useImportsStore,
 } from '@/controllers/stores/imports.store'
 import { useLibraryView } from '@/controllers/stores/library-view.store'
+import { noteLibraryScroll } from '@/hooks/library/use-cover-turn'
 import { type ListShape, useListShape } from '@/hooks/library/use-list-shape'
 
 interface ItemListProps extends Pick<CellOptions, 'onOpen' | 'onChoose'> {
@@ -114,11 +115,15 @@ const Rows = ({
       initialScrollIndex={firstRow}
       initialNumToRender={rowsInView}
       windowSize={2}
+      // A row at a time fits in a frame, where a batch of them would not.
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps='handled'
       onScrollBeginDrag={Keyboard.dismiss}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         const row = Math.floor(Math.max(0, contentOffset.y + 1) / rowHeight)
         onTopRow(row, order)
+        noteLibraryScroll(contentOffset.y)
       }}
     />
   )

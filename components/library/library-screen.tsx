@@ -19,6 +19,7 @@ import { ScreenFrame } from '@/components/ui/screen-frame'
 import { useFolderName } from '@/hooks/library/use-folder-path'
 import { useLibraryItems } from '@/hooks/library/use-library-items'
 import { useBackButton } from '@/hooks/ui/use-back-button'
+import { useTapShield } from '@/hooks/ui/use-tap-shield'
 import { itemsWithin } from '@/utils/library/library-items.helpers'
 
 /** From this width on, the tools fit beside the title. */
@@ -52,6 +53,7 @@ export const LibraryScreen = ({ onRead }: LibraryScreenProps): ReactElement => {
     openedId,
     query,
   )
+  useTapShield(folderId)
   const chosen = all.find(({ id }) => id === chosenId)
 
   const open = useCallback(

@@ -15,6 +15,7 @@ import { usePalette } from '@/hooks/ui/use-palette'
 const SORTS = [
   { id: 'name', icon: 'sort-alphabetical-variant' },
   { id: 'date', icon: 'calendar-outline' },
+  { id: 'opened', icon: 'history' },
 ] as const
 
 const LAYOUT_GLYPHS = {

@@ -8,6 +8,7 @@ import { useDocumentsStore } from '@/controllers/stores/documents.store'
 import { useFoldersStore } from '@/controllers/stores/folders.store'
 import { useLibraryView } from '@/controllers/stores/library-view.store'
 import { useNotebooksStore } from '@/controllers/stores/notebooks.store'
+import { useActivity } from '@/hooks/library/use-activity'
 import { recoverLibrary } from '@/services/library/recover-library.service'
 import { placeOf } from '@/utils/library/folder-tree.helpers'
 import {
@@ -48,13 +49,18 @@ export const useLibraryItems = (
   const folders = useWhileFocused(useFoldersStore)
   const documents = useWhileFocused(useDocumentsStore)
   const notebooks = useWhileFocused(useNotebooksStore)
+  const addActivity = useActivity()
   useEffect(() => void recoverLibrary(), [])
 
   const folderId = placeOf(folders, openedId)
   const all = useMemo(
     () =>
-      listItems(folders, Object.values(documents), Object.values(notebooks)),
-    [folders, documents, notebooks],
+      listItems(
+        folders,
+        Object.values(documents),
+        Object.values(notebooks),
+      ).map(addActivity),
+    [folders, documents, notebooks, addActivity],
   )
   const listing = useMemo(() => {
     const { items, areSimilar } = query

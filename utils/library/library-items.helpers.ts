@@ -1,6 +1,7 @@
 import Fuse from 'fuse.js'
 
 import type {
+  Activity,
   DocumentRecord,
   Folders,
   LibraryItem,
@@ -65,6 +66,24 @@ export const listItems = (
   ]
 }
 
+/** An item with what the user has done in it. Its last page counts from 0. */
+export const withActivity = (
+  item: LibraryItem,
+  { openedAt, annotatedAt = 0 }: Activity,
+  lastPage: number | undefined,
+): LibraryItem => {
+  const pageCount = item.kind === 'document' && item.record.pageCount
+  return {
+    ...item,
+    modifiedAt: Math.max(item.modifiedAt, annotatedAt),
+    openedAt: openedAt ?? (lastPage === undefined ? undefined : 0),
+    readShare:
+      lastPage && pageCount
+        ? Math.min(1, Math.max(0.01, (lastPage + 1) / pageCount))
+        : undefined,
+  }
+}
+
 /** Everything at any depth below a folder. */
 export const itemsWithin = (
   items: LibraryItem[],
@@ -73,7 +92,7 @@ export const itemsWithin = (
 ): LibraryItem[] =>
   items.filter(({ folderId }) => liesWithin(folders, folderId, outerId))
 
-/** Folders come first. By date, the newest leads. */
+/** Folders come first. By date, the newest leads, as it does among those never opened. */
 export const sortItems = (
   items: LibraryItem[],
   sort: LibrarySort,
@@ -84,6 +103,7 @@ export const sortItems = (
     (a, b) =>
       Number(b.kind === 'folder') - Number(a.kind === 'folder') ||
       byName?.(a.title, b.title) ||
+      (sort === 'opened' && (b.openedAt ?? -1) - (a.openedAt ?? -1)) ||
       b.modifiedAt - a.modifiedAt ||
       (a.id < b.id ? -1 : 1),
   )

@@ -35,6 +35,7 @@ import {
   useDocumentsStore,
 } from '@/controllers/stores/documents.store'
 import { createFolder } from '@/controllers/stores/folders.store'
+import { recordTable } from '@/services/storage/key-value.service'
 import * as dates from '@/utils/common/date.helpers'
 
 jest.mock('expo-document-picker', () =>
@@ -121,6 +122,23 @@ test('a document shows at the top when its folder is gone, with a badge when its
   expect(screen.getByText('Removed from server')).toBeOnTheScreen()
   expect(screen.getByTestId('library-item')).toHaveAccessibleName(
     /^mixed-sizes.*Removed from server$/,
+  )
+})
+
+test('an annotated copy has a badge, its twin shows its ending, and a read one its share', async () => {
+  const record = { ...(await shelve('mixed-sizes')), pageCount: 10 }
+  const title = 'Centrifugal pump maintenance manual'
+  saveDocument({ ...record, title, isAnnotatedCopy: true })
+  saveDocument({ ...record, id: 'twin', title: `${title} (updated Jan 2)` })
+  const place = { page: 3, offsetX: 0, offsetY: 0, zoom: 1, fitWidth: 612 }
+  recordTable('position').put(record.id, place)
+  await showLibrary()
+  expect(
+    screen.getByLabelText(/manual, .*40% read.*Annotated copy$/),
+  ).toHaveTextContent(/Annotated copy40%/)
+  expect(screen.getByText(/updated Jan 2\)$/)).toHaveProp(
+    'ellipsizeMode',
+    'head',
   )
 })
 

@@ -5,6 +5,7 @@ import {
   listItems,
   searchTitles,
   sortItems,
+  withActivity,
 } from '@/utils/library/library-items.helpers'
 
 const titled = (...titles) =>
@@ -129,4 +130,27 @@ test('whichever folders are gone, walking down from the top meets every item onc
     }),
     { seed: 4 },
   )
+})
+
+test('by last opened, what 0.1.0 left open comes after what has a time, and before the unread', () => {
+  const [latest, earlier, undated, ...unread] = titled(...'ABCDE')
+  const items = [
+    ...unread.map((item) => withActivity(item, {}, undefined)),
+    withActivity(undated, {}, 7),
+    withActivity(earlier, { openedAt: 10 }, 0),
+    withActivity(latest, { openedAt: 20 }, 0),
+  ]
+  expect(titlesOf(sortItems(items, 'opened', 'en'))).toEqual([...'ABCED'])
+})
+
+test.each([
+  [undefined, 200, undefined],
+  [0, 200, undefined],
+  [83, 200, 0.42],
+  [1, 100_000, 0.01],
+  [500, 200, 1],
+  [5, null, undefined],
+])('page %s of %s is a share of %s', (lastPage, pageCount, share) => {
+  const [item] = listItems({}, [{ id: 'a', pageCount, modifiedAt: 1 }], [])
+  expect(withActivity(item, {}, lastPage).readShare).toBe(share)
 })
