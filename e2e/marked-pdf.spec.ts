@@ -18,7 +18,9 @@ const run = (program: string, ...args: string[]) => execFileSync(program, args)
 test('ink leaves the app in a PDF', { tag: '@phone' }, async ({ page }) => {
   const buffer = smallDocument({
     pageCount: 3,
-    shapes: { 1: { width: 612, height: 792, rotate: 90, cropOrigin: [40, 70] } },
+    shapes: {
+      1: { width: 612, height: 792, rotate: 90, cropOrigin: [40, 70] },
+    },
   })
   await importAndOpen(page, { name: 'Manual.pdf', buffer })
   await page.getByTestId('reader-share').tap()
