@@ -6,10 +6,10 @@ import type { Stroke } from '@/@types/ink'
 import type { Position } from '@/@types/viewport'
 import type { MotionValues } from '@/controllers/viewport/motion'
 
-/** Strokes that a page shows with no wait. */
-const AT_FIRST = 48
-/** Milliseconds of each frame that go to outlines, while a full page is coming in. */
-const FRAME_SHARE = { moving: 3, still: 30 }
+/** Strokes that join the screen in one frame, while a full page is coming in. */
+const AT_A_TIME = 48
+/** While the view is still, a frame takes more for this many milliseconds. */
+const WHILE_STILL = 40
 
 export interface Batch {
   strokes: Stroke[]
@@ -46,19 +46,19 @@ export const useStrokeBatches = (
   { atOnce, scene, prepare }: BatchOptions,
 ): ReturnType<typeof batchesOf> => {
   const [limit, setLimit] = useState(
-    atOnce || strokes.length <= AT_FIRST ? Infinity : AT_FIRST,
+    atOnce || strokes.length <= AT_A_TIME ? Infinity : AT_A_TIME,
   )
   const lastPosition = useRef<Position>(null)
   const bringInMore = useLatestCallback(() => {
     const { position } = scene.get()
     const still = shallow(position, lastPosition.current)
     lastPosition.current = position
-    const end = performance.now() + FRAME_SHARE[still ? 'still' : 'moving']
-    for (let next = limit; next < strokes.length; next++) {
-      prepare(strokes[next])
-      if (performance.now() >= end) return setLimit(next + 1)
-    }
-    setLimit(Infinity)
+    const end = performance.now() + (still ? WHILE_STILL : 0)
+    let next = limit
+    while (next < strokes.length && performance.now() < end)
+      prepare(strokes[next++])
+    next = Math.max(next, limit + AT_A_TIME)
+    setLimit(next < strokes.length ? next : Infinity)
   })
   useEffect(() => {
     if (limit === Infinity) return
