@@ -223,3 +223,10 @@ test("the pen's barrel button opens the palette under it", async ({ page }) => {
   await expect(button(page, 'Eraser')).toHaveAttribute('aria-pressed', 'true')
   await expect(drawnStrokes(page)).toHaveCount(0)
 })
+
+test('the palette opens clear of the page bar', async ({ page }) => {
+  const bar = await page.getByTestId('page-indicator').boundingBox()
+  await pressBarrelButton(page, { x: 200, y: bar.y - 4 })
+  const { y, height } = await page.getByTestId('floating-palette').boundingBox()
+  expect(y + height).toBeLessThan(bar.y)
+})

@@ -57,18 +57,39 @@ test('no control takes a touch during a stroke, or just after it', async ({
   await expect(indicator(page)).not.toHaveText(before)
 })
 
-test('a stroke ends the drag of a hand that was on the slider first', async ({
+test('the stylus presses a control straight after its stroke', async ({
+  page,
+}) => {
+  const eraser = page.getByTestId('tool-eraser')
+  const place = await centreOf(eraser)
+  const pen = await penDown(page, LINE[0])
+  await pen.moveThrough(LINE)
+  await pen.lift()
+  await penStroke(page, [place])
+  await expect(eraser).toHaveAttribute('aria-pressed', 'true')
+  await storedStrokes(page, 1)
+})
+
+test('a stroke takes back the drag of a hand that was on the slider first', async ({
   page,
 }) => {
   const before = await indicator(page).innerText()
+  const shown = Number.parseInt(before.replace(/^\D*/, ''))
+  const view = await readView(page, shown)
   const slider = await centreOf(page.getByRole('slider'))
   const palm = await touchDown(page, slider)
+  await palm.moveTo({ ...slider, x: slider.x + 40 })
+  await expect(page.getByTestId(`page-${shown}`)).toHaveCount(0)
+
   const pen = await penDown(page, LINE[0])
   await palm.moveTo({ ...slider, x: slider.x + 60 })
+  await pen.moveThrough(LINE)
   await pen.lift()
+  await handLeaves(page)
   await palm.lift()
   await waitForRest(page)
-  await expect(indicator(page)).toHaveText(before)
+  expect(await readView(page, shown)).toEqual(view)
+  expect(await storedStrokes(page, 1)).toMatchObject([{ pageIndex: shown - 1 }])
 })
 
 test('after the pen lifts, a finger scrolls while the palm still rests', async ({
