@@ -80,6 +80,8 @@ export interface Scene {
   view: Size
   /** Pixels of desk that can be scrolled into view above the first page. */
   headroom: number
+  /** Pixels at the view's bottom that a sheet covers. The last page can be scrolled clear of them. */
+  footroom: number
   /** Points by which ink nearby lies beyond the pages. The view can go that much further. */
   overhang: number
   /** Pixels by which the view has grown upwards, into the hidden top bar's room. */

@@ -60,6 +60,7 @@ export interface ViewportControl {
   /** Keeps the place at the top of the view. */
   resize: (view: Size, lift?: number) => void
   setHeadroom: (pixels: number) => void
+  setFootroom: (pixels: number) => void
   setOverhang: (points: number) => void
   /** Takes or gives back the top bar's room, even in mid-fling. */
   setLift: (pixels: number) => void
@@ -213,6 +214,10 @@ export const createViewportControl = ({
     setHeadroom: (pixels) => {
       if (pixels === known.headroom) return
       known = { ...known, headroom: pixels }
+      goTo(scene().position)
+    },
+    setFootroom: (footroom) => {
+      known = { ...known, footroom }
       goTo(scene().position)
     },
     setOverhang: (overhang) => {

@@ -65,12 +65,13 @@ const sideReach = (scene: Scene): number => {
 /** The last page can always reach the top bar, so that every page can be jumped to. */
 const stoppedAtEnd = (scene: Scene): Scene => {
   'worklet'
-  const { layout, view, lift, overhang } = scene
+  const { layout, view, lift, overhang, footroom } = scene
   const page = lastPageIn(layout)
   if (pageAt(scene, lift) < page) return scene
   const { y, height, zoom } = pageBox(scene, page) as PageBox
   const bottom = height + overhang * zoom
-  const highest = Math.min(lift, view.height - END_CLEARANCE - bottom)
+  const clearance = Math.max(END_CLEARANCE, footroom)
+  const highest = Math.min(lift, view.height - clearance - bottom)
   if (y >= highest) return scene
   return withPosition(anchoredAt(scene, page), { offsetY: 0 - highest / zoom })
 }
@@ -173,10 +174,10 @@ export const sceneAt = (
   column: PageColumn,
   position: Position,
   view: Scene['view'],
-  { headroom = 0, overhang = 0, lift = 0 }: Partial<Scene> = {},
+  { headroom = 0, footroom = 0, overhang = 0, lift = 0 }: Partial<Scene> = {},
 ): Scene => {
   const page = clamp(position.page, 0, column.pageCount - 1)
   const layout = layoutAround(column, page)
-  const scene = { position, layout, view, headroom, overhang, lift }
+  const scene = { position, layout, view, headroom, footroom, overhang, lift }
   return placed(withPosition(scene, { page }), 0)
 }
