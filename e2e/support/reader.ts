@@ -81,12 +81,16 @@ export const showBars = async (page: Page) => {
   await waitForRest(page)
 }
 
-/** Types a page number, and does not wait for the page. */
+/** Types the number of a page of the file, and does not wait for the page. */
 export const enterPage = async (page: Page, pageNumber: number) => {
   await showBars(page)
   await page.getByTestId('page-indicator').tap()
-  await page.getByTestId('page-input').fill(String(pageNumber))
-  await page.keyboard.press('Enter')
+  const input = page.getByTestId('page-input')
+  await expect(input).toHaveAttribute('data-state', 'ready')
+  await input.fill(String(pageNumber))
+  const filePage = page.getByTestId('page-choice-file')
+  if (await filePage.isVisible()) await filePage.tap()
+  else await page.keyboard.press('Enter')
 }
 
 export const goToPage = async (page: Page, pageNumber: number) => {
