@@ -7,6 +7,7 @@ import { shallow } from 'zustand/shallow'
 import type { Point, Size } from '@/@types/geometry'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import type { LiveScene, MotionValues } from '@/controllers/viewport/motion'
+import { createScrubber } from '@/controllers/viewport/scrubber'
 import {
   createViewStateStore,
   type ViewState,
@@ -24,8 +25,6 @@ import { sharpSpeed } from '@/utils/viewport/sharp-speed.helpers'
 
 /** Pages that the reader may stray from the layout's middle before it follows. */
 const LAYOUT_DRIFT = 12
-/** Milliseconds between the jumps of a slider drag: time for a preview to show. */
-const SCRUB_EVERY = 100
 /** Milliseconds by which visible pages start before their neighbours. */
 const NEIGHBOUR_DELAY = 50
 
@@ -85,13 +84,13 @@ export const createViewportControl = ({
   let layoutMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
   let target: Position | null = start
-  let scrubbed: number | null = null
-  let scrubTimer: ReturnType<typeof setTimeout> | undefined
-  let scrubStart: Position | null = null
   let neighbourTimer: ReturnType<typeof setTimeout> | undefined
   let connected = true
   const viewState = createViewStateStore(column, known)
   const live = makeMutable(known)
+  const scrubber = createScrubber((page) =>
+    show(topOfPage(known.position, page), true),
+  )
 
   const releaseNeighboursSoon = (): void => {
     if (!viewState.getState().neighboursWait) return
@@ -104,7 +103,8 @@ export const createViewportControl = ({
 
   const publish = (): void => {
     const seen = viewStateOf(column, known, previewOnly, viewState.getState())
-    viewState.setState({ ...seen, currentPage: scrubbed ?? seen.currentPage })
+    const currentPage = scrubber.pendingPage() ?? seen.currentPage
+    viewState.setState({ ...seen, currentPage })
     releaseNeighboursSoon()
     onPosition(known.position)
   }
@@ -155,11 +155,10 @@ export const createViewportControl = ({
   const show = (
     position: Position,
     isPreviewOnly: boolean,
-    size: Size,
+    size = known.view,
   ): void => {
     if (!connected) return
-    clearTimeout(scrubTimer)
-    scrubbed = null
+    scrubber.dropPending()
     target = position
     known = {
       ...sceneAt(column, position, size, known),
@@ -171,10 +170,9 @@ export const createViewportControl = ({
     live.set(known)
     publish()
   }
-  const goTo = (position: Position): void => show(position, false, known.view)
+  const goTo = (position: Position): void => show(position, false)
   const jumpTo = (position: Position): void => {
-    const left = scrubStart ?? scene().position
-    scrubStart = null
+    const left = scrubber.end() ?? scene().position
     goTo(position)
     if (!shallow(left, known.position)) onLeave(left)
   }
@@ -190,18 +188,12 @@ export const createViewportControl = ({
     goToPage: (page) =>
       jumpTo(topOfPage(scene().position, page, known.headroom)),
     scrub: (page) => {
-      scrubStart ??= scene().position
-      if (scrubbed === null) {
-        scrubTimer = setTimeout(() => {
-          show(topOfPage(known.position, scrubbed ?? page), true, known.view)
-        }, SCRUB_EVERY)
-      }
-      scrubbed = page
+      scrubber.passOver(page, () => scene().position)
       viewState.setState({ currentPage: page })
     },
     cancelScrub: () => {
-      if (scrubStart) goTo(scrubStart)
-      scrubStart = null
+      const began = scrubber.end()
+      if (began) goTo(began)
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
     resize: (size, lift = known.lift) => {
@@ -249,7 +241,7 @@ export const createViewportControl = ({
         stop()
         clearTimeout(neighbourTimer)
         neighbourTimer = undefined
-        clearTimeout(scrubTimer)
+        scrubber.dropPending()
         onPosition(scene().position)
         motion.animation.set(0)
         motion.pinching.set(false)
