@@ -29,21 +29,16 @@ const memoryOf = weakMemo(() => ({
 }))
 
 const extract = async (
-  { file, locate }: OpenDocument,
+  { file, measureOf }: OpenDocument,
   first: number,
   count: number,
   getPriority: GetPriority,
 ): Promise<Texts> => {
-  const objectNumbers: number[] = []
-  for (const located of await Promise.all(
-    Array.from({ length: count }, (_, index) =>
-      locate(first + index, getPriority),
-    ),
-  )) {
-    if (!located.ok) return located
-    objectNumbers.push(located.value.objectNumber)
-  }
-
+  // A worker finds a page that is given as 0. Measuring it first would queue on one worker.
+  const objectNumbers = Array.from(
+    { length: count },
+    (_, index) => measureOf(first + index)?.objectNumber ?? 0,
+  )
   const texts: PageText[] = []
   while (texts.length < count) {
     const rest = {

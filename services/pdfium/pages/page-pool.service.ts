@@ -25,7 +25,7 @@ export interface PagePool {
 const PAGES_KEPT = 3
 const HELD_LIMIT = 24 * 2 ** 20
 /** Stands for glyphs and parsed objects, and renews the slots before they run out. */
-const HELD_PER_USE = HELD_LIMIT / SLOT_COUNT
+const HELD_PER_LOAD = HELD_LIMIT / SLOT_COUNT
 
 /**
  * Keeps the last few pages parsed, so that a preview and the sharp picture share
@@ -54,6 +54,7 @@ export const createPagePool = (
   }
 
   const load = (address: PageAddress): Pointer => {
+    held += HELD_PER_LOAD
     const pointer = handle.loadPage(address)
     if (!pointer) return 0
     if (handle.form) runtime.FORM_OnAfterLoadPage(pointer, handle.form)
@@ -75,7 +76,7 @@ export const createPagePool = (
       const outcome = pointer
         ? succeed(work({ pointer, handle }))
         : refuse('badPage')
-      held += HELD_PER_USE + handle.streamBytes() - readBefore
+      held += handle.streamBytes() - readBefore
       return outcome
     },
     close,
