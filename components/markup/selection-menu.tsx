@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,10 +9,12 @@ import Animated, {
 import type { Size } from '@/@types/geometry'
 import type { MarkKind, TextSelection } from '@/@types/markup'
 import { ActionButton } from '@/components/ui/action-button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Pill } from '@/components/ui/pill'
 import { MARK_KINDS, OUT_OF_VIEW } from '@/constants/markup'
 import type { MotionValues } from '@/controllers/viewport/motion'
 import { useBackButton } from '@/hooks/ui/use-back-button'
+import { usePalette } from '@/hooks/ui/use-palette'
 import { boundsOf } from '@/utils/common/rect.helpers'
 import { boxInView, menuPlace } from '@/utils/markup/mark.helpers'
 import { quadsOf } from '@/utils/markup/selection.helpers'
@@ -20,6 +23,7 @@ interface SelectionMenuProps {
   scene: MotionValues['scene']
   selection: TextSelection
   onChoose: (kind: MarkKind) => void
+  onCopy: () => Promise<void>
   onDismiss: () => void
 }
 
@@ -28,10 +32,17 @@ export const SelectionMenu = ({
   scene,
   selection,
   onChoose,
+  onCopy,
   onDismiss,
 }: SelectionMenuProps): ReactElement => {
   const { t } = useTranslation()
+  const palette = usePalette()
   useBackButton(onDismiss)
+  const [isCopying, setCopying] = useState(false)
+  const copy = (): void => {
+    setCopying(true)
+    void onCopy().finally(() => setCopying(false))
+  }
   const measured = useSharedValue<Size | null>(null)
   const { page } = selection
   const bounds = boundsOf(quadsOf(selection))
@@ -62,6 +73,19 @@ export const SelectionMenu = ({
             onPress={() => onChoose(kind)}
           />
         ))}
+        {isCopying ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={palette.accent}
+            style={{ width: 44 }}
+          />
+        ) : (
+          <IconButton
+            icon='content-copy'
+            label={t('markup.copy')}
+            onPress={copy}
+          />
+        )}
       </Pill>
     </Animated.View>
   )

@@ -49,11 +49,13 @@ interface SelectionControlsProps {
   motion: MotionValues
   selector: Selector
   onMark: (selection: TextSelection, kind: MarkKind) => void
+  onCopy: () => Promise<void>
 }
 
 /** The handles and the menu. They follow the pages, but keep their size at any zoom. */
 export const SelectionControls = ({
   onMark,
+  onCopy,
   ...pane
 }: SelectionControlsProps): ReactElement | null => {
   const { selection, dragging } = useStore(pane.selector.state)
@@ -67,6 +69,7 @@ export const SelectionControls = ({
           scene={pane.motion.scene}
           selection={selection}
           onChoose={(kind) => onMark(selection, kind)}
+          onCopy={onCopy}
           onDismiss={pane.selector.clear}
         />
       )}

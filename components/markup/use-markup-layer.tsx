@@ -9,6 +9,7 @@ import {
   SelectionControls,
   SelectionTint,
 } from '@/components/markup/selection-views'
+import { copySelection } from '@/controllers/markup/copy-selection'
 import { markSelection, reopenMark } from '@/controllers/markup/mark-actions'
 import { pressGesture } from '@/controllers/markup/selection-gestures'
 import { createSelector } from '@/controllers/markup/selector'
@@ -72,7 +73,12 @@ export const useMarkupLayer = ({
     }
     return {
       overlay: (
-        <SelectionControls motion={motion} selector={selector} onMark={mark} />
+        <SelectionControls
+          motion={motion}
+          selector={selector}
+          onMark={mark}
+          onCopy={() => copySelection(document, selector)}
+        />
       ),
       gesture: pressGesture(motion, selector).enabled(selecting),
       onTap: (at) => {
@@ -87,9 +93,10 @@ export const useMarkupLayer = ({
           lastTapped.current,
         )
         if (!tapped) return false
-        lastTapped.current = tapped.id
-        void reopenMark(document, tapped)
-        return true
+        return () => {
+          lastTapped.current = tapped.id
+          void reopenMark(document, tapped)
+        }
       },
     }
   }, [control, document, documentId, selecting, selector])

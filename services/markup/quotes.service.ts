@@ -1,10 +1,11 @@
 import type { GetPriority } from '@/@types/engine'
-import type { LinedText, Mark } from '@/@types/markup'
+import type { LinedText, Mark, TextSelection } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { scanText } from '@/services/search/text-scan.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { foldText } from '@/utils/text/text-folding.helpers'
 import { withLines } from '@/utils/text/text-lines.helpers'
 import {
   eachSpelling,
@@ -14,6 +15,11 @@ import {
   spellingsInDoubt,
 } from '@/utils/text/text-quote.helpers'
 import { type Passage, passageUnder } from '@/utils/text/text-under.helpers'
+
+/** A browser takes text for the clipboard for 5 seconds after a tap. */
+const LONGEST_COPY_MS = 4000
+/** Up to this many spellings, looking for each is quicker than listing a page's words. */
+const FEW_SPELLINGS = 16
 
 /** The stored quote, or else what the open document has there. Empty if it cannot be read. */
 export const readQuote = async (
@@ -45,21 +51,48 @@ const readPassages = async (
   return passages
 }
 
-/** Which of these spellings the document has. Null if it cannot be read now. */
+/** Which of these spellings the document has, as far as it can be read now. */
 const findSpellings = async (
   document: OpenDocument,
   wanted: Set<string>,
   getPriority: GetPriority,
-): Promise<Set<string> | null> => {
+  fromPage = 0,
+): Promise<{ found: Set<string>; isComplete: boolean }> => {
   const found = new Set<string>()
-  if (wanted.size === 0) return found
+  if (wanted.size === 0) return { found, isComplete: true }
   const note = (spelling: string): void => {
     if (wanted.has(spelling)) found.add(spelling)
   }
-  const scan = await scanText(document, 0, getPriority, (_first, pages) =>
-    pages.forEach(({ text }) => eachSpelling(text, note)),
+  const mayHaveOne = (text: string): boolean =>
+    wanted.size > FEW_SPELLINGS || [...wanted].some((one) => text.includes(one))
+  const scan = await scanText(
+    document,
+    fromPage,
+    getPriority,
+    (_first, pages) => {
+      for (const { text } of pages)
+        if (mayHaveOne(text)) eachSpelling(text, note)
+    },
   )
-  return scan.ok ? found : null
+  return { found, isComplete: scan.ok }
+}
+
+/** Selected text as a quote has it. In a long document, the pages that can be read in time decide. */
+export const quoteSelection = async (
+  document: OpenDocument,
+  selection: TextSelection,
+  getPriority: GetPriority,
+): Promise<string> => {
+  const { text } = selection.text
+  const endsAt = Date.now() + LONGEST_COPY_MS
+  const { found } = await findSpellings(
+    document,
+    new Set(spellingsInDoubt(text, selection)),
+    () => (Date.now() < endsAt ? getPriority() : null),
+    selection.page,
+  )
+  eachSpelling(foldText(text), (one) => found.add(one))
+  return quoteOf(text, selection, (one) => found.has(one))
 }
 
 /**
@@ -80,16 +113,23 @@ export const mendQuotes = async (
   const inDoubt = [...passages.values()].flatMap((passage) =>
     passage ? spellingsInDoubt(passage.text, passage.range) : [],
   )
-  const spellings = await findSpellings(document, new Set(inDoubt), getPriority)
+  const { found, isComplete: isQuoteFinal } = await findSpellings(
+    document,
+    new Set(inDoubt),
+    getPriority,
+  )
 
   return succeed(
     marks.map((mark) => {
       const passage = passages.get(mark)
       if (passage === undefined) return mark
-      const isQuoteFinal = spellings !== null
       if (passage === null) return { ...mark, isQuoteFinal }
       const { text, range, onPage } = passage
-      const quote = quoteOf(text, range, (one) => spellings?.has(one) ?? false)
+      const quote = quoteOf(
+        text,
+        range,
+        (one) => isQuoteFinal && found.has(one),
+      )
       return {
         ...mark,
         isQuoteFinal,
