@@ -35,6 +35,15 @@ export interface Span {
   to: number
 }
 
+/** A hit as it is printed, with the words around it. */
+export interface Excerpt {
+  before: string
+  hit: string
+  after: string
+  /** The middle of its line, in page points. */
+  y: number
+}
+
 export interface SearchHit {
   page: number
   /** How many hits come before it on its page. */

@@ -1,29 +1,15 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react'
-import { View, type ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PageGlyphs } from '@/@types/page-text'
 import type { PageView } from '@/@types/viewport'
+import { CurrentHit, OtherHits } from '@/components/search/hit-boxes'
 import { PRIORITY } from '@/constants/engine'
 import type { SearchControl } from '@/controllers/search/search-control'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { overlap } from '@/utils/ink/stroke-geometry.helpers'
 import { hitBoxes } from '@/utils/search/search-hits.helpers'
-
-// Paper is white in both themes, so these colours are the same in both.
-const HIT: ViewStyle = {
-  position: 'absolute',
-  borderRadius: 1.5,
-  backgroundColor: 'rgba(250, 204, 21, 0.38)',
-}
-const CURRENT_HIT: ViewStyle = {
-  ...HIT,
-  backgroundColor: 'rgba(249, 115, 22, 0.35)',
-  outlineColor: '#c2410c',
-  outlineStyle: 'solid',
-  outlineWidth: 1.5,
-}
 
 interface PageHitsProps {
   document: OpenDocument
@@ -35,7 +21,7 @@ interface PageHitsProps {
 export const PageHits = ({
   document,
   search,
-  view: { page, previewOnly, visible, area },
+  view: { page, previewOnly, visible, area, zoom },
 }: PageHitsProps): ReactNode => {
   const pattern = useStore(search.state, (state) =>
     state.counts[page] > 0 ? state.pattern : null,
@@ -63,18 +49,17 @@ export const PageHits = ({
     () => (glyphs && pattern ? hitBoxes(glyphs, pattern) : []),
     [glyphs, pattern],
   )
-  return hits.flatMap((boxes, onPage) =>
-    boxes
-      .filter((box) => area && overlap(box, area))
-      .map(({ x, y, width, height }, line) => (
-        <View
-          key={`${onPage} ${line}`}
-          testID={onPage === current ? 'search-hit-current' : 'search-hit'}
-          style={[
-            onPage === current ? CURRENT_HIT : HIT,
-            { left: x, top: y, width, height },
-          ]}
-        />
-      )),
+  const others = useMemo(
+    () =>
+      hits
+        .flatMap((boxes, onPage) => (onPage === current ? [] : boxes))
+        .filter((box) => area && overlap(box, area)),
+    [area, current, hits],
+  )
+  return (
+    <>
+      <OtherHits boxes={others} zoom={zoom} />
+      {current !== null && <CurrentHit boxes={hits[current] ?? []} />}
+    </>
   )
 }

@@ -3,24 +3,27 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { ToggleChip } from '@/components/search/toggle-chip'
 import { ActionButton } from '@/components/ui/action-button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
 import type { SearchControl } from '@/controllers/search/search-control'
+import { indexOfHit, totalOf } from '@/utils/search/search-hits.helpers'
 import { SHORTEST_QUERY } from '@/utils/search/search-pattern.helpers'
 
-const ROW = 'flex-1 flex-row items-center gap-1 pb-1 pl-5 pr-2'
+const ROW = 'flex-1 flex-row items-center gap-1'
 
-/** The count and the two arrows, or why there is no count. */
+/** The count, Whole words and the two arrows, or why there is no count. */
 export const SearchStatus = ({
   search,
 }: {
   search: SearchControl
 }): ReactElement => {
   const { t } = useTranslation()
-  const { phase, number, total, percentRead, damagedPages } = useStore(
-    search.state,
-  )
+  const { phase, wholeWords, totals, current, percentRead, damagedPages } =
+    useStore(search.state)
+  const total = totalOf(totals)
+  const number = current ? indexOfHit(totals, current) + 1 : 0
 
   if (phase === 'failed') {
     return (
@@ -49,7 +52,9 @@ export const SearchStatus = ({
           <View
             testID='search-count'
             dataSet={{ state: isSearching ? 'searching' : 'done' }}>
-            <Label kind='control' numberOfLines={1}>
+            <Label
+              kind='control'
+              numberOfLines={phase === 'done' && damagedPages === 0 ? 2 : 1}>
               {number > 0
                 ? t('search.position', { number, total })
                 : t('search.total', { total })}
@@ -76,6 +81,12 @@ export const SearchStatus = ({
       </View>
       {phase !== 'noText' && (
         <>
+          <ToggleChip
+            testID='search-whole-words'
+            label={t('search.wholeWords')}
+            selected={wholeWords}
+            onPress={search.toggleWholeWords}
+          />
           <IconButton
             testID='search-previous'
             icon='chevron-up'

@@ -1,6 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react'
-import { Keyboard, PixelRatio } from 'react-native'
-import { initialWindowMetrics } from 'react-native-safe-area-context'
+import { useCallback, useMemo } from 'react'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PaneLayer } from '@/@types/pane'
@@ -17,18 +15,6 @@ interface SearchLayerOptions {
   onClose: () => void
 }
 
-/** Its three lines of text grow with the system's text size. */
-const sheetHeight = (): number =>
-  52 + 60 * Math.max(PixelRatio.getFontScale(), 1)
-
-const coveredHeight = (): number => {
-  const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : undefined
-  return (
-    sheetHeight() +
-    (keyboard?.height ?? initialWindowMetrics?.insets.bottom ?? 0)
-  )
-}
-
 export const useSearchLayer = ({
   document,
   control,
@@ -36,20 +22,18 @@ export const useSearchLayer = ({
   onClose,
 }: SearchLayerOptions): PaneLayer => {
   const search = useMemo(
-    () => createSearchControl(document, control, coveredHeight),
+    () => createSearchControl(document, control),
     [control, document],
   )
-  useEffect(() => (open ? () => search.type('') : undefined), [open, search])
 
   return {
     renderOnPage: useCallback(
-      (view: PageView) => (
-        <PageHits document={document} search={search} view={view} />
-      ),
-      [document, search],
+      (view: PageView) =>
+        open && <PageHits document={document} search={search} view={view} />,
+      [document, open, search],
     ),
     overlay: open && (
-      <SearchSheet search={search} height={sheetHeight()} onClose={onClose} />
+      <SearchSheet document={document} search={search} onClose={onClose} />
     ),
   }
 }

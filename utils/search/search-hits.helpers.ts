@@ -30,12 +30,27 @@ export const hitBeside = (
   return null
 }
 
-/** Counts from 1, among the hits found so far. */
-export const numberOfHit = (counts: Int32Array, hit: SearchHit): number => {
-  let earlier = hit.onPage
-  for (let page = 0; page < hit.page; page++)
-    if (counts[page] > 0) earlier += counts[page]
-  return earlier + 1
+/** For each page, how many of the hits found so far come before it. The last entry is their total. */
+export const runningTotals = (counts: Int32Array): Int32Array => {
+  const totals = new Int32Array(counts.length + 1)
+  for (let page = 0; page < counts.length; page++)
+    totals[page + 1] = totals[page] + Math.max(counts[page], 0)
+  return totals
+}
+
+export const totalOf = (totals: Int32Array): number => totals[totals.length - 1]
+
+export const indexOfHit = (totals: Int32Array, hit: SearchHit): number =>
+  totals[hit.page] + hit.onPage
+
+export const hitAtIndex = (totals: Int32Array, index: number): SearchHit => {
+  let [page, after] = [0, totals.length - 1]
+  while (after - page > 1) {
+    const middle = (page + after) >> 1
+    if (totals[middle] <= index) page = middle
+    else after = middle
+  }
+  return { page, onPage: index - totals[page] }
 }
 
 /** For each hit on a page, a box for each of its lines. */

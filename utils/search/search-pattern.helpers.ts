@@ -11,12 +11,14 @@ export const LONGEST_QUERY = 200
 
 /** Scripts whose lines may end anywhere. */
 const UNSPACED =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u
+  '[\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}\\p{sc=Hangul}\\p{sc=Thai}]'
 /** Keeps 가 from matching the start of 각, and か that of が. */
 const AT_SYLLABLE_END = '(?![\u1160-\u11ff\u3099\u309a])'
 
-const isInWord = (character: string): boolean =>
-  /[\p{L}\p{M}\p{N}]/u.test(character) && !UNSPACED.test(character)
+const IN_WORD = `(?!${UNSPACED})[\\p{L}\\p{M}\\p{N}]`
+const WORD_CHARACTER = new RegExp(IN_WORD, 'u')
+
+const isInWord = (character: string): boolean => WORD_CHARACTER.test(character)
 
 const sourceOf = (piece: string): string => {
   if (piece === BREAK_BEFORE_CAPITAL) return `[-${BREAK_BEFORE_CAPITAL}]`
@@ -34,8 +36,16 @@ const gapBetween = (
   return isTyped ? ' +' : `(?:[${BREAK}${BREAK_BEFORE_CAPITAL}] *)?`
 }
 
+/** It looks back from behind the piece, so that the engine can still skip to that. */
+const atWordStart = (piece: string): string =>
+  `${piece}(?<!(?:${IN_WORD}|_|${BREAK} *)${piece})`
+const AT_WORD_END = `(?!${IN_WORD}|_|${BREAK})`
+
 /** Matches a query in folded text. Null for a query that is too short. */
-export const patternFor = (query: string): RegExp | null => {
+export const patternFor = (
+  query: string,
+  wholeWords = false,
+): RegExp | null => {
   const folded = foldText(query.replaceAll('-', BREAK)).trim()
   const typedLength = Array.from(query.trim().normalize()).length
   if (folded === '' || typedLength < SHORTEST_QUERY) return null
@@ -47,10 +57,12 @@ export const patternFor = (query: string): RegExp | null => {
     /( *)(\d[.,](?=\d)|[^ ][\udc00-\udfff]?)/g,
   )) {
     if (before) source += gapBetween(before, piece, space !== '')
-    source += sourceOf(piece)
+    const startsWord = wholeWords && !before && isInWord(piece)
+    source += startsWord ? atWordStart(sourceOf(piece)) : sourceOf(piece)
     before = piece
   }
-  return new RegExp(source + AT_SYLLABLE_END, 'g')
+  if (wholeWords && isInWord(before)) source += AT_WORD_END
+  return new RegExp(source + AT_SYLLABLE_END, wholeWords ? 'gu' : 'g')
 }
 
 export const countHits = (folded: string, pattern: RegExp): number =>

@@ -2,7 +2,10 @@ import fc from 'fast-check'
 
 import {
   hitBeside,
-  numberOfHit,
+  hitAtIndex,
+  indexOfHit,
+  runningTotals,
+  totalOf,
   positionShowing,
   UNREAD,
 } from '@/utils/search/search-hits.helpers'
@@ -16,10 +19,13 @@ test('steps visit every hit in order, wrap, and undo each other', () =>
   fc.assert(
     fc.property(fc.int32Array({ min: 0, max: 3, minLength: 1 }), (counts) => {
       const total = counts.reduce((sum, count) => sum + count)
+      const totals = runningTotals(counts)
+      expect(totalOf(totals)).toBe(total)
       let hit = hitBeside(counts, { page: 0, onPage: -1 }, 1)
       expect(hit === null).toBe(total === 0)
       for (let step = 0; step < 2 * total; step++) {
-        expect(numberOfHit(counts, hit)).toBe((step % total) + 1)
+        expect(indexOfHit(totals, hit)).toBe(step % total)
+        expect(hitAtIndex(totals, step % total)).toEqual(hit)
         const next = hitBeside(counts, hit, 1)
         expect(hitBeside(counts, next, -1)).toEqual(hit)
         hit = next
@@ -33,6 +39,7 @@ test('a step never passes over a page that is still unread', () => {
   const first = { page: 0, onPage: 0 }
   expect(hitBeside(counts, first, 1)).toBeNull()
   expect(hitBeside(counts, first, -1)).toEqual({ page: 2, onPage: 1 })
+  expect(hitAtIndex(runningTotals(counts), 1)).toEqual({ page: 2, onPage: 0 })
 })
 
 test('a hit anywhere ends up in view and above the sheet, at any zoom', () => {

@@ -114,3 +114,31 @@ test('a phrase is found on exactly its own glyphs, however it is set and whateve
     SEEDED,
   )
 })
+
+test.each([
+  ['lm', 'Fillmore lm(y) glm lm.fit lm_x lm2 LM', 3],
+  ['cafe', 'café cafés décafé', 1],
+  ['кот', 'кот котёл скот', 1],
+  ['or', 'col-\nor or-\nder either-or or', 2],
+  ['torque', 'tor-\nque tor-\nques', 1],
+  ['script', 'Java-\nScript', 1],
+  ['aa', 'aaa aa', 1],
+  ['1.5', '1.5 11.5 1.55', 1],
+  ['(x)', 'f(x)g', 1],
+  ['検知', '異常検知機構', 1],
+  ['pdf', 'このPDFを', 1],
+  ['𝐱𝐲', '𐌰xy xy', 1],
+])('as whole words, %s is in %j %i times', (query, text, count) => {
+  expect(countHits(foldText(text), patternFor(query, true))).toBe(count)
+})
+
+test('any query makes a pattern for whole words, which finds the query itself', () =>
+  fc.assert(
+    fc.property(fc.oneof(fc.asciiString(), fc.string16bits(), fc.fullUnicodeString()), (query) => {
+      const [plain, whole] = [false, true].map((on) => patternFor(query, on))
+      fc.pre(plain !== null)
+      const text = foldText(` ${query} `)
+      expect(countHits(text, whole)).toBe(countHits(text, plain))
+    }),
+    SEEDED,
+  ))
