@@ -18,7 +18,7 @@ jest.mock('@/services/engine/engine-host.service', () =>
 )
 jest.mock('expo-router', () => ({ useIsFocused: () => true }))
 
-const SIDEWAYS = { width: 844, height: 390, scale: 3, fontScale: 1 }
+const SIDEWAYS = { width: 844, height: 390, scale: 2, fontScale: 1 }
 
 const rows = () => screen.queryAllByTestId('search-result')
 const untilCount = (text) => runUntil(() => screen.queryByText(text), text)
