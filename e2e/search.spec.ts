@@ -5,11 +5,11 @@ import {
   centreOf,
   drag,
   expect,
-  longPress,
-  rotateScreen,
   goToPage,
   importAndOpen,
   indicatedPage,
+  longPress,
+  rotateScreen,
   test,
   waitForSharp,
 } from '@/e2e/support'
@@ -159,63 +159,74 @@ test('a count that misses damaged pages says so, each time', async ({
   }
 })
 
-test('results are listed with their sections, and are kept with the query', { tag: '@phone' }, async ({ page }) => {
-  const line = (number: number) => LINES.firstBaseline + number * LINES.leading
-  await openSmall(page, {
-    pageCount: 90,
-    lines: {
-      2: ['By Millard Fillmore'],
-      80: ['Café LM, the first', ...Array(24).fill('Bolts'), 'See lm again'],
-      90: Array(28).fill('film '.repeat(12)),
-    },
-    outline: [
-      { title: 'Authors', page: 1 },
-      { title: 'Models', page: 80, top: line(10) },
-    ],
-  })
-  await page.getByTestId('reader-search').tap()
-  await searchFor(page, 'lm')
-  const count = page.getByTestId('search-count')
-  const rows = page.getByTestId('search-result')
-  await expect(count).toHaveText('Result 1 of 339')
-  await expect(rows.nth(1)).toHaveText(/^Page 80AuthorsCafé LM, the first/)
-  await expect(rows.nth(2)).toHaveText(/^Page 80Models.*See lm again$/)
-  await rows.nth(2).tap()
-  await expect(count).toHaveText('Result 3 of 339')
-  await expectHitOn(page, 80)
+test(
+  'results are listed with their sections, and are kept with the query',
+  { tag: '@phone' },
+  async ({ page }) => {
+    const line = (number: number) =>
+      LINES.firstBaseline + number * LINES.leading
+    await openSmall(page, {
+      pageCount: 90,
+      lines: {
+        2: ['By Millard Fillmore'],
+        80: ['Café LM, the first', ...Array(24).fill('Bolts'), 'See lm again'],
+        90: Array(28).fill('film '.repeat(12)),
+      },
+      outline: [
+        { title: 'Authors', page: 1 },
+        { title: 'Models', page: 80, top: line(10) },
+      ],
+    })
+    await page.getByTestId('reader-search').tap()
+    await searchFor(page, 'lm')
+    const count = page.getByTestId('search-count')
+    const rows = page.getByTestId('search-result')
+    await expect(count).toHaveText('Result 1 of 339')
+    await expect(rows.nth(1)).toHaveText(/^Page 80AuthorsCafé LM, the first/)
+    await expect(rows.nth(2)).toHaveText(/^Page 80Models.*See lm again$/)
+    await rows.nth(2).tap()
+    await expect(count).toHaveText('Result 3 of 339')
+    await expectHitOn(page, 80)
 
-  const middle = await centreOf(page.getByTestId('search-list'))
-  await drag(page, middle, { ...middle, y: middle.y - 500 })
-  await expect(rows.first()).toContainText('Page 90')
-  expect(await rows.count()).toBeLessThan(20)
+    const middle = await centreOf(page.getByTestId('search-list'))
+    await drag(page, middle, { ...middle, y: middle.y - 500 })
+    await expect(rows.first()).toContainText('Page 90')
+    expect(await rows.count()).toBeLessThan(20)
 
-  await rotateScreen(page)
-  await expectHitOn(page, 80)
-  await page.getByTestId('sheet-close').tap()
-  await page.getByTestId('reader-search').tap()
-  await expect(page.getByTestId('search-input')).toHaveValue('lm')
-  await expect(count).toHaveText('Result 3 of 339')
-  await expect(rows.filter({ hasText: 'Models' }).first()).toBeInViewport()
+    await rotateScreen(page)
+    await expectHitOn(page, 80)
+    await page.getByTestId('sheet-close').tap()
+    await page.getByTestId('reader-search').tap()
+    await expect(page.getByTestId('search-input')).toHaveValue('lm')
+    await expect(count).toHaveText('Result 3 of 339')
+    await expect(rows.filter({ hasText: 'Models' }).first()).toBeInViewport()
 
-  await page.getByTestId('search-whole-words').tap()
-  await expect(count).toHaveText('Result 1 of 2')
-  await expect(rows).toHaveCount(2)
-  await expectHitOn(page, 80)
-})
+    await page.getByTestId('search-whole-words').tap()
+    await expect(count).toHaveText('Result 1 of 2')
+    await expect(rows).toHaveCount(2)
+    await expectHitOn(page, 80)
+  },
+)
 
-test('selected text is copied', { tag: '@phone' }, async ({ page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
-  await openSmall(page, {
-    pageCount: 2,
-    lines: { 1: ['tor-', 'que wrench'], 2: ['Final torque'] },
-  })
-  const paper = (await page.getByTestId('page-1').boundingBox())!
-  const zoom = paper.width / 612
-  await longPress(page, {
-    x: paper.x + (LINES.left + 8) * zoom,
-    y: paper.y + (LINES.firstBaseline - 4) * zoom,
-  })
-  await page.getByRole('button', { name: 'Copy', exact: true }).tap()
-  await expect(page.getByText('Copied')).toBeVisible()
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('torque')
-})
+test(
+  'selected text is copied',
+  { tag: '@phone' },
+  async ({ page, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+    await openSmall(page, {
+      pageCount: 2,
+      lines: { 1: ['tor-', 'que wrench'], 2: ['Final torque'] },
+    })
+    const paper = (await page.getByTestId('page-1').boundingBox())!
+    const zoom = paper.width / 612
+    await longPress(page, {
+      x: paper.x + (LINES.left + 8) * zoom,
+      y: paper.y + (LINES.firstBaseline - 4) * zoom,
+    })
+    await page.getByRole('button', { name: 'Copy', exact: true }).tap()
+    await expect(page.getByText('Copied')).toBeVisible()
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+      'torque',
+    )
+  },
+)

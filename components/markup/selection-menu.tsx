@@ -63,7 +63,7 @@ export const SelectionMenu = ({
       <Pill
         role='toolbar'
         aria-label={t('markup.selectedText')}
-        className='px-2'>
+        className='flex-wrap justify-center rounded-3xl px-2'>
         {MARK_KINDS.map((kind) => (
           <ActionButton
             key={kind}

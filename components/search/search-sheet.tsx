@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import type { OpenDocument } from '@/@types/open-document'
 import { ResultList } from '@/components/search/result-list'
 import { SearchStatus } from '@/components/search/search-status'
+import { Label } from '@/components/ui/label'
 import { Sheet } from '@/components/ui/sheet'
 import { SheetInput } from '@/components/ui/sheet-input'
 import type { SearchControl } from '@/controllers/search/search-control'
@@ -28,16 +29,20 @@ export const SearchSheet = ({
   const { t } = useTranslation()
   const labels = usePageLabels(document)
   const sectionTitle = useSectionTitle(document)
-  const layout = useSearchLayout()
-  const { isOneRow, controlsHeight, rowHeight, listHeight, clearHeight } =
+  const damagedPages = useStore(search.state, (state) => state.damagedPages)
+  const layout = useSearchLayout(damagedPages > 0)
+  const { isOneRow, controlsHeight, rowHeight, listHeight, coveredHeight } =
     layout
   const [keptQuery] = useState(() => search.state.getState().query)
-  const isKept = useStore(search.state, ({ query }) => query !== '' && query === keptQuery)
+  const isKept = useStore(
+    search.state,
+    ({ query }) => query !== '' && query === keptQuery,
+  )
   const pattern = useStore(search.state, ({ phase, pattern }) =>
     phase === 'searching' || phase === 'done' ? pattern : null,
   )
   useEffect(() => search.open(), [search])
-  useEffect(() => search.setClearHeight(clearHeight), [clearHeight, search])
+  useEffect(() => search.setCovered(coveredHeight), [coveredHeight, search])
 
   return (
     <Sheet
@@ -65,7 +70,7 @@ export const SearchSheet = ({
             onSubmitEditing={search.submit}
           />
           {isOneRow && (
-            <View className='h-12 w-3/5 pl-2'>
+            <View className='h-12 w-[55%] pl-2'>
               <SearchStatus search={search} />
             </View>
           )}
@@ -77,6 +82,16 @@ export const SearchSheet = ({
         <View className='pl-5 pr-2' style={{ height: rowHeight + 4 }}>
           <SearchStatus search={search} />
         </View>
+      )}
+      {damagedPages > 0 && (
+        <Label
+          testID='search-incomplete'
+          role='status'
+          kind='caption'
+          tone='danger'
+          className='px-5'>
+          {t('search.incomplete', { pages: damagedPages })}
+        </Label>
       )}
       {pattern && listHeight > 0 && (
         <ResultList

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { ToggleChip } from '@/components/search/toggle-chip'
+import { WholeWordsToggle } from '@/components/search/whole-words-toggle'
 import { ActionButton } from '@/components/ui/action-button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
@@ -20,8 +20,9 @@ export const SearchStatus = ({
   search: SearchControl
 }): ReactElement => {
   const { t } = useTranslation()
-  const { phase, wholeWords, totals, current, percentRead, damagedPages } =
-    useStore(search.state)
+  const { phase, wholeWords, totals, current, percentRead } = useStore(
+    search.state,
+  )
   const total = totalOf(totals)
   const number = current ? indexOfHit(totals, current) + 1 : 0
 
@@ -52,23 +53,12 @@ export const SearchStatus = ({
           <View
             testID='search-count'
             dataSet={{ state: isSearching ? 'searching' : 'done' }}>
-            <Label
-              kind='control'
-              numberOfLines={phase === 'done' && damagedPages === 0 ? 2 : 1}>
+            <Label kind='control' numberOfLines={phase === 'done' ? 2 : 1}>
               {number > 0
                 ? t('search.position', { number, total })
                 : t('search.total', { total })}
             </Label>
           </View>
-        )}
-        {damagedPages > 0 && (
-          <Label
-            testID='search-incomplete'
-            kind='caption'
-            tone='danger'
-            numberOfLines={2}>
-            {t('search.incomplete', { pages: damagedPages })}
-          </Label>
         )}
         {phase !== 'done' && (
           <Label kind='caption' tone='muted' numberOfLines={2}>
@@ -81,9 +71,7 @@ export const SearchStatus = ({
       </View>
       {phase !== 'noText' && (
         <>
-          <ToggleChip
-            testID='search-whole-words'
-            label={t('search.wholeWords')}
+          <WholeWordsToggle
             selected={wholeWords}
             onPress={search.toggleWholeWords}
           />

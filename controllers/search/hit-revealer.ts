@@ -12,8 +12,8 @@ export interface HitRevealer {
   open: () => () => void
   reveal: (hit: SearchHit, pattern: RegExp) => void
   forget: () => void
-  /** Takes the pixels at the pane's top that nothing covers. */
-  setClearHeight: (pixels: number) => void
+  /** Takes the pixels at the pane's bottom that the sheet and the keyboard hide. */
+  setCovered: (pixels: number) => void
   /** The page that the reader was last on by choice, and not for a half-typed query. */
   startPage: () => number
   /** Makes a hit's page the one that the reader has chosen. */
@@ -28,13 +28,15 @@ export const createHitRevealer = (
   /** As the last hit left it. */
   let shown: Scene | undefined
   let chosenPage = 0
-  let clearHeight = Infinity
   /** The place that this visit has put in the history. */
   let origin: Scene | undefined
 
   const isAt = (scene?: Scene): boolean => {
     const { page, offsetY } = viewport.scene().position
-    return page === scene?.position.page && Math.abs(offsetY - scene.position.offsetY) < 1
+    return (
+      page === scene?.position.page &&
+      Math.abs(offsetY - scene.position.offsetY) < 1
+    )
   }
 
   const move = async (): Promise<void> => {
@@ -50,7 +52,7 @@ export const createHitRevealer = (
     const position = positionShowing(
       scene,
       { page, column: document, boxes: boxes[onPage] ?? [] },
-      clearHeight + scene.lift,
+      scene.view.height - scene.footroom,
     )
     const hasGoneBack = isAt(origin) && !isAt(shown)
     if (position && origin && !hasGoneBack) viewport.goTo(position)
@@ -61,20 +63,17 @@ export const createHitRevealer = (
     shown = viewport.scene()
   }
 
-  /** After a rotation or with the keyboard, unless the reader has scrolled away. */
-  const keepInView = (): void => {
-    if (isAt(shown)) void move()
-  }
-
   return {
     open: () => {
       origin = shown = undefined
       const stop = viewport.viewState.subscribe(() => {
-        if (viewport.scene().view.width !== shown?.view.width) keepInView()
+        const isTurned = viewport.scene().view.width !== shown?.view.width
+        if (isTurned && isAt(shown)) void move()
       })
       return () => {
         stop()
         target = undefined
+        viewport.setFootroom(0)
       }
     },
     reveal: (hit, pattern) => {
@@ -84,9 +83,10 @@ export const createHitRevealer = (
     forget: () => {
       target = undefined
     },
-    setClearHeight: (pixels) => {
-      clearHeight = pixels
-      keepInView()
+    setCovered: (pixels) => {
+      const hasStayed = isAt(shown)
+      viewport.setFootroom(pixels)
+      if (hasStayed) void move()
     },
     choose: (page) => {
       chosenPage = page

@@ -37,7 +37,7 @@ export interface SearchState extends Findings {
 }
 
 /** The search of one pane. */
-export interface SearchControl extends Pick<HitRevealer, 'setClearHeight'> {
+export interface SearchControl extends Pick<HitRevealer, 'setCovered'> {
   state: StoreApi<SearchState>
   /** Goes on with what was unfinished. Returns the way to close, which keeps the findings. */
   open: () => () => void
@@ -159,7 +159,7 @@ export const createSearchControl = (
   return {
     state,
     step,
-    setClearHeight: revealer.setClearHeight,
+    setCovered: revealer.setCovered,
     open: () => {
       const leave = revealer.open()
       if (state.getState().phase === 'searching') void start()

@@ -54,7 +54,13 @@ export const useResultWindow = ({
 
   const topOf = (hit: SearchHit): number => indexOfHit(totals, hit) * rowHeight
   const lowest = Math.max(total * rowHeight - height, 0)
-  const viewTop = anchor ? clamp(topOf(anchor.hit) - Math.min(anchor.y, height - rowHeight), 0, lowest) : 0
+  const viewTop = anchor
+    ? clamp(
+        topOf(anchor.hit) - Math.min(anchor.y, height - rowHeight),
+        0,
+        lowest,
+      )
+    : 0
   if (current && current !== followed) {
     const y = anchor ? topOf(current) - viewTop : rowHeight
     setFollowed(current)

@@ -24,11 +24,12 @@ const useKeyboardHeight = (): number => {
   return height
 }
 
-export const useSearchLayout = (): SearchLayout => {
+export const useSearchLayout = (hasNote: boolean): SearchLayout => {
   const window = useWindowDimensions()
   const { top, bottom } = useSafeAreaInsets()
   return searchLayout({
     window,
+    hasNote,
     fontScale: window.fontScale,
     paneTop: top + useTopBarHeight(),
     bottom: bottom + useKeyboardHeight(),

@@ -6,7 +6,10 @@ import { setStringAsync } from 'expo-clipboard'
 import { PaperProvider } from 'react-native-paper'
 import Toast from 'react-native-toast-message'
 
-import { runUntil, untilSharp } from '@/__tests__/components/reader/phone-reader'
+import {
+  runUntil,
+  untilSharp,
+} from '@/__tests__/components/reader/phone-reader'
 import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { touchDown } from '@/__tests__/stand-ins/finger'
@@ -21,12 +24,16 @@ jest.mock('@/services/engine/engine-host.service', () =>
 )
 jest.mock('expo-router', () => ({ useIsFocused: () => true }))
 // Both native modules resolve to true, and Android's rejects where the system throws.
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+}))
 
 test('Copy mends words as a quote does, and a refusal keeps the selection', async () => {
   // The engine's threads answer in their own time, outside any `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  })
   engineHost.setUp(true)
   const toast = jest.spyOn(Toast, 'show')
   const path = join(disk.root, 'manual.pdf')
@@ -36,7 +43,13 @@ test('Copy mends words as a quote does, and a refusal keeps the selection', asyn
   }
   fs.writeFileSync(path, smallDocument({ pageCount: 70, lines }))
   const tab = openTab(storeDocument(path).id)
-  rememberTabPosition(tab, { page: 0, offsetX: 0, offsetY: 0, zoom: 1, fit: null })
+  rememberTabPosition(tab, {
+    page: 0,
+    offsetX: 0,
+    offsetY: 0,
+    zoom: 1,
+    fit: null,
+  })
   render(
     <PaperProvider>
       <ReaderScreen tab={tab} onBack={() => {}} />
@@ -59,6 +72,8 @@ test('Copy mends words as a quote does, and a refusal keeps the selection', asyn
   setStringAsync.mockRejectedValueOnce(new Error('Refused'))
   await copy(/could not be copied/)
   await copy(/^Copied$/)
-  expect(setStringAsync).toHaveBeenLastCalledWith('Check the torque of each self-locking nut')
+  expect(setStringAsync).toHaveBeenLastCalledWith(
+    'Check the torque of each self-locking nut',
+  )
   await runUntil(() => !screen.queryByTestId('selection-end'))
 })

@@ -5,7 +5,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, Dimensions, Platform } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 
-import { runUntil, untilSharp } from '@/__tests__/components/reader/phone-reader'
+import {
+  runUntil,
+  untilSharp,
+} from '@/__tests__/components/reader/phone-reader'
 import { engineHost } from '@/__tests__/stand-ins/engine-host'
 import { disk } from '@/__tests__/stand-ins/expo-file-system'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
@@ -24,15 +27,20 @@ const rows = () => screen.queryAllByTestId('search-result')
 const untilCount = (text) => runUntil(() => screen.queryByText(text), text)
 const keyboard = (event) =>
   act(() =>
-    DeviceEventEmitter.emit(`keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${event}`, {
-      endCoordinates: { height: 200 },
-    }),
+    DeviceEventEmitter.emit(
+      `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${event}`,
+      {
+        endCoordinates: { height: 200 },
+      },
+    ),
   )
 
 test('results are listed, give way to the keyboard, and outlast the sheet', async () => {
   // The engine's threads answer in their own time, outside any `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  })
   engineHost.setUp(true)
   Dimensions.set({ window: SIDEWAYS, screen: SIDEWAYS })
   const path = join(disk.root, 'manual.pdf')

@@ -22,7 +22,11 @@ const openList = (counts, current) => {
     { initialProps: { counts, current } },
   )
   const tellOffset = () =>
-    act(() => result.current.handlers.onScroll({ nativeEvent: { contentOffset: { y: offset } } }))
+    act(() =>
+      result.current.handlers.onScroll({
+        nativeEvent: { contentOffset: { y: offset } },
+      }),
+    )
   const layOut = () => {
     tellOffset()
     laidOut = result.current.contentHeight
@@ -41,7 +45,9 @@ const openList = (counts, current) => {
       layOut()
     },
     yOf: ({ page, onPage }) =>
-      result.current.rows.find((row) => row.page === page && row.onPage === onPage)?.top - offset,
+      result.current.rows.find(
+        (row) => row.page === page && row.onPage === onPage,
+      )?.top - offset,
   }
 }
 

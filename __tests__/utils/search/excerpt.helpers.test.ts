@@ -10,9 +10,17 @@ const excerpt = (text, query) => {
 
 test.each([
   ['Das CAFÉ in der\nStraße', 'cafe', 'Das [CAFÉ] in der Straße'],
-  ['Tighten every one of the bolts to the\nstated tor-\nque.', 'torque', '…bolts to the stated [tor-que].'],
+  [
+    'Tighten every one of the bolts to the\nstated tor-\nque.',
+    'torque',
+    '…bolts to the stated [tor-que].',
+  ],
   ['an un\u00ad\nseen break', 'break', 'an unseen [break]'],
-  ['この装置には高い精度の異常検知\n機構がある', '検知機構', '…置には高い精度の異常[検知機構]がある'],
+  [
+    'この装置には高い精度の異常検知\n機構がある',
+    '検知機構',
+    '…置には高い精度の異常[検知機構]がある',
+  ],
 ])('%j shows %s as printed', (text, query, shown) => {
   const { before, hit, after, y } = excerpt(text, query)
   expect(`${before}[${hit}]${after}`).toBe(shown)
@@ -20,7 +28,10 @@ test.each([
 })
 
 test('an excerpt is one short line of whole characters', () => {
-  const words = fc.stringOf(fc.constantFrom('a', ' ', '\n', '-', '😀', '検', '\u00ad'), { maxLength: 200, size: 'max' })
+  const words = fc.stringOf(
+    fc.constantFrom('a', ' ', '\n', '-', '😀', '検', '\u00ad'),
+    { maxLength: 200, size: 'max' },
+  )
   fc.assert(
     fc.property(words, words, (start, end) => {
       const { before, hit, after } = excerpt(`${start}Zq${end}`, 'zq')

@@ -1,12 +1,12 @@
 import fc from 'fast-check'
 
 import {
-  hitBeside,
   hitAtIndex,
+  hitBeside,
   indexOfHit,
+  positionShowing,
   runningTotals,
   totalOf,
-  positionShowing,
   UNREAD,
 } from '@/utils/search/search-hits.helpers'
 import { lineBoxes } from '@/utils/text/text-boxes.helpers'

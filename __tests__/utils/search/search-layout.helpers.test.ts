@@ -7,9 +7,14 @@ test.each([
   ['sideways', 844, 390, 45, 21, 2],
   ['sideways with the keyboard', 844, 390, 45, 230, 0],
   ['a tablet', 820, 1180, 69, 20, 6],
-])('%s, a line of the page stays in view', (_, width, height, paneTop, bottom, rows) => {
-  const room = { window: { width, height }, fontScale: 1, paneTop, bottom }
-  const { listHeight, rowHeight, clearHeight } = searchLayout(room)
-  expect(Math.floor(listHeight / rowHeight)).toBe(rows)
-  expect(clearHeight).toBeGreaterThanOrEqual(rows > 0 ? 130 : 44)
-})
+])(
+  '%s, a line of the page stays in view',
+  (_, width, height, paneTop, bottom, rows) => {
+    const room = { window: { width, height }, fontScale: 1, paneTop, bottom }
+    const { listHeight, rowHeight, coveredHeight } = searchLayout(room)
+    expect(Math.floor(listHeight / rowHeight)).toBe(rows)
+    expect(height - paneTop - coveredHeight).toBeGreaterThanOrEqual(
+      rows > 0 ? 130 : 44,
+    )
+  },
+)

@@ -134,11 +134,14 @@ test.each([
 
 test('any query makes a pattern for whole words, which finds the query itself', () =>
   fc.assert(
-    fc.property(fc.oneof(fc.asciiString(), fc.string16bits(), fc.fullUnicodeString()), (query) => {
-      const [plain, whole] = [false, true].map((on) => patternFor(query, on))
-      fc.pre(plain !== null)
-      const text = foldText(` ${query} `)
-      expect(countHits(text, whole)).toBe(countHits(text, plain))
-    }),
+    fc.property(
+      fc.oneof(fc.asciiString(), fc.string16bits(), fc.fullUnicodeString()),
+      (query) => {
+        const [plain, whole] = [false, true].map((on) => patternFor(query, on))
+        fc.pre(plain !== null)
+        const text = foldText(` ${query} `)
+        expect(countHits(text, whole)).toBe(countHits(text, plain))
+      },
+    ),
     SEEDED,
   ))
