@@ -4,6 +4,7 @@ import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type {
   RemoteFile,
+  RemoteItem,
   SyncProblem,
   SyncServer,
   WaitingFile,
@@ -27,14 +28,18 @@ import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { pathOf } from '@/utils/sync/sync-rules.helpers'
 import { folderUrlOf } from '@/utils/sync/webdav-address.helpers'
 
-type Kept = 'downloaded' | 'skipped'
+interface Kept {
+  countsAs: 'downloaded' | 'skipped'
+  /** For the caller to store last, so that a run that is cut short never passes for a finished one. */
+  item?: RemoteItem
+}
 
 const admit = async (
   server: SyncServer,
   remote: RemoteFile,
   file: DocumentFile,
   isOneOfMany = false,
-): Promise<Outcome<Kept, SyncProblem | 'engineDown'>> => {
+): Promise<Outcome<Required<Kept>, SyncProblem | 'engineDown'>> => {
   const { href, etag, lastModified, sizeBytes } = remote
   const id = server.id + href
   const placed = await placeFile(
@@ -49,9 +54,8 @@ const admit = async (
   if (!placed.ok) return placed
   const isNew = placed.value.fileUri === file.fileUri
   if (!isNew) await discardOrphanFile(file.fileUri)
-  // Last, so that a run that is cut short never passes for a finished one.
   await saveIndex()
-  await writeItem({
+  const item = {
     id,
     serverId: server.id,
     href,
@@ -59,8 +63,8 @@ const admit = async (
     lastModified,
     sizeBytes,
     localDocId: placed.value.id,
-  })
-  return succeed(isNew ? 'downloaded' : 'skipped')
+  }
+  return succeed({ countsAs: isNew ? 'downloaded' : 'skipped', item })
 }
 
 /** Puts a download into the Library. While the engine is down, it waits outside. */
@@ -75,7 +79,7 @@ export const keepFile = async (
   try {
     if (admitted.problem !== 'engineDown') return refuse(admitted.problem)
     await holdFile(server.id, remote, file)
-    return succeed('downloaded')
+    return succeed({ countsAs: 'downloaded' })
   } finally {
     await discardOrphanFile(file.fileUri)
   }
@@ -92,7 +96,7 @@ const admitWaitingFile = async (
   const received = await receiveWaitingFile(waiting)
   if (!received.ok) return received.problem
   const admitted = await admit(server, remote, received.value)
-  if (admitted.ok) return null
+  if (admitted.ok) return writeItem(admitted.value.item).then(() => null)
   await discardOrphanFile(received.value.fileUri)
   return admitted.problem
 }

@@ -1,5 +1,6 @@
 import type {
   RemoteFile,
+  RemoteItem,
   SyncProblem,
   SyncProgress,
   SyncServer,
@@ -39,8 +40,8 @@ interface SyncJob {
   /** Filled in as the run goes, so that it holds what was done however the run ends. */
   tally: SyncTally
   onProgress: (progress: SyncProgress) => void
-  /** Awaited before each download, so that a killed run is logged with its counts. */
-  saveTally: () => Promise<void>
+  /** Awaited after each file, so that a killed run is logged with its counts. */
+  saveTally: (kept?: RemoteItem) => Promise<void>
 }
 
 /** Past this, no file is likely to be the next one opened. */
@@ -111,6 +112,7 @@ export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
   flagDeletions(server, tree.value)
   const wanted = await findWanted(server, tree.value)
   tally.skipped = tree.value.files.length - wanted.length
+  if (wanted.length > 0) await job.saveTally()
 
   const downloads = createDownloads(client, wanted, job.signal)
   const isOneOfMany = wanted.length > MANY
@@ -118,18 +120,19 @@ export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
     for (const [index, remote] of wanted.entries()) {
       const show = reporterFor(job, remote, index + 1, wanted.length)
       show(0)
-      await job.saveTally()
       const received = await downloads.take(index, show)
       const synced = received.ok
         ? await keepFile(server, remote, received.value, isOneOfMany)
         : received
       if (synced.ok) {
-        tally[synced.value] += 1
+        tally[synced.value.countsAs] += 1
+        await job.saveTally(synced.value.item)
         continue
       }
       const ending = await endingAfter(synced.problem, client, root)
       if (ending) return ending
       fail(pathOf(remote), synced.problem)
+      await job.saveTally()
     }
   } finally {
     await downloads.discardRest()

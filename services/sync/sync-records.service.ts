@@ -51,8 +51,9 @@ const messageOf = ({ problem, failures }: RunMessage): string =>
 const putRun = ({ problem, failures, ...row }: SyncRun): Statement =>
   upsert('syncRuns', { ...row, message: messageOf({ problem, failures }) })
 
-/** Stores the counts of a run under way. */
-export const updateRun = (run: SyncRun): Promise<void> => commit(putRun(run))
+/** Stores the counts of a run under way, in one transaction with the file that it has just kept. */
+export const updateRun = (run: SyncRun, item?: RemoteItem): Promise<void> =>
+  commit(putRun(run), ...(item ? [upsert('remoteItems', item)] : []))
 
 /** The last success outlives the log's limit, since "Last sync" is its time. */
 export const writeRun = (server: SyncServer, run: SyncRun): Promise<void> =>

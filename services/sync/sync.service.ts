@@ -83,7 +83,7 @@ const runOnce = async (
       signal,
       tally,
       onProgress: (progress) => showProgress(serverId, progress),
-      saveTally: () => updateRun(endedBy('interrupted')),
+      saveTally: (item) => updateRun(endedBy('interrupted'), item),
     })
   } catch (error) {
     problem = fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed'
