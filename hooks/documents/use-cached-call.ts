@@ -1,6 +1,7 @@
 import { useEffect, useReducer, useState } from 'react'
 
 import type { EngineFile } from '@/@types/engine'
+import { PRIORITY } from '@/constants/engine'
 import type { Loaded } from '@/hooks/ui/use-loaded'
 import type { CachedCall } from '@/services/cache/cached-call.service'
 
@@ -16,8 +17,9 @@ export const useCachedCall = <Value>(
   useEffect(() => {
     if (!file || known) return
     let wanted = true
+    // Dropping a slow call would end its worker, and the next drag would start it afresh.
     void call
-      .read(file, () => (wanted ? priority : null))
+      .read(file, () => (wanted ? priority : PRIORITY.background))
       .then((read) => {
         if (wanted) setLast({ file, value: read.ok ? read.value : null })
       })

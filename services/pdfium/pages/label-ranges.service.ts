@@ -1,7 +1,10 @@
+import { strFromU8 } from 'fflate'
+
 import type { LabelRange, NumberStyle } from '@/@types/page-labels'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'
+import { stringBytes } from '@/utils/export/pdf-values.helpers'
 import { formatNumber } from '@/utils/labels/numerals.helpers'
 import { labelIn } from '@/utils/labels/page-labels.helpers'
 import {
@@ -13,8 +16,14 @@ import {
 
 type ReadLabel = (page: number) => string
 
-/** A literal string of printable ASCII, without escapes. */
-const PLAIN_STRING = /^\(([ -[\]-~]*)\)$/
+/** A string's text if it is in UTF-16 or printable ASCII, as nearly all are. */
+const plainText = (written: string): string | undefined => {
+  const bytes = stringBytes(written)
+  if (bytes[0] === 0xfe && bytes[1] === 0xff)
+    return new TextDecoder('utf-16be').decode(bytes)
+  const text = strFromU8(bytes, true)
+  return /^[ -~]*$/.test(text) ? text : undefined
+}
 
 /** The catalog's number tree by page, or null where part of it cannot be read. */
 const readTree = ({
@@ -61,7 +70,7 @@ const rangesInTree = (
     const style = (name?.[1] ?? null) as NumberStyle | null
     const start = parseInt(objects.resolve(entry.get('St') ?? '1'), 10) || 0
     const written = objects.resolve(entry.get('P'))
-    const plain = isEncrypted ? undefined : PLAIN_STRING.exec(written)?.[1]
+    const plain = isEncrypted ? undefined : plainText(written)
     if (!written || plain !== undefined)
       return { page, prefix: plain ?? '', style, start }
     // PDFium knows every encoding and cipher, but searches the tree for each label.
