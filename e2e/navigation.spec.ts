@@ -6,6 +6,7 @@ import {
   indicatedPage,
   nearView,
   readView,
+  showBars,
   tap,
   test,
   threeFingerSwipe,
@@ -35,6 +36,7 @@ test('Bookmark', async ({ page }) => {
   await page.getByTestId('reader-zoom').tap()
   await page.getByRole('menuitem', { name: '200%' }).tap()
   await drag(page, { x: 250, y: 500 }, { x: 150, y: 380 })
+  await showBars(page)
   const marked = await readView(page)
   expect(marked).toMatchObject({ page: 10, zoom: expect.closeTo(2, 4) })
 

@@ -47,7 +47,7 @@ export const OutlineRow = memo(function OutlineRow({
   const hasTwoLines = 2 * LINE_HEIGHT * fontScale <= ROW_HEIGHT
   return (
     <View
-      className={`flex-row items-center ${current ? 'bg-tint' : 'bg-raised'} ${expanded ? 'border-b border-line' : ''}`}
+      className={`flex-row items-center ${current ? 'bg-tint' : 'bg-raised'} ${expanded || !onToggle ? 'border-b border-line' : ''}`}
       style={{
         height: ROW_HEIGHT,
         paddingLeft: onToggle ? Math.min(depth, DEEPEST_INDENT) * INDENT : EDGE,
