@@ -58,9 +58,7 @@ test(
     await expectDrawn(page, 100_000)
     await cell(page, 99_998).tap()
     await waitForSharp(page, 99_998)
-    await page
-      .getByRole('button', { name: /^Back (in history|to page)/i })
-      .tap()
+    await page.getByTestId('history-back').tap()
     await expect.poll(() => indicatedPage(page)).toBe(60_000)
   },
 )

@@ -12,6 +12,8 @@ const ROW: ViewStyle = {
   left: 0,
   top: 0,
   flexDirection: 'row',
+  // Rows overlap, or a seam would show between them off the pixel grid.
+  paddingBottom: 1,
   ...Platform.select({ web: { willChange: 'transform' } }),
 }
 

@@ -86,7 +86,7 @@ export const PageGridSheet = ({
     <Sheet
       title={title}
       header={header}
-      height={Math.max(height * SCREEN_SHARE, LEAST_HEIGHT)}
+      height={Math.max(Math.round(height * SCREEN_SHARE), LEAST_HEIGHT)}
       onClose={onClose}>
       {content()}
     </Sheet>

@@ -7,6 +7,8 @@ import type { GridScroll } from '@/controllers/page-grid/grid-scroll'
 import { pagesPerPixel } from '@/utils/reader/page-slider.helpers'
 
 export const THUMB_HEIGHT = 48
+/** With none, a browser starts the drag before the sheet's own, which then takes it over. */
+const SLOP = 1
 
 interface ScrollerDrag {
   gesture: PanGesture
@@ -28,7 +30,7 @@ export const useScrollerDrag = ({
     const stops = maxOffset / cell.height + 1
     return Gesture.Pan()
       .withTestId('scroller-drag')
-      .minDistance(0)
+      .minDistance(SLOP)
       .maxPointers(1)
       .onBegin(({ x, y }) => {
         const away = y - THUMB_HEIGHT / 2 - (offset.get() / maxOffset) * track
