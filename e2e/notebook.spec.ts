@@ -141,6 +141,34 @@ test('ink follows its page as pages are added, moved and deleted', async ({
   await expectInMiddle(page.getByTestId('page-1'), 'ruling')
 })
 
+test(
+  'a long screenshot becomes pages, and the list scrolls back to the first',
+  { tag: '@phone' },
+  async ({ page }) => {
+    const buffer = await sharp({
+      create: { width: 1080, height: 18_000, channels: 3, background: 'green' },
+    })
+      .png()
+      .toBuffer()
+    await createNotebook(page, 'Cornell')
+    await page.getByTestId('reader-pages').tap()
+    await button(page, 'Add page').tap()
+    const file = { name: 'chat.png', mimeType: 'image/png', buffer }
+    await choose(page, () => button(page, 'Photo').tap(), file)
+    await button(page, 'Page 2, Photo').tap()
+    await goToPage(page, 13)
+    await page.getByTestId('reader-pages').tap()
+    await expect(button(page, 'Page 13, Photo')).toBeInViewport()
+    await button(page, 'Page 12, Photo').hover()
+    await turnWheel(page, -3000)
+    await expect(button(page, 'Page 1, Cornell')).toBeInViewport()
+
+    await button(page, 'Page 2, Photo').tap()
+    await button(page, 'New page after this one').tap()
+    await expect(page.getByTestId('page-3')).toContainText('Cues')
+  },
+)
+
 test('a whiteboard is ruled and takes ink far from its start', async ({
   page,
 }) => {

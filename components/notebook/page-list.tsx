@@ -42,6 +42,8 @@ export const PageList = ({
             offset: length * index,
           })}
           initialScrollIndex={firstRow}
+          // While it has a first row, a browser's list draws nothing new at its very top.
+          onContentSizeChange={(_, height) => height > 0 && setFirstRow(0)}
           windowSize={3}
           renderItem={({ item, index }) => (
             <PageRow
