@@ -6,11 +6,12 @@ import { shallow } from 'zustand/shallow'
 
 import type { LibraryItem } from '@/@types/library'
 import { badgesOf, ItemBadges } from '@/components/library/item-badges'
-import { ItemCover } from '@/components/library/item-cover'
+import { BlankCover, ItemCover } from '@/components/library/item-cover'
 import { ReadShare } from '@/components/library/read-share'
 import { ItemTitle } from '@/components/title/item-title'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
+import { useHasSlowed } from '@/hooks/library/use-at-rest'
 import { useFolderName } from '@/hooks/library/use-folder-path'
 import type { ListShape } from '@/hooks/library/use-list-shape'
 import { formatDay } from '@/utils/common/date.helpers'
@@ -50,6 +51,7 @@ const Cell = ({
 }: ItemCellProps): ReactElement => {
   const { t, i18n } = useTranslation()
   const folder = useFolderName(item.folderId)
+  const hasSlowed = useHasSlowed()
   const { title } = item
   const isRow = layout === 'list'
   const kind = kindOf(item, t)
@@ -60,7 +62,11 @@ const Cell = ({
   const { readShare: share } = item
   const read = share ? t('library.read', { share }) : null
   const facts = isRow
-    ? [[extent ?? kind, read, origin].filter(Boolean).join(' · ')]
+    ? [
+        [extent ?? kind, share && t('library.arrival.share', { share }), origin]
+          .filter(Boolean)
+          .join(' · '),
+      ]
     : [extent ?? kind, origin]
   const badges = badgesOf(item, t)
   const badge = badges.length > 0 && (
@@ -94,7 +100,11 @@ const Cell = ({
         }
         onPress={() => onOpen(item)}
         onLongPress={() => onChoose(item)}>
-        <ItemCover item={item} isSmall={isRow} badges={onCover} />
+        {hasSlowed ? (
+          <ItemCover item={item} isSmall={isRow} badges={onCover} />
+        ) : (
+          <BlankCover isSmall={isRow} />
+        )}
         <View
           className={isRow ? 'flex-1 justify-center' : 'pr-6'}
           style={{ height: textHeight }}>
@@ -112,21 +122,23 @@ const Cell = ({
           {isRow && badge}
         </View>
       </Pressable>
-      <View
-        pointerEvents='box-none'
-        className={
-          isRow
-            ? 'absolute bottom-2 right-2 justify-center'
-            : 'absolute -right-1 bottom-4'
-        }
-        style={{ height: textHeight }}>
-        <IconButton
-          icon='dots-vertical'
-          label={t('library.actionsFor', { title })}
-          testID='library-item-actions'
-          onPress={() => onChoose(item)}
-        />
-      </View>
+      {hasSlowed && (
+        <View
+          pointerEvents='box-none'
+          className={
+            isRow
+              ? 'absolute bottom-2 right-2 justify-center'
+              : 'absolute -right-1 bottom-4'
+          }
+          style={{ height: textHeight }}>
+          <IconButton
+            icon='dots-vertical'
+            label={t('library.actionsFor', { title })}
+            testID='library-item-actions'
+            onPress={() => onChoose(item)}
+          />
+        </View>
+      )}
     </View>
   )
 }

@@ -6,7 +6,7 @@ import { NotebookCover } from '@/components/notebook/notebook-cover'
 import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { Icon } from '@/components/ui/icon'
 import { COVER_ROOM } from '@/constants/library'
-import { useCoverTurn } from '@/hooks/library/use-cover-turn'
+import { useHasSettled } from '@/hooks/library/use-at-rest'
 
 const percent = (share: number): `${number}%` =>
   `${100 * Math.min(1, Math.max(0.3, share))}%`
@@ -17,7 +17,7 @@ interface FirstPageProps {
 }
 
 const FirstPage = ({ record, isSmall }: FirstPageProps): ReactElement => {
-  const hasTurn = useCoverTurn(record.createdAt)
+  const hasSettled = useHasSettled(record.createdAt)
   const [shape, setShape] = useState(COVER_ROOM)
   return (
     <View
@@ -29,7 +29,7 @@ const FirstPage = ({ record, isSmall }: FirstPageProps): ReactElement => {
       {record.isProtected && (
         <Icon name='lock-outline' size={isSmall ? 22 : 36} />
       )}
-      {hasTurn && (
+      {hasSettled && (
         <PageThumbnail
           record={record}
           page={0}
@@ -72,4 +72,12 @@ export const ItemCover = ({
       <View className='absolute inset-x-1 bottom-1 gap-1'>{badges}</View>
     )}
   </View>
+)
+
+/** Holds a cover's place in a fling. */
+export const BlankCover = ({ isSmall }: { isSmall: boolean }): ReactElement => (
+  <View
+    className={`rounded bg-sunken ${isSmall ? 'w-11' : ''}`}
+    style={{ aspectRatio: COVER_ROOM }}
+  />
 )

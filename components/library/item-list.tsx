@@ -15,7 +15,7 @@ import {
   useImportsStore,
 } from '@/controllers/stores/imports.store'
 import { useLibraryView } from '@/controllers/stores/library-view.store'
-import { noteLibraryScroll } from '@/hooks/library/use-cover-turn'
+import { noteLibraryScroll } from '@/hooks/library/use-at-rest'
 import { type ListShape, useListShape } from '@/hooks/library/use-list-shape'
 
 interface ItemListProps extends Pick<CellOptions, 'onOpen' | 'onChoose'> {

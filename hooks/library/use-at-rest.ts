@@ -28,17 +28,22 @@ export const noteLibraryScroll = (offset: number): void => {
   )
 }
 
-/**
- * False while a cover is only passing through, in a fling or pushed along by the
- * files that are imported after it. Once true, it stays so.
- */
-export const useCoverTurn = (createdAt: number): boolean => {
-  const [hadTurn, setHadTurn] = useState(false)
-  const [isJustAdded] = useState(() => Date.now() - createdAt < JUST_ADDED_MS)
-  const isFlung = useIsFlinging((isFlinging) => !hadTurn && isFlinging)
-  const isPushed = useImportsStore(
-    (imports) => !hadTurn && isJustAdded && isLongImportUnderWay(imports),
+/** False for a cell that was mounted in a fling, until that slows. */
+export const useHasSlowed = (): boolean => {
+  const [hasSlowed, setHasSlowed] = useState(() => !useIsFlinging.getState())
+  const isFlung = useIsFlinging((isFlinging) => !hasSlowed && isFlinging)
+  if (!hasSlowed && !isFlung) setHasSlowed(true)
+  return hasSlowed
+}
+
+/** False for a document that later files keep pushing along, until their import ends. */
+export const useHasSettled = (createdAt: number): boolean => {
+  const [hasSettled, setHasSettled] = useState(
+    () => Date.now() - createdAt > JUST_ADDED_MS,
   )
-  if (!hadTurn && !isFlung && !isPushed) setHadTurn(true)
-  return hadTurn
+  const isPushed = useImportsStore(
+    (imports) => !hasSettled && isLongImportUnderWay(imports),
+  )
+  if (!hasSettled && !isPushed) setHasSettled(true)
+  return hasSettled
 }
