@@ -1,27 +1,16 @@
 import { Buffer } from 'buffer'
-import { Platform } from 'react-native'
 
 import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { engineHost } from '@/services/engine/engine-host.service'
-import { fileStore } from '@/services/files/file-store.service'
 import { checkFile } from '@/services/library/add-document.service'
+import { readPieces } from '@/services/sync/compare/read-pieces.service'
 import { refuse } from '@/utils/common/outcome.helpers'
 
 const PIECE_BYTES = 2 ** 20
 
-const readPiece = async (
-  { fileUri }: DocumentFile,
-  offset: number,
-): Promise<Buffer> => {
-  const bytes = await fileStore.readAt(fileUri, offset, PIECE_BYTES)
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
-}
-
-/** A browser would let a hundred spent pieces pile up before it collects them. */
-const freePiece = ({ buffer }: Buffer): void => {
-  if (Platform.OS === 'web') (buffer as ArrayBuffer).transfer(0)
-}
+const asBuffer = (bytes: Uint8Array = new Uint8Array()): Buffer =>
+  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
 
 /** Holds one piece of each file at a time. */
 export const haveSameBytes = async (
@@ -29,17 +18,16 @@ export const haveSameBytes = async (
   b: DocumentFile,
 ): Promise<boolean> => {
   if (a.sizeBytes !== b.sizeBytes) return false
-  for (let offset = 0; offset < a.sizeBytes; offset += PIECE_BYTES) {
-    // A phone's reads are synchronous, so touches need a turn in between.
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve))
-    const pieces = await Promise.all(
-      [a, b].map((file) => readPiece(file, offset)),
-    )
-    const areSame = pieces[0].equals(pieces[1])
-    pieces.forEach(freePiece)
-    if (!areSame) return false
+  const readers = [a, b].map(({ fileUri }) => readPieces(fileUri, PIECE_BYTES))
+  try {
+    for (let offset = 0; offset < a.sizeBytes; offset += PIECE_BYTES) {
+      const [one, other] = await Promise.all(readers.map((from) => from.next()))
+      if (!asBuffer(one.value).equals(asBuffer(other.value))) return false
+    }
+    return true
+  } finally {
+    await Promise.all(readers.map((reader) => reader.return(undefined)))
   }
-  return true
 }
 
 type Checked = Outcome<DocumentFile, 'damaged' | 'tooLarge' | 'engineDown'>
