@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import type { Size } from '@/@types/geometry'
 import type { PageSource } from '@/@types/open-document'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
@@ -40,16 +41,14 @@ export const HistoryButtons = ({
   const { numberOf } = usePageLabels(trail && document)
   // Back never narrows, so Forward stays under a finger that steps on.
   const [backWidth, setBackWidth] = useState(0)
+  const [view, setView] = useState<Size>(useWindowDimensions())
   if (!trail) return null
 
   /** The page that the indicator will show, which need not be the top one in view. */
   const pageAt = (way: HistoryWay): string | undefined => {
     const there = trail[way].at(-1)
     if (!there || control.column.pageCount === 1) return undefined
-    const scene = control.scene()
-    return numberOf(
-      currentPage(sceneAt(control.column, there, scene.view, scene)),
-    )
+    return numberOf(currentPage(sceneAt(control.column, there, view)))
   }
   const nameOf = (way: HistoryWay, page?: string): string =>
     page ? t(`reader.history.${way}To`, { page }) : t(`reader.history.${way}`)
@@ -58,33 +57,42 @@ export const HistoryButtons = ({
 
   // Curved arrows would pass for the drawing tools' Undo and Redo.
   return (
-    <Pill className='absolute left-3' style={{ bottom: bottom + 66 }}>
-      <Pressable
-        testID='history-back'
-        role='button'
-        aria-label={nameOf('back', backPage)}
-        disabled={!canGoBack}
-        className={`min-h-11 flex-row items-center gap-1 pl-2.5 pr-1 active:opacity-50 ${canGoBack ? '' : 'opacity-30'}`}
-        style={{ minWidth: backWidth }}
+    <>
+      <View
+        pointerEvents='none'
+        className='absolute inset-0'
         onLayout={({ nativeEvent: { layout } }) =>
-          setBackWidth((width) => Math.max(width, Math.floor(layout.width)))
+          layout.height > 0 && setView(layout)
         }
-        onPress={() => onStep('back')}>
-        <Icon name='chevron-left' tone='muted' />
-        <Icon name='history' size={18} tone='muted' />
-        {backPage !== undefined && (
-          <Label kind='control' numberOfLines={1} className='max-w-36'>
-            {backPage}
-          </Label>
-        )}
-      </Pressable>
-      <IconButton
-        testID='history-forward'
-        icon='chevron-right'
-        label={nameOf('forward', pageAt('forward'))}
-        disabled={trail.forward.length === 0}
-        onPress={() => onStep('forward')}
       />
-    </Pill>
+      <Pill className='absolute left-3' style={{ bottom: bottom + 66 }}>
+        <Pressable
+          testID='history-back'
+          role='button'
+          aria-label={nameOf('back', backPage)}
+          disabled={!canGoBack}
+          className={`min-h-11 flex-row items-center gap-1 pl-2.5 pr-1 active:opacity-50 ${canGoBack ? '' : 'opacity-30'}`}
+          style={{ minWidth: backWidth }}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setBackWidth((width) => Math.max(width, Math.floor(layout.width)))
+          }
+          onPress={() => onStep('back')}>
+          <Icon name='chevron-left' tone='muted' />
+          <Icon name='history' size={18} tone='muted' />
+          {backPage !== undefined && (
+            <Label kind='control' numberOfLines={1} className='max-w-36'>
+              {backPage}
+            </Label>
+          )}
+        </Pressable>
+        <IconButton
+          testID='history-forward'
+          icon='chevron-right'
+          label={nameOf('forward', pageAt('forward'))}
+          disabled={trail.forward.length === 0}
+          onPress={() => onStep('forward')}
+        />
+      </Pill>
+    </>
   )
 }
