@@ -10,6 +10,7 @@ import { QuestionDialog } from '@/components/ui/question-dialog'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { useFollowLink } from '@/hooks/links/use-follow-link'
+import { useLinkedPlace } from '@/hooks/links/use-linked-place'
 import { readLinks } from '@/services/links/page-links.service'
 import { showErrorToast } from '@/services/ui/toast.service'
 import { linkNear, outsideAddress } from '@/utils/links/links.helpers'
@@ -28,6 +29,7 @@ export const useLinkLayer = (
   const { t } = useTranslation()
   const [address, setAddress] = useState<string | null>(null)
   const follow = useFollowLink(document, control)
+  useLinkedPlace(document, control)
   const inView = useRef(new Map<number, PageLink[]>())
 
   useEffect(() => {

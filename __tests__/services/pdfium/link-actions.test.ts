@@ -46,7 +46,8 @@ const ACTIONS = [
   ['/S/Launch/F(two.PDF)', { file: 'two.PDF', place: null }],
 ]
 
-test.each(ACTIONS)('a link with the action %s gives %j', (action, wanted) => {
+test.each(ACTIONS)('the action %s gives %j', (action, wanted) => {
+  expect(openWith(`/A<<${action}>>`).outline()[0].action).toEqual(wanted)
   expect(linksWith(`/A<<${action}>>`)[0]?.target).toEqual(wanted)
 })
 
@@ -61,4 +62,17 @@ test('a link that wraps covers only its lines, unless they stray from its box', 
     expect(boxesWith(corners)).toEqual([
       { x: 0, y: 170, width: 90, height: 30 },
     ])
+})
+
+test("another file's place is found by name or by page, in page points", () => {
+  const document = openWith('')
+  const top = { page: 0, x: null, y: null }
+  expect(document.destination('intro')).toEqual(top)
+  expect(document.destination({ page: 0, x: 30, y: 150 })).toEqual({
+    page: 0,
+    x: 30,
+    y: 50,
+  })
+  for (const place of ['gone', 'x'.repeat(200_000), { ...top, page: 1 }])
+    expect(document.destination(place)).toBeNull()
 })
