@@ -2,17 +2,19 @@ import type { Point, Rect } from '@/@types/geometry'
 import type { Destination, PageLink } from '@/@types/navigation'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import { centreOf, distanceTo, leastBy } from '@/utils/common/rect.helpers'
+import { keptOnPage } from '@/utils/reader/landing.helpers'
 import { topOfPage } from '@/utils/viewport/scene-moves.helpers'
 
 /** Points left above and before a destination, which is often a text's baseline. */
 export const DESTINATION_MARGIN = 14
 
-/** Shows a destination at the top of the view, at the zoom that the view has. */
+/** Shows a destination as high in the view as its page allows, at the zoom that the view has. */
 export const positionFor = (
   { page, x, y }: Destination,
-  { position, view }: Scene,
+  scene: Scene,
   column: PageColumn,
 ): Position => {
+  const { position, view } = scene
   const place = topOfPage(position, page)
   const { width, height } = column.sizeOf(page)
   if (y !== null && y > DESTINATION_MARGIN) {
@@ -22,7 +24,7 @@ export const positionFor = (
     const shown = view.width / position.zoom
     place.offsetX = x - DESTINATION_MARGIN + (shown - width) / 2
   }
-  return place
+  return keptOnPage(place, scene, column)
 }
 
 const surrounds = (outer: Rect, inner: Rect): boolean =>
