@@ -34,7 +34,7 @@ export const findLinkedPlace = async (
   place: RemotePlace,
 ): Promise<Destination | null> => {
   const atOnce = (): number => PRIORITY.opening
-  const found = await engine.call(file, 'destination', place, atOnce)
+  const found = await engine.call(file, 'destination', { place }, atOnce)
   if (found.ok && found.value) {
     await locate(found.value.page, atOnce)
     return found.value
