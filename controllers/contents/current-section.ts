@@ -3,7 +3,6 @@ import type { Position } from '@/@types/viewport'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { firstPlaceIn, sectionInView } from '@/utils/contents/outline.helpers'
 import { DESTINATION_MARGIN, positionFor } from '@/utils/links/links.helpers'
-import { keptOnPage } from '@/utils/reader/landing.helpers'
 import { fromCurrentPage } from '@/utils/viewport/scene-moves.helpers'
 
 /** Several sections can share one view, so the one that led to it is remembered. */
@@ -17,10 +16,7 @@ export const openSection = (
 ): void => {
   const destination = firstPlaceIn(outline, index)
   if (!destination) return
-  const { column } = control
-  const scene = control.scene()
-  const place = positionFor(destination, scene, column)
-  control.jumpTo(keptOnPage(place, scene, column))
+  control.jumpTo(positionFor(destination, control.scene(), control.column))
   lastOpened.set(control, { ...fromCurrentPage(control.scene()), index })
 }
 

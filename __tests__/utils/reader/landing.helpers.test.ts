@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 
 import { positionFor } from '@/utils/links/links.helpers'
-import { keptOnPage } from '@/utils/reader/landing.helpers'
 import { currentPage } from '@/utils/viewport/page-window.helpers'
 import { pointInView } from '@/utils/viewport/scene.helpers'
 import { OPENING_POSITION, sceneAt } from '@/utils/viewport/scene-moves.helpers'
@@ -26,7 +25,7 @@ test('a jump shows its place, on the page that the bar names', () => {
       (view, scale, destination) => {
         const before = sceneAt(column, { ...OPENING_POSITION, ...scale }, view)
         const place = positionFor(destination, before, column)
-        const after = sceneAt(column, keptOnPage(place, before, column), view)
+        const after = sceneAt(column, place, view)
         expect(currentPage(after)).toBe(destination.page)
         const { y } = pointInView(after, destination.page, destination)
         expect(y).toBeGreaterThanOrEqual(0)
