@@ -45,6 +45,7 @@ const Cell = ({
   layout,
   columns,
   textHeight,
+  factLines,
   namesFolder,
   onOpen,
   onChoose,
@@ -115,7 +116,11 @@ const Cell = ({
             className='leading-5'
           />
           {facts.map((line, index) => (
-            <Label key={index} kind='caption' tone='muted' numberOfLines={1}>
+            <Label
+              key={index}
+              kind='caption'
+              tone='muted'
+              numberOfLines={factLines}>
               {line}
             </Label>
           ))}

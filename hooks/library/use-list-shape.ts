@@ -13,6 +13,8 @@ export interface ListShape {
   /** The same for every row, so that no row is measured and none shifts. */
   rowHeight: number
   textHeight: number
+  /** Lines that each run of facts may take. */
+  factLines: 1 | 2
 }
 
 const NARROWEST_CELL = 160
@@ -22,6 +24,8 @@ const NARROWEST_SHARE = 0.35
 const SPACE = 8
 /** Room for four lines under a cover, or three beside one. */
 const TEXT_HEIGHT = { grid: 82, list: 62 }
+/** On a narrower screen a row's facts need a second line. */
+const ONE_LINE_FROM = 370
 
 export const useListShape = (): ListShape => {
   const layout = useLibraryView((view) => view.layout)
@@ -40,12 +44,21 @@ export const useListShape = (): ListShape => {
   )
 
   const scale = Math.max(1, fontScale)
-  const textHeight = Math.ceil(TEXT_HEIGHT[layout] * scale)
+  const factLines = layout === 'list' && windowWidth < ONE_LINE_FROM ? 2 : 1
+  const textHeight = Math.ceil(
+    TEXT_HEIGHT[factLines > 1 ? 'grid' : layout] * scale,
+  )
   if (layout === 'list')
-    return { layout, columns: 1, rowHeight: textHeight + 2 * SPACE, textHeight }
+    return {
+      layout,
+      columns: 1,
+      rowHeight: textHeight + 2 * SPACE,
+      textHeight,
+      factLines,
+    }
 
   const columns = Math.max(2, Math.floor(width / (narrowest * scale)))
   const coverHeight = Math.ceil((width / columns - 2 * SPACE) / COVER_ROOM)
   const rowHeight = coverHeight + textHeight + 3 * SPACE
-  return { layout, columns, rowHeight, textHeight }
+  return { layout, columns, rowHeight, textHeight, factLines }
 }
