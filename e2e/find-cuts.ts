@@ -14,10 +14,13 @@ const findCuts = async (language: string) => {
   if (document.documentElement.lang !== language) return ['not translated']
 
   const CONTROL = 'button, input, [role=radio], [role=menuitem], [role=tab]'
-  // Pages and the tab strip scroll sideways, and a sheet's list runs on below.
+  // A document's own words may be shortened, and the tabs scroll sideways.
+  const EXEMPT = ['reader-viewport', 'outline-item', 'search-result']
+    .map((id) => `[data-testid=${id}]`)
+    .join()
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true }) &&
-    !element.closest('[data-testid=reader-viewport], [data-testid=reader-tab]')
+    !element.closest(`${EXEMPT}, [role=tablist]:has([data-testid=reader-tab])`)
   const sticksOut = (box, { left, right }) =>
     box.left < left - 1 || box.right > right + 1
   const screen = { left: 0, right: document.documentElement.clientWidth }
