@@ -16,6 +16,7 @@ import { sqlite } from '@/__tests__/stand-ins/expo-sqlite'
 import { smallDocument } from '@/__tests__/stand-ins/node-side'
 import { standInClient } from '@/__tests__/stand-ins/webdav-client'
 import app from '@/app.json'
+import { recordJump } from '@/controllers/stores/history.store'
 import { createFolder } from '@/controllers/stores/folders.store'
 import { viewLibrary } from '@/controllers/stores/library-view.store'
 import { setResume } from '@/controllers/stores/reader.store'
@@ -101,6 +102,13 @@ const readManual = async (folderId) => {
     offsetY: 140,
     zoom: 2,
     fit: null,
+  })
+  recordJump(tab.id, {
+    page: 2,
+    offsetX: 0,
+    offsetY: 12,
+    zoom: 0.9,
+    fit: { pageWidth: 612, share: 0.7, centres: [0.45, 0.55] },
   })
   await addBookmark(id, 'Wiring 🔧', {
     page: 2,
