@@ -9,10 +9,12 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   [
+    'controllers/contents',
     'controllers/ink',
     'controllers/markup',
     'controllers/page-grid',
     'controllers/search',
+    'controllers/ui',
     'controllers/viewport',
   ],
   ['services', 'i18n', 'modules'],
