@@ -116,7 +116,8 @@ test.describe('in the R manual', () => {
       await chooseZoom(page, 'fit-text')
       const start = await indicatedPage(page)
       const { y: top, width } = await viewportBox(page)
-      const clear = (await page.getByTestId('history-back').boundingBox()).y - top
+      const clear =
+        (await page.getByTestId('history-back').boundingBox()).y - top
       const place = async () => {
         const shown = (await mountedPages(page)).find((one) => one.visible)
         const pitch = (shown.height * 802) / 792

@@ -103,9 +103,7 @@ test('a download can be cancelled, and goes on after its screen is left', async 
   expect(await storedFileCount(page)).toBe(1)
 })
 
-test("a link's failure is headed by its cause", async ({
-  page,
-}) => {
+test("a link's failure is headed by its cause", async ({ page }) => {
   await openLinkForm(page)
   for (const [path, heading] of [
     ['/gone.pdf', 'File not found'],
