@@ -23,8 +23,8 @@ const cells = (page: Page) => page.getByTestId(/^thumbnail-/)
 const expectDrawn = async (page: Page, number: number) => {
   await expect(cell(page, number)).toHaveAttribute('data-state', 'drawn')
   await expect(cell(page, number)).toBeInViewport({ ratio: 0.95 })
-  // It waits for the sheet to stand still.
-  await cell(page, number).hover({ trial: true })
+  const element = await cell(page, number).elementHandle()
+  await element.waitForElementState('stable')
 }
 
 test(

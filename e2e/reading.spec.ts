@@ -99,10 +99,10 @@ test.describe('in the R manual', () => {
     expect((await boxOf(page, number)).y).toBeCloseTo(before.y, 0)
 
     const finger = await touchDown(page, MIDDLE)
-    await finger.moveTo({ ...MIDDLE, y: MIDDLE.y - 15 }, 3)
+    await finger.moveTo({ ...MIDDLE, y: MIDDLE.y - 20 }, 1)
     await waitForRest(page)
     const held = await boxOf(page, number)
-    await finger.moveTo({ ...MIDDLE, y: MIDDLE.y - 115 })
+    await finger.moveTo({ ...MIDDLE, y: MIDDLE.y - 120 })
     await finger.lift()
     await expect(page.getByTestId('reader-back')).toBeHidden()
     expect((await boxOf(page, number)).y).toBeCloseTo(held.y - 100, 0)
@@ -112,8 +112,10 @@ test.describe('in the R manual', () => {
     test(`edge taps skip no line, ${turned ? 'sideways' : 'upright'}`, async ({
       page,
     }) => {
-      if (turned) await rotateScreen(page)
       await chooseZoom(page, 'fit-text')
+      if (turned) await rotateScreen(page)
+      await waitForRest(page)
+      await waitForSharp(page)
       const start = await indicatedPage(page)
       const { y: top, width } = await viewportBox(page)
       const clear =
