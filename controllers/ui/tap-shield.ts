@@ -26,8 +26,10 @@ export const setLastTap = (tap: Tap | null): void => {
 
 /** Keeps a second tap at that place from whatever the first one brought there. */
 export const shieldTap = (tap = lastTap): void => {
-  if (tap && Date.now() - tap.time < TAP_EFFECT_TIME)
-    useShieldedPlace.setState({ x: tap.x, y: tap.y }, true)
+  if (!tap || Date.now() - tap.time >= TAP_EFFECT_TIME) return
+  // The finger may have moved on since, and it is there that a second tap lands.
+  const { x, y } = lastTap && lastTap.time > tap.time ? lastTap : tap
+  useShieldedPlace.setState({ x, y }, true)
 }
 
 export const lowerShield = (): void => useShieldedPlace.setState(null, true)
