@@ -7,6 +7,8 @@ const bundleEngine = require('./scripts/bundle-engine')
 bundleEngine()
 
 const config = getDefaultConfig(__dirname)
+// The browser build has app.json written into a module, which the cache does not notice.
+config.cacheVersion = JSON.stringify(require('./app.json'))
 config.resolver.assetExts.push('wasm', 'script')
 
 module.exports = withNativeWind(config, {
