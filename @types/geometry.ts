@@ -13,3 +13,13 @@ export interface Size {
 }
 
 export interface Rect extends Point, Size {}
+
+/** As in PDF: x becomes ax + cy + e, and y becomes bx + dy + f. */
+export type Matrix = [
+  a: number,
+  b: number,
+  c: number,
+  d: number,
+  e: number,
+  f: number,
+]

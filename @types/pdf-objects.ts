@@ -1,5 +1,4 @@
-import type { Size } from '@/@types/geometry'
-import type { Matrix } from '@/@types/pdfium'
+import type { Matrix, Size } from '@/@types/geometry'
 
 /** An object lies at an offset in the file, or inside an object stream. */
 export type Place =

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '@/@types/geometry'
+import type { Matrix, Rect, Size } from '@/@types/geometry'
 import type {
   Destination,
   OutlineEntry,
@@ -32,16 +32,6 @@ export interface PageFrame {
   /** Points for each unit of user space. */
   userUnit: number
 }
-
-/** As in PDF: x becomes ax + cy + e, and y becomes bx + dy + f. */
-export type Matrix = [
-  a: number,
-  b: number,
-  c: number,
-  d: number,
-  e: number,
-  f: number,
-]
 
 export interface PageAddress {
   page: number

@@ -1,7 +1,6 @@
-import type { Rect } from '@/@types/geometry'
+import type { Matrix, Rect } from '@/@types/geometry'
 import type { PageMarks } from '@/@types/marked-pdf'
 import type { PagePlacement } from '@/@types/pdf-objects'
-import type { Matrix } from '@/@types/pdfium'
 import {
   type PdfWriter,
   referenceTo,

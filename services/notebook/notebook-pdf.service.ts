@@ -10,10 +10,9 @@ import {
 } from '@cantoo/pdf-lib'
 
 import type { StoredPath } from '@/@types/files'
-import type { Rect } from '@/@types/geometry'
+import type { Matrix, Rect } from '@/@types/geometry'
 import type { Line } from '@/@types/ink'
 import type { NotebookPage, NotebookRecord } from '@/@types/notebook'
-import type { Matrix } from '@/@types/pdfium'
 import { HIGHLIGHTER_OPACITY } from '@/constants/ink'
 import { TEMPLATE_LABEL } from '@/constants/notebook'
 import { i18next } from '@/i18n'

@@ -1,7 +1,6 @@
-import type { Point, Rect } from '@/@types/geometry'
+import type { Matrix, Point, Rect } from '@/@types/geometry'
 import type { Stroke } from '@/@types/ink'
 import type { Mark, Quad, Side } from '@/@types/markup'
-import type { Matrix } from '@/@types/pdfium'
 import { HIGHLIGHTER_OPACITY, POINTS_PER_MM } from '@/constants/ink'
 import { MARK_OPACITY } from '@/constants/markup'
 import { boundsOf } from '@/utils/common/rect.helpers'

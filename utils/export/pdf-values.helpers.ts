@@ -1,8 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils'
 import { strToU8 } from 'fflate'
 
-import type { Rect } from '@/@types/geometry'
-import type { Matrix } from '@/@types/pdfium'
+import type { Matrix, Rect } from '@/@types/geometry'
 import { transformBox } from '@/utils/pdfium/page-transform.helpers'
 import { mapTokens } from '@/utils/pdfium/pdf-syntax.helpers'
 

@@ -1,6 +1,6 @@
-import type { Point, Rect } from '@/@types/geometry'
+import type { Matrix, Point, Rect } from '@/@types/geometry'
 import type { Destination } from '@/@types/navigation'
-import type { Matrix, PageFrame } from '@/@types/pdfium'
+import type { PageFrame } from '@/@types/pdfium'
 
 /** Maps PDF user space to page points. */
 export const pageTransform = ({

@@ -1,6 +1,5 @@
-import type { Rect } from '@/@types/geometry'
+import type { Matrix, Rect } from '@/@types/geometry'
 import type { PageLink } from '@/@types/navigation'
-import type { Matrix } from '@/@types/pdfium'
 import type { Destinations } from '@/services/pdfium/navigation/destinations.service'
 import {
   type Pointer,

@@ -1,4 +1,5 @@
-import type { Matrix, PageFrame, PageMeasure } from '@/@types/pdfium'
+import type { Matrix } from '@/@types/geometry'
+import type { PageFrame, PageMeasure } from '@/@types/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import { createFrameReader } from '@/services/pdfium/pages/page-frame.service'
