@@ -97,9 +97,14 @@ test('an outline keeps every kind of destination, and survives loops and bad one
     ['Two lines', 0, { page: 0, x: null, y: null }],
     ['Ü検', 1, { page: 1, x: null, y: 50 }],
     ['Action', 1, { page: 2, x: 10, y: 160 }],
-    ['Unknown name', 0, null],
-    ['No page', 0, null],
-    ['Other file', 0, null],
+    ['Unknown name', 0, null, undefined],
+    ['No page', 0, null, undefined],
+    [
+      'Other file',
+      0,
+      null,
+      { file: 'b.pdf', place: { page: 1, x: null, y: null } },
+    ],
     ['Open edge', 0, { page: 2, x: null, y: 0 }],
   ])
   expect(open(rawPdf({ pages: [{}] })).outline()).toEqual([])
