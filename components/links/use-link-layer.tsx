@@ -74,7 +74,6 @@ export const useLinkLayer = (
   return {
     onTap: (at) => answer(inView.current.get(at.page) ?? [], at),
     onLateTap: async (at) => {
-      if (inView.current.has(at.page)) return false
       const links = await readLinks(document, at.page, () => PRIORITY.opening)
       const isStillInView = control.viewState
         .getState()
