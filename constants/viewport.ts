@@ -23,7 +23,6 @@ export const LAYOUT_REACH = 64
 
 /** Below this width the top bar's buttons get a row of their own. */
 export const ONE_ROW_FROM = 600
-export const TOP_BAR_ROW = 44
 
 /** Pixels that a row of pills covers, with the space below it. */
 export const PILL_ROW = 58

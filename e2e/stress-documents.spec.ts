@@ -91,10 +91,10 @@ test('every control works beside a page that takes seconds to draw', async ({
   await enterPage(page, ODD_PAGE)
   await expect.poll(() => indicatedPage(page)).toBe(ODD_PAGE)
 
-  const { offsetY } = await readView(page, ODD_PAGE)
+  const sheet = page.getByTestId(`page-${ODD_PAGE}`)
+  const { y } = await sheet.boundingBox()
   await drag(page, MIDDLE, { ...MIDDLE, y: MIDDLE.y - 150 })
-  const moved = await readView(page, ODD_PAGE)
-  expect(moved.offsetY).toBeGreaterThan(offsetY + 100)
+  expect((await sheet.boundingBox()).y).toBeLessThan(y - 100)
   await visitPage(page, 30)
 
   await enterPage(page, ODD_PAGE)

@@ -86,6 +86,8 @@ test('only a tablet in landscape splits, into independent panes', async ({
   )
 
   await page.getByTestId('pane-left').tap()
+  // A tap that hid the bars would do so by now.
+  await page.evaluate(() => new Promise((done) => setTimeout(done, 700)))
   await split.tap()
   await expect(indicators).toHaveText(['page 5 / 30'])
 

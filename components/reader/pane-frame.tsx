@@ -51,7 +51,7 @@ export const PaneFrame = ({
       testID='pane-frame'
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}>
-      <Animated.View style={[BELOW_BAR, edge]}>
+      <Animated.View testID='pane-room' style={[BELOW_BAR, edge]}>
         <View className='flex-1 overflow-hidden web:overflow-clip'>
           {children}
         </View>

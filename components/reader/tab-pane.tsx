@@ -5,6 +5,7 @@ import type { PaneProps } from '@/@types/pane'
 import { NotebookPane } from '@/components/notebook/notebook-pane'
 import { DocumentPane } from '@/components/reader/document-pane'
 import { ReaderBar } from '@/components/reader/reader-bar'
+import { useReaderBars } from '@/controllers/stores/reader-bars.store'
 import { useTabItem } from '@/hooks/reader/use-tab-item'
 import { useTopBarHeight } from '@/hooks/reader/use-top-bar-height'
 import { closeTab, showTab } from '@/services/reader/reading.service'
@@ -34,6 +35,7 @@ export const TabPane = ({
       className='flex-1'
       style={{ paddingTop: top }}
       onStartShouldSetResponderCapture={() => {
+        useReaderBars.setState({ touchChosePane: !active })
         if (!active) showTab(tab)
         return false
       }}>

@@ -54,6 +54,8 @@ const TabChip = ({
           title={title}
           kind={current ? 'strong' : 'body'}
           tone={current ? 'content' : 'muted'}
+          // The most that the bar's fixed height holds.
+          maxFontSizeMultiplier={1.75}
         />
       </Pressable>
       {(current || tab.pinned) && (

@@ -13,8 +13,8 @@ import {
   useAnnotating,
 } from '@/controllers/stores/pane-mode.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
-import { setTopBarHeight } from '@/controllers/stores/reader-bars.store'
 import { useTabItem } from '@/hooks/reader/use-tab-item'
+import { useTopBarHeight } from '@/hooks/reader/use-top-bar-height'
 import { toggleSplit } from '@/services/reader/reading.service'
 import { isSplit } from '@/utils/reader/tabs.helpers'
 
@@ -38,8 +38,8 @@ export const TopBar = ({
   onBack,
 }: TopBarProps): ReactElement => {
   const { t } = useTranslation()
-  const { width } = useWindowDimensions()
-  const oneRow = width >= ONE_ROW_FROM
+  const height = useTopBarHeight()
+  const oneRow = useWindowDimensions().width >= ONE_ROW_FROM
   const split = useReaderStore(isSplit)
   const annotating = useAnnotating(tab)
   const panels: Panel[] = useTabItem(tab).notebook
@@ -59,10 +59,7 @@ export const TopBar = ({
   return (
     <View
       className={`border-b border-line bg-ground px-1 ${oneRow ? 'flex-row' : ''}`}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden bar measures nothing, and keeps its room.
-        if (layout.height > 0) setTopBarHeight(width, layout.height)
-      }}>
+      style={{ height }}>
       <View className='shrink grow flex-row items-center'>
         <IconButton
           testID='reader-back'

@@ -6,7 +6,7 @@ import { halvesOf } from '@/utils/library/title.helpers'
 
 export interface ItemTitleProps extends Pick<
   ComponentProps<typeof Label>,
-  'kind' | 'tone' | 'className'
+  'kind' | 'tone' | 'className' | 'maxFontSizeMultiplier'
 > {
   title: string
   lines?: 1 | 2

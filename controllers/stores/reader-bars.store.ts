@@ -3,17 +3,14 @@ import { create } from 'zustand'
 interface ReaderBars {
   /** Of the top bar and the pills over the pages. */
   hidden: boolean
-  /** As measured, by the window's width. */
-  topBarHeights: Record<number, number | undefined>
+  /** The latest touch made a pane of a split the active one, so it leaves the bars alone. */
+  touchChosePane: boolean
 }
 
 export const useReaderBars = create<ReaderBars>(() => ({
   hidden: false,
-  topBarHeights: {},
+  touchChosePane: false,
 }))
 
 export const setBarsHidden = (hidden: boolean): void =>
   useReaderBars.setState({ hidden })
-
-export const setTopBarHeight = (width: number, height: number): void =>
-  useReaderBars.setState({ topBarHeights: { [width]: height } })

@@ -11,13 +11,15 @@ const spanOf = (views, view) => {
 
 /** Follows the reader's pages and their native PDF views. Pages count from 1. */
 export const watchPages = (views) => {
+  const viewHeight = () =>
+    PANE.height - views.styleOf(views.byTestId('pane-room')).top
   const visible = () =>
     views
       .all()
       .filter(({ props }) => /^page-\d+$/.test(props.testID))
       .filter((view) => {
         const [top, bottom] = spanOf(views, view)
-        return bottom > 1 && top < PANE.height - 1
+        return bottom > 1 && top < viewHeight() - 1
       })
       .map(({ props }) => Number(props.testID.slice('page-'.length)))
       .sort((a, b) => a - b)

@@ -66,7 +66,7 @@ for (const platform of askedPlatforms()) {
       step(`mounts each page once in reading ${way} with pauses`, async (t) => {
         const [from] = pages.visible()
         const mountsBefore = pages.mounts.length
-        for (let drag = 0; drag < 40; drag++) await dragAndPause(distance)
+        for (let drag = 0; drag < 45; drag++) await dragAndPause(distance)
         const passed = (pages.visible()[0] - from) * Math.sign(distance)
         const made = pages.mounts.length - mountsBefore
         t.diagnostic(`${made} native views for ${passed} pages`)

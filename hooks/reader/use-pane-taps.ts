@@ -45,7 +45,7 @@ export const usePaneTaps = (
       if (answer) return answer
     }
 
-    const { hidden } = useReaderBars.getState()
+    const { hidden, touchChosePane } = useReaderBars.getState()
     const across = point.x / scene.view.width
     const isEdge = across < EDGE || across > 1 - EDGE
     if (!isEdge || !usePreferences.getState().edgeTap)
@@ -54,7 +54,7 @@ export const usePaneTaps = (
         if (hidden) setBarsHidden(false)
         for (const { onLateTap } of layers)
           if (onLateTap && (await onLateTap(at))) return
-        if (!hidden) hideBars()
+        if (!hidden && !touchChosePane) hideBars()
       }
 
     const rows = annotating || useHistoryStore.getState()[tab.id] ? 2 : 1

@@ -50,7 +50,7 @@ export const openReader = async (record) => {
     </Profiler>,
   )
   await runUntil(() => screen.queryByTestId('reader-viewport'))
-  layOut('pane-frame', { width: PHONE.width, height: 839 })
+  layOut('pane-frame', { width: PHONE.width, height: 841 })
   await runUntil(() => screen.queryByTestId('page-slider'))
   layOut('page-slider', { width: 200, height: 44 })
 }
