@@ -11,9 +11,15 @@ import {
 /** iOS has no share extension here: its share sheet opens a PDF by address. */
 const takeShared = (): string[] => {
   if (Platform.OS !== 'android') return []
-  const addresses = getSharedPayloads().map(({ value }) => value)
-  if (addresses.length > 0) clearSharedPayloads()
-  return addresses
+  try {
+    const addresses = getSharedPayloads().map(({ value }) => value)
+    if (addresses.length > 0) clearSharedPayloads()
+    return addresses
+  } catch (error) {
+    // This runs at every start, which another app's intent must not be able to stop.
+    console.warn('A shared file could not be read', error)
+    return []
+  }
 }
 
 /** The import moves a file on iOS, so it takes only a copy that is still waiting. */
