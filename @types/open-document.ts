@@ -26,6 +26,8 @@ export interface PageSource {
   file: EngineFile
   /** What is in memory, for work that should start without a pause. */
   measureOf: (page: number) => PageMeasure | undefined
+  /** Whether the engine may find a page by the counts in the page tree. */
+  trustsCounts: () => boolean
   /** A page's exact size and its object number: known, stored or measured now. */
   locate: (
     page: number,

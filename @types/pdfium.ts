@@ -43,6 +43,8 @@ export interface DrawRequest extends PageAddress {
   pixels: Size
   /** The part of those pixels to draw. All of them where absent. */
   clip?: Rect
+  /** Set it only for a file that `hasTrueCounts`. */
+  trustsCounts?: boolean
 }
 
 /** Opaque RGBA. `data` may be a view of the heap, good until the next call. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, type TextInputProps, View } from 'react-native'
 import useLatestCallback from 'use-latest-callback'
@@ -39,13 +39,8 @@ export const PageJump = ({
     control.goToPage(page)
     onClose()
   })
-  const field = useTypedPage(control, document, jump)
+  const field = useTypedPage(control, document, jump, onPrefetch)
   useBackButton(onClose)
-
-  const likely = field.choices.at(0)?.page
-  useEffect(() => {
-    if (likely !== undefined) onPrefetch?.(likely)
-  }, [likely, onPrefetch])
 
   const total = control.column.pageCount
   const [hint, refusal] = field.hasLabels

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useState } from 'react'
 
 import type { PageSource } from '@/@types/open-document'
 import { PRIORITY } from '@/constants/engine'
@@ -29,6 +29,8 @@ export const useTypedPage = (
   control: ViewportControl,
   document: PageSource | undefined,
   onChosen: (page: number) => void,
+  /** Hears where the text would lead, before anything is rendered for it. */
+  onLikely?: (page: number) => void,
 ): TypedPage => {
   const [text, setText] = useState('')
   const [isSubmitted, setSubmitted] = useState(false)
@@ -38,15 +40,15 @@ export const useTypedPage = (
     PRIORITY.visiblePage,
   )
   const isLoading = document !== undefined && ranges === undefined
-  const choices = useMemo(
-    () =>
-      pageChoices(text, ranges ?? [], {
-        pageCount: control.column.pageCount,
-        current: control.viewState.getState().currentPage,
-      }),
-    [text, ranges, control],
-  )
-  const page = isLoading ? undefined : choices.at(0)?.page
+  const choicesFor = (typed: string): PageChoice[] =>
+    isLoading
+      ? []
+      : pageChoices(typed, ranges ?? [], {
+          pageCount: control.column.pageCount,
+          current: control.viewState.getState().currentPage,
+        })
+  const choices = choicesFor(text)
+  const page = choices.at(0)?.page
 
   useEffect(() => {
     if (isSubmitted && page !== undefined) onChosen(page)
@@ -54,12 +56,14 @@ export const useTypedPage = (
 
   return {
     text,
-    choices: isLoading ? [] : choices,
+    choices,
     isLoading,
     hasLabels: Boolean(ranges?.length),
     needsLetters: hasLetters(ranges ?? []),
     isRefused: isSubmitted && !isLoading && page === undefined,
     change: (typed) => {
+      const [likely] = choicesFor(typed)
+      if (likely) onLikely?.(likely.page)
       setText(typed)
       setSubmitted(false)
     },

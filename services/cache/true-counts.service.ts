@@ -11,9 +11,8 @@ const entryOf = (file: StoredPath): CacheEntry => ({
 })
 
 /** Whether the engine has found every count in the file's page tree to be right. */
-export const isKnownForTrueCounts = async (
-  file: StoredPath,
-): Promise<boolean> => (await documentCache.read(entryOf(file))) !== null
+export const isKnownForTrueCounts = (file: StoredPath): boolean =>
+  documentCache.has(entryOf(file))
 
 export const noteTrueCounts = async (file: StoredPath): Promise<void> => {
   await documentCache.write(entryOf(file), Uint8Array.of(1))

@@ -48,7 +48,7 @@ export const checkPageCount = async (
   getPriority: GetPriority,
 ): Promise<void> => {
   const path = record.fileUri
-  if (record.isProtected || (await isKnownForTrueCounts(path))) return
+  if (record.isProtected || isKnownForTrueCounts(path)) return
   if (!(await countPages(record, undefined, getPriority)).ok) return
   const checked = await engine.call(
     { path },

@@ -47,8 +47,10 @@ export const startPageMeasurer = (
   const joinNearby = createSharedWork<Outcome<unknown, CallProblem>>()
   let focus: number | undefined
   let settleTimer: ReturnType<typeof setTimeout> | undefined
-  let trustsCounts = false
   let isStopped = false
+
+  const trustsCounts = (): boolean =>
+    isCached && isKnownForTrueCounts(file.path)
 
   const learn = (first: number, values: ArrayLike<number>): void => {
     if (table.put(first, values)) listeners.forEach((listener) => listener())
@@ -87,8 +89,7 @@ export const startPageMeasurer = (
     const batch = runAround(page, length, pageCount)
     await restoreBlock(page)
     if (table.isMeasured(batch.first, batch.count)) return succeed(null)
-    trustsCounts ||= isCached && (await isKnownForTrueCounts(file.path))
-    const range = { ...batch, trustsCounts }
+    const range = { ...batch, trustsCounts: trustsCounts() }
     const measured = await engine.call(file, 'measure', range, getPriority)
     if (!measured.ok) return measured
     learn(batch.first, flattenMeasures(measured.value))
@@ -131,6 +132,7 @@ export const startPageMeasurer = (
     pageCount,
     sizeOf: table.sizeOf,
     measureOf: table.measureOf,
+    trustsCounts,
     onSizesChanged: (listener) => {
       listeners.add(listener)
       return () => listeners.delete(listener)

@@ -33,6 +33,7 @@ const drawImage = (
   document: PdfDocument,
   request: DrawRequest,
 ): ImageData | null => {
+  if (request.trustsCounts) document.trustCounts()
   const drawn = document.draw(request)
   if (!drawn.ok) return null
   return new ImageData(drawn.value.data, drawn.value.width, drawn.value.height)

@@ -27,11 +27,7 @@ export const createPagePrefetcher = (
     current = undefined
   }
 
-  const prefetch = async (
-    first: number,
-    zoom: number,
-    viewHeight: number,
-  ): Promise<void> => {
+  const prefetch = (first: number, zoom: number, viewHeight: number): void => {
     const key = `${first} ${zoom}`
     if (current?.key === key) return
     cancel()
@@ -44,8 +40,6 @@ export const createPagePrefetcher = (
     const end = Math.min(first + PAGE_LIMIT, measurer.pageCount)
 
     for (let page = first, left = viewHeight; page < end && left > 0; page++) {
-      if (!measurer.measureOf(page)) await measurer.locate(page, getPriority)
-      if (current !== plan) return
       const size = measurer.sizeOf(page)
       if (SURFACE.isDrawnByEngine && !needsPatch(size, scale)) {
         for (const tile of surfaceTiles(page, size, scale)) {
@@ -61,5 +55,5 @@ export const createPagePrefetcher = (
     }
   }
 
-  return { prefetch: (...view) => void prefetch(...view), cancel }
+  return { prefetch, cancel }
 }

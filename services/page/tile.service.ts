@@ -6,6 +6,7 @@ import type {
   TileImage,
 } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
+import { isOnScreen, PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
 import { engine } from '@/services/engine/engine.service'
 import { isTileKept, readKeptTile } from '@/services/page/last-view.service'
@@ -24,25 +25,33 @@ const keyOf = ({ file }: PageSource, tile: Tile): string =>
   `${file.path} ${tileKey(tile)}`
 
 const askEngine = async (
-  { file, measureOf, locate }: PageSource,
+  { file, measureOf, locate, trustsCounts }: PageSource,
   { page, scale, pixels, clip }: Tile,
   getPriority: GetPriority,
 ): Promise<TileOutcome> => {
+  const draw = async (objectNumber?: number): Promise<TileOutcome> => {
+    const drawn = await engine.call(
+      file,
+      SURFACE.isDrawnByEngine ? 'bitmap' : 'picture',
+      { page, objectNumber, pixels, clip, trustsCounts: trustsCounts() },
+      getPriority,
+    )
+    if (!drawn.ok) return drawn
+    return drawn.value === null ? refuse('badPage') : succeed(drawn.value)
+  }
+
   const known = measureOf(page)
-  const located = known ? succeed(known) : await locate(page, getPriority)
-  if (!located.ok) return located
-  const exact = pixelsAt(located.value, scale)
+  // The estimate is nearly always right, so drawing does not wait for the measure.
+  const early = !known && trustsCounts() ? draw() : undefined
+  const measureFirst: GetPriority = () =>
+    isOnScreen(getPriority()) ? PRIORITY.opening : getPriority()
+  const located = known ? succeed(known) : await locate(page, measureFirst)
+  const exact = located.ok && pixelsAt(located.value, scale)
+  if (exact && exact.width === pixels.width && exact.height === pixels.height)
+    return early ?? draw(located.value.objectNumber)
   // A tile cut from a wrong estimate: the page asks again with its real size.
-  if (exact.width !== pixels.width || exact.height !== pixels.height)
-    return refuse('dropped')
-  const drawn = await engine.call(
-    file,
-    SURFACE.isDrawnByEngine ? 'bitmap' : 'picture',
-    { page, objectNumber: located.value.objectNumber, pixels, clip },
-    getPriority,
-  )
-  if (!drawn.ok) return drawn
-  return drawn.value === null ? refuse('badPage') : succeed(drawn.value)
+  void early?.then((drawn) => drawn.ok && freeImage(drawn.value))
+  return located.ok ? refuse('dropped') : located
 }
 
 const obtain = async (
