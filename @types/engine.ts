@@ -1,15 +1,15 @@
 import type { StoredPath } from '@/@types/files'
 import type { Point, Size } from '@/@types/geometry'
+import type { Outcome } from '@/@types/outcome'
 import type {
   Destination,
   OutlineEntry,
   PageLink,
   RemotePlace,
-} from '@/@types/navigation'
-import type { Outcome } from '@/@types/outcome'
-import type { LabelRange } from '@/@types/page-labels'
-import type { PageGlyphs } from '@/@types/page-text'
-import type { ObjectCalls } from '@/@types/pdf-objects'
+} from '@/@types/pdf/navigation'
+import type { LabelRange } from '@/@types/pdf/page-labels'
+import type { PageGlyphs } from '@/@types/pdf/page-text'
+import type { ObjectCalls } from '@/@types/pdf/pdf-objects'
 import type {
   ByteSource,
   DrawRequest,
@@ -17,7 +17,7 @@ import type {
   FileProblem,
   PageAddress,
   PageMeasure,
-} from '@/@types/pdfium'
+} from '@/@types/pdf/pdfium'
 
 /** A JPEG file's bytes, in base64. */
 export type Jpeg = string

@@ -3,7 +3,7 @@ import type { Stroke } from '@/@types/ink'
 import type { Mark } from '@/@types/markup'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
-import type { ByteRange } from '@/@types/pdf-objects'
+import type { ByteRange } from '@/@types/pdf/pdf-objects'
 
 export type PageChoice = 'all' | 'marked'
 

@@ -1,5 +1,5 @@
 import type { Point, Rect } from '@/@types/geometry'
-import type { PageGlyphs, TextRange } from '@/@types/page-text'
+import type { PageGlyphs, TextRange } from '@/@types/pdf/page-text'
 
 export type Side = 'top' | 'right' | 'bottom' | 'left'
 

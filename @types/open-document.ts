@@ -8,7 +8,7 @@ import type {
 import type { Rect, Size } from '@/@types/geometry'
 import type { DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
-import type { FileProblem, PageMeasure } from '@/@types/pdfium'
+import type { FileProblem, PageMeasure } from '@/@types/pdf/pdfium'
 import type { PageColumn, PageView } from '@/@types/viewport'
 
 export type OpenProblem = FileProblem | 'fileMissing' | 'engineFailed'

@@ -1,6 +1,6 @@
 import type { FlatListProps } from 'react-native'
 
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 
 export const ROW_HEIGHT = 48
 

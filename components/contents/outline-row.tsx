@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 import {
   type OutlineListProps,
   ROW_HEIGHT,

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import type { TextSelection } from '@/@types/markup'
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 import { OUT_OF_VIEW, SELECTION_COLOR } from '@/constants/markup'
 import { handleGesture } from '@/controllers/markup/selection-gestures'
 import type { Selector } from '@/controllers/markup/selector'

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { PageGlyphs } from '@/@types/page-text'
+import type { PageGlyphs } from '@/@types/pdf/page-text'
 import type { PageView } from '@/@types/viewport'
 import { CurrentHit, OtherHits } from '@/components/search/hit-boxes'
 import { PRIORITY } from '@/constants/engine'

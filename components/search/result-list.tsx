@@ -10,7 +10,7 @@ import { Keyboard, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { SearchHit } from '@/@types/page-text'
+import type { SearchHit } from '@/@types/pdf/page-text'
 import { ResultRow } from '@/components/search/result-row'
 import { Label } from '@/components/ui/label'
 import type { SearchControl } from '@/controllers/search/search-control'

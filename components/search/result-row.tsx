@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { SearchHit } from '@/@types/page-text'
+import type { SearchHit } from '@/@types/pdf/page-text'
 import { Label } from '@/components/ui/label'
 import type { SectionTitle } from '@/hooks/contents/use-section-title'
 import { useExcerpt } from '@/hooks/search/use-excerpt'

@@ -1,4 +1,4 @@
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 import type { Position } from '@/@types/viewport'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
 import { firstPlaceIn, sectionInView } from '@/utils/contents/outline.helpers'

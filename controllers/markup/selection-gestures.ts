@@ -3,7 +3,7 @@ import { makeMutable } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Point } from '@/@types/geometry'
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 import type { Selector } from '@/controllers/markup/selector'
 import type { MotionValues } from '@/controllers/viewport/motion'
 import { zoomOf } from '@/utils/viewport/fit.helpers'

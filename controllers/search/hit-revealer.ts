@@ -1,5 +1,5 @@
 import type { OpenDocument } from '@/@types/open-document'
-import type { SearchHit } from '@/@types/page-text'
+import type { SearchHit } from '@/@types/pdf/page-text'
 import type { Scene } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { SearchHit } from '@/@types/page-text'
+import type { SearchHit } from '@/@types/pdf/page-text'
 import {
   createHitRevealer,
   type HitRevealer,

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 import type { Position } from '@/@types/viewport'
 import { sectionBeingRead } from '@/controllers/contents/current-section'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'

@@ -1,7 +1,11 @@
 import { useCallback } from 'react'
 
-import type { Destination, LinkAction, NamedAction } from '@/@types/navigation'
 import type { OpenDocument } from '@/@types/open-document'
+import type {
+  Destination,
+  LinkAction,
+  NamedAction,
+} from '@/@types/pdf/navigation'
 import { stepHistory } from '@/controllers/stores/history.store'
 import { activeTabOf, useReaderStore } from '@/controllers/stores/reader.store'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 
 import type { OpenDocument } from '@/@types/open-document'
-import type { Excerpt, SearchHit } from '@/@types/page-text'
+import type { Excerpt, SearchHit } from '@/@types/pdf/page-text'
 import { PRIORITY } from '@/constants/engine'
 import { readExcerpt } from '@/services/search/excerpts.service'
 

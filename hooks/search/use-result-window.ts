@@ -2,7 +2,7 @@ import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet'
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react'
 import type { ScrollViewProps } from 'react-native'
 
-import type { SearchHit } from '@/@types/page-text'
+import type { SearchHit } from '@/@types/pdf/page-text'
 import { clamp } from '@/utils/common/number.helpers'
 import {
   hitAtIndex,

@@ -2,7 +2,7 @@ import '@/services/engine/worker-globals'
 
 import wasmUri from '@embedpdf/pdfium/pdfium.wasm'
 
-import type { FallbackFont } from '@/@types/pdfium'
+import type { FallbackFont } from '@/@types/pdf/pdfium'
 import { FONT_ASSETS } from '@/assets/fonts'
 import { openStoredFile } from '@/services/engine/opfs-source.service'
 import { serveEngine } from '@/services/engine/serve-engine.service'

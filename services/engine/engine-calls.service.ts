@@ -9,7 +9,7 @@ import type {
   PageText,
 } from '@/@types/engine'
 import type { Rect } from '@/@types/geometry'
-import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdfium'
+import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdf/pdfium'
 import { printedSpan } from '@/utils/documents/text-area.helpers'
 import { contentBounds } from '@/utils/engine/content-bounds.helpers'
 import { pixelsAt, scaleForPixelCount } from '@/utils/page/page-pixels.helpers'

@@ -1,5 +1,5 @@
 import type { StoredPath } from '@/@types/files'
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import { locate, nullIfMissing } from '@/services/files/opfs.service'
 
 // These exist only in workers, whose type library cannot be mixed with the DOM's.

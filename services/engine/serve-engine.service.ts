@@ -7,7 +7,7 @@ import type {
   WorkerSetup,
 } from '@/@types/engine'
 import type { Outcome } from '@/@types/outcome'
-import type { ByteSource, PdfDocument } from '@/@types/pdfium'
+import type { ByteSource, PdfDocument } from '@/@types/pdf/pdfium'
 import {
   answerCall,
   decodePicture,

@@ -1,6 +1,6 @@
 import type { Matrix, Rect } from '@/@types/geometry'
 import type { PageMarks } from '@/@types/marked-pdf'
-import type { PagePlacement } from '@/@types/pdf-objects'
+import type { PagePlacement } from '@/@types/pdf/pdf-objects'
 import {
   type PdfWriter,
   referenceTo,

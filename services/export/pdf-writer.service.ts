@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, zlibSync } from 'fflate'
 
 import type { FileDraft } from '@/@types/marked-pdf'
-import type { ByteRange, Place } from '@/@types/pdf-objects'
+import type { ByteRange, Place } from '@/@types/pdf/pdf-objects'
 import type { SourcePdf } from '@/services/export/source-pdf.service'
 import type { Section } from '@/utils/export/cross-reference.helpers'
 import { NO_CIPHER, type ObjectId } from '@/utils/export/pdf-cipher.helpers'

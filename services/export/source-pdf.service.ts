@@ -8,7 +8,7 @@ import type {
   ObjectCalls,
   PagePlacement,
   StoredObject,
-} from '@/@types/pdf-objects'
+} from '@/@types/pdf/pdf-objects'
 import { PRIORITY } from '@/constants/engine'
 import { engine } from '@/services/engine/engine.service'
 import { cipherFor, type PdfCipher } from '@/utils/export/pdf-cipher.helpers'

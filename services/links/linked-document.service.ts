@@ -1,6 +1,10 @@
 import type { DocumentRecord } from '@/@types/library'
-import type { Destination, FileLink, RemotePlace } from '@/@types/navigation'
 import type { OpenDocument } from '@/@types/open-document'
+import type {
+  Destination,
+  FileLink,
+  RemotePlace,
+} from '@/@types/pdf/navigation'
 import { PRIORITY } from '@/constants/engine'
 import { allDocuments } from '@/controllers/stores/documents.store'
 import { useFoldersStore } from '@/controllers/stores/folders.store'

@@ -1,4 +1,4 @@
-import type { FallbackFont } from '@/@types/pdfium'
+import type { FallbackFont } from '@/@types/pdf/pdfium'
 import { engineFile } from '@/services/engine/phone/engine-files.service'
 
 export const readFontFile = async (

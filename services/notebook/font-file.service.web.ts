@@ -1,4 +1,4 @@
-import type { FallbackFont } from '@/@types/pdfium'
+import type { FallbackFont } from '@/@types/pdf/pdfium'
 import { FONT_ASSETS } from '@/assets/fonts'
 
 export const readFontFile = async (name: FallbackFont): Promise<ArrayBuffer> =>

@@ -1,7 +1,7 @@
 import { type Font, parse } from 'opentype.js'
 
 import type { Point } from '@/@types/geometry'
-import type { FallbackFont } from '@/@types/pdfium'
+import type { FallbackFont } from '@/@types/pdf/pdfium'
 import { TEMPLATE_LABEL } from '@/constants/notebook'
 import { readFontFile } from '@/services/notebook/font-file.service'
 

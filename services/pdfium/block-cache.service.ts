@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache'
 
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 
 export interface CacheShape {
   blockBytes: number

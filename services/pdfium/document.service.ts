@@ -4,7 +4,7 @@ import type {
   FileProblem,
   PageAddress,
   PdfDocument,
-} from '@/@types/pdfium'
+} from '@/@types/pdf/pdfium'
 import { cacheBlocks } from '@/services/pdfium/block-cache.service'
 import type { CrashGuard } from '@/services/pdfium/crash-guard.service'
 import type { Painter } from '@/services/pdfium/drawing.service'

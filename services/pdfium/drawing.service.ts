@@ -1,4 +1,4 @@
-import type { DrawRequest, Pixels } from '@/@types/pdfium'
+import type { DrawRequest, Pixels } from '@/@types/pdf/pdfium'
 import type { LoadedPage } from '@/services/pdfium/pages/page-pool.service'
 import {
   allocate,

@@ -1,4 +1,4 @@
-import type { EngineAssets, FallbackFont } from '@/@types/pdfium'
+import type { EngineAssets, FallbackFont } from '@/@types/pdf/pdfium'
 import {
   allocateStruct,
   type Pointer,

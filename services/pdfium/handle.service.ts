@@ -1,5 +1,5 @@
 import type { Outcome } from '@/@types/outcome'
-import type { ByteSource, FileProblem } from '@/@types/pdfium'
+import type { ByteSource, FileProblem } from '@/@types/pdf/pdfium'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import {
   createPageLoader,

@@ -1,4 +1,4 @@
-import type { EngineAssets, PdfEngine } from '@/@types/pdfium'
+import type { EngineAssets, PdfEngine } from '@/@types/pdf/pdfium'
 import { LARGEST_FILE_BYTES } from '@/constants/pdf-limits'
 import { createCrashGuard } from '@/services/pdfium/crash-guard.service'
 import { openDocument } from '@/services/pdfium/document.service'

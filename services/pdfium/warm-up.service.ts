@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, zlibSync } from 'fflate'
 
-import type { PdfEngine } from '@/@types/pdfium'
+import type { PdfEngine } from '@/@types/pdf/pdfium'
 import { WARM_UP } from '@/constants/engine'
 import { memorySource } from '@/services/pdfium/block-cache.service'
 

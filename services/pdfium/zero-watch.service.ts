@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 
 /** A source that notices zeroed stretches, the usual trace of a failed disk or copy. */
 export interface ZeroWatch extends ByteSource {

@@ -1,7 +1,7 @@
 import type { CallProblem, GetPriority } from '@/@types/engine'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
-import type { Excerpt, PageGlyphs, SearchHit } from '@/@types/page-text'
+import type { Excerpt, PageGlyphs, SearchHit } from '@/@types/pdf/page-text'
 import { readGlyphs } from '@/services/documents/page-glyphs.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { weakMemo } from '@/utils/common/weak-memo.helpers'

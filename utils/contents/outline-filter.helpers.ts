@@ -1,4 +1,4 @@
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 import { weakMemo } from '@/utils/common/weak-memo.helpers'
 import { foldText } from '@/utils/text/text-folding.helpers'
 

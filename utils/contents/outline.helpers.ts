@@ -1,4 +1,4 @@
-import type { Destination, OutlineEntry } from '@/@types/navigation'
+import type { Destination, OutlineEntry } from '@/@types/pdf/navigation'
 import { lastPassing } from '@/utils/common/sorted.helpers'
 import { weakMemo } from '@/utils/common/weak-memo.helpers'
 

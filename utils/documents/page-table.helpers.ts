@@ -1,5 +1,5 @@
 import type { Size } from '@/@types/geometry'
-import type { PageMeasure } from '@/@types/pdfium'
+import type { PageMeasure } from '@/@types/pdf/pdfium'
 
 export const BLOCK_PAGES = 1024
 const FIELDS = 3

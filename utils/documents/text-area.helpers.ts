@@ -1,5 +1,5 @@
 import type { PrintedSpan } from '@/@types/engine'
-import type { Pixels } from '@/@types/pdfium'
+import type { Pixels } from '@/@types/pdf/pdfium'
 import type { TextArea } from '@/@types/viewport'
 
 /** Of 255, how much darker than the paper print is. Scanners' shading is less. */

@@ -1,5 +1,5 @@
 import type { Rect } from '@/@types/geometry'
-import type { Pixels } from '@/@types/pdfium'
+import type { Pixels } from '@/@types/pdf/pdfium'
 
 const WHITE = -1
 

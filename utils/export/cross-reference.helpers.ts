@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate'
 
-import type { Place } from '@/@types/pdf-objects'
+import type { Place } from '@/@types/pdf/pdf-objects'
 import { joinDictionary, tableEntry } from '@/utils/pdfium/pdf-syntax.helpers'
 
 export interface Section {

@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/ciphers/utils'
 import { md5 } from '@noble/hashes/legacy'
 import { strToU8 } from 'fflate'
 
-import type { FileStructure } from '@/@types/pdf-objects'
+import type { FileStructure } from '@/@types/pdf/pdf-objects'
 import { fileKeyOf, littleEndian, rc4 } from '@/utils/export/file-key.helpers'
 import { mapStrings, stringBytes } from '@/utils/export/pdf-values.helpers'
 import { splitArray, splitDictionary } from '@/utils/pdfium/pdf-syntax.helpers'

@@ -1,4 +1,4 @@
-import type { NumberStyle } from '@/@types/page-labels'
+import type { NumberStyle } from '@/@types/pdf/page-labels'
 
 const ROMAN = Object.entries({
   m: 1000,

@@ -1,4 +1,4 @@
-import type { LabelRange } from '@/@types/page-labels'
+import type { LabelRange } from '@/@types/pdf/page-labels'
 import { pagesLabelled, printedLabel } from '@/utils/labels/page-labels.helpers'
 import { typedPage } from '@/utils/reader/page-slider.helpers'
 

@@ -1,4 +1,4 @@
-import type { LabelRange } from '@/@types/page-labels'
+import type { LabelRange } from '@/@types/pdf/page-labels'
 import { lastPassing } from '@/utils/common/sorted.helpers'
 import { formatNumber, parseNumber } from '@/utils/labels/numerals.helpers'
 import { foldText } from '@/utils/text/text-folding.helpers'

@@ -1,5 +1,5 @@
 import type { Point, Rect } from '@/@types/geometry'
-import type { Destination, PageLink } from '@/@types/navigation'
+import type { Destination, PageLink } from '@/@types/pdf/navigation'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import { centreOf, distanceTo, leastBy } from '@/utils/common/rect.helpers'
 import { keptOnPage } from '@/utils/reader/landing.helpers'

@@ -7,7 +7,7 @@ import type {
   TextLine,
   TextSelection,
 } from '@/@types/markup'
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 import {
   centreOf,
   distanceTo,

@@ -1,4 +1,4 @@
-import type { FallbackFont } from '@/@types/pdfium'
+import type { FallbackFont } from '@/@types/pdf/pdfium'
 
 /** A font that a document does not embed, as PDFium describes it. */
 interface WantedFont {

@@ -1,6 +1,6 @@
 import type { Matrix, Point, Rect } from '@/@types/geometry'
-import type { Destination } from '@/@types/navigation'
-import type { PageFrame } from '@/@types/pdfium'
+import type { Destination } from '@/@types/pdf/navigation'
+import type { PageFrame } from '@/@types/pdf/pdfium'
 
 /** Maps PDF user space to page points. */
 export const pageTransform = ({

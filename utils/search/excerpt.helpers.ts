@@ -1,4 +1,4 @@
-import type { Excerpt, PageGlyphs, TextRange } from '@/@types/page-text'
+import type { Excerpt, PageGlyphs, TextRange } from '@/@types/pdf/page-text'
 import { centreOf } from '@/utils/common/rect.helpers'
 import { lineBoxes } from '@/utils/text/text-boxes.helpers'
 import { UNSPACED } from '@/utils/text/text-range.helpers'

@@ -1,5 +1,5 @@
 import type { Rect } from '@/@types/geometry'
-import type { PageGlyphs, SearchHit } from '@/@types/page-text'
+import type { PageGlyphs, SearchHit } from '@/@types/pdf/page-text'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import { findHits } from '@/utils/search/search-pattern.helpers'
 import { lineBoxes } from '@/utils/text/text-boxes.helpers'

@@ -1,4 +1,4 @@
-import type { TextDraft } from '@/@types/page-text'
+import type { TextDraft } from '@/@types/pdf/page-text'
 import { centreOf, distanceTo } from '@/utils/common/rect.helpers'
 import { gapShare } from '@/utils/text/text-boxes.helpers'
 

@@ -1,5 +1,5 @@
 import type { Rect } from '@/@types/geometry'
-import type { PageGlyphs, TextRange } from '@/@types/page-text'
+import type { PageGlyphs, TextRange } from '@/@types/pdf/page-text'
 import { enclose } from '@/utils/common/rect.helpers'
 
 /** Both are shares of a line's thickness. */

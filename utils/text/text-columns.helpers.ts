@@ -1,6 +1,6 @@
 import type { Rect } from '@/@types/geometry'
 import type { Side, TextLine } from '@/@types/markup'
-import type { PageGlyphs, Span } from '@/@types/page-text'
+import type { PageGlyphs, Span } from '@/@types/pdf/page-text'
 import { boundsOf } from '@/utils/common/rect.helpers'
 import {
   glyphBox,

@@ -1,4 +1,4 @@
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 
 /** In folded text, a hyphen that ends a line. It may or may not belong to its word. */
 export const BREAK = '\u00ad'

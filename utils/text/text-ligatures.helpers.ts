@@ -1,4 +1,4 @@
-import type { TextDraft } from '@/@types/page-text'
+import type { TextDraft } from '@/@types/pdf/page-text'
 
 /** The letters of a font's ligatures, by character code. */
 export type Ligatures = Map<number, string>

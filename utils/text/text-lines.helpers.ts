@@ -1,6 +1,6 @@
 import type { Rect } from '@/@types/geometry'
 import type { LinedText, Side, TextLine } from '@/@types/markup'
-import type { PageGlyphs } from '@/@types/page-text'
+import type { PageGlyphs } from '@/@types/pdf/page-text'
 import { boundsOf, centreOf } from '@/utils/common/rect.helpers'
 import {
   glyphBox,

@@ -1,4 +1,4 @@
-import type { Span } from '@/@types/page-text'
+import type { Span } from '@/@types/pdf/page-text'
 import { isRightToLeft, median } from '@/utils/text/text-boxes.helpers'
 
 /** Both are in thicknesses of a line. */

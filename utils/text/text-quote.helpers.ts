@@ -1,4 +1,4 @@
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 import {
   BREAK,
   BREAK_BEFORE_CAPITAL,

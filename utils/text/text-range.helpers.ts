@@ -1,4 +1,4 @@
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 
 /** No word is followed further than this from where it was touched. */
 const LONGEST_REACH = 64

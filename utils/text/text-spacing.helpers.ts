@@ -1,4 +1,4 @@
-import type { TextDraft } from '@/@types/page-text'
+import type { TextDraft } from '@/@types/pdf/page-text'
 import { gapShare, median } from '@/utils/text/text-boxes.helpers'
 
 /** Three or more scraps in a row. Kerning can hold a pair together, as in "WA R N". */

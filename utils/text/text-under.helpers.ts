@@ -1,6 +1,6 @@
 import type { Rect } from '@/@types/geometry'
 import type { LinedText, Quad } from '@/@types/markup'
-import type { TextRange } from '@/@types/page-text'
+import type { TextRange } from '@/@types/pdf/page-text'
 import {
   boundsOf,
   centreOf,

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-import type { RemotePlace } from '@/@types/navigation'
+import type { RemotePlace } from '@/@types/pdf/navigation'
 
 /** By document, where a link from another file wants it to go once it is open. */
 export const useLinkedPlaces = create<Record<string, RemotePlace | undefined>>(

@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 
 const FILE_GONE = 410
 

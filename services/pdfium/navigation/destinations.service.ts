@@ -1,4 +1,8 @@
-import type { Destination, LinkAction, RemotePlace } from '@/@types/navigation'
+import type {
+  Destination,
+  LinkAction,
+  RemotePlace,
+} from '@/@types/pdf/navigation'
 import { NAMED_ACTIONS } from '@/constants/links'
 import type { Handle } from '@/services/pdfium/handle.service'
 import { createNamedDestinations } from '@/services/pdfium/navigation/named-destinations.service'

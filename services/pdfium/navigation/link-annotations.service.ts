@@ -1,5 +1,5 @@
 import type { Matrix, Rect } from '@/@types/geometry'
-import type { PageLink } from '@/@types/navigation'
+import type { PageLink } from '@/@types/pdf/navigation'
 import type { Destinations } from '@/services/pdfium/navigation/destinations.service'
 import {
   type Pointer,

@@ -1,4 +1,4 @@
-import type { OutlineEntry } from '@/@types/navigation'
+import type { OutlineEntry } from '@/@types/pdf/navigation'
 import type { Destinations } from '@/services/pdfium/navigation/destinations.service'
 import {
   type Pointer,

@@ -1,6 +1,6 @@
 import { strFromU8, zlibSync } from 'fflate'
 
-import type { Place } from '@/@types/pdf-objects'
+import type { Place } from '@/@types/pdf/pdf-objects'
 import type {
   RawFile,
   RawObject,

@@ -1,4 +1,4 @@
-import type { Place } from '@/@types/pdf-objects'
+import type { Place } from '@/@types/pdf/pdf-objects'
 import type { RawFile } from '@/services/pdfium/objects/raw-file.service'
 import {
   type RawDictionary,

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate'
 
-import type { ObjectCalls } from '@/@types/pdf-objects'
-import type { ByteSource } from '@/@types/pdfium'
+import type { ObjectCalls } from '@/@types/pdf/pdf-objects'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { Decrypt } from '@/services/pdfium/objects/decryption.service'
 import {

@@ -1,6 +1,6 @@
 import { strFromU8, unzlibSync } from 'fflate'
 
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import {
   type RawDictionary,
   undoPngFilters,

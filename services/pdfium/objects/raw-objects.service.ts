@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate'
 import { LRUCache } from 'lru-cache'
 
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import {
   type CrossReference,
   readCrossReference,

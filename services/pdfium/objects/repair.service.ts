@@ -1,5 +1,5 @@
-import type { Place } from '@/@types/pdf-objects'
-import type { ByteSource } from '@/@types/pdfium'
+import type { Place } from '@/@types/pdf/pdf-objects'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import type { Decrypt } from '@/services/pdfium/objects/decryption.service'
 import { scanObjects } from '@/services/pdfium/objects/object-scan.service'
 import { openRawFile } from '@/services/pdfium/objects/raw-file.service'

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate'
 
-import type { LabelRange, NumberStyle } from '@/@types/page-labels'
+import type { LabelRange, NumberStyle } from '@/@types/pdf/page-labels'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'

@@ -1,4 +1,4 @@
-import type { PageFrame } from '@/@types/pdfium'
+import type { PageFrame } from '@/@types/pdf/pdfium'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import {
   type RawDictionary,

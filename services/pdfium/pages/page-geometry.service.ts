@@ -1,5 +1,5 @@
 import type { Matrix } from '@/@types/geometry'
-import type { PageFrame, PageMeasure } from '@/@types/pdfium'
+import type { PageFrame, PageMeasure } from '@/@types/pdf/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import { createFrameReader } from '@/services/pdfium/pages/page-frame.service'

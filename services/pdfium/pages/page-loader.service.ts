@@ -1,4 +1,4 @@
-import type { PageAddress } from '@/@types/pdfium'
+import type { PageAddress } from '@/@types/pdf/pdfium'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import type { SlottedFile } from '@/services/pdfium/pages/page-slots.service'
 import type { PageTree } from '@/services/pdfium/pages/page-tree.service'

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache'
 
 import type { Outcome } from '@/@types/outcome'
-import type { PageAddress } from '@/@types/pdfium'
+import type { PageAddress } from '@/@types/pdf/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import { SLOT_COUNT } from '@/services/pdfium/pages/page-slots.service'
 import type { Pointer, Runtime } from '@/services/pdfium/runtime.service'

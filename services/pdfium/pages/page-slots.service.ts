@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate'
 
-import type { ByteSource } from '@/@types/pdfium'
+import type { ByteSource } from '@/@types/pdf/pdfium'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import {
   joinDictionary,

@@ -1,4 +1,4 @@
-import type { PageMeasure } from '@/@types/pdfium'
+import type { PageMeasure } from '@/@types/pdf/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import {

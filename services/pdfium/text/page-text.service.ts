@@ -1,5 +1,5 @@
 import type { Matrix, Rect } from '@/@types/geometry'
-import type { PageGlyphs, TextDraft } from '@/@types/page-text'
+import type { PageGlyphs, TextDraft } from '@/@types/pdf/page-text'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
 import type { LoadedPage } from '@/services/pdfium/pages/page-pool.service'
 import {

@@ -1,4 +1,4 @@
-import type { TextDraft } from '@/@types/page-text'
+import type { TextDraft } from '@/@types/pdf/page-text'
 import {
   type Pointer,
   readString,

@@ -1,14 +1,14 @@
 import type { Matrix, Rect, Size } from '@/@types/geometry'
+import type { Outcome } from '@/@types/outcome'
 import type {
   Destination,
   OutlineEntry,
   PageLink,
   RemotePlace,
-} from '@/@types/navigation'
-import type { Outcome } from '@/@types/outcome'
-import type { LabelRange } from '@/@types/page-labels'
-import type { PageGlyphs } from '@/@types/page-text'
-import type { ObjectCalls } from '@/@types/pdf-objects'
+} from '@/@types/pdf/navigation'
+import type { LabelRange } from '@/@types/pdf/page-labels'
+import type { PageGlyphs } from '@/@types/pdf/page-text'
+import type { ObjectCalls } from '@/@types/pdf/pdf-objects'
 import type { FONT_ASSETS } from '@/assets/fonts'
 
 /** Synchronous access to a file's bytes. `read` fills `into` or throws. */
