@@ -5,5 +5,7 @@ module.exports = (api) => {
       ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
       'nativewind/babel',
     ],
+    // A release then holds only the Paper components that are used.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   }
 }

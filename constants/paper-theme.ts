@@ -1,9 +1,5 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper'
+// Importing an MD3 theme by name would bring all of Paper into a release.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper'
 
 import { FONTS, type Palette, PALETTES } from '@/constants/theme'
 
@@ -23,11 +19,12 @@ const fonts: MD3Theme['fonts'] = {
   },
 }
 
-const themeFrom = (base: MD3Theme, palette: Palette): MD3Theme => ({
-  ...base,
+const themeFrom = (palette: Palette, dark: boolean): MD3Theme => ({
+  ...DefaultTheme,
+  dark,
   fonts,
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     primary: palette.accent,
     onPrimary: palette.inverse,
     primaryContainer: palette.tint,
@@ -40,6 +37,8 @@ const themeFrom = (base: MD3Theme, palette: Palette): MD3Theme => ({
     onSurface: palette.content,
     surfaceVariant: palette.sunken,
     onSurfaceVariant: palette.muted,
+    surfaceDisabled: `${palette.content}1f`,
+    onSurfaceDisabled: `${palette.content}61`,
     outline: palette.outline,
     outlineVariant: palette.line,
     error: palette.danger,
@@ -56,6 +55,6 @@ const themeFrom = (base: MD3Theme, palette: Palette): MD3Theme => ({
 })
 
 export const PAPER_THEMES: Record<'light' | 'dark', MD3Theme> = {
-  light: themeFrom(MD3LightTheme, PALETTES.light),
-  dark: themeFrom(MD3DarkTheme, PALETTES.dark),
+  light: themeFrom(PALETTES.light, false),
+  dark: themeFrom(PALETTES.dark, true),
 }
