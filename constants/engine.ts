@@ -4,9 +4,10 @@ export const PRIORITY = {
   visiblePreview: 1,
   visiblePage: 2,
   neighbourPreview: 3,
-  neighbourPage: 4,
-  thumbnail: 5,
-  background: 6,
+  previewAhead: 4,
+  neighbourPage: 5,
+  thumbnail: 6,
+  background: 7,
 } as const
 
 export const isOnScreen = (priority: number | null): boolean =>

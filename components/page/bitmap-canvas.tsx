@@ -7,31 +7,7 @@ import {
   useState,
 } from 'react'
 
-/** A dropped canvas holds its copy of the pixels until the next collection, so none is dropped. */
-const spareCanvases: HTMLCanvasElement[] = []
-
-const show = (canvas: HTMLCanvasElement, bitmap: ImageBitmap): void =>
-  canvas
-    .getContext('bitmaprenderer', { alpha: false })
-    ?.transferFromImageBitmap(bitmap)
-
-const takeCanvas = (bitmap: ImageBitmap): HTMLCanvasElement => {
-  const canvas = spareCanvases.pop() ?? document.createElement('canvas')
-  canvas.style.cssText = 'display: block; width: 100%; height: 100%'
-  canvas.width = bitmap.width
-  canvas.height = bitmap.height
-  show(canvas, bitmap)
-  return canvas
-}
-
-/** Showing one pixel frees the bitmap at once. Showing null would allocate as much again. */
-const giveBack = (canvas: HTMLCanvasElement): void => {
-  const pixel = new OffscreenCanvas(1, 1)
-  pixel.getContext('2d', { willReadFrequently: true })
-  show(canvas, pixel.transferToImageBitmap())
-  canvas.remove()
-  spareCanvases.push(canvas)
-}
+import { giveBack, takeCanvas } from '@/services/page/canvas-pool.service'
 
 interface BitmapCanvasProps {
   bitmap: ImageBitmap

@@ -70,7 +70,7 @@ export const DocumentPage = ({
 
   return (
     <View testID={`page-${page + 1}`} dataSet={{ state }} style={styles.paper}>
-      {(isBlank || !isDrawable) && (
+      {((isBlank && visible) || !isDrawable) && (
         <PageNote page={page} zoom={zoom} problem={problem} />
       )}
       {uri && <PagePreview uri={uri} onShown={notePreview} />}

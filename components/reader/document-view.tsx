@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react'
+import useLatestCallback from 'use-latest-callback'
 
 import type { OpenDocument } from '@/@types/open-document'
 import type { PaneProps } from '@/@types/pane'
@@ -14,6 +15,7 @@ import { PageThumbnail } from '@/components/page/page-thumbnail'
 import { PageGridSheet } from '@/components/page-grid/page-grid-sheet'
 import { PaneView } from '@/components/reader/pane-view'
 import { useSearchLayer } from '@/components/search/use-search-layer'
+import { usePreviewsAhead } from '@/hooks/page/use-previews-ahead'
 import { useFirstPaint } from '@/hooks/reader/use-first-paint'
 import { usePaneMode } from '@/hooks/reader/use-pane-mode'
 import { useViewportControl } from '@/hooks/viewport/use-viewport-control'
@@ -26,7 +28,12 @@ export const DocumentView = ({
   const { record, password } = document
   const control = useViewportControl(pane.tab, document)
   const { annotating, panel, closePanel } = usePaneMode(pane)
-  const [ready, reportSharp] = useFirstPaint()
+  const { painted: ready, report } = useFirstPaint()
+  const reportSharp = useLatestCallback(() => {
+    report()
+    control.releaseNeighbours()
+  })
+  usePreviewsAhead(document.file, control)
 
   const sheetOf = useCallback(
     (pageIndex: number) => ({ ownerId: record.id, pageIndex }),

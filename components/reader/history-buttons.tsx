@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -36,7 +36,8 @@ export const HistoryButtons = ({
 }: HistoryButtonsProps): ReactElement | null => {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
-  const trail = useHistoryStore((trails) => trails[tabId])
+  // A jump paints its page first.
+  const trail = useDeferredValue(useHistoryStore((trails) => trails[tabId]))
   useEffect(() => restoreHistory(tabId), [tabId])
   const { numberOf } = usePageLabels(trail && document)
   // Back never narrows, so Forward stays under a finger that steps on.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, startTransition } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, type TextInputProps, View } from 'react-native'
 import useLatestCallback from 'use-latest-callback'
@@ -37,7 +37,7 @@ export const PageJump = ({
   const toolbarHeight = useSharedToolbarHeight()
   const jump = useLatestCallback((page: number) => {
     control.goToPage(page)
-    onClose()
+    startTransition(onClose)
   })
   const field = useTypedPage(control, document, jump, onPrefetch)
   useBackButton(onClose)

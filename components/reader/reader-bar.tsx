@@ -1,23 +1,22 @@
-import { type ReactElement, useDeferredValue } from 'react'
+import { type ReactElement, use } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 import { useReaderBars } from '@/controllers/stores/reader-bars.store'
+import { ReaderPaint } from '@/hooks/reader/use-first-paint'
 
-/** Controls over the pages, which make way while the user reads. */
+/** Controls over the pages. They come after the first page, and make way while the user reads. */
 export const ReaderBar = ({
   style,
   children,
   ...props
 }: ViewProps): ReactElement => {
   const hidden = useReaderBars((bars) => bars.hidden)
-  // The page is painted first, and its controls in a render that can wait.
-  const mounted = useDeferredValue(true, false)
   return (
     <View
       pointerEvents='box-none'
       style={[style, { display: hidden ? 'none' : 'flex' }]}
       {...props}>
-      {mounted && children}
+      {use(ReaderPaint).painted && children}
     </View>
   )
 }

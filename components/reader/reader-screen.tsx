@@ -17,9 +17,11 @@ import { TabPane } from '@/components/reader/tab-pane'
 import { TopBar } from '@/components/reader/top-bar'
 import { PalmGuard } from '@/components/ui/palm-guard'
 import { StayAwake } from '@/components/ui/stay-awake'
+import { findDocument } from '@/controllers/stores/documents.store'
 import { useReaderStore } from '@/controllers/stores/reader.store'
 import { setBarsHidden } from '@/controllers/stores/reader-bars.store'
 import { SplitHalf } from '@/hooks/ink/use-toolbar-place'
+import { ReaderPaint, useFirstPaint } from '@/hooks/reader/use-first-paint'
 import { useTapShield } from '@/hooks/ui/use-tap-shield'
 import { tabIn } from '@/utils/reader/tabs.helpers'
 
@@ -47,6 +49,7 @@ export const ReaderScreen = ({
   // Switching tabs or turning the tablet asks for no password again. Leaving does.
   const [passwords] = useState(() => new Map<string, string>())
   const focused = useIsFocused()
+  const paint = useFirstPaint(findDocument(tab.itemId)?.isProtected === false)
   useTapShield()
   useLayoutEffect(() => () => setBarsHidden(false), [tab.id, focused])
 
@@ -55,31 +58,36 @@ export const ReaderScreen = ({
     isSplit ? (id === tab.id ? 'active' : 'inactive') : null
 
   return (
-    <View
-      className='flex-1 bg-ground'
-      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <ReaderBar className='absolute z-10' style={{ top, left, right }}>
-        <PalmGuard>
-          <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
-        </PalmGuard>
-      </ReaderBar>
-      <View className='flex-1 flex-row gap-0.5'>
-        {shown.map((each) => (
-          <PalmGuard key={each.id} off={each.id === tab.id} className='flex-1'>
-            <SplitHalf value={halfOf(each)}>
-              <TabPane
-                tab={each}
-                active={each.id === tab.id}
-                marked={isSplit && each.id === tab.id}
-                passwords={passwords}
-              />
-            </SplitHalf>
+    <ReaderPaint value={paint}>
+      <View
+        className='flex-1 bg-ground'
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        <ReaderBar className='absolute z-10' style={{ top, left, right }}>
+          <PalmGuard>
+            <TopBar tab={tab} canSplit={canSplit} onBack={onBack} />
           </PalmGuard>
-        ))}
-        {isSplit && <SharedToolbar />}
+        </ReaderBar>
+        <View className='flex-1 flex-row gap-0.5'>
+          {shown.map((each) => (
+            <PalmGuard
+              key={each.id}
+              off={each.id === tab.id}
+              className='flex-1'>
+              <SplitHalf value={halfOf(each)}>
+                <TabPane
+                  tab={each}
+                  active={each.id === tab.id}
+                  marked={isSplit && each.id === tab.id}
+                  passwords={passwords}
+                />
+              </SplitHalf>
+            </PalmGuard>
+          ))}
+          {isSplit && <SharedToolbar />}
+        </View>
+        <MarkEditor />
+        {focused && <StayAwake />}
       </View>
-      <MarkEditor />
-      {focused && <StayAwake />}
-    </View>
+    </ReaderPaint>
   )
 }

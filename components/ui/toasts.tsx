@@ -31,7 +31,7 @@ const LOOKS: ToastConfig = {
   error: (toast) => notice('alert-circle-outline', toast),
 }
 
-/** Shows the toasts of `notice.service`, above the tab bar and the slider. They take no touch. */
+/** Shows the toasts of `toast.service`, above the tab bar and the slider. They take no touch. */
 export const Toasts = (): ReactElement => (
   <Toast
     config={LOOKS}

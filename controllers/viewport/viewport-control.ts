@@ -7,6 +7,7 @@ import { shallow } from 'zustand/shallow'
 import type { Point, Size } from '@/@types/geometry'
 import type { PageColumn, Position, Scene } from '@/@types/viewport'
 import type { LiveScene, MotionValues } from '@/controllers/viewport/motion'
+import { createNeighbourGate } from '@/controllers/viewport/neighbour-gate'
 import { createScrubber } from '@/controllers/viewport/scrubber'
 import {
   createViewStateStore,
@@ -25,8 +26,6 @@ import { sharpSpeed } from '@/utils/viewport/sharp-speed.helpers'
 
 /** Pages that the reader may stray from the layout's middle before it follows. */
 const LAYOUT_DRIFT = 12
-/** Milliseconds by which visible pages start before their neighbours. */
-const NEIGHBOUR_DELAY = 50
 
 export interface ViewportSetup {
   column: PageColumn
@@ -56,6 +55,8 @@ export interface ViewportControl {
   /** Takes a slider drag back, to where it began. */
   cancelScrub: () => void
   scrollBy: (by: Point) => void
+  /** Says that a page is sharp, so that its neighbours may start. */
+  releaseNeighbours: () => void
   /** Keeps the place at the top of the view. */
   resize: (view: Size, lift?: number) => void
   setHeadroom: (pixels: number) => void
@@ -84,28 +85,19 @@ export const createViewportControl = ({
   let layoutMiddle = known.position.page
   // The last jump's target until the reader moves, free of this view's limits.
   let target: Position | null = start
-  let neighbourTimer: ReturnType<typeof setTimeout> | undefined
   let connected = true
   const viewState = createViewStateStore(column, known)
   const live = makeMutable(known)
   const scrubber = createScrubber((page) =>
     show(topOfPage(known.position, page), true),
   )
-
-  const releaseNeighboursSoon = (): void => {
-    if (!viewState.getState().neighboursWait) return
-    neighbourTimer ??= setTimeout(() => {
-      neighbourTimer = undefined
-      viewState.setState({ neighboursWait: false })
-      publish()
-    }, NEIGHBOUR_DELAY)
-  }
+  const neighbours = createNeighbourGate(viewState, () => publish())
 
   const publish = (): void => {
     const seen = viewStateOf(column, known, previewOnly, viewState.getState())
     const currentPage = scrubber.pendingPage() ?? seen.currentPage
     viewState.setState({ ...seen, currentPage })
-    releaseNeighboursSoon()
+    neighbours.releaseInTime()
     onPosition(known.position)
   }
 
@@ -149,6 +141,7 @@ export const createViewportControl = ({
       motion.sharpUpTo.set(sharpSpeed(height, column.drawTime?.()))
       if (Math.abs(position.page - layoutMiddle) > LAYOUT_DRIFT) layOutAgain()
       publish()
+      neighbours.releaseSoon()
     },
   }
 
@@ -196,6 +189,7 @@ export const createViewportControl = ({
       if (began) goTo(began)
     },
     scrollBy: (by) => goTo(scrolled(scene(), by).position),
+    releaseNeighbours: neighbours.releaseSoon,
     resize: (size, lift = known.lift) => {
       // A screen that is covered measures nothing in the browser.
       if (size.width <= 0 || size.height <= 0) return
@@ -236,11 +230,10 @@ export const createViewportControl = ({
         if (layOutAgain()) publish()
       })
       if (layOutAgain()) publish()
-      releaseNeighboursSoon()
+      neighbours.releaseInTime()
       return () => {
         stop()
-        clearTimeout(neighbourTimer)
-        neighbourTimer = undefined
+        neighbours.stop()
         scrubber.dropPending()
         onPosition(scene().position)
         motion.animation.set(0)

@@ -4,7 +4,7 @@ import type { Point } from '@/@types/geometry'
 import type { Scale } from '@/@types/viewport'
 import { glideToZoom } from '@/controllers/viewport/motion'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { fitName, widthZoom, zoomOf } from '@/utils/viewport/fit.helpers'
+import { widthZoom, zoomOf } from '@/utils/viewport/fit.helpers'
 import { currentPage } from '@/utils/viewport/page-window.helpers'
 import { pointUnder } from '@/utils/viewport/scene.helpers'
 import {
@@ -57,7 +57,8 @@ export const toggleZoom = async (
   const glide = (scale: Scale): void =>
     scheduleOnUI(glideToZoom, control.motion, scale, focus)
   const scene = control.scene()
-  if (fitName(scene.position.fit) === 'text') return glide(FIT_WIDTH)
+  const { fit: was } = scene.position
+  if (was !== null && typeof was === 'object') return glide(FIT_WIDTH)
   const { page } = pointUnder(scene, focus)
   const fit = await control.column.findTextArea?.(page)
   if (fit && fit.share < WIDEST_TEXT) return glide({ zoom: 1, fit })

@@ -1,9 +1,12 @@
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useLayoutEffect, useMemo, useRef, useState } from 'react'
 
 import type { PictureAddress, StoredPath } from '@/@types/files'
 import type { PageProblem } from '@/@types/open-document'
 import { RETRY_AFTER_MS } from '@/constants/engine'
-import { findThumbnail } from '@/services/page/thumbnail.service'
+import {
+  findThumbnail,
+  recallThumbnail,
+} from '@/services/page/thumbnail.service'
 
 interface ThumbnailWish {
   /** Null asks for nothing. */
@@ -28,13 +31,17 @@ export const useThumbnail = ({
 }: ThumbnailWish): Thumbnail => {
   const key = `${path}#${page}`
   const [found, setFound] = useState<Thumbnail & { key: string }>()
+  const recalled = useMemo(
+    () => (path === null ? undefined : recallThumbnail(path, page)),
+    [path, page],
+  )
   const latestPriority = useRef(priority)
   useLayoutEffect(() => {
     latestPriority.current = priority
   }, [priority])
 
   useLayoutEffect(() => {
-    if (path === null) return
+    if (path === null || recalled) return
     let isWanted = true
     let address: PictureAddress | undefined
     let retryTimer: ReturnType<typeof setTimeout> | undefined
@@ -61,7 +68,7 @@ export const useThumbnail = ({
       address?.release()
       setFound(undefined)
     }
-  }, [key, path, password, page])
+  }, [key, path, password, page, recalled])
 
-  return found?.key === key ? found : {}
+  return recalled ?? (found?.key === key ? found : {})
 }

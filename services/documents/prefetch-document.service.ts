@@ -1,8 +1,6 @@
 import { Dimensions } from 'react-native'
 
-import type { DocumentRecord } from '@/@types/library'
 import type { Tab } from '@/@types/pane'
-import type { Position } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import { findDocument } from '@/controllers/stores/documents.store'
 import { openKnownDocument } from '@/services/documents/open-document.service'
@@ -13,11 +11,10 @@ import { OPENING_POSITION, sceneAt } from '@/utils/viewport/scene-moves.helpers'
 const HELD_FOR_MS = 2000
 
 /** Sets the engine to work on a tapped document while React still builds the reader. */
-export const prefetchDocument = (
-  record: DocumentRecord,
-  left?: Position,
-): void => {
-  if (record.isProtected) return
+export const prefetchTab = (tab: Tab): void => {
+  const record = findDocument(tab.itemId)
+  if (!record || record.isProtected) return
+  const left = tabPosition(tab)
   const document = openKnownDocument(record, left?.page ?? 0)
   if (!document)
     return void countPages(record, undefined, () => PRIORITY.opening)
@@ -27,9 +24,4 @@ export const prefetchDocument = (
   const { page, zoom, offsetY } = position
   document.prefetch(page, zoom, offsetY * zoom + view.height)
   setTimeout(document.release, HELD_FOR_MS)
-}
-
-export const prefetchTab = (tab: Tab): void => {
-  const record = findDocument(tab.itemId)
-  if (record) prefetchDocument(record, tabPosition(tab))
 }

@@ -17,7 +17,8 @@ import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
 const OPEN_DOCUMENT_LIMIT = 3
 const PROGRESS_EVERY_MS = 200
-const PRACTICE_AFTER_MS = 20
+/** Long enough for a busy app to send what it was waiting to ask. */
+const PRACTICE_AFTER_MS = 300
 
 interface Opened {
   document: PdfDocument

@@ -4,7 +4,7 @@ import type { OpenDocument } from '@/@types/open-document'
 import { PRIORITY } from '@/constants/engine'
 import { SURFACE } from '@/constants/page-surface'
 import type { PageMeasurer } from '@/services/documents/page-measurer.service'
-import { findThumbnail } from '@/services/page/thumbnail.service'
+import { prefetchThumbnail } from '@/services/page/thumbnail.service'
 import { prefetchTile } from '@/services/page/tile.service'
 import { needsPatch, surfaceTiles } from '@/utils/page/tiles.helpers'
 
@@ -47,9 +47,7 @@ export const createPagePrefetcher = (
           plan.undo.push(prefetchTile(measurer, tile, PRIORITY.visiblePage))
         }
       } else {
-        void findThumbnail(measurer.file, page, getPriority).then((found) => {
-          if (found.ok) found.value.release()
-        })
+        prefetchThumbnail(measurer.file, page, getPriority)
       }
       left -= size.height * zoom
     }

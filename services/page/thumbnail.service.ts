@@ -64,6 +64,14 @@ const draw = async (
   return succeed(drawn.value)
 }
 
+export const recallThumbnail = (
+  path: StoredPath,
+  page: number,
+): ThumbnailAddress | undefined => {
+  const remembered = recent.get(keyOf(path, page))
+  return remembered && inMemory(remembered)
+}
+
 /** From memory, from the disk or else from the engine. A protected file's stay in memory. */
 export const findThumbnail = async (
   file: EngineFile,
@@ -71,14 +79,24 @@ export const findThumbnail = async (
   getPriority: GetPriority,
 ): Promise<Outcome<ThumbnailAddress, PageProblem>> => {
   const key = keyOf(file.path, page)
-  const remembered = recent.get(key)
-  if (remembered) return succeed(inMemory(remembered))
+  const remembered = recallThumbnail(file.path, page)
+  if (remembered) return succeed(remembered)
   const stored = await documentCache.addressOf(entryOf(file.path, page))
   if (stored) return succeed(stored)
   const drawn = await joinDrawing(key, getPriority, (joint) =>
     draw(file, page, joint),
   )
   return drawn.ok ? succeed(inMemory(drawn.value)) : drawn
+}
+
+/** Has a thumbnail drawn for a later `findThumbnail`, unless it is stored. */
+export const prefetchThumbnail = (
+  file: EngineFile,
+  page: number,
+  getPriority: GetPriority,
+): void => {
+  if (!documentCache.has(entryOf(file.path, page)))
+    void findThumbnail(file, page, getPriority)
 }
 
 export const forgetRecentThumbnails = (path: StoredPath): void => {

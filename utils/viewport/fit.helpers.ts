@@ -49,6 +49,3 @@ export const centreLineOf = (scene: Scene, page: number): number => {
   const share = textAreaOn(scene, page)?.centres[page % 2] ?? 0.5
   return share * sizeIn(scene.layout, page).width
 }
-
-export const fitName = (fit: Fit | null): 'width' | 'page' | 'text' | null =>
-  fit === null || typeof fit === 'string' ? fit : 'text'

@@ -8,8 +8,9 @@ import { pageAt, pageBox } from '@/utils/viewport/scene.helpers'
 /** A large page's area grows in cells of this many pixels, a margin ahead. */
 const AREA_CELL = 256
 const AREA_MARGIN = 64
+const PAGES_AHEAD = 2
 
-interface PageRange {
+export interface PageRange {
   first: number
   last: number
 }
@@ -42,6 +43,23 @@ export const windowRange = (
   const wanted = visible.first - NEIGHBOURS / 2
   const first = clamp(wanted, 0, Math.max(0, pageCount - 1 - span))
   return { first, last: Math.min(first + span, pageCount - 1) }
+}
+
+/** The pages that enter the window next, if the view goes on as it came. None after a jump or a zoom. */
+export const pagesAhead = (
+  before: PageRange,
+  now: PageRange,
+  pageCount: number,
+): number[] => {
+  if (now.first > before.last + 1 || now.last < before.first - 1) return []
+  const [top, bottom] = [now.first - before.first, now.last - before.last]
+  const way = Math.sign(Math.sign(top) + Math.sign(bottom))
+  if (way === 0) return []
+  const edge = windowRange(now, pageCount)[way > 0 ? 'last' : 'first']
+  return Array.from(
+    { length: PAGES_AHEAD },
+    (_, step) => edge + way * (step + 1),
+  ).filter((page) => page >= 0 && page < pageCount)
 }
 
 /**

@@ -5,10 +5,12 @@ const UNTIMED_SPEED = 2.4
 const SLOWEST = 1.2
 /** No one reads faster than this, so sharp pages would be wasted work. */
 const FASTEST = 6
-const SLOW_FRAME = 25
-/** The weight of one frame in the share of slow ones. */
-const FRAME_WEIGHT = 0.03
-/** Three slow frames close together pass this, and one or two do not. */
+const FRAME = 1000 / 60
+/** One long stall counts as no more missed frames than this. */
+const LONGEST_STALL = 3
+/** The weight of one frame in the share of missed ones. */
+const FRAME_WEIGHT = 0.015
+/** Five missed frames close together pass this, and so does one in ten over a longer scroll. */
 const TOO_MANY_SLOW = 0.07
 
 /**
@@ -20,10 +22,11 @@ export const sharpSpeed = (pageHeight: number, drawTime?: number): number =>
     ? UNTIMED_SPEED
     : clamp(pageHeight / Math.max(drawTime, 1), SLOWEST, FASTEST)
 
-/** A running share of slow frames, after one more that took `elapsed`. */
+/** A running share of missed frames, after one more that took `elapsed`. */
 export const slowShareAfter = (share: number, elapsed: number): number => {
   'worklet'
-  return share + FRAME_WEIGHT * (Number(elapsed > SLOW_FRAME) - share)
+  const missed = clamp(Math.round(elapsed / FRAME) - 1, 0, LONGEST_STALL)
+  return share + FRAME_WEIGHT * (missed - share)
 }
 
 /** A device that drops frames to draw at speed gets previews sooner. */

@@ -71,6 +71,7 @@ test('a link is followed before the page has been read, and Back names the page 
   await open(store('Early'))
   tapLink()
   await runUntil(() => place().page === 7)
+  await runUntil(() => screen.queryByLabelText('Back to page 1'))
   fireEvent.press(screen.getByLabelText('Back to page 1'))
   await runUntil(() => screen.queryByLabelText('Forward to page 8'))
 })

@@ -54,6 +54,7 @@ const openGrid = async (prepare = async (_id) => {}) => {
     wrapper: PaperProvider,
   })
   await untilSharp()
+  await runUntil(() => screen.queryByTestId('reader-pages'))
   fireEvent.press(screen.getByTestId('reader-pages'))
   await runUntil(() => screen.queryByTestId('pages-room'))
   layOut(382, 680)

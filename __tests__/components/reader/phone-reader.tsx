@@ -42,7 +42,8 @@ export const untilSharp = () =>
 const layOut = (testId, layout) =>
   fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } })
 
-export const openReader = async (record) => {
+/** `beforePages` runs once the viewport is there, and before any page is sharp. */
+export const openReader = async (record, beforePages = async () => {}) => {
   Dimensions.set({ window: PHONE, screen: PHONE })
   render(
     <Profiler id='reader' onRender={() => (react.commits += 1)}>
@@ -51,6 +52,7 @@ export const openReader = async (record) => {
   )
   await runUntil(() => screen.queryByTestId('reader-viewport'))
   layOut('pane-frame', { width: PHONE.width, height: 841 })
+  await beforePages()
   await runUntil(() => screen.queryByTestId('page-slider'))
   layOut('page-slider', { width: 200, height: 44 })
 }

@@ -1,5 +1,5 @@
 // What a phone pays for, counted: renders, native views and engine calls.
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
 import { engineHost } from '@/__tests__/stand-ins/engine-host'
@@ -7,6 +7,7 @@ import { nextFrame, touchDown } from '@/__tests__/stand-ins/finger'
 import { pdfViews } from '@/__tests__/stand-ins/pdf-view'
 import { shelve } from '@/__tests__/stand-ins/shelf'
 import { saveDocument } from '@/controllers/stores/documents.store'
+import { recallThumbnail } from '@/services/page/thumbnail.service'
 import {
   rememberTabPosition,
   tabPosition,
@@ -42,14 +43,14 @@ const untilPreviewed = () =>
     () => screen.UNSAFE_queryAllByType(Image).length >= mountedPages().length,
   )
 
-const openAt = async (name, pageNumber) => {
+const openAt = async (name, pageNumber, beforePages) => {
   const record = await shelve(name)
   saveDocument(record)
   const top = { offsetX: 0, offsetY: 0, zoom: 1, fit: 'width' }
   rememberTabPosition(openTab(record.id), { ...top, page: pageNumber - 1 })
   engineHost.requests.length = 0
   pdfViews.reset()
-  await openReader(record)
+  await openReader(record, beforePages)
   return record
 }
 
@@ -131,7 +132,7 @@ test('reading onwards mounts each page once, in a bounded window', async () => {
   expect(pdfViews.cutShort).toBe(0)
 })
 
-test('a fast fling mounts no view, and previews only what passes', async () => {
+test('a fast fling mounts no view, and previews only what passes and the next two', async () => {
   await readAt('manual-3000', 100)
   const passed = new Set(mountedPages())
   const note = () => mountedPages().forEach((page) => passed.add(page))
@@ -149,9 +150,39 @@ test('a fast fling mounts no view, and previews only what passes', async () => {
   expect(mountedPages()[0]).toBeGreaterThan(106)
   expect(pdfViews.pages()).toEqual(mountedPages())
   expect(pdfViews.most).toBeLessThanOrEqual(LARGEST_WINDOW)
+  const last = mountedPages().at(-1)
   expect(
-    calls('thumbnail').filter(({ page }) => !passed.has(page + 1)),
-  ).toEqual([])
+    calls('thumbnail')
+      .map(({ page }) => page + 1)
+      .filter((page) => !passed.has(page)),
+  ).toEqual([last + 1, last + 2])
+})
+
+test.each([
+  ['onwards', -1],
+  ['backwards', 1],
+])('scrolling %s, a page mounts with its preview', async (_, way) => {
+  const { fileUri } = await readAt('manual-3000', way > 0 ? 900 : 700)
+  const finger = touchDown('viewport-drag', MIDDLE)
+  const drawnAhead = () => {
+    const next = mountedPages().at(way > 0 ? 0 : -1) - way
+    return recallThumbnail(fileUri, next - 1) && next
+  }
+  await drag(finger, { y: 16 * way }, 40)
+  await runUntil(drawnAhead)
+  const next = drawnAhead()
+  while (!mountedPages().includes(next)) await finger.move({ y: 16 * way })
+  const page = within(screen.getByTestId(`page-${next}`))
+  expect(page.UNSAFE_queryAllByType(Image)).toHaveLength(1)
+})
+
+test('the bars and the neighbours wait for the first sharp page', async () => {
+  await openAt('manual-3000', 40, () => {
+    expect(mountedPages()).toEqual([40, 41])
+    expect(screen.queryByTestId('reader-back')).toBeNull()
+  })
+  expect(pageStates()).toContain('sharp')
+  expect(screen.getByTestId('reader-back')).toBeVisible()
 })
 
 test('a slider drag mounts no view until it ends', async () => {
@@ -212,8 +243,7 @@ test('a known document opens and scrolls with the engine down', async () => {
 })
 
 test('the engine draws a page that the native view refuses', async () => {
-  await openAt('manual-3000', 10)
-  pdfViews.badPages.add(10)
+  await openAt('manual-3000', 10, () => pdfViews.badPages.add(10))
   await runUntil(() => mountedPages().length > 3)
   const tiles = () =>
     screen.UNSAFE_queryAllByType(Image).filter(({ props }) => props.onDisplay)

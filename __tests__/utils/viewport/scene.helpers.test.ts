@@ -5,6 +5,7 @@ import { layoutAround } from '@/utils/viewport/page-layout.helpers'
 import {
   areaInView,
   currentPage,
+  pagesAhead,
   visibleRange,
   windowRange,
 } from '@/utils/viewport/page-window.helpers'
@@ -229,4 +230,22 @@ test('showing a page asks for no more sizes in a longer document', () => {
     return sizeOf.mock.calls.length
   }
   expect(asked(100_000)).toBe(asked(3000))
+})
+
+test('the pages ahead are the next to enter the window, and only in a scroll', () => {
+  const seen = { first: 10, last: 11 }
+  const after = (first, last) => pagesAhead(seen, { first, last }, 100)
+  expect(after(10, 12)).toEqual([14, 15])
+  expect(after(9, 10)).toEqual([7, 6])
+  expect(after(50, 51)).toEqual([])
+  expect(after(9, 12)).toEqual([])
+  check(fc.nat(20), fc.nat(4), fc.constantFrom(-1, 1), (first, more, way) => {
+    const now = { first, last: first + more }
+    const before = { first: first - way, last: now.last - way }
+    const mounted = windowRange(now, 25)
+    for (const page of pagesAhead(before, now, 25)) {
+      expect(way > 0 ? page > mounted.last : page < mounted.first).toBe(true)
+      expect(page >= 0 && page < 25).toBe(true)
+    }
+  })
 })

@@ -16,5 +16,10 @@ test('a run of slow frames lowers the limit, and a lone one does not', () => {
   const limitAfter = (...frames) =>
     speedLimit(6, frames.reduce(slowShareAfter, 0))
   expect(limitAfter(16, 80, 16, 16)).toBe(6)
-  expect(limitAfter(34, 16, 34, 16, 34)).toBe(2.4)
+  expect(limitAfter(16, 900, 16, 34)).toBe(6)
+  expect(limitAfter(67, 16, 67)).toBe(2.4)
+  const scroll = (slowOneIn) =>
+    Array.from({ length: 120 }, (_, at) => ((at + 1) % slowOneIn ? 16 : 34))
+  expect(limitAfter(...scroll(20))).toBe(6)
+  expect(limitAfter(...scroll(10))).toBe(2.4)
 })
