@@ -2,7 +2,10 @@ import { type ReactElement, useLayoutEffect, useState } from 'react'
 
 import type { PagePreviewProps } from '@/@types/open-document'
 import { BitmapCanvas } from '@/components/page/bitmap-canvas'
-import { readPicture } from '@/services/page/read-picture.service'
+import {
+  decodePicture,
+  takeDecoded,
+} from '@/services/page/decode-picture.service'
 
 const FILL = { left: 0, top: 0, width: '100%', height: '100%' }
 
@@ -10,23 +13,23 @@ const FILL = { left: 0, top: 0, width: '100%', height: '100%' }
 export const PagePreview = ({
   uri,
   onShown,
-}: PagePreviewProps): ReactElement | null => {
-  const [bitmap, setBitmap] = useState<ImageBitmap | null>(null)
+}: PagePreviewProps): ReactElement | undefined => {
+  const [bitmap, setBitmap] = useState(() => takeDecoded(uri))
 
   useLayoutEffect(() => {
+    if (bitmap) return onShown()
     let isWanted = true
     const show = async (): Promise<void> => {
-      const decoded = await createImageBitmap(await readPicture(uri))
-      if (!isWanted) return decoded.close()
-      setBitmap(decoded)
-      onShown()
+      const decoded = await decodePicture(uri)
+      if (isWanted) setBitmap(decoded)
+      else decoded.close()
     }
     // The cache may have evicted the file. The page then waits for its sharp pixels.
     show().catch(() => {})
     return () => {
       isWanted = false
     }
-  }, [uri, onShown])
+  }, [uri, bitmap, onShown])
 
   return bitmap && <BitmapCanvas bitmap={bitmap} style={FILL} />
 }

@@ -1,12 +1,15 @@
 import { useEffect } from 'react'
+import { Platform } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
 import type { EngineFile } from '@/@types/engine'
 import type { PageView } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
+import { decodeAhead } from '@/services/page/decode-picture.service'
 import { prefetchThumbnail } from '@/services/page/thumbnail.service'
 import {
+  headingOf,
   type PageRange,
   pagesAhead,
 } from '@/utils/viewport/page-window.helpers'
@@ -16,23 +19,32 @@ const inView = (pages: PageView[]): PageRange => {
   return { first: seen[0], last: seen[seen.length - 1] }
 }
 
-/** Draws previews beyond the window the way that it scrolls, so that a page mounts with its own. */
+/** Gets previews ready beyond the window, so that a page mounts with its own. */
 export const usePreviewsAhead = (
   file: EngineFile,
   { viewState, column }: ViewportControl,
 ): void =>
   useEffect(() => {
+    let heading = 0
     let ahead: number[] = []
-    const stop = viewState.subscribe(({ pages }, before) => {
+
+    const prepare = async (page: number): Promise<void> => {
+      const found = await prefetchThumbnail(file, page, () =>
+        ahead.includes(page) ? PRIORITY.previewAhead : null,
+      )
+      if (found && Platform.OS === 'web' && ahead.includes(page))
+        await decodeAhead(found.uri).catch(() => {})
+    }
+
+    const stop = viewState.subscribe(({ pages, neighboursWait }, before) => {
       const [from, to] = [before.pages, pages].map(inView)
-      if (shallow(from, to)) return
+      if (!shallow(from, to)) heading = headingOf(from, to)
+      // Once a jump has settled, the reader most likely goes onwards.
+      const isSettled = !neighboursWait && !pages.some((one) => one.previewOnly)
+      heading ||= Number(isSettled)
       const asked = ahead
-      ahead = pagesAhead(from, to, column.pageCount)
-      for (const page of ahead)
-        if (!asked.includes(page))
-          prefetchThumbnail(file, page, () =>
-            ahead.includes(page) ? PRIORITY.previewAhead : null,
-          )
+      ahead = pagesAhead(to, heading, column.pageCount)
+      for (const page of ahead) if (!asked.includes(page)) void prepare(page)
     })
     return () => {
       stop()

@@ -47,7 +47,7 @@ export const createPagePrefetcher = (
           plan.undo.push(prefetchTile(measurer, tile, PRIORITY.visiblePage))
         }
       } else {
-        prefetchThumbnail(measurer.file, page, getPriority)
+        void prefetchThumbnail(measurer.file, page, getPriority)
       }
       left -= size.height * zoom
     }

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js'
+import { fromByteArray, toByteArray } from 'base64-js'
 import { LRUCache } from 'lru-cache'
 
 import type { EngineFile, GetPriority, Thumbnail } from '@/@types/engine'
@@ -64,6 +64,11 @@ const draw = async (
   return succeed(drawn.value)
 }
 
+const drawOnce: typeof draw = (file, page, getPriority) =>
+  joinDrawing(keyOf(file.path, page), getPriority, (joint) =>
+    draw(file, page, joint),
+  )
+
 export const recallThumbnail = (
   path: StoredPath,
   page: number,
@@ -78,25 +83,28 @@ export const findThumbnail = async (
   page: number,
   getPriority: GetPriority,
 ): Promise<Outcome<ThumbnailAddress, PageProblem>> => {
-  const key = keyOf(file.path, page)
   const remembered = recallThumbnail(file.path, page)
   if (remembered) return succeed(remembered)
   const stored = await documentCache.addressOf(entryOf(file.path, page))
   if (stored) return succeed(stored)
-  const drawn = await joinDrawing(key, getPriority, (joint) =>
-    draw(file, page, joint),
-  )
+  const drawn = await drawOnce(file, page, getPriority)
   return drawn.ok ? succeed(inMemory(drawn.value)) : drawn
 }
 
-/** Has a thumbnail drawn for a later `findThumbnail`, unless it is stored. */
-export const prefetchThumbnail = (
+/** Brings a thumbnail into memory, for a page that is about to mount. */
+export const prefetchThumbnail = async (
   file: EngineFile,
   page: number,
   getPriority: GetPriority,
-): void => {
-  if (!documentCache.has(entryOf(file.path, page)))
-    void findThumbnail(file, page, getPriority)
+): Promise<ThumbnailAddress | undefined> => {
+  const key = keyOf(file.path, page)
+  if (!recent.has(key)) {
+    const stored = await documentCache.read(entryOf(file.path, page))
+    if (stored)
+      recent.set(key, { jpeg: fromByteArray(stored), isDamaged: false })
+    else await drawOnce(file, page, getPriority)
+  }
+  return recallThumbnail(file.path, page)
 }
 
 export const forgetRecentThumbnails = (path: StoredPath): void => {

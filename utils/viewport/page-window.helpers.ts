@@ -45,20 +45,24 @@ export const windowRange = (
   return { first, last: Math.min(first + span, pageCount - 1) }
 }
 
-/** The pages that enter the window next, if the view goes on as it came. None after a jump or a zoom. */
+/** 1 where the view has scrolled onwards, -1 backwards, and 0 after a jump or a zoom. */
+export const headingOf = (before: PageRange, now: PageRange): number => {
+  if (now.first > before.last + 1 || now.last < before.first - 1) return 0
+  const [top, bottom] = [now.first - before.first, now.last - before.last]
+  return Math.sign(Math.sign(top) + Math.sign(bottom))
+}
+
+/** The pages that enter the window next on this heading. */
 export const pagesAhead = (
-  before: PageRange,
-  now: PageRange,
+  visible: PageRange,
+  heading: number,
   pageCount: number,
 ): number[] => {
-  if (now.first > before.last + 1 || now.last < before.first - 1) return []
-  const [top, bottom] = [now.first - before.first, now.last - before.last]
-  const way = Math.sign(Math.sign(top) + Math.sign(bottom))
-  if (way === 0) return []
-  const edge = windowRange(now, pageCount)[way > 0 ? 'last' : 'first']
+  if (heading === 0) return []
+  const edge = windowRange(visible, pageCount)[heading > 0 ? 'last' : 'first']
   return Array.from(
     { length: PAGES_AHEAD },
-    (_, step) => edge + way * (step + 1),
+    (_, step) => edge + heading * (step + 1),
   ).filter((page) => page >= 0 && page < pageCount)
 }
 

@@ -5,6 +5,7 @@ import { layoutAround } from '@/utils/viewport/page-layout.helpers'
 import {
   areaInView,
   currentPage,
+  headingOf,
   pagesAhead,
   visibleRange,
   windowRange,
@@ -234,7 +235,8 @@ test('showing a page asks for no more sizes in a longer document', () => {
 
 test('the pages ahead are the next to enter the window, and only in a scroll', () => {
   const seen = { first: 10, last: 11 }
-  const after = (first, last) => pagesAhead(seen, { first, last }, 100)
+  const after = (first, last) =>
+    pagesAhead({ first, last }, headingOf(seen, { first, last }), 100)
   expect(after(10, 12)).toEqual([14, 15])
   expect(after(9, 10)).toEqual([7, 6])
   expect(after(50, 51)).toEqual([])
@@ -243,7 +245,7 @@ test('the pages ahead are the next to enter the window, and only in a scroll', (
     const now = { first, last: first + more }
     const before = { first: first - way, last: now.last - way }
     const mounted = windowRange(now, 25)
-    for (const page of pagesAhead(before, now, 25)) {
+    for (const page of pagesAhead(now, headingOf(before, now), 25)) {
       expect(way > 0 ? page > mounted.last : page < mounted.first).toBe(true)
       expect(page >= 0 && page < 25).toBe(true)
     }
