@@ -3,9 +3,9 @@ import { type ReactElement, useLayoutEffect, useState } from 'react'
 import type { PagePreviewProps } from '@/@types/open-document'
 import { BitmapCanvas } from '@/components/page/bitmap-canvas'
 import {
-  decodePicture,
+  decodePreview,
   takeDecoded,
-} from '@/services/page/decode-picture.service'
+} from '@/services/page/decoded-previews.service'
 
 const FILL = { left: 0, top: 0, width: '100%', height: '100%' }
 
@@ -20,7 +20,7 @@ export const PagePreview = ({
     if (bitmap) return onShown()
     let isWanted = true
     const show = async (): Promise<void> => {
-      const decoded = await decodePicture(uri)
+      const decoded = await decodePreview(uri)
       if (isWanted) setBitmap(decoded)
       else decoded.close()
     }

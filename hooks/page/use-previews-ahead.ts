@@ -6,7 +6,10 @@ import type { EngineFile } from '@/@types/engine'
 import type { PageView } from '@/@types/viewport'
 import { PRIORITY } from '@/constants/engine'
 import type { ViewportControl } from '@/controllers/viewport/viewport-control'
-import { decodeAhead } from '@/services/page/decode-picture.service'
+import {
+  decodeAhead,
+  dropDecoded,
+} from '@/services/page/decoded-previews.service'
 import { prefetchThumbnail } from '@/services/page/thumbnail.service'
 import {
   headingOf,
@@ -29,11 +32,12 @@ export const usePreviewsAhead = (
     let ahead: number[] = []
 
     const prepare = async (page: number): Promise<void> => {
+      const isWanted = (): boolean => ahead.includes(page)
       const found = await prefetchThumbnail(file, page, () =>
-        ahead.includes(page) ? PRIORITY.previewAhead : null,
+        isWanted() ? PRIORITY.previewAhead : null,
       )
-      if (found && Platform.OS === 'web' && ahead.includes(page))
-        await decodeAhead(found.uri).catch(() => {})
+      if (found && Platform.OS === 'web')
+        await decodeAhead(found.uri, isWanted).catch(() => {})
     }
 
     const stop = viewState.subscribe(({ pages, neighboursWait }, before) => {
@@ -49,5 +53,6 @@ export const usePreviewsAhead = (
     return () => {
       stop()
       ahead = []
+      dropDecoded()
     }
   }, [file, viewState, column])

@@ -10,12 +10,22 @@ const decodedAhead = new LRUCache<string, ImageBitmap>({
   },
 })
 
-export const decodePicture = async (uri: string): Promise<ImageBitmap> =>
+export const decodePreview = async (uri: string): Promise<ImageBitmap> =>
   createImageBitmap(await readPicture(uri))
 
 /** Decoding takes several turns of the page's thread, and on a slow device each is a frame or more. */
-export const decodeAhead = async (uri: string): Promise<void> => {
-  if (!decodedAhead.has(uri)) decodedAhead.set(uri, await decodePicture(uri))
+export const decodeAhead = async (
+  uri: string,
+  isWanted: () => boolean,
+): Promise<void> => {
+  if (decodedAhead.has(uri)) return
+  const bitmap = await decodePreview(uri)
+  if (isWanted()) decodedAhead.set(uri, bitmap)
+  else bitmap.close()
+}
+
+export const dropDecoded = (): void => {
+  while (decodedAhead.size > 0) decodedAhead.pop()
 }
 
 /** The caller owns the bitmap. */
