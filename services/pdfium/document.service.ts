@@ -24,6 +24,7 @@ import { createPageGeometry } from '@/services/pdfium/pages/page-geometry.servic
 import {
   createPagePool,
   type LoadedPage,
+  type PageUse,
 } from '@/services/pdfium/pages/page-pool.service'
 import { readString, type Runtime } from '@/services/pdfium/runtime.service'
 import { createPageTextReader } from '@/services/pdfium/text/page-text.service'
@@ -73,13 +74,15 @@ export const openDocument = (
   const withPage = <Value>(
     { page, objectNumber }: PageAddress,
     work: (loaded: LoadedPage) => Value,
+    use: PageUse = 'any',
   ): Outcome<Value, 'badPage'> =>
     whileOpen(() => {
       const sightings = watched.sightings()
-      return pool.withPage({ page, objectNumber }, (loaded) => {
+      const noteAndWork = (loaded: LoadedPage): Value => {
         if (watched.sightings() > sightings) metZeros.add(page)
         return work(loaded)
-      })
+      }
+      return pool.withPage({ page, objectNumber }, noteAndWork, use)
     })
 
   return succeed({
@@ -99,7 +102,11 @@ export const openDocument = (
       withPage(address, (loaded) => geometry.transformOf(loaded, address.page)),
     draw: (request) => withPage(request, (loaded) => paint(loaded, request)),
     text: (address) =>
-      withPage(address, (loaded) => pageText.text(loaded, address.page)),
+      withPage(
+        address,
+        (loaded) => pageText.text(loaded, address.page),
+        'text',
+      ),
     glyphs: (address) =>
       withPage(address, (loaded) =>
         pageText.glyphs(

@@ -6,7 +6,7 @@ import {
   PAGE_COUNTS,
 } from '@/scripts/documents/long-documents'
 import { smallDocument } from '@/scripts/documents/small-document'
-import { SLOT_COUNT } from '@/services/pdfium/pages/page-slots.service'
+import { FEWEST_SLOTS } from '@/services/pdfium/pages/page-slots.service'
 
 import { drawnPageNumber, sourceOf, startEngine, valueOf } from './support'
 
@@ -90,7 +90,7 @@ test('jumps land on the right page for longer than the slots last', async () => 
   const document = valueOf(engine.open(source))
   for (const page of fc.sample(fc.noBias(fc.nat(2999)), {
     seed: 3,
-    numRuns: SLOT_COUNT + 150,
+    numRuns: FEWEST_SLOTS + 150,
   })) {
     const before = source.bytes
     expect(drawnPageNumber(document, addressOf(page))).toBe(page + 1)

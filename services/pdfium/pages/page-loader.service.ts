@@ -18,6 +18,8 @@ export interface PageLoader {
   tree: PageTree | null
   /** PDFium finds a page's index without reading other pages. */
   isFlat: boolean
+  /** How many pages can be loaded without a walk. 0 where all need one. */
+  slotCount: number
   /** Reads every page up to this one. Null for a bad page. */
   walkTo: (page: number) => { index: number; objectNumber: number } | null
   /** 0 for a bad page. */
@@ -66,13 +68,17 @@ export const createPageLoader = (
     },
     tree,
     isFlat,
+    slotCount,
     walkTo,
     loadPage: ({ page, objectNumber: known }) => {
       const objectNumber = known || lookUp(page)
       if (objectNumber && page >= walked.length && sparesCursor(objectNumber)) {
-        const pointer = offer(objectNumber, () =>
-          runtime.EPDFDoc_LoadPageByObjectNumber(document, objectNumber),
-        )
+        const pointer = offer(objectNumber, (slot) => {
+          // One step of the cursor spares a search through every page and every used slot.
+          if (slot !== undefined && walked.length === 0)
+            runtime.EPDFDoc_GetPageObjectNumberByIndex(document, slot)
+          return runtime.EPDFDoc_LoadPageByObjectNumber(document, objectNumber)
+        })
         if (pointer) return pointer
       }
       const found = walkTo(page)

@@ -1,7 +1,9 @@
 import { strToU8 } from 'fflate'
 
 import type { ByteSource } from '@/@types/pdf/pdfium'
+import { memorySource } from '@/services/pdfium/block-cache.service'
 import type { RawObjects } from '@/services/pdfium/objects/raw-objects.service'
+import { clamp } from '@/utils/common/number.helpers'
 import {
   joinDictionary,
   referenceIn,
@@ -9,22 +11,30 @@ import {
   tableEntry,
 } from '@/utils/pdfium/pdf-syntax.helpers'
 
+type Bytes = Pick<ByteSource, 'size' | 'read'>
+
 /**
  * PDFium finds a page by parsing every page before it. So it is shown the file
  * with an update appended, in memory only, whose page tree has empty slots ahead
  * of the real tree. It parses objects on first use, so a slot can be given a
  * page long after opening, and the search for that page ends there.
  */
-export interface SlottedFile extends Pick<ByteSource, 'size' | 'read'> {
+export interface SlottedFile extends Bytes {
   /** PDFium counts each slot as a page, which shifts its page indexes. */
   slotCount: number
   /** All pages lie under the root. */
   isFlat?: boolean
-  /** Runs `load` with the page in the next slot, which stays free if unread. */
-  offer: <Result>(objectNumber: number, load: () => Result) => Result
+  /** Runs `load` with the page in the next slot, if there is one. It stays free if unread. */
+  offer: <Result>(
+    objectNumber: number,
+    load: (slot?: number) => Result,
+  ) => Result
 }
 
-export const SLOT_COUNT = 512
+export const FEWEST_SLOTS = 512
+const MOST_SLOTS = 4096
+/** New slots take a new opening, whose cost grows with the objects in the file. */
+const OBJECTS_FOR_A_SLOT = 64
 /** Wider than PDFium's read buffer, so that no read holds two slots. */
 const SLOT_BYTES = 1024
 /** PDFium reads an update's link to the older section as a signed 32-bit number. */
@@ -34,10 +44,9 @@ const KEYS_WITH_STRINGS = ['AcroForm', 'Names', 'Outlines', 'URI']
 const STRING = /\(|(^|[^<])<[\da-f\s]*>/i
 const TRAILER_KEYS = ['Root', 'Encrypt', 'ID', 'Info']
 
-export const withoutSlots = ({
-  size,
-  read,
-}: Pick<ByteSource, 'size' | 'read'>): SlottedFile => ({
+const startOf = (slot: number): number => (slot + 0.5) * SLOT_BYTES
+
+export const withoutSlots = ({ size, read }: Bytes): SlottedFile => ({
   size,
   read,
   slotCount: 0,
@@ -78,7 +87,7 @@ const writeUpdate = (
       body,
       `xref\n${root.objectNumber} 1\n${tableEntry(start, root.generation)}`,
       slotCount > 0 ? `${firstUnusedNumber} ${slotCount}\n` : '',
-      ...slots.map((slot) => tableEntry(size + (slot + 0.5) * SLOT_BYTES)),
+      ...slots.map((slot) => tableEntry(size + startOf(slot))),
       `trailer${newTrailer}\nstartxref\n${start + body.length}\n%%EOF\n`,
     ].join(''),
     true,
@@ -88,17 +97,13 @@ const writeUpdate = (
 const listOf = (objectNumbers: number[]): string =>
   objectNumbers.map((objectNumber) => `${objectNumber} 0 R`).join(' ')
 
-const appended = (
-  source: ByteSource,
-  appendix: Uint8Array,
-): Pick<ByteSource, 'size' | 'read'> => ({
-  size: source.size + appendix.length,
+const joined = (first: Bytes, second: Bytes): Bytes => ({
+  size: first.size + second.size,
   read: (offset, into) => {
-    const from = offset - source.size
-    const to = from + into.length
-    if (to <= 0) return source.read(offset, into)
-    if (from < 0) source.read(offset, into.subarray(0, -from))
-    into.set(appendix.subarray(Math.max(from, 0), to), Math.max(-from, 0))
+    const split = clamp(first.size - offset, 0, into.length)
+    if (split === into.length) return first.read(offset, into)
+    if (split > 0) first.read(offset, into.subarray(0, split))
+    second.read(offset + split - first.size, into.subarray(split))
   },
 })
 
@@ -116,7 +121,7 @@ export const withFlatTree = (
       () => `<</Type/Pages/Count ${pages.length}/Kids[${listOf(pages)}]>>`,
     )
   return update
-    ? { ...withoutSlots(appended(source, update)), isFlat: true }
+    ? { ...withoutSlots(joined(source, memorySource(update))), isFlat: true }
     : null
 }
 
@@ -126,47 +131,52 @@ export const withSlots = (
   objects: RawObjects,
 ): SlottedFile | null => {
   const { firstUnusedNumber } = objects.crossReference
-  const kids = listOf(
-    Array.from({ length: SLOT_COUNT }, (_, slot) => firstUnusedNumber + slot),
+  const slotCount = clamp(
+    Math.floor(firstUnusedNumber / OBJECTS_FOR_A_SLOT),
+    FEWEST_SLOTS,
+    MOST_SLOTS,
   )
-  // With no Count, PDFium adds up the kids. The last one counts for the slots.
+  const kids = listOf(
+    Array.from({ length: slotCount }, (_, slot) => firstUnusedNumber + slot),
+  )
+  // With no Count, PDFium adds up the kids. It believes the first one, and so reads no slot.
   const update = writeUpdate(
     objects,
-    SLOT_COUNT,
+    slotCount,
     (realTree) =>
-      `<</Type/Pages/Kids[${kids} ${realTree} <</Type/Pages/Count ${SLOT_COUNT}/Kids[]>>]>>`,
+      `<</Type/Pages/Kids[<</Type/Pages/Count ${slotCount}/Kids[${kids}]>> ${realTree}]>>`,
   )
   if (!update) return null
-  const appendix = new Uint8Array(SLOT_COUNT * SLOT_BYTES + update.length)
-  appendix.set(update, SLOT_COUNT * SLOT_BYTES)
-  const startOf = (slot: number): number => (slot + 0.5) * SLOT_BYTES
-  // Zeros are white space. A stray bracket makes an empty slot fail to parse.
-  const empty = (slot: number): void => {
-    appendix[startOf(slot)] = ']'.charCodeAt(0)
-  }
-  for (let slot = 0; slot < SLOT_COUNT; slot++) empty(slot)
-  let next = 0
-  let nextWasRead = false
+  /** The object number of the page in each slot. */
+  const filled: number[] = []
+  let lastWasRead = false
 
-  const file = appended(source, appendix)
+  // Zeros are white space. A stray bracket makes an empty slot fail to parse.
+  const textOf = (slot: number): string =>
+    slot < filled.length
+      ? `${firstUnusedNumber + slot} 0 obj<</Type/Pages/Count 1/Kids[${filled[slot]} 0 R]>>endobj\n`
+      : ']'
+
+  const readSlots: Bytes['read'] = (offset, into) => {
+    into.fill(0)
+    const first = Math.floor(offset / SLOT_BYTES)
+    for (let slot = first; startOf(slot) < offset + into.length; slot++) {
+      const at = startOf(slot) - offset
+      const part = textOf(slot).slice(Math.max(-at, 0), into.length - at)
+      into.set(strToU8(part, true), Math.max(at, 0))
+      lastWasRead ||= at >= 0 && slot === filled.length - 1
+    }
+  }
+  const slots = { size: slotCount * SLOT_BYTES, read: readSlots }
 
   return {
-    size: file.size,
-    slotCount: SLOT_COUNT,
-    read: (offset, into) => {
-      file.read(offset, into)
-      const slotAt = source.size + startOf(next)
-      nextWasRead ||= offset <= slotAt && slotAt < offset + into.length
-    },
+    ...joined(source, joined(slots, memorySource(update))),
+    slotCount,
     offer: (objectNumber, load) => {
-      if (next === SLOT_COUNT) return load()
-      const slotNumber = firstUnusedNumber + next
-      const node = `${slotNumber} 0 obj<</Type/Pages/Count 1/Kids[${objectNumber} 0 R]>>endobj\n`
-      appendix.set(strToU8(node, true), startOf(next))
-      nextWasRead = false
-      const result = load()
-      if (nextWasRead) next++
-      else empty(next)
+      if (filled.length === slotCount) return load()
+      lastWasRead = false
+      const result = load(filled.push(objectNumber) - 1)
+      if (!lastWasRead) filled.pop()
       return result
     },
   }
