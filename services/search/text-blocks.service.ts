@@ -4,7 +4,7 @@ import type { CallProblem, GetPriority, PageText } from '@/@types/engine'
 import type { OpenDocument } from '@/@types/open-document'
 import type { Outcome } from '@/@types/outcome'
 import { documentCache } from '@/services/cache/document-cache.service'
-import { engine } from '@/services/engine/engine.service'
+import { extractText } from '@/services/search/text-extraction.service'
 import { succeed } from '@/utils/common/outcome.helpers'
 import { weakMemo } from '@/utils/common/weak-memo.helpers'
 import { createSharedWork } from '@/utils/engine/shared-work.helpers'
@@ -27,30 +27,6 @@ const memoryOf = weakMemo(() => ({
       texts.reduce((sum, { text }) => sum + text.length, texts.length),
   }),
 }))
-
-const extract = async (
-  { file, measureOf }: OpenDocument,
-  first: number,
-  count: number,
-  getPriority: GetPriority,
-): Promise<Texts> => {
-  // A worker finds a page that is given as 0. Measuring it first would queue on one worker.
-  const objectNumbers = Array.from(
-    { length: count },
-    (_, index) => measureOf(first + index)?.objectNumber ?? 0,
-  )
-  const texts: PageText[] = []
-  while (texts.length < count) {
-    const rest = {
-      page: first + texts.length,
-      objectNumbers: objectNumbers.slice(texts.length),
-    }
-    const read = await engine.call(file, 'texts', rest, getPriority)
-    if (!read.ok) return read
-    texts.push(...read.value)
-  }
-  return succeed(texts)
-}
 
 const toLine = ({ text, isDamaged }: PageText): string =>
   `${isDamaged ? DAMAGED : ''}${text}\n`
@@ -76,7 +52,7 @@ const restoreOrExtract = async (
   const stored = (await documentCache.readText(entry))?.split('\n').slice(0, -1)
   if (stored?.length === count) return succeed(stored.map(fromLine))
 
-  const texts = await extract(document, first, count, getPriority)
+  const texts = await extractText(document, first, count, getPriority)
   if (texts.ok && file.password === undefined)
     void documentCache.writeText(entry, texts.value.map(toLine).join(''))
   return texts

@@ -7,8 +7,8 @@ import {
 } from '@/services/search/text-blocks.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
-/** More than there are workers, so that none of them waits for the disk. */
-const BLOCKS_AT_ONCE = 5
+/** A stored block takes several turns of a busy thread to arrive, so many wait together. */
+const BLOCKS_AT_ONCE = 48
 const LONGEST_TURN_MS = 5
 
 /**
@@ -38,16 +38,18 @@ export const scanText = async (
     if (busyMs < LONGEST_TURN_MS) return
     // Text that is in memory would otherwise hold the thread to the last page.
     busyMs = 0
-    pause = new Promise((resolve) => setTimeout(resolve))
+    pause = new Promise((resolve) => setTimeout(resolve)).then(() => {
+      pause = undefined
+    })
   }
 
   const readOn = async (): Promise<void> => {
     while (taken < blockCount && !isOver()) {
       const first = ((fromBlock + taken++) % blockCount) * PAGES_IN_A_BLOCK
       const pages = await readTextBlock(document, first, untilFailure)
+      while (pause) await pause
       if (!pages.ok) failure ??= pages
       else if (!isOver()) show(first, pages.value)
-      await pause
     }
   }
 

@@ -92,6 +92,17 @@ test('a later opening extracts nothing, unless the stored text is damaged', asyn
   expect(extractions()).not.toEqual([])
 })
 
+test('a short document is shared among the workers, and its pages keep their order', async () => {
+  const document = await open(storeDocument(await longDocument('bad-page')))
+  extractions()
+  const { counts } = await search(document, 'page 34')
+  expect(counts).toHaveLength(40)
+  expect(counts.findIndex(Boolean)).toBe(33)
+  expect(extractions().map(({ input }) => input.objectNumbers.length)).toEqual(
+    expect.arrayContaining([16, 8]),
+  )
+})
+
 testPublic("a protected file's text stays in memory", async () => {
   const record = storeDocument(`${PUBLIC}/libreoffice-writer-password.pdf`)
   const document = await open(record, 'openpassword')
