@@ -20,7 +20,7 @@ import {
 } from '@/services/storage/database.service'
 import { edited } from '@/utils/ink/ink-edit.helpers'
 
-type StrokeRow = Omit<Stroke, 'points'> & { points: string }
+type StrokeRow = Omit<Stroke, 'points' | keyof InkSheet> & { points: string }
 
 let waiting: WaitingEdit[] | undefined
 
@@ -66,20 +66,32 @@ export const saveEdit = ({ removed, added }: InkEdit): Promise<boolean> => {
 /** A sheet's strokes, the oldest first, with what is not saved yet. */
 export const readStrokes = async (sheet: InkSheet): Promise<Stroke[]> => {
   if (!waiting) await flushStrokes()
+  const { ownerId, pageIndex } = sheet
+  // The index gives this order. For any other, SQLite copies all points to sort them.
   const rows = await select<StrokeRow>(
-    'SELECT * FROM strokes WHERE ownerId = ? AND pageIndex = ? ORDER BY createdAt, rowid',
-    sheet.ownerId,
-    sheet.pageIndex,
+    `SELECT id, tool, colorHex, widthMm, points, createdAt FROM strokes
+     WHERE ownerId = ? AND pageIndex = ? ORDER BY rowid`,
+    ownerId,
+    pageIndex,
   )
+  const saved = rows
+    .sort((one, other) => one.createdAt - other.createdAt)
+    .map(({ id, tool, colorHex, widthMm, points, createdAt }) => ({
+      id,
+      ownerId,
+      pageIndex,
+      tool,
+      colorHex,
+      widthMm,
+      points: JSON.parse(points) as InkPoint[],
+      createdAt,
+    }))
   return unsaved().reduce(
     (strokes, { removedIds, added }) =>
       edited(sheet, strokes, {
         removed: removedIds.map((id) => ({ id })),
         added,
       }),
-    rows.map((row) => ({
-      ...row,
-      points: JSON.parse(row.points) as InkPoint[],
-    })),
+    saved,
   )
 }

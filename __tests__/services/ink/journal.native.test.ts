@@ -55,3 +55,16 @@ test('an erase, a move and an undo outlive two runs that never reach SQLite', as
   expect(await database.select('SELECT id FROM strokes')).toHaveLength(3)
   expect(keyValue.recordTable('ink-edit').all()).toEqual({})
 })
+
+test('strokes come back the oldest first, and those of one moment in the order saved', async () => {
+  const { saveEdit, readStrokes } = launch()
+  const added = Array.from({ length: 40 }, (_, n) => ({
+    ...stroke(`${99 - n}`, 7),
+    createdAt: n % 2 ? 1 : 2,
+  }))
+  await saveEdit({ removed: [], added })
+  expect(await readStrokes({ ownerId: 'manual', pageIndex: 7 })).toEqual([
+    ...added.filter(({ createdAt }) => createdAt === 1),
+    ...added.filter(({ createdAt }) => createdAt === 2),
+  ])
+})
