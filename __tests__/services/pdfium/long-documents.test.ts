@@ -98,6 +98,18 @@ test('jumps land on the right page for longer than the slots last', async () => 
   }
 })
 
+test('text is read for longer than the slots of a long file last, in a bounded heap', async () => {
+  const source = sourceOf(await longDocument('manual-100000'))
+  const document = valueOf(engine.open(source))
+  document.trustCounts()
+  const opening = source.bytes
+  for (let page = 90_000; page < 94_000; page++)
+    expect(valueOf(document.text({ page }))).toContain(`Page ${page + 1}`)
+  // Each opening reads the cross-reference again.
+  expect(source.bytes - opening).toBeLessThan(2 * opening + 6 * MIB)
+  expect(engine.heapBytes()).toBeLessThan(48 * MIB)
+}, 300_000)
+
 test('the heap stays flat over 1,000 scanned pages', async () => {
   const source = sourceOf(await longDocument('scan-500mb'))
   const document = valueOf(engine.open(source))

@@ -1,3 +1,6 @@
+import { LRUCache } from 'lru-cache'
+
+import type { Matrix, Size } from '@/@types/geometry'
 import type {
   Destination,
   LinkAction,
@@ -38,6 +41,7 @@ const VIEW = { xyz: 1, fitH: 3, fitV: 4, fitR: 5, fitBH: 7, fitBV: 8 }
 const SCRATCH_WORDS = 6
 /** In points. Writers round a page's edge, and many give its foot for no place at all. */
 const EDGE = 1
+const PAGES_KEPT = 1024
 
 /** The left and top edges that a destination asks for, in user space. */
 const edgesOf = (
@@ -87,18 +91,24 @@ export const createDestinations = (
     ...edgesOf(runtime, destination),
   })
 
+  /** Many entries and links lead to one page. */
+  const pages = new LRUCache<number, Size & { transform: Matrix | null }>({
+    max: PAGES_KEPT,
+    memoMethod: (page) => ({
+      transform: geometry.transformAt(handle, page),
+      ...geometry.measure(handle, page),
+    }),
+  })
+
   const inPagePoints = ({
     page,
     ...edges
   }: Destination): Destination | null => {
     if (page < 0 || page >= handle.pageCount) return null
-    const transform =
-      (edges.x !== null || edges.y !== null) &&
-      geometry.transformAt(handle, page)
-    if (!transform) return { page, x: null, y: null }
-    const { x, y } = transformPlace(transform, edges)
-    const { width, height } = geometry.measure(handle, page)
-    return { page, x: onPage(x, width), y: onPage(y, height) }
+    const frame = edges.x === null && edges.y === null ? null : pages.memo(page)
+    if (!frame?.transform) return { page, x: null, y: null }
+    const { x, y } = transformPlace(frame.transform, edges)
+    return { page, x: onPage(x, frame.width), y: onPage(y, frame.height) }
   }
 
   const placeOf = (destination: Pointer): Destination | null =>
