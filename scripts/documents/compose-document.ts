@@ -2,6 +2,7 @@ import { createEmbeddedFont } from './embedded-font'
 import {
   type Destination,
   type OutlineEntry,
+  writeNamedOutline,
   writeOutline,
 } from './outline-tree'
 import { markOperators } from './page-mark'
@@ -49,6 +50,8 @@ export interface DocumentPlan {
   /** Kids for each node of the page tree. Left out, the tree is one flat list. */
   fanOut?: number
   outline?: OutlineEntry[]
+  /** The outline gives names in place of pages. */
+  hasNames?: boolean
   /** The number of a page whose object is not a page at all. */
   badPage?: number
 }
@@ -182,9 +185,8 @@ export const composeDocument = (plan: DocumentPlan, sink: ByteSink): void => {
     )
   }
   for (const font of fonts) font.embed()
-  const contents = outline.length
-    ? `/Outlines ${ref(writeOutline(pdf, outline, destinationOf))}`
-    : ''
+  const write = plan.hasNames ? writeNamedOutline : writeOutline
+  const contents = outline.length ? write(pdf, outline, destinationOf) : ''
   const root = branches[branches.length - 1]
   pdf.finish(pdf.object(`<</Type/Catalog/Pages ${ref(root.id)}${contents}>>`))
 }

@@ -40,6 +40,7 @@ export const PAGE_COUNTS = {
   'slow-page': 40,
   'heavy-page': 100,
   'bad-page': 40,
+  crowded: 1000,
 }
 export type LongDocumentName = keyof typeof PAGE_COUNTS
 
@@ -48,6 +49,9 @@ export const ODD_PAGE = 3
 
 /** The page of `heavy-page` that has 200,000 paths, far from the first ones. */
 export const HEAVY_PAGE = 50
+
+/** `crowded` has this word 1,000 times on each of its first pages, and ten outline entries to a page. */
+export const CROWD = { word: 'item', pages: 10 }
 
 const MIXED_SHAPES: PageShape[] = [
   LETTER,
@@ -82,6 +86,13 @@ const paintManyPaths = (page: PageCanvas): void => {
     const [x, y] = [40 + dice(512), 40 + dice(620)]
     page.draw(`${x} ${y} m ${x + dice(20)} ${y + dice(20)} l S`)
   }
+  paintPageNumber(page)
+}
+
+const paintCrowd = (page: PageCanvas): void => {
+  if (page.number <= CROWD.pages)
+    for (let line = 0; line < 50; line++)
+      page.text(`${CROWD.word} `.repeat(20), 72, 90 + line * 13, 10)
   paintPageNumber(page)
 }
 
@@ -126,6 +137,16 @@ const PLANS: Record<
       (page.number === HEAVY_PAGE ? paintManyPaths : paintManualPage)(page),
   }),
   'bad-page': (count) => ({ ...manual(count), badPage: ODD_PAGE }),
+  crowded: (count) => ({
+    ...manual(count),
+    paint: paintCrowd,
+    hasNames: true,
+    outline: Array.from({ length: count * 10 }, (_, entry) => ({
+      title: `Entry ${entry + 1}`,
+      page: Math.floor(entry / 10) + 1,
+      top: 72 + (entry % 10) * 60,
+    })),
+  }),
 }
 
 /** The path of a generated document, `<name>.pdf`, written on first use. */

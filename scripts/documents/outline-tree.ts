@@ -12,11 +12,12 @@ export interface OutlineEntry extends Destination {
   children?: OutlineEntry[]
 }
 
+/** Returns the catalog's entry for it. */
 export const writeOutline = (
   pdf: PdfWriter,
   entries: OutlineEntry[],
   destinationOf: (target: Destination) => string,
-): number => {
+): string => {
   const writeLevel = (level: OutlineEntry[], parent: number): string => {
     const ids = level.map(pdf.reserve)
     level.forEach((entry, index) => {
@@ -35,5 +36,22 @@ export const writeOutline = (
 
   const root = pdf.reserve()
   const ends = writeLevel(entries, root)
-  return pdf.object(`<</Type/Outlines${ends}/Count ${entries.length}>>`, root)
+  pdf.object(`<</Type/Outlines${ends}/Count ${entries.length}>>`, root)
+  return `/Outlines ${ref(root)}`
+}
+
+/** The same for an outline that goes by names, all of them in one flat list. */
+export const writeNamedOutline: typeof writeOutline = (
+  pdf,
+  entries,
+  destinationOf,
+) => {
+  const pairs: string[] = []
+  const outline = writeOutline(pdf, entries, (target) => {
+    const name = `(section.${String(pairs.length).padStart(7, '0')})`
+    pairs.push(name + ref(pdf.object(`<</D${destinationOf(target)}>>`)))
+    return name
+  })
+  const names = pdf.object(`<</Names[${pairs.join('')}]>>`)
+  return `${outline}/Names<</Dests ${ref(names)}>>`
 }
