@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache'
 import type { Outcome } from '@/@types/outcome'
 import type { PageAddress } from '@/@types/pdf/pdfium'
 import type { Handle } from '@/services/pdfium/handle.service'
+import { FEWEST_SLOTS } from '@/services/pdfium/pages/page-slots.service'
 import type { Pointer, Runtime } from '@/services/pdfium/runtime.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 
@@ -11,7 +12,7 @@ export interface LoadedPage {
   handle: Handle
 }
 
-export type PageUse = keyof typeof HELD_PER_LOAD
+export type PageUse = 'text' | 'any'
 
 export interface PagePool {
   /** Good until the next `withPage`. */
@@ -26,13 +27,18 @@ export interface PagePool {
 
 const PAGES_KEPT = 3
 const HELD_LIMIT = 24 * 2 ** 20
-/** Stands for a page's parsed objects and, where it may be drawn, its glyphs. */
-const HELD_PER_LOAD = { any: 48 * 2 ** 10, text: 6 * 2 ** 10 }
+
+/**
+ * Stands for glyphs and parsed objects, and renews the slots before they run out.
+ * Text needs no glyphs, so it may use all the slots of a long file.
+ */
+const heldPerLoad = ({ slotCount }: Handle, use: PageUse): number =>
+  HELD_LIMIT / Math.max(FEWEST_SLOTS, use === 'text' ? slotCount : 0)
 
 /**
  * Keeps the last few pages parsed, so that a preview and the sharp picture share
  * the work. PDFium frees no stream until its document closes, so the pool also
- * opens the file afresh now and then, which renews the slots too.
+ * opens the file afresh now and then.
  */
 export const createPagePool = (
   runtime: Runtime,
@@ -42,7 +48,6 @@ export const createPagePool = (
   let handle = first
   /** An estimate of the bytes that PDFium holds for the pages used so far. */
   let held = 0
-  let loads = 0
   const pages = new LRUCache<number, Pointer>({
     max: PAGES_KEPT,
     dispose: (pointer) => {
@@ -57,8 +62,7 @@ export const createPagePool = (
   }
 
   const load = (address: PageAddress, use: PageUse): Pointer => {
-    held += HELD_PER_LOAD[use]
-    loads++
+    held += Math.ceil(heldPerLoad(handle, use))
     const pointer = handle.loadPage(address)
     if (!pointer) return 0
     if (handle.form) runtime.FORM_OnAfterLoadPage(pointer, handle.form)
@@ -69,12 +73,11 @@ export const createPagePool = (
   return {
     handle: () => handle,
     withPage: (address, work, use) => {
-      const hasUsedSlots = handle.slotCount > 0 && loads >= handle.slotCount
       // One page can pass the limit alone, and must not be parsed for each tile.
-      if ((held >= HELD_LIMIT || hasUsedSlots) && !pages.has(address.page)) {
+      if (held >= HELD_LIMIT && !pages.has(address.page)) {
         close()
         handle = reopen()
-        held = loads = 0
+        held = 0
       }
       const readBefore = handle.streamBytes()
       const pointer = pages.get(address.page) ?? load(address, use)
