@@ -6,7 +6,7 @@ import {
   PAGE_COUNTS,
 } from '@/scripts/documents/long-documents'
 import { smallDocument } from '@/scripts/documents/small-document'
-import { SLOT_COUNT } from '@/services/pdfium/pages/page-slots.service'
+import { FEWEST_SLOTS } from '@/services/pdfium/pages/page-slots.service'
 
 import { drawnPageNumber, sourceOf, startEngine, valueOf } from './support'
 
@@ -90,13 +90,25 @@ test('jumps land on the right page for longer than the slots last', async () => 
   const document = valueOf(engine.open(source))
   for (const page of fc.sample(fc.noBias(fc.nat(2999)), {
     seed: 3,
-    numRuns: SLOT_COUNT + 150,
+    numRuns: FEWEST_SLOTS + 150,
   })) {
     const before = source.bytes
     expect(drawnPageNumber(document, addressOf(page))).toBe(page + 1)
     expect(source.bytes - before).toBeLessThan(MIB)
   }
 })
+
+test('text is read for longer than the slots of a long file last, in a bounded heap', async () => {
+  const source = sourceOf(await longDocument('manual-100000'))
+  const document = valueOf(engine.open(source))
+  document.trustCounts()
+  const opening = source.bytes
+  for (let page = 90_000; page < 94_000; page++)
+    expect(valueOf(document.text({ page }))).toContain(`Page ${page + 1}`)
+  // Each opening reads the cross-reference again.
+  expect(source.bytes - opening).toBeLessThan(2 * opening + 6 * MIB)
+  expect(engine.heapBytes()).toBeLessThan(48 * MIB)
+}, 300_000)
 
 test('the heap stays flat over 1,000 scanned pages', async () => {
   const source = sourceOf(await longDocument('scan-500mb'))
