@@ -91,25 +91,25 @@ export const createObjectCalls = ({
       }),
     object: ({ objectNumber }) =>
       withObjects((objects) => {
-        const loose = objects.looseObject(objectNumber)
-        if (!loose) {
+        const stored = objects.uncompressedObject(objectNumber)
+        if (!stored) {
           const text = objects.textOf(objectNumber)
           return text === null ? null : { text, generation: 0, isPacked: true }
         }
-        const { text, generation, hasStream, streamOffset } = loose
+        const { text, generation, hasStream, streamOffset } = stored
         const offset = source.size - objects.size + streamOffset
         const stream = hasStream
-          ? { offset, length: streamLength(objects, loose) }
+          ? { offset, length: streamLength(objects, stored) }
           : undefined
         return { text, generation, isPacked: false, stream }
       }),
     namesIn: ({ objectNumber }) =>
       withObjects((objects) => {
-        const loose = objects.looseObject(objectNumber)
-        if (!loose?.hasStream) return []
-        const length = streamLength(objects, loose)
+        const stored = objects.uncompressedObject(objectNumber)
+        if (!stored?.hasStream) return []
+        const length = streamLength(objects, stored)
         if (length > LONGEST_STREAM) return null
-        const content = objects.decode(loose, length) ?? new Uint8Array()
+        const content = objects.decode(stored, length) ?? new Uint8Array()
         return [...new Set(strFromU8(content, true).match(NAME))].map(nameOf)
       }),
     placement: ({ page }) =>

@@ -37,7 +37,7 @@ export interface RawObjects {
   pageTree: PageTree
   file: RawFile
   /** Null for an object that is missing, or lies in an object stream. */
-  looseObject: (objectNumber: number) => RawObject | null
+  uncompressedObject: (objectNumber: number) => RawObject | null
   /** A stream's plain bytes, whatever its filters. Null where it is empty or too long. */
   decode: (object: RawObject, length: number) => Uint8Array | null
   /** The objects in an object stream, in order. */
@@ -61,7 +61,7 @@ export const openRawObjects = (
   const crossReference = file && findObjects(file)
   if (!crossReference) return null
 
-  const looseObject = (
+  const uncompressedObject = (
     objectNumber: number,
     place = crossReference.locate(objectNumber),
   ): RawObject | null => {
@@ -74,7 +74,9 @@ export const openRawObjects = (
 
   const resolveLoose = (value = ''): string => {
     const indirect = referenceIn(value)
-    return indirect ? (looseObject(indirect.objectNumber)?.text ?? '') : value
+    return indirect
+      ? (uncompressedObject(indirect.objectNumber)?.text ?? '')
+      : value
   }
 
   const decode: RawObjects['decode'] = (object, length) => {
@@ -93,7 +95,7 @@ export const openRawObjects = (
   }
 
   const unpack = (containerNumber: number): Container | null => {
-    const object = looseObject(containerNumber)
+    const object = uncompressedObject(containerNumber)
     const entries = object && splitDictionary(object.text)
     if (!entries) return null
     const length = Number(resolveLoose(entries.get('Length')))
@@ -126,7 +128,7 @@ export const openRawObjects = (
     const place = crossReference.locate(objectNumber)
     return place && 'container' in place
       ? containers.memo(place.container).textOf(objectNumber)
-      : (looseObject(objectNumber, place)?.text ?? null)
+      : (uncompressedObject(objectNumber, place)?.text ?? null)
   }
 
   const resolve: RawObjects['resolve'] = (value = '') => {
@@ -144,7 +146,7 @@ export const openRawObjects = (
     resolve,
     pageTree,
     file,
-    looseObject,
+    uncompressedObject,
     decode,
     membersOf: (containerNumber) => containers.memo(containerNumber).members(),
   }
