@@ -45,6 +45,11 @@ export interface CroppedBitmap extends Point {
   bitmap: ImageBitmap
 }
 
+export interface TileRequest extends DrawRequest {
+  /** The scale of pixels that come from an estimated size. A wrong estimate is answered with null. */
+  estimatedAt?: number
+}
+
 /**
  * What a worker does with an open document. A new call is a line here and a
  * handler in `engine-calls.service.ts`. All but the last three, which only
@@ -65,7 +70,7 @@ export interface EngineCalls extends ObjectCalls {
   ) => Thumbnail | null
   /** Null for a blank or bad page. */
   printedSpan: (request: PageAddress & { size: Size }) => PrintedSpan | null
-  picture: (request: DrawRequest) => Jpeg | null
+  picture: (request: TileRequest) => Jpeg | null
   /** A bad page has no glyphs and no links. */
   glyphs: (address: PageAddress) => PageGlyphs
   links: (address: PageAddress) => PageLink[]
@@ -79,8 +84,8 @@ export interface EngineCalls extends ObjectCalls {
    * turn and at least one. A bad page has none.
    */
   texts: (run: { page: number; objectNumbers: number[] }) => PageText[]
-  bitmap: (request: DrawRequest) => CroppedBitmap | null
-  /** An `CroppedBitmap` as a file: x and y in 32 bits each, then a PNG. */
+  bitmap: (request: TileRequest) => CroppedBitmap | null
+  /** A `CroppedBitmap` as a file: x and y in 32 bits each, then a PNG. */
   encode: (request: DrawRequest) => Uint8Array | null
   /** The one call whose file is no PDF, but a stored picture. Null for a broken one. */
   decode: (nothing: null) => CroppedBitmap | null

@@ -7,12 +7,17 @@ import type {
   DocumentCallName,
   Jpeg,
   PageText,
+  TileRequest,
 } from '@/@types/engine'
 import type { Rect } from '@/@types/geometry'
-import type { ByteSource, DrawRequest, PdfDocument } from '@/@types/pdf/pdfium'
+import type { ByteSource, PdfDocument } from '@/@types/pdf/pdfium'
 import { printedSpan } from '@/utils/documents/text-area.helpers'
 import { contentBounds } from '@/utils/engine/content-bounds.helpers'
-import { pixelsAt, scaleForPixelCount } from '@/utils/page/page-pixels.helpers'
+import {
+  comesOutAt,
+  pixelsAt,
+  scaleForPixelCount,
+} from '@/utils/page/page-pixels.helpers'
 import { foldText } from '@/utils/text/text-folding.helpers'
 
 const THUMBNAIL_QUALITY = 0.72
@@ -29,11 +34,21 @@ type CallHandlers = {
   ) => CallOutput<Name> | Promise<CallOutput<Name>>
 }
 
+const hasItsSize = (
+  document: PdfDocument,
+  { page, pixels, estimatedAt }: TileRequest,
+): boolean => {
+  if (estimatedAt === undefined) return true
+  const size = document.measure(page, 1).at(0)
+  return size !== undefined && comesOutAt(size, estimatedAt, pixels)
+}
+
 const drawImage = (
   document: PdfDocument,
-  request: DrawRequest,
+  request: TileRequest,
 ): ImageData | null => {
   if (request.trustsCounts) document.trustCounts()
+  if (!hasItsSize(document, request)) return null
   const drawn = document.draw(request)
   if (!drawn.ok) return null
   return new ImageData(drawn.value.data, drawn.value.width, drawn.value.height)

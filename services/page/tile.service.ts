@@ -1,4 +1,4 @@
-import type { GetPriority } from '@/@types/engine'
+import type { GetPriority, TileRequest } from '@/@types/engine'
 import type {
   PageProblem,
   PageSource,
@@ -11,7 +11,7 @@ import { SURFACE } from '@/constants/page-surface'
 import { engine } from '@/services/engine/engine.service'
 import { isTileKept, readKeptTile } from '@/services/page/last-view.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
-import { pixelsAt } from '@/utils/page/page-pixels.helpers'
+import { comesOutAt } from '@/utils/page/page-pixels.helpers'
 import { tileKey } from '@/utils/page/tiles.helpers'
 
 type TileOutcome = Outcome<TileImage, PageProblem>
@@ -29,11 +29,11 @@ const askEngine = async (
   { page, scale, pixels, clip }: Tile,
   getPriority: GetPriority,
 ): Promise<TileOutcome> => {
-  const draw = async (objectNumber?: number): Promise<TileOutcome> => {
+  const draw = async (more: Partial<TileRequest>): Promise<TileOutcome> => {
     const drawn = await engine.call(
       file,
       SURFACE.isDrawnByEngine ? 'bitmap' : 'picture',
-      { page, objectNumber, pixels, clip, trustsCounts: trustsCounts() },
+      { page, pixels, clip, trustsCounts: trustsCounts(), ...more },
       getPriority,
     )
     if (!drawn.ok) return drawn
@@ -41,17 +41,19 @@ const askEngine = async (
   }
 
   const known = measureOf(page)
-  // The estimate is nearly always right, so drawing does not wait for the measure.
-  const early = !known && trustsCounts() ? draw() : undefined
+  if (!known && trustsCounts()) {
+    // The estimate is nearly always right, so drawing does not wait for the measure.
+    const early = await draw({ estimatedAt: scale })
+    if (early.ok || early.problem !== 'badPage') return early
+  }
   const measureFirst: GetPriority = () =>
     isOnScreen(getPriority()) ? PRIORITY.opening : getPriority()
   const located = known ? succeed(known) : await locate(page, measureFirst)
-  const exact = located.ok && pixelsAt(located.value, scale)
-  if (exact && exact.width === pixels.width && exact.height === pixels.height)
-    return early ?? draw(located.value.objectNumber)
-  // A tile cut from a wrong estimate: the page asks again with its real size.
-  void early?.then((drawn) => drawn.ok && freeImage(drawn.value))
-  return located.ok ? refuse('dropped') : located
+  if (!located.ok) return located
+  // A tile that was cut from a wrong estimate is asked for again at the page's real size.
+  return comesOutAt(located.value, scale, pixels)
+    ? draw({ objectNumber: located.value.objectNumber })
+    : refuse('dropped')
 }
 
 const obtain = async (

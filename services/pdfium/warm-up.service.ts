@@ -3,6 +3,7 @@ import { strFromU8, strToU8, zlibSync } from 'fflate'
 import type { PdfEngine } from '@/@types/pdf/pdfium'
 import { WARM_UP } from '@/constants/engine'
 import { memorySource } from '@/services/pdfium/block-cache.service'
+import { contentBounds } from '@/utils/engine/content-bounds.helpers'
 
 const WORDS =
   '[(Sphinx)-250(of)-250(black)-250(quartz,)-250(judge)-250(my)-250(v)20(ow)]TJ T* '
@@ -67,7 +68,9 @@ export const createWarmUp = (open: PdfEngine['open']): PdfEngine['warmUp'] => {
     if (!opened.ok) throw new Error('PDFium could not open its own sample')
     const page = step++ % CONTENTS.length
     opened.value.measure(page, 1)
-    opened.value.draw({ page, pixels })
+    const drawn = opened.value.draw({ page, pixels })
+    // A script's loop over every pixel is as slow the first time.
+    if (drawn.ok) contentBounds(drawn.value)
     opened.value.close()
     return step < draws
   }

@@ -21,3 +21,13 @@ export const surfaceScale = (size: Size, scale: number): number =>
   )
 
 export const jpegUri = (jpeg: Jpeg): string => `data:image/jpeg;base64,${jpeg}`
+
+/** Whether a page of this size has exactly these pixels at this scale. */
+export const comesOutAt = (
+  size: Size,
+  scale: number,
+  pixels: Size,
+): boolean => {
+  const { width, height } = pixelsAt(size, scale)
+  return width === pixels.width && height === pixels.height
+}

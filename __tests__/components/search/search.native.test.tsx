@@ -53,6 +53,7 @@ test('results are listed, give way to the keyboard, and outlast the sheet', asyn
   )
   await runUntil(() => screen.queryByTestId('reader-viewport'))
   await untilSharp()
+  await runUntil(() => screen.queryByTestId('reader-search'))
 
   fireEvent.press(screen.getByTestId('reader-search'))
   await runUntil(() => screen.queryByTestId('search-input'))

@@ -24,6 +24,8 @@ import { findPageMeasurer } from '@/services/documents/open-files.service'
 import { checkPageCount } from '@/services/documents/page-count.service'
 import { fileStore } from '@/services/files/file-store.service'
 import { findThumbnail } from '@/services/page/thumbnail.service'
+import { drawTile } from '@/services/page/tile.service'
+import { surfaceTiles } from '@/utils/page/tiles.helpers'
 
 jest.mock('@/services/engine/engine-host.service', () =>
   require('@/__tests__/stand-ins/engine-host'),
@@ -132,6 +134,23 @@ test.each([36, 44])(
   },
   30_000,
 )
+
+test('a far page is drawn unmeasured, unless its estimated size is wrong', async () => {
+  const record = storeDocument(await longDocument('mixed-sizes'))
+  const { value: document } = await openDocument(record, { page: 0 })
+  await checkPageCount(findDocument(record.id), now)
+  const draw = (page, size) =>
+    drawTile(document, surfaceTiles(page, size, 1)[0], now)
+
+  const drawn = await draw(2000, shownSize(2000))
+  expect(await pageNumberIn(drawn.value)).toBe(2001)
+  expect(document.measureOf(2000)).toBeFalsy()
+
+  const refused = await draw(2500, { width: 300, height: 300 })
+  expect(refused.problem).toBe('dropped')
+  expect(document.sizeOf(2500)).toMatchObject(shownSize(2500))
+  document.release()
+})
 
 test('a known document opens where it has been, with its thumbnail, while the engine is down', async () => {
   const record = await readOnce('mixed-sizes', 2499, 703)
