@@ -51,6 +51,12 @@ export interface FileStore {
   addressOf: (path: StoredPath) => Promise<PictureAddress | null>
   /** A stored file's bytes, which are never all in memory. */
   copyOf: (path: StoredPath) => FileSource
+  /** For two files of this size. False where one is missing. */
+  haveSameBytes: (
+    one: StoredPath,
+    other: StoredPath,
+    size: number,
+  ) => Promise<boolean>
   /** Every file at any depth below a folder. */
   list: (folder: StoredPath) => Promise<StoredEntry[]>
   /** Removes a file, or a folder with its contents. A missing one is fine. */
@@ -65,6 +71,8 @@ export interface Transfer {
   signal: AbortSignal
   /** Receives the number of bytes written so far. */
   onProgress: (bytes: number) => void
+  /** May be given the first bytes to keep, by a source that sees them pass. */
+  onStart?: (bytes: Uint8Array) => void
 }
 
 /**

@@ -8,6 +8,10 @@ import type {
 } from '@/@types/files'
 import { phoneFile, phoneFolder } from '@/services/files/phone-file.service'
 import { writeWhole } from '@/services/files/write-whole.service'
+import {
+  haveSamePieces,
+  type ReadPiece,
+} from '@/utils/files/same-bytes.helpers'
 import { childPath } from '@/utils/files/stored-file.helpers'
 
 const NEARLY_FULL_BYTES = 64 * 2 ** 20
@@ -58,6 +62,14 @@ const remove = async (path: StoredPath): Promise<void> => {
   if (file.exists) file.delete()
 }
 
+const piecesOf =
+  (path: StoredPath): ReadPiece =>
+  async (offset, length) => {
+    // Reads are synchronous, so touches need a turn in between.
+    if (offset > 0) await new Promise((resolve) => setTimeout(resolve))
+    return fileStore.readAt(path, offset, length)
+  }
+
 export const fileStore: FileStore = {
   openWriter,
   writeAll: (path, bytes) => writeWhole(fileStore, path, bytes),
@@ -84,6 +96,8 @@ export const fileStore: FileStore = {
     await phoneFile(original).copy(copy)
     return copy.size
   },
+  haveSameBytes: (one, other, size) =>
+    haveSamePieces(piecesOf(one), piecesOf(other), size),
   list: async (folder) => filesBelow(folder),
   remove,
   // Android names the cause. iOS gives only a sentence in the user's language.

@@ -5,7 +5,10 @@ import type {
   StoredEntry,
   StoredPath,
 } from '@/@types/files'
-import { browserFileSource } from '@/services/files/copy-file.service'
+import {
+  browserFileSource,
+  compareInWorker,
+} from '@/services/files/file-worker.service'
 import {
   createFile,
   folderAt,
@@ -86,6 +89,7 @@ export const fileStore: FileStore = {
   },
   copyOf: (original) => async (path, transfer) =>
     browserFileSource(await writtenFile(original))(path, transfer),
+  haveSameBytes: compareInWorker,
   list,
   remove,
   ranOutOfRoom: (error) =>

@@ -9,13 +9,21 @@ export const nullIfMissing = (error: unknown): null => {
   throw error
 }
 
+// Each step down is a call to the browser, which costs as much as reading a small
+// file. These two folders are never removed, so their handles are kept.
+let root: FileSystemDirectoryHandle | undefined
+let library: FileSystemDirectoryHandle | undefined
+
 export const folderAt = async (
   names: string[],
   create = false,
 ): Promise<FileSystemDirectoryHandle> => {
-  let folder = await navigator.storage.getDirectory()
+  let folder = (root ??= await navigator.storage.getDirectory())
   for (const name of names)
-    folder = await folder.getDirectoryHandle(name, { create })
+    folder =
+      folder === root && name === 'library'
+        ? (library ??= await folder.getDirectoryHandle(name, { create }))
+        : await folder.getDirectoryHandle(name, { create })
   return folder
 }
 

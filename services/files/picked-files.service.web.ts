@@ -1,5 +1,5 @@
 import type { PickedFiles } from '@/@types/library'
-import { browserFileSource } from '@/services/files/copy-file.service'
+import { browserFileSource } from '@/services/files/file-worker.service'
 
 export const pickedFiles: PickedFiles = {
   sourceOf: ({ file }) => browserFileSource(file),

@@ -14,6 +14,7 @@ import {
   noteRemoval,
 } from '@/services/library/orphan-files.service'
 import { receiveFile } from '@/services/library/receive-file.service'
+import type { Statement } from '@/services/storage/database.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { documentIdOf } from '@/utils/library/library-path.helpers'
 
@@ -52,9 +53,10 @@ export const documentOf = (
 /** All or none. Throws where there is no room for the records, and leaves the files alone. */
 export const saveNewDocuments = async (
   records: DocumentRecord[],
+  ...alongside: Statement[]
 ): Promise<void> => {
   const paths = records.map(({ fileUri }) => fileUri)
-  await addDocumentRecords(records, noteRemoval(paths))
+  await addDocumentRecords(records, noteRemoval(paths), ...alongside)
   fileStore.askToKeep()
 }
 

@@ -1,6 +1,7 @@
 import type { FileSource, StoredPath, Transfer } from '@/@types/files'
 import type { DocumentFile, ImportProblem } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
+import { START_BYTES } from '@/constants/pdf-limits'
 import { fileStore } from '@/services/files/file-store.service'
 import {
   discardOrphanFile,
@@ -15,13 +16,10 @@ type Received = Outcome<DocumentFile, Exclude<ImportProblem, 'damaged'>>
 
 interface Receiving {
   /** From `reservePath`. Without it, one is reserved under `name`. */
-  path?: StoredPath
+  path?: StoredPath | Promise<StoredPath>
   name?: string
   isCopy?: boolean
 }
-
-/** One read serves every look at a file's start, and at all of a small one. */
-const START_BYTES = 32 * 2 ** 10
 
 const refusalFor = (error: unknown): Received =>
   refuse(fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed')
@@ -29,12 +27,15 @@ const refusalFor = (error: unknown): Received =>
 /** A source for bytes that arrive as a stream. It holds one chunk at a time. */
 export const chunkSource =
   (chunks: AsyncIterable<Uint8Array>): FileSource =>
-  async (path, { signal, onProgress }) => {
+  async (path, { signal, onProgress, onStart }) => {
     const writer = await fileStore.openWriter(path)
     let written = 0
     try {
       for await (const chunk of chunks) {
         if (signal.aborted) break
+        // A copy, since the next chunk may come in the same buffer.
+        if (written === 0)
+          onStart?.(new Uint8Array(chunk.subarray(0, START_BYTES)))
         await writer.write(chunk)
         written += chunk.length
         onProgress(written)
@@ -55,10 +56,15 @@ const fill = async (
 ): Promise<Received> => {
   try {
     transfer.onProgress(0)
-    const sizeBytes = await source(fileUri, transfer)
+    let start: Uint8Array = new Uint8Array()
+    const sizeBytes = await source(fileUri, {
+      ...transfer,
+      onStart: (bytes) => (start = bytes),
+    })
     if (transfer.signal.aborted) return refuse('cancelled')
     transfer.onProgress(sizeBytes)
-    const start = await fileStore.readAt(fileUri, 0, START_BYTES)
+    if (start.length < Math.min(sizeBytes, START_BYTES))
+      start = await fileStore.readAt(fileUri, 0, START_BYTES)
     const readAt = async (
       offset: number,
       length: number,
@@ -87,7 +93,7 @@ export const receiveFile = async (
   { path, name, isCopy = false }: Receiving = {},
 ): Promise<Received> => {
   try {
-    path ??= await reservePath(name)
+    path = await (path ?? reservePath(name))
   } catch (error) {
     return refusalFor(error)
   }

@@ -9,6 +9,10 @@ import {
   chunkSource,
   receiveFile,
 } from '@/services/library/receive-file.service'
+import {
+  type ReservedPaths,
+  reservePaths,
+} from '@/services/sync/reserved-paths.service'
 import { refuse } from '@/utils/common/outcome.helpers'
 
 type Downloaded = Outcome<DocumentFile, SyncProblem>
@@ -26,6 +30,7 @@ interface Downloads {
 const download = async (
   client: WebDavClient,
   remote: RemoteFile,
+  paths: ReservedPaths,
   transfer: Transfer,
 ): Promise<Downloaded> => {
   const listedBytes = remote.sizeBytes ?? 0
@@ -33,7 +38,9 @@ const download = async (
   const reply = await client.download(remote.url)
   if (!reply.ok) return reply
   const { chunks, problem, close } = reply.value
-  const received = await receiveFile(chunkSource(chunks), transfer)
+  const received = await receiveFile(chunkSource(chunks), transfer, {
+    path: paths.take(),
+  })
   close()
   if (!received.ok) return refuse(problem() ?? received.problem)
   if (received.value.sizeBytes >= listedBytes) return received
@@ -41,7 +48,7 @@ const download = async (
   return refuse('cutOff')
 }
 
-const isSmall = ({ sizeBytes }: RemoteFile): boolean =>
+export const isSmall = ({ sizeBytes }: RemoteFile): boolean =>
   sizeBytes !== null && sizeBytes <= SYNC_LIMITS.smallFileBytes
 
 /**
@@ -54,13 +61,17 @@ export const createDownloads = (
   signal: AbortSignal,
 ): Downloads => {
   const ahead = new Map<RemoteFile, Promise<Downloaded>>()
+  const paths = reservePaths(wanted.length)
   let lastSucceeded = false
 
   const fetchAhead = (next: RemoteFile[]): void => {
     for (const remote of next) {
       if (!isSmall(remote)) return
       if (ahead.has(remote)) continue
-      const arriving = download(client, remote, { signal, onProgress() {} })
+      const arriving = download(client, remote, paths, {
+        signal,
+        onProgress() {},
+      })
       // A throw reaches whoever takes the file.
       arriving.catch(() => {})
       ahead.set(remote, arriving)
@@ -71,7 +82,8 @@ export const createDownloads = (
     take: async (index, onProgress) => {
       const remote = wanted[index]
       const arriving =
-        ahead.get(remote) ?? download(client, remote, { signal, onProgress })
+        ahead.get(remote) ??
+        download(client, remote, paths, { signal, onProgress })
       ahead.delete(remote)
       if (lastSucceeded && isSmall(remote))
         fetchAhead(wanted.slice(index + 1, index + 1 + SYNC_LIMITS.filesAhead))
@@ -84,6 +96,7 @@ export const createDownloads = (
         const outcome = await arriving
         if (outcome.ok) await discardOrphanFile(outcome.value.fileUri)
       }
+      await paths.releaseRest()
     },
   }
 }

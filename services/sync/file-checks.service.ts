@@ -1,34 +1,16 @@
-import { Buffer } from 'buffer'
-
 import type { DocumentFile } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import { engineHost } from '@/services/engine/engine-host.service'
+import { fileStore } from '@/services/files/file-store.service'
 import { checkFile } from '@/services/library/add-document.service'
-import { readPieces } from '@/services/sync/compare/read-pieces.service'
 import { refuse } from '@/utils/common/outcome.helpers'
 
-const PIECE_BYTES = 2 ** 20
-
-const asBuffer = (bytes: Uint8Array = new Uint8Array()): Buffer =>
-  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
-
-/** Holds one piece of each file at a time. */
 export const haveSameBytes = async (
   a: DocumentFile,
   b: DocumentFile,
-): Promise<boolean> => {
-  if (a.sizeBytes !== b.sizeBytes) return false
-  const readers = [a, b].map(({ fileUri }) => readPieces(fileUri, PIECE_BYTES))
-  try {
-    for (let offset = 0; offset < a.sizeBytes; offset += PIECE_BYTES) {
-      const [one, other] = await Promise.all(readers.map((from) => from.next()))
-      if (!asBuffer(one.value).equals(asBuffer(other.value))) return false
-    }
-    return true
-  } finally {
-    await Promise.all(readers.map((reader) => reader.return(undefined)))
-  }
-}
+): Promise<boolean> =>
+  a.sizeBytes === b.sizeBytes &&
+  fileStore.haveSameBytes(a.fileUri, b.fileUri, a.sizeBytes)
 
 type Checked = Outcome<DocumentFile, 'damaged' | 'tooLarge' | 'engineDown'>
 

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 
-import type { DocumentFile } from '@/@types/library'
+import type { DocumentFile, DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type {
   RemoteFile,
@@ -9,14 +9,16 @@ import type {
   SyncServer,
   WaitingFile,
 } from '@/@types/sync'
+import { saveNewDocuments } from '@/services/library/add-document.service'
 import { discardOrphanFile } from '@/services/library/orphan-files.service'
+import { commit, type Statement } from '@/services/storage/database.service'
 import { saveIndex } from '@/services/storage/index-backup.service'
 import { isEngineUp } from '@/services/sync/file-checks.service'
 import { placeFile } from '@/services/sync/place-file.service'
 import {
   logLateFailure,
+  putItems,
   readServers,
-  writeItem,
 } from '@/services/sync/sync-records.service'
 import {
   dropWaitingFile,
@@ -28,10 +30,29 @@ import { refuse, succeed } from '@/utils/common/outcome.helpers'
 import { pathOf } from '@/utils/sync/sync-rules.helpers'
 import { folderUrlOf } from '@/utils/sync/webdav-address.helpers'
 
-interface Kept {
+/** What is left for `saveKept` to store. An etag never comes before its document. */
+export interface Kept {
   countsAs: 'downloaded' | 'skipped'
-  /** For the caller to store last, so that a run that is cut short never passes for a finished one. */
   item?: RemoteItem
+  newDocument?: DocumentRecord
+}
+
+/** All or none. Where there is no room, the new documents' files are discarded. */
+export const saveKept = async (
+  kept: Kept[],
+  ...alongside: Statement[]
+): Promise<Outcome<null, 'diskFull'>> => {
+  const documents = kept.flatMap(({ newDocument }) => newDocument ?? [])
+  const items = putItems(kept.flatMap(({ item }) => item ?? []))
+  try {
+    await (documents.length > 0
+      ? saveNewDocuments(documents, items, ...alongside)
+      : commit(items, ...alongside))
+    return succeed(null)
+  } catch {
+    for (const { fileUri } of documents) await discardOrphanFile(fileUri)
+    return refuse('diskFull')
+  }
 }
 
 const admit = async (
@@ -39,7 +60,7 @@ const admit = async (
   remote: RemoteFile,
   file: DocumentFile,
   isOneOfMany = false,
-): Promise<Outcome<Required<Kept>, SyncProblem | 'engineDown'>> => {
+): Promise<Outcome<Kept, SyncProblem | 'engineDown'>> => {
   const { href, etag, lastModified, sizeBytes } = remote
   const id = server.id + href
   const placed = await placeFile(
@@ -52,8 +73,9 @@ const admit = async (
     isOneOfMany,
   )
   if (!placed.ok) return placed
-  const isNew = placed.value.fileUri === file.fileUri
-  if (!isNew) await discardOrphanFile(file.fileUri)
+  const { document, isNew } = placed.value
+  const isUsed = document.fileUri === file.fileUri
+  if (!isUsed) await discardOrphanFile(file.fileUri)
   await saveIndex()
   const item = {
     id,
@@ -62,12 +84,16 @@ const admit = async (
     etag,
     lastModified,
     sizeBytes,
-    localDocId: placed.value.id,
+    localDocId: document.id,
   }
-  return succeed({ countsAs: isNew ? 'downloaded' : 'skipped', item })
+  return succeed({
+    countsAs: isUsed ? 'downloaded' : 'skipped',
+    item,
+    newDocument: isNew ? document : undefined,
+  })
 }
 
-/** Puts a download into the Library. While the engine is down, it waits outside. */
+/** Finds a download's place in the Library. While the engine is down, it waits outside. */
 export const keepFile = async (
   server: SyncServer,
   remote: RemoteFile,
@@ -96,9 +122,9 @@ const admitWaitingFile = async (
   const received = await receiveWaitingFile(waiting)
   if (!received.ok) return received.problem
   const admitted = await admit(server, remote, received.value)
-  if (admitted.ok) return writeItem(admitted.value.item).then(() => null)
-  await discardOrphanFile(received.value.fileUri)
-  return admitted.problem
+  if (!admitted.ok) await discardOrphanFile(received.value.fileUri)
+  const saved = admitted.ok ? await saveKept([admitted.value]) : admitted
+  return saved.ok ? null : saved.problem
 }
 
 const admitAll = async (): Promise<void> => {

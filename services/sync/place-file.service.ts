@@ -2,13 +2,13 @@ import type { DocumentFile, DocumentRecord } from '@/@types/library'
 import type { Outcome } from '@/@types/outcome'
 import type { RemoteFile, SyncProblem } from '@/@types/sync'
 import {
-  allDocuments,
   amendDocument,
   findDocument,
+  useDocumentsStore,
 } from '@/controllers/stores/documents.store'
 import { findFolder, useFoldersStore } from '@/controllers/stores/folders.store'
 import { i18next } from '@/i18n'
-import { recordDocument } from '@/services/library/add-document.service'
+import { documentOf } from '@/services/library/add-document.service'
 import { hasAnnotations } from '@/services/library/annotations.service'
 import {
   discardOrphanFile,
@@ -23,6 +23,7 @@ import { mirrorFolders } from '@/services/sync/mirrored-folders.service'
 import { hasItem } from '@/services/sync/sync-records.service'
 import { formatDay } from '@/utils/common/date.helpers'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { weakMemo } from '@/utils/common/weak-memo.helpers'
 import { titleFromFileName } from '@/utils/files/pdf-file.helpers'
 import { liesWithin } from '@/utils/library/folder-tree.helpers'
 
@@ -32,11 +33,37 @@ interface Origin {
   targetId: string | null
 }
 
-type Placed = Outcome<DocumentRecord, SyncProblem | 'engineDown'>
+interface Place {
+  document: DocumentRecord
+  /** The document is not stored yet. */
+  isNew: boolean
+}
+
+type Placed = Outcome<Place, SyncProblem | 'engineDown'>
+
+const segmentOf = (remoteItemId: string): string =>
+  remoteItemId.slice(remoteItemId.lastIndexOf('/') + 1)
+
+const indexBySegment = weakMemo((documents: Record<string, DocumentRecord>) => {
+  const index = new Map<string, DocumentRecord[]>()
+  for (const document of Object.values(documents)) {
+    if (!document.remoteItemId) continue
+    const segment = segmentOf(document.remoteItemId)
+    if (!index.has(segment)) index.set(segment, [])
+    index.get(segment)?.push(document)
+  }
+  return index
+})
+
+/** The documents from remote files of the same name, in any folder of any server. */
+const namesakesOf = (remoteItemId: string | null): DocumentRecord[] =>
+  indexBySegment(useDocumentsStore.getState()).get(
+    segmentOf(remoteItemId ?? ''),
+  ) ?? []
 
 /** A remote file's document, and the annotated copies that came before it. */
 const versionsOf = (remoteItemId: string | null): DocumentRecord[] =>
-  allDocuments().filter((document) => document.remoteItemId === remoteItemId)
+  namesakesOf(remoteItemId).filter((one) => one.remoteItemId === remoteItemId)
 
 /** Read from the documents, which are written before the sync records and so are never behind. */
 const followedDocument = (remoteItemId: string): DocumentRecord | undefined =>
@@ -51,15 +78,14 @@ const followedDocument = (remoteItemId: string): DocumentRecord | undefined =>
 /** The same file, left in the target folder by a server that was removed or given another path. */
 const findLeftBehind = async (
   file: DocumentFile,
-  { remote, targetId }: Origin,
+  { remoteItemId, targetId }: Origin,
 ): Promise<DocumentRecord | undefined> => {
   const isInTarget = ({ folderId }: DocumentRecord): boolean =>
     targetId === null ||
     liesWithin(useFoldersStore.getState(), folderId, targetId)
-  for (const document of allDocuments()) {
+  for (const document of namesakesOf(remoteItemId)) {
     if (
       document.sizeBytes === file.sizeBytes &&
-      document.remoteItemId?.endsWith(`/${remote.segment}`) &&
       isInTarget(document) &&
       !(await hasItem(document.remoteItemId)) &&
       (await haveSameBytes(document, file))
@@ -123,11 +149,11 @@ const addBeside = (
   annotated: DocumentRecord,
   file: DocumentFile,
   { remote, remoteItemId }: Origin,
-): Promise<Placed> => {
+): Placed => {
   amendDocument(annotated.id, { isAnnotatedCopy: true })
   // The title comes from the first of the line, so that dates do not pile up.
   const originalDocId = annotated.originalDocId ?? annotated.id
-  return recordDocument(file, {
+  const document = documentOf(file, {
     title: i18next.t('sync.updatedTitle', {
       title:
         findDocument(originalDocId)?.title ?? titleFromFileName(remote.name),
@@ -138,24 +164,26 @@ const addBeside = (
     remoteItemId,
     originalDocId,
   })
+  return succeed({ document, isNew: true })
 }
 
-const addFirst = async (
+const addFirst = (
   file: DocumentFile,
   { remote, remoteItemId, targetId }: Origin,
-): Promise<Placed> => {
+): Placed => {
   if (targetId !== null && !findFolder(targetId)) return refuse('targetMissing')
-  return recordDocument(file, {
+  const document = documentOf(file, {
     title: titleFromFileName(remote.name),
     source: 'webdav',
     folderId: mirrorFolders(targetId, remote.folders),
     remoteItemId,
   })
+  return succeed({ document, isNew: true })
 }
 
 /**
  * Returns the document that now holds a received file's bytes. Where that
- * document has a file of its own, or on a refusal, the received one is still an orphan.
+ * document is new or has a file of its own, or on a refusal, the received one is still an orphan.
  */
 export const placeFile = async (
   received: DocumentFile,
@@ -165,13 +193,14 @@ export const placeFile = async (
   const { remoteItemId } = origin
   const followed = followedDocument(remoteItemId)
   if (followed) {
-    if (await haveSameBytes(followed, received)) return succeed(followed)
+    if (await haveSameBytes(followed, received))
+      return succeed({ document: followed, isNew: false })
   } else {
     const leftBehind = await findLeftBehind(received, origin)
     if (leftBehind) {
       for (const { id } of versionsOf(leftBehind.remoteItemId))
         amendDocument(id, { remoteItemId, isGoneFromServer: false })
-      return succeed(leftBehind)
+      return succeed({ document: leftBehind, isNew: false })
     }
   }
 
@@ -181,7 +210,7 @@ export const placeFile = async (
   if (followed && file.pageCount === null && !file.isProtected)
     return refuse('unchecked')
   if (followed && (await replaceFile(followed, file)))
-    return succeed({ ...followed, ...file })
+    return succeed({ document: { ...followed, ...file }, isNew: false })
   const annotated = followed && findDocument(followed.id)
   return annotated ? addBeside(annotated, file, origin) : addFirst(file, origin)
 }

@@ -1,8 +1,8 @@
 import type {
   RemoteFile,
-  RemoteItem,
   SyncProblem,
   SyncProgress,
+  SyncRun,
   SyncServer,
   SyncTally,
   VersionStamp,
@@ -10,14 +10,21 @@ import type {
 } from '@/@types/sync'
 import { findDocument } from '@/controllers/stores/documents.store'
 import { findFolder } from '@/controllers/stores/folders.store'
-import { createDownloads } from '@/services/sync/downloads.service'
+import { commit } from '@/services/storage/database.service'
+import { createDownloads, isSmall } from '@/services/sync/downloads.service'
 import { admitWaitingFiles, keepFile } from '@/services/sync/keep-file.service'
 import {
   endingAfter,
   listTree,
   type RemoteTree,
 } from '@/services/sync/remote-tree.service'
-import { deleteItems, readItems } from '@/services/sync/sync-records.service'
+import { createRunLedger } from '@/services/sync/run-ledger.service'
+import { createRunProgress } from '@/services/sync/run-progress.service'
+import {
+  deleteItems,
+  putRun,
+  readItems,
+} from '@/services/sync/sync-records.service'
 import {
   adoptDocuments,
   flagDeletions,
@@ -40,30 +47,12 @@ interface SyncJob {
   /** Filled in as the run goes, so that it holds what was done however the run ends. */
   tally: SyncTally
   onProgress: (progress: SyncProgress) => void
-  /** Awaited after each file, so that a killed run is logged with its counts. */
-  saveTally: (kept?: RemoteItem) => Promise<void>
+  /** The run as the log should have it if the app were killed now. */
+  runSoFar: () => SyncRun
 }
 
 /** Past this, no file is likely to be the next one opened. */
 const MANY = 20
-
-/** Reports a file's bytes as a whole percentage, whenever that changes. */
-const reporterFor = (
-  { onProgress }: SyncJob,
-  { name, sizeBytes }: RemoteFile,
-  number: number,
-  total: number,
-): ((bytes: number) => void) => {
-  let shown = -1
-  return (bytes) => {
-    const percent = sizeBytes
-      ? Math.floor(100 * Math.min(1, bytes / sizeBytes))
-      : 0
-    if (percent === shown) return
-    shown = percent
-    onProgress({ name, number, total, percent })
-  }
-}
 
 /** Returns what neither the Library nor a waiting file has. */
 const findWanted = async (
@@ -95,47 +84,68 @@ const findWanted = async (
   })
 }
 
+const noteFailure = (
+  tally: SyncTally,
+  path: string,
+  problem: SyncProblem,
+): void => {
+  tally.failed = tally.failures.push({ path, problem })
+}
+
+/** Returns what ended that early. */
+const fetchFiles = async (
+  { server, client, signal, tally, onProgress, runSoFar }: SyncJob,
+  wanted: RemoteFile[],
+): Promise<SyncProblem | null> => {
+  const downloads = createDownloads(client, wanted, signal)
+  const progress = createRunProgress(wanted, onProgress)
+  const ledger = createRunLedger(tally, runSoFar)
+  const isOneOfMany = wanted.length > MANY
+  try {
+    for (const [index, remote] of wanted.entries()) {
+      if (ledger.problem()) break
+      const show = (bytes: number): void => progress.report(index, bytes)
+      show(0)
+      const received = await downloads.take(index, show)
+      const kept = received.ok
+        ? await keepFile(server, remote, received.value, isOneOfMany)
+        : received
+      if (!kept.ok) {
+        const { problem } = kept
+        const ending = await endingAfter(problem, client, folderUrlOf(server))
+        if (ending) return ending
+        noteFailure(tally, pathOf(remote), problem)
+      }
+      ledger.add(kept.ok ? kept.value : null)
+      // What waits for its group is not in the Library yet, and is cheap to fetch again.
+      const isNew = kept.ok && kept.value.newDocument
+      if (!(isNew && isOneOfMany && isSmall(remote))) await ledger.finish()
+    }
+  } finally {
+    progress.end()
+    await ledger.finish()
+    await downloads.discardRest()
+  }
+  return ledger.problem()
+}
+
 /** Brings a server's new and changed PDFs into the Library. Returns what ended that early. */
 export const syncFolder = async (job: SyncJob): Promise<SyncProblem | null> => {
   const { server, client, tally } = job
-  const fail = (path: string, problem: SyncProblem): void => {
-    tally.failed = tally.failures.push({ path, problem })
-  }
   if (server.localFolderId !== null && !findFolder(server.localFolderId))
     return 'targetMissing'
 
-  const root = folderUrlOf(server)
-  const tree = await listTree(client, root)
+  const tree = await listTree(client, folderUrlOf(server))
   if (!tree.ok) return tree.problem
-  for (const { path, problem } of tree.value.unlisted) fail(path, problem)
+  for (const { path, problem } of tree.value.unlisted)
+    noteFailure(tally, path, problem)
   adoptDocuments(server)
   flagDeletions(server, tree.value)
   const wanted = await findWanted(server, tree.value)
   tally.skipped = tree.value.files.length - wanted.length
-  if (wanted.length > 0) await job.saveTally()
+  if (wanted.length > 0) await commit(putRun(job.runSoFar()))
 
-  const downloads = createDownloads(client, wanted, job.signal)
-  const isOneOfMany = wanted.length > MANY
-  try {
-    for (const [index, remote] of wanted.entries()) {
-      const show = reporterFor(job, remote, index + 1, wanted.length)
-      show(0)
-      const received = await downloads.take(index, show)
-      const synced = received.ok
-        ? await keepFile(server, remote, received.value, isOneOfMany)
-        : received
-      if (synced.ok) {
-        tally[synced.value.countsAs] += 1
-        await job.saveTally(synced.value.item)
-        continue
-      }
-      const ending = await endingAfter(synced.problem, client, root)
-      if (ending) return ending
-      fail(pathOf(remote), synced.problem)
-      await job.saveTally()
-    }
-  } finally {
-    await downloads.discardRest()
-  }
+  const ending = await fetchFiles(job, wanted)
+  if (ending) return ending
   return tally.failures.some(isRefusedSignIn) ? 'signInRefused' : null
 }

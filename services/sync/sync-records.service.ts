@@ -48,12 +48,8 @@ export const readRuns = async (): Promise<SyncRun[]> => {
 const messageOf = ({ problem, failures }: RunMessage): string =>
   JSON.stringify({ problem, failures: failuresToLog(failures) })
 
-const putRun = ({ problem, failures, ...row }: SyncRun): Statement =>
+export const putRun = ({ problem, failures, ...row }: SyncRun): Statement =>
   upsert('syncRuns', { ...row, message: messageOf({ problem, failures }) })
-
-/** Stores the counts of a run under way, in one transaction with the file that it has just kept. */
-export const updateRun = (run: SyncRun, item?: RemoteItem): Promise<void> =>
-  commit(putRun(run), ...(item ? [upsert('remoteItems', item)] : []))
 
 /** The last success outlives the log's limit, since "Last sync" is its time. */
 export const writeRun = (server: SyncServer, run: SyncRun): Promise<void> =>
@@ -84,8 +80,13 @@ export const logLateFailure = async (
 export const readItems = (serverId: string): Promise<RemoteItem[]> =>
   select('SELECT * FROM remoteItems WHERE serverId = ?', serverId)
 
-export const writeItem = (item: RemoteItem): Promise<void> =>
-  commit(upsert('remoteItems', item))
+export const putItems = (items: RemoteItem[]): Statement => [
+  `INSERT OR REPLACE INTO remoteItems (id, serverId, href, etag, lastModified, sizeBytes, localDocId)
+   SELECT value ->> 'id', value ->> 'serverId', value ->> 'href', value ->> 'etag',
+     value ->> 'lastModified', value ->> 'sizeBytes', value ->> 'localDocId'
+   FROM json_each(?)`,
+  JSON.stringify(items),
+]
 
 export const deleteItems = (items: RemoteItem[]): Promise<void> =>
   commit(

@@ -12,7 +12,6 @@ import { syncFolder } from '@/services/sync/sync-folder.service'
 import {
   readRuns,
   readServers,
-  updateRun,
   writeRun,
 } from '@/services/sync/sync-records.service'
 import { readWaitingFiles } from '@/services/sync/waiting-files.service'
@@ -83,7 +82,7 @@ const runOnce = async (
       signal,
       tally,
       onProgress: (progress) => showProgress(serverId, progress),
-      saveTally: (item) => updateRun(endedBy('interrupted'), item),
+      runSoFar: () => endedBy('interrupted'),
     })
   } catch (error) {
     problem = fileStore.ranOutOfRoom(error) ? 'diskFull' : 'copyFailed'
