@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next'
 import { memo, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
@@ -11,8 +10,8 @@ import { ReadShare } from '@/components/library/read-share'
 import { ItemTitle } from '@/components/title/item-title'
 import { IconButton } from '@/components/ui/icon-button'
 import { Label } from '@/components/ui/label'
+import { useFoldersStore } from '@/controllers/stores/folders.store'
 import { useHasSlowed } from '@/hooks/library/use-at-rest'
-import { useFolderName } from '@/hooks/library/use-folder-path'
 import type { ListShape } from '@/hooks/library/use-list-shape'
 import { formatDay } from '@/utils/common/date.helpers'
 
@@ -25,6 +24,8 @@ export interface CellOptions extends Omit<ListShape, 'rowHeight'> {
 
 interface ItemCellProps extends CellOptions {
   item: LibraryItem
+  t: TFunction
+  language: string
 }
 
 /** What the cover shows, for those who cannot see it. */
@@ -40,35 +41,49 @@ const extentOf = (item: LibraryItem, t: TFunction): string | null => {
   return pageCount ? t('library.pages', { count: pageCount }) : null
 }
 
-const Cell = ({
-  item,
-  layout,
-  columns,
-  textHeight,
-  factLines,
-  namesFolder,
-  onOpen,
-  onChoose,
-}: ItemCellProps): ReactElement => {
-  const { t, i18n } = useTranslation()
-  const folder = useFolderName(item.folderId)
-  const hasSlowed = useHasSlowed()
-  const { title } = item
-  const isRow = layout === 'list'
+interface Description {
+  /** The lines under the title. */
+  facts: string[]
+  spoken: (string | null)[]
+}
+
+const describe = (
+  { item, t, language, layout, namesFolder }: ItemCellProps,
+  folder: string | undefined,
+): Description => {
   const kind = kindOf(item, t)
   const extent = extentOf(item, t)
   const origin = namesFolder
-    ? t('library.inFolder', { folder })
-    : formatDay(item.modifiedAt, i18n.language)
+    ? t('library.inFolder', { folder: folder ?? t('common.tabs.library') })
+    : formatDay(item.modifiedAt, language)
   const { readShare: share } = item
   const read = share ? t('library.read', { share }) : null
-  const facts = isRow
-    ? [
-        [extent ?? kind, share && t('library.arrival.share', { share }), origin]
-          .filter(Boolean)
-          .join(' · '),
-      ]
-    : [extent ?? kind, origin]
+  const facts =
+    layout === 'list'
+      ? [
+          [
+            extent ?? kind,
+            share && t('library.arrival.share', { share }),
+            origin,
+          ]
+            .filter(Boolean)
+            .join(' · '),
+        ]
+      : [extent ?? kind, origin]
+  return { facts, spoken: [kind, extent, read, origin] }
+}
+
+const UNDESCRIBED: Description = { facts: [], spoken: [] }
+
+/** In a fling it has only its title, so that a row of them fits in a frame. */
+const Cell = (props: ItemCellProps): ReactElement => {
+  const { item, t, layout, columns, textHeight, factLines, onOpen, onChoose } =
+    props
+  const folder = useFoldersStore((all) => all[item.folderId ?? '']?.name)
+  const hasSlowed = useHasSlowed()
+  const { title, readShare: share } = item
+  const isRow = layout === 'list'
+  const { facts, spoken } = hasSlowed ? describe(props, folder) : UNDESCRIBED
   const badges = badgesOf(item, t)
   const badge = badges.length > 0 && (
     <ItemBadges badges={badges} isRow={isRow} />
@@ -83,14 +98,7 @@ const Cell = ({
     <View style={{ width: `${100 / columns}%` }}>
       <Pressable
         role='button'
-        aria-label={[
-          title,
-          kind,
-          extent,
-          read,
-          origin,
-          ...badges.map(({ text }) => text),
-        ]
+        aria-label={[title, ...spoken, ...badges.map(({ text }) => text)]
           .filter(Boolean)
           .join(', ')}
         testID='library-item'

@@ -4,12 +4,12 @@ import {
   ScrollView,
   type ScrollViewProps,
   useWindowDimensions,
-  View,
   VirtualizedList,
 } from 'react-native'
 
 import type { LibraryItem } from '@/@types/library'
-import { type CellOptions, ItemCell } from '@/components/library/item-cell'
+import type { CellOptions } from '@/components/library/item-cell'
+import { ItemRow } from '@/components/library/item-row'
 import {
   isAnyUnderWay,
   useImportsStore,
@@ -33,11 +33,6 @@ interface Place {
 interface RowsProps extends Omit<ItemListProps, 'folderId'>, ListShape {
   lastPlace?: Place
   onTopRow: (row: number, order: string) => void
-}
-
-const ROW = {
-  grid: 'flex-row px-2',
-  list: 'w-full max-w-2xl flex-row self-center',
 }
 
 // A browser's list that is covered just after a scroll reports no height and its top,
@@ -64,7 +59,7 @@ const Rows = ({
   onTopRow,
   ...cell
 }: RowsProps): ReactElement => {
-  const list = useRef<VirtualizedList<LibraryItem[]>>(null)
+  const list = useRef<VirtualizedList<number>>(null)
   const sort = useLibraryView((view) => view.sort)
   const order = `${sort}/${query}`
   const rowCount = Math.ceil(items.length / columns)
@@ -86,12 +81,12 @@ const Rows = ({
   }, [isAwaiting, order])
 
   return (
-    <VirtualizedList<LibraryItem[]>
+    <VirtualizedList<number>
       ref={list}
       testID='library-grid'
       data={items}
       getItemCount={() => rowCount}
-      getItem={(_, row) => items.slice(row * columns, (row + 1) * columns)}
+      getItem={(_, row) => row}
       getItemLayout={(_, index) => ({
         index,
         length: rowHeight,
@@ -99,17 +94,14 @@ const Rows = ({
       })}
       keyExtractor={(_, row) => String(row)}
       renderItem={({ item: row }) => (
-        <View className={ROW[cell.layout]} style={{ height: rowHeight }}>
-          {row.map((item) => (
-            <ItemCell
-              key={item.id}
-              item={item}
-              columns={columns}
-              namesFolder={query !== ''}
-              {...cell}
-            />
-          ))}
-        </View>
+        <ItemRow
+          items={items}
+          row={row}
+          height={rowHeight}
+          columns={columns}
+          namesFolder={query !== ''}
+          {...cell}
+        />
       )}
       renderScrollComponent={renderScroller}
       initialScrollIndex={firstRow}

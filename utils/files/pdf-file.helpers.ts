@@ -1,10 +1,14 @@
-const PDF_MARK = '%PDF'
+const PDF_MARK = [...'%PDF'].map((letter) => letter.charCodeAt(0))
 
 /** PDFium accepts up to 1,024 bytes of anything before the mark. */
 export const PDF_HEADER_SPAN = 1024 + PDF_MARK.length
 
 export const hasPdfHeader = (start: Uint8Array): boolean =>
-  String.fromCharCode(...start.subarray(0, PDF_HEADER_SPAN)).includes(PDF_MARK)
+  start
+    .subarray(0, PDF_HEADER_SPAN - PDF_MARK.length + 1)
+    .some((_, at) =>
+      PDF_MARK.every((code, index) => start[at + index] === code),
+    )
 
 export const hasPdfEnding = (name: string): boolean => /\.pdf$/i.test(name)
 
