@@ -15,6 +15,7 @@ import {
 } from '@/e2e/support'
 import { makeCertificate } from '@/e2e/support/certificate'
 import { drawnStrokes } from '@/e2e/support/ink'
+import { storedFiles } from '@/e2e/support/library'
 import { addServer, fillServerForm, syncNow } from '@/e2e/support/sync'
 import { ACCOUNT, startWebDav, type WebDav } from '@/e2e/support/webdav-server'
 import { smallDocument } from '@/scripts/documents/small-document'
@@ -57,6 +58,29 @@ test('Changed-files-only sync', async ({ page, dav }) => {
   )
   await libraryItem(page, 'Fans').tap()
   await openDocument(page, 'Axial')
+})
+
+test('under a new etag, the same bytes are skipped and one other byte is not', async ({
+  page,
+  dav,
+}) => {
+  const padded = (last: string) =>
+    Buffer.concat([
+      manual(20),
+      Buffer.alloc(3 * 2 ** 20, ' '),
+      Buffer.from(last),
+    ])
+  for (let number = 1; number <= 30; number++)
+    dav.put(`/Manuals/${number}.pdf`, manual(1))
+  dav.put('/Manuals/Pump.pdf', padded('a'))
+  await addServer(page, dav.url)
+  await syncNow(page, '33 downloaded, 0 skipped, 0 failed')
+  dav.put('/Manuals/Pump.pdf', padded('a'))
+  await syncNow(page, '0 downloaded, 33 skipped, 0 failed')
+  dav.put('/Manuals/Pump.pdf', padded('b'))
+  await syncNow(page, '1 downloaded, 32 skipped, 0 failed')
+  expect(dav.downloads()).toHaveLength(35)
+  expect(await storedFiles(page)).toHaveLength(33)
 })
 
 test('Annotated copy protection', async ({ page, dav }) => {

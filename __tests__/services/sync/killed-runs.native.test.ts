@@ -122,6 +122,26 @@ test.each([
   600_000,
 )
 
+test('killed at every third step, a run that saves files in groups adds each once', async () => {
+  const names = [...'ABCDEFGHIJKLMNOPQRSTU']
+  const hrefs = names.map((name) => `/${name}.pdf`)
+  let steps = 0
+  for (let wasKilled = true; wasKilled; steps += 3) {
+    await startAfresh()
+    await addServer({ url: 'http://127.0.0.1' })
+    offer('first', ...hrefs)
+    stepsLeft = steps
+    await sync().catch(() => {})
+    wasKilled = stepsLeft < 0
+    stepsLeft = Infinity
+    await sweepAtNextStart()
+    const listed = library().length
+    expect(await sync()).toMatchObject(counts(names.length - listed, listed))
+    expect(library()).toEqual(names.map((name) => `${name}: first`))
+  }
+  expect(steps).toBeGreaterThan(60)
+}, 600_000)
+
 test('a killed run is logged with its counts and retried at once, and a second one later', async () => {
   const killAtDownload = async (label, number) => {
     const files = offer(label, '/A.pdf', '/B.pdf')
