@@ -84,6 +84,8 @@ const Cell = (props: ItemCellProps): ReactElement => {
   const { title, readShare: share } = item
   const isRow = layout === 'list'
   const { facts, spoken } = hasSlowed ? describe(props, folder) : UNDESCRIBED
+  // A row's title is centred with its facts, so their line is kept free.
+  const rowText = `flex-1 justify-center ${hasSlowed ? '' : 'pb-5'}`
   const badges = badgesOf(item, t)
   const badge = badges.length > 0 && (
     <ItemBadges badges={badges} isRow={isRow} />
@@ -115,7 +117,7 @@ const Cell = (props: ItemCellProps): ReactElement => {
           <BlankCover isSmall={isRow} />
         )}
         <View
-          className={isRow ? 'flex-1 justify-center' : 'pr-6'}
+          className={isRow ? rowText : 'pr-6'}
           style={{ height: textHeight }}>
           <ItemTitle
             title={title}
