@@ -18,6 +18,7 @@ import {
   type Runtime,
 } from '@/services/pdfium/runtime.service'
 import { refuse, succeed } from '@/utils/common/outcome.helpers'
+import { weakMemo } from '@/utils/common/weak-memo.helpers'
 
 /** One opening of a file in PDFium. */
 export interface Handle extends PageLoader {
@@ -34,6 +35,22 @@ export type OpenedHandle = Outcome<Handle, FileProblem>
 const PASSWORD_ERROR = 4
 const PARSER_READ_BYTES = 512
 
+type ReadBlock = (offset: number, into: Pointer, length: number) => void
+
+/** One callback serves all files, since each new one is a WebAssembly module of its own. */
+const readersOf = weakMemo(({ pdfium }: Runtime) => {
+  const readers = new Map<number, ReadBlock>()
+  const callback = pdfium.addFunction(
+    (key: number, offset: number, into: Pointer, length: number) => {
+      readers.get(key)?.(offset, into, length)
+      return 1
+    },
+    'iiiii',
+  )
+  return { readers, callback }
+})
+let lastKey = 0
+
 const load = (
   runtime: Runtime,
   file: SlottedFile,
@@ -42,19 +59,17 @@ const load = (
 ): OpenedHandle => {
   const { pdfium } = runtime
   let streamBytes = 0
-  const readBlock = pdfium.addFunction(
-    (_: Pointer, offset: number, into: Pointer, length: number) => {
-      // An offset past 2 GiB arrives as a negative number.
-      file.read(offset >>> 0, pdfium.HEAPU8.subarray(into, into + length))
-      if (length > PARSER_READ_BYTES) streamBytes += length
-      return 1
-    },
-    'iiiii',
-  )
-  const access = allocateStruct(runtime, [file.size, readBlock, 0])
+  const { readers, callback } = readersOf(runtime)
+  const key = ++lastKey
+  readers.set(key, (offset, into, length) => {
+    // An offset past 2 GiB arrives as a negative number.
+    file.read(offset >>> 0, pdfium.HEAPU8.subarray(into, into + length))
+    if (length > PARSER_READ_BYTES) streamBytes += length
+  })
+  const access = allocateStruct(runtime, [file.size, callback, key])
   const releaseAccess = (): void => {
     release(runtime, access)
-    pdfium.removeFunction(readBlock)
+    readers.delete(key)
   }
 
   const document = runtime.FPDF_LoadCustomDocument(access, password)
