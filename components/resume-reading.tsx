@@ -31,8 +31,8 @@ export const ResumeReading = (): null => {
       setResume(false)
       const tab = activeTabOf(useReaderStore.getState())
       if (tab) prefetchTab(tab)
-      router.navigate('/reader')
-      return
+      // The engine gets its work first, since building the reader holds the thread.
+      return queueMicrotask(() => router.navigate('/reader'))
     }
     const delay = stage.current === 'resuming' ? PROBATION : 0
     stage.current = 'running'
