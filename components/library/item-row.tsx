@@ -18,7 +18,7 @@ const ROW = {
 }
 
 const Row = ({ items, row, height, ...cell }: ItemRowProps): ReactElement => {
-  // Once for the row: in a fling, the hook was a tenth of each cell's time.
+  // Once for the row, since the hook costs a tenth of a cell in a fling.
   const { t, i18n } = useTranslation()
   const { columns, layout } = cell
   return (

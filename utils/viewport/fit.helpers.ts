@@ -1,4 +1,4 @@
-import type { Fit, Scene, TextArea } from '@/@types/viewport'
+import type { Scene, TextArea } from '@/@types/viewport'
 import { FIT_MARGIN, MAX_ZOOM, TEXT_MARGIN } from '@/constants/viewport'
 import { sizeIn } from '@/utils/viewport/page-layout.helpers'
 
