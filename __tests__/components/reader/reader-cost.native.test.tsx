@@ -43,6 +43,14 @@ const untilPreviewed = () =>
     () => screen.UNSAFE_queryAllByType(Image).length >= mountedPages().length,
   )
 
+/** The two pages beyond the window, which a settled view previews too. */
+const untilPreviewedAhead = ({ fileUri }) =>
+  runUntil(() =>
+    [0, 1].every((step) =>
+      recallThumbnail(fileUri, mountedPages().at(-1) + step),
+    ),
+  )
+
 const openAt = async (name, pageNumber, beforePages) => {
   const record = await shelve(name)
   saveDocument(record)
@@ -133,7 +141,7 @@ test('reading onwards mounts each page once, in a bounded window', async () => {
 })
 
 test('a fast fling mounts no view, and previews only what passes and the next two', async () => {
-  await readAt('manual-3000', 100)
+  const record = await readAt('manual-3000', 100)
   const passed = new Set(mountedPages())
   const note = () => mountedPages().forEach((page) => passed.add(page))
   const finger = touchDown('viewport-drag', MIDDLE)
@@ -150,12 +158,15 @@ test('a fast fling mounts no view, and previews only what passes and the next tw
   expect(mountedPages()[0]).toBeGreaterThan(106)
   expect(pdfViews.pages()).toEqual(mountedPages())
   expect(pdfViews.most).toBeLessThanOrEqual(LARGEST_WINDOW)
+  await untilPreviewedAhead(record)
   const last = mountedPages().at(-1)
   expect(
     calls('thumbnail')
       .map(({ page }) => page + 1)
-      .filter((page) => !passed.has(page)),
-  ).toEqual([last + 1, last + 2])
+      .filter(
+        (page) => !passed.has(page) && page !== last + 1 && page !== last + 2,
+      ),
+  ).toEqual([])
 })
 
 test.each([
@@ -177,7 +188,9 @@ test.each([
 })
 
 test('the bars and the neighbours wait for the first sharp page', async () => {
-  await openAt('manual-3000', 40, () => {
+  const record = await readAt('manual-3000', 40)
+  screen.unmount()
+  await openReader(record, () => {
     expect(mountedPages()).toEqual([40, 41])
     expect(screen.queryByTestId('reader-back')).toBeNull()
   })
@@ -212,11 +225,14 @@ test('a slider drag mounts no view until it ends', async () => {
 
 test('opening 30,000 pages takes the same work as opening 3,000', async () => {
   const workToOpen = async (name) => {
-    await openAt(name, 2500)
-    const measured = calls('measure').reduce((sum, { count }) => sum + count, 0)
+    let measured
+    const record = await openAt(name, 2500, () => {
+      measured = calls('measure').reduce((sum, { count }) => sum + count, 0)
+    })
     await runUntil(() => mountedPages().length > 3)
     await untilSharp()
     await untilPreviewed()
+    await untilPreviewedAhead(record)
     screen.unmount()
     const thumbnails = new Set(calls('thumbnail').map(({ page }) => page)).size
     return { measured, thumbnails, views: pdfViews.mounts.length }
